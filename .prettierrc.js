@@ -1,0 +1,7 @@
+module.exports = {
+  printWidth: 90,
+  tabWidth: 2,
+  singleQuote: true,
+  semi: true,
+  trailingComma: 'es5',
+};
