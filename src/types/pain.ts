@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+import { PAIN_TYPES, painTypeSchema, placeSchema } from './region';
+
+export const MAX_PAINS = 3;
+export const MAX_NOTE_LENGTH = 4000;
+export const MAX_TRIGGER_LENGTH = 80;
+
+export const painScoreSchema = z.number().int().min(0).max(10);
+export const depthSchema = z.enum(['surface', 'deep']);
+export const qualitySchema = z.enum([
+  'throbbing',
+  'cramping',
+  'shooting',
+  'tender',
+  ...PAIN_TYPES,
+]);
+export const timeOfDaySchema = z.enum(['morning', 'daytime', 'evening', 'night']);
+
+/** One pain as the person describes it. */
+export const painSchema = placeSchema.extend({
+  painType: painTypeSchema,
+  depth: depthSchema,
+  intensity: painScoreSchema,
+  /** Whole weeks at the time of the entry; `painsAsOf` adds the time since. */
+  durationWeeks: z.number().int().min(0).max(6000),
+  /** Days at the time of the entry, for a pain under a week old. */
+  durationDays: z.number().int().min(0).max(6).optional(),
+  /** Ids from `config/triggers`, or the person's own words. */
+  triggers: z.array(z.string().min(1).max(MAX_TRIGGER_LENGTH)),
+  qualities: z.array(qualitySchema).optional(),
+  travelsTo: z.array(placeSchema).optional(),
+  timesOfDay: z.array(timeOfDaySchema).optional(),
+  easedBy: z.array(z.string()).optional(),
+  note: z.string().max(MAX_NOTE_LENGTH).optional(),
+});
+
+export const painRegionSchema = painSchema.extend({
+  descriptorId: z.number().int().min(1).max(960),
+});
+
+export const painEntrySchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  createdAt: z.iso.datetime(),
+  entries: z.array(painRegionSchema).min(1).max(MAX_PAINS),
+});
+
+export type Depth = z.infer<typeof depthSchema>;
+export type Quality = z.infer<typeof qualitySchema>;
+export type TimeOfDay = z.infer<typeof timeOfDaySchema>;
+export type Pain = z.infer<typeof painSchema>;
+export type PainRegion = z.infer<typeof painRegionSchema>;
+export type PainEntry = z.infer<typeof painEntrySchema>;

@@ -1,0 +1,14 @@
+export const unique = <T>(items: Iterable<T>) => [...new Set(items)];
+
+/** `Object.keys` for a table whose keys are all known. */
+export const keysOf = <K extends string>(table: Partial<Record<K, unknown>>) =>
+  Object.keys(table) as K[];
+
+export const toggled = <T>(items: readonly T[], item: T) =>
+  items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+
+export const mean = (values: readonly number[]) =>
+  values.reduce((sum, value) => sum + value, 0) / values.length;
+
+export const clamp = (value: number, min: number, max: number) =>
+  Math.min(max, Math.max(min, value));
