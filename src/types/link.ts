@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { regionCodeSchema } from './region';
+import { regionCodeSchema, type Place } from './region';
 
 export const regionLinkSchema = z.object({
   fromRegion: regionCodeSchema,
@@ -12,3 +12,18 @@ export const regionLinkSchema = z.object({
 });
 
 export type RegionLink = z.infer<typeof regionLinkSchema>;
+
+/** A link found between two of a person's pains. */
+export interface DetectedLink extends Omit<RegionLink, 'sides'> {
+  from: Place;
+  to: Place;
+  title: string;
+}
+
+/** Three linked places, read as one. */
+export interface LinkPattern {
+  /** From head to toe. */
+  places: Place[];
+  title: string;
+  sentence: string;
+}
