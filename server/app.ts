@@ -1,0 +1,49 @@
+import express, { type Router } from 'express';
+
+import type { ServerConfig } from '@/types/auth';
+
+import type { IdentityProvider } from './auth/idTokens';
+import { createAuthRouter } from './auth/router';
+import { createSessions } from './auth/sessions';
+import { Refusal, sendError } from './http/errors';
+import { securityHeaders } from './http/securityHeaders';
+import { webBuild } from './http/webBuild';
+
+/** What the local and the production server both let an operator set. */
+export interface Settings {
+  dataDir: string;
+  webDir?: string;
+  /** Requests a minute: sign-ins from one address, and rankings for one account. */
+  rateLimit?: number;
+  /** How many proxies stand in front, so that the caller's address can be read. */
+  trustedProxies?: number;
+}
+
+interface Parts {
+  config: ServerConfig;
+  secret: string;
+  provider: IdentityProvider;
+  routes?: Router;
+}
+
+export function createApp(
+  { webDir, rateLimit = 60, trustedProxies = 0 }: Settings,
+  { config, secret, provider, routes }: Parts
+) {
+  const sessions = createSessions(secret);
+  const app = express().set('trust proxy', trustedProxies).use(securityHeaders(config));
+
+  app.get('/health', (_request, response) => response.json({ status: 'ok' }));
+  app.get('/config', (_request, response) => response.json(config));
+  app.use('/auth', createAuthRouter(provider, sessions, rateLimit));
+  if (routes) {
+    app.use(routes);
+  }
+  if (webDir) {
+    app.use(webBuild(webDir));
+  }
+
+  return app
+    .use((_request, _response, next) => next(new Refusal(404, 'There is nothing here.')))
+    .use(sendError);
+}
