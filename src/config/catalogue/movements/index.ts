@@ -1,0 +1,3 @@
+import type { Movement } from '@/types/movement';
+
+export const MOVEMENTS: Movement[] = [];

@@ -1,0 +1,20 @@
+import { MOVEMENTS } from '@/config/catalogue/movements';
+import { allDescriptors } from '@/services/pain/descriptors';
+import type { Catalogue } from '@/types/catalogue';
+
+import { exercisesOf } from './expand';
+import { BUNDLED_VERSION } from './version';
+
+/** The catalogue that ships with this code. Load it with `import()`: it is large. */
+export const buildCatalogue = (): Catalogue => ({
+  version: BUNDLED_VERSION,
+  descriptors: allDescriptors().map(({ id, regionCode, side, painType, label }) => ({
+    id,
+    regionCode,
+    side,
+    painType,
+    label,
+  })),
+  links: [],
+  exercises: MOVEMENTS.flatMap(exercisesOf).sort((a, b) => a.id - b.id),
+});
