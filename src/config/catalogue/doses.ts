@@ -11,7 +11,7 @@ export const DOSES: Record<ExerciseKind, Record<Level, Dose>> = {
   breathing: { 1: times(6), 2: times(8), 3: times(10), 4: times(12), 5: times(15) },
   mobility: { 1: times(6), 2: times(8), 3: times(10), 4: times(12), 5: times(15) },
   'nerve-glide': { 1: times(5), 2: times(6), 3: times(8), 4: times(10), 5: times(12) },
-  strength: { 1: times(8), 2: times(10), 3: times(8, 2), 4: times(10, 2), 5: times(12, 2) },
+  strength: { 1: times(8), 2: times(10), 3: times(12), 4: times(8, 2), 5: times(10, 2) },
   isometric: { 1: holds(5, 5), 2: holds(6, 5), 3: holds(5, 8), 4: holds(5, 10), 5: holds(6, 10) },
   stretch: { 1: holds(2, 10), 2: holds(2, 15), 3: holds(2, 20), 4: holds(2, 25), 5: holds(2, 30) },
   balance: { 1: holds(2, 10), 2: holds(2, 15), 3: holds(2, 20), 4: holds(2, 25), 5: holds(2, 30) },

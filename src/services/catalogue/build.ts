@@ -1,3 +1,4 @@
+import { REGION_LINKS } from '@/config/catalogue/links';
 import { MOVEMENTS } from '@/config/catalogue/movements';
 import { allDescriptors } from '@/services/pain/descriptors';
 import type { Catalogue } from '@/types/catalogue';
@@ -15,6 +16,6 @@ export const buildCatalogue = (): Catalogue => ({
     painType,
     label,
   })),
-  links: [],
+  links: REGION_LINKS,
   exercises: MOVEMENTS.flatMap(exercisesOf).sort((a, b) => a.id - b.id),
 });

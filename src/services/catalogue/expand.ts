@@ -3,7 +3,7 @@ import type { Exercise, ExerciseTag, Position } from '@/types/exercise';
 import type { Movement } from '@/types/movement';
 import { unique } from '@/utils/collections';
 
-export const EXERCISES_PER_MOVEMENT = 10;
+import { EXERCISES_PER_MOVEMENT } from './numbering';
 
 const POSITION_TAGS: Record<Position, ExerciseTag[]> = {
   standing: [],

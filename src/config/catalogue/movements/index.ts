@@ -1,3 +1,11 @@
 import type { Movement } from '@/types/movement';
 
-export const MOVEMENTS: Movement[] = [];
+import { LEG_MOVEMENTS } from './legs';
+import { TRUNK_MOVEMENTS } from './trunk';
+import { UPPER_MOVEMENTS } from './upper';
+
+export const MOVEMENTS: Movement[] = [
+  ...UPPER_MOVEMENTS,
+  ...TRUNK_MOVEMENTS,
+  ...LEG_MOVEMENTS,
+];

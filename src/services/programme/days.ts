@@ -1,0 +1,59 @@
+import moment from 'moment';
+
+import { REGENERATIONS_A_DAY } from '@/types/programme';
+
+export const localDate = (now: Date) => moment(now).format('YYYY-MM-DD');
+
+/** Between two calendar dates, so a day of 23 or 25 hours is still one day. */
+export const daysBetween = (from: string, to: string) =>
+  moment.utc(to).diff(moment.utc(from), 'days');
+
+/** Where and when the person is. */
+export interface LocalDay {
+  date: string;
+  /** Minutes east of Greenwich. */
+  utcOffset: number;
+}
+
+/** A date with a session done, and the length of the streak up to it. */
+export interface StreakDay extends LocalDay {
+  streak: number;
+}
+
+export const localDay = (now: Date): LocalDay => ({
+  date: localDate(now),
+  utcOffset: moment(now).utcOffset(),
+});
+
+const HALF_A_DAY = 12 * 60;
+
+/** Flying over the date line towards Asia skips a date that the person never had. */
+const reaches = (day: StreakDay, today: LocalDay) =>
+  daysBetween(day.date, today.date) <=
+  (today.utcOffset - day.utcOffset >= HALF_A_DAY ? 2 : 1);
+
+const longest = (days: StreakDay[]) => Math.max(0, ...days.map(({ streak }) => streak));
+
+/** Today counts against a streak only once it is over. Later dates come from travel. */
+export const streakOn = (days: readonly StreakDay[], today: LocalDay) =>
+  longest(days.filter((day) => reaches(day, today)));
+
+export function streakDayFor(days: readonly StreakDay[], today: LocalDay): StreakDay {
+  const before = days.filter((day) => day.date < today.date && reaches(day, today));
+  const known = days.filter(({ date }) => date === today.date);
+  return { ...today, streak: Math.max(longest(before) + 1, longest(known)) };
+}
+
+export interface Regenerations {
+  date: string;
+  count: number;
+}
+
+/** Only a later date starts the count again, so setting the clock back does not. */
+export const regenerationsOn = (
+  used: Regenerations | null,
+  today: string
+): Regenerations => (used && used.date >= today ? used : { date: today, count: 0 });
+
+export const regenerationsLeft = (used: Regenerations | null, today: string) =>
+  Math.max(0, REGENERATIONS_A_DAY - regenerationsOn(used, today).count);

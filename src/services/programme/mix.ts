@@ -1,0 +1,71 @@
+import { REGIONS, type BodyArea } from '@/config/regions';
+import type { ExerciseKind } from '@/types/exercise';
+import type { PainSummary } from '@/types/rank';
+import type { PainType } from '@/types/region';
+
+import { highestIntensity } from './needs';
+
+type ByKind = Partial<Record<ExerciseKind, number>>;
+
+/** What the first exercise of a kind adds to a session. */
+const FIRST: Record<ExerciseKind, number> = {
+  mobility: 8,
+  strength: 7,
+  stretch: 4,
+  isometric: 3,
+  balance: -2,
+  breathing: -1,
+  'nerve-glide': -9,
+};
+
+/** How much less each further one of that kind adds. */
+export const REPEAT_COST: Record<ExerciseKind, number> = {
+  mobility: 4,
+  strength: 3,
+  stretch: 5,
+  isometric: 5,
+  balance: 10,
+  breathing: 14,
+  'nerve-glide': 9,
+};
+
+// Limb pain answers best to loading; the head and trunk to movement and calm breathing.
+const BY_AREA: Record<BodyArea, ByKind> = {
+  head: { breathing: 7, isometric: 2 },
+  neck: { isometric: 2, mobility: 1 },
+  shoulder: { strength: 2 },
+  arm: { strength: 3, isometric: 3 },
+  hand: { mobility: 1, isometric: 2 },
+  trunk: { breathing: 7 },
+  back: { mobility: 2 },
+  hip: { strength: 4, balance: 2 },
+  knee: { strength: 6, isometric: 3, balance: 4 },
+  foot: { strength: 4, balance: 6, stretch: 1 },
+};
+
+const NERVE_LIKE: ByKind = { 'nerve-glide': 19, stretch: -3 };
+const EASILY_STIRRED: ByKind = { isometric: 2, stretch: -2 };
+
+const BY_PAIN_TYPE: Record<PainType, ByKind> = {
+  dull: {},
+  stiff: { mobility: 2, stretch: 2 },
+  pulling: { stretch: 2 },
+  sharp: EASILY_STIRRED,
+  stabbing: EASILY_STIRRED,
+  burning: { 'nerve-glide': 9 },
+  radiating: NERVE_LIKE,
+  tingling: NERVE_LIKE,
+};
+
+const STRONG_PAIN = 7;
+const IN_STRONG_PAIN: ByKind = { breathing: 4, isometric: 2, strength: -3, balance: -3 };
+
+/** How well a kind of exercise suits one pain. */
+export const kindFit = (kind: ExerciseKind, pain: PainSummary) =>
+  FIRST[kind] +
+  (BY_AREA[REGIONS[pain.regionCode].area][kind] ?? 0) +
+  (BY_PAIN_TYPE[pain.painType][kind] ?? 0) +
+  (pain.intensity >= STRONG_PAIN ? IN_STRONG_PAIN[kind] ?? 0 : 0);
+
+export const startingLevel = (pains: readonly PainSummary[], startGently: boolean) =>
+  startGently || highestIntensity(pains) >= STRONG_PAIN ? 1 : 2;

@@ -1,0 +1,134 @@
+import { detectLinks } from '@/services/pain/links';
+import type { Catalogue } from '@/types/catalogue';
+import type { Exercise, ExerciseKind } from '@/types/exercise';
+import type { DetectedLink } from '@/types/link';
+import type { PainSummary } from '@/types/rank';
+
+import { kindFit, REPEAT_COST } from './mix';
+import { matches, works } from './needs';
+
+// How closely an exercise aims at a region. Movements list their main region first.
+const MAIN_REGION = 20;
+const WORKED = 17;
+const HELPED = 7;
+/** Each further pain that it reaches counts for this share. */
+const FURTHER_PAIN = 0.2;
+/** Taken off for each exercise that a pain already has, which shares the session out. */
+const ALREADY_SERVED = 2.5;
+// These two outweigh everything else, in this order.
+const FIRST_FOR_A_PAIN = 200;
+const BOTH_ENDS_OF_A_LINK = 50;
+/** After this many, link exercises compete with the rest, so the mix stays sound. */
+const LINK_EXERCISES_FIRST = 3;
+
+export interface Candidate {
+  exercise: Exercise;
+  /** One for each pain: how closely it aims there, or 0. */
+  aims: number[];
+  /** One for each pain: its aim, with how well its kind suits that pain. */
+  values: number[];
+  treatsLink: boolean;
+  bias: number;
+}
+
+export const linkTreatedBy = (exercise: Exercise, links: readonly DetectedLink[]) =>
+  links.find(
+    (link) => works(exercise, link.fromRegion) && works(exercise, link.toRegion)
+  );
+
+function aimAt(exercise: Exercise, { regionCode }: PainSummary) {
+  if (!matches(exercise, regionCode)) {
+    return 0;
+  }
+  if (exercise.helpsRegions.includes(regionCode)) {
+    return HELPED;
+  }
+  return exercise.regionCodes[0] === regionCode ? MAIN_REGION : WORKED;
+}
+
+/** Gives the function that weighs an exercise against these pains. */
+export function scorerFor(pains: readonly PainSummary[], catalogue: Catalogue) {
+  const links = detectLinks(pains, catalogue.links);
+  return (exercise: Exercise, bias = 0): Candidate => {
+    const aims = pains.map((pain) => aimAt(exercise, pain));
+    const values = pains.map((pain, index) => {
+      const aim = aims[index];
+      return aim ? aim + pain.intensity / 2 + kindFit(exercise.kind, pain) : 0;
+    });
+    return { exercise, aims, values, bias, treatsLink: !!linkTreatedBy(exercise, links) };
+  };
+}
+
+/** The session so far. What an exercise is worth depends on what is already in it. */
+class Tally {
+  private served: number[] = [];
+  private kinds: Partial<Record<ExerciseKind, number>> = {};
+  private linkExercises = 0;
+
+  add({ exercise, aims, treatsLink }: Candidate) {
+    aims.forEach((aim, pain) => {
+      this.served[pain] = (this.served[pain] ?? 0) + aim / MAIN_REGION;
+    });
+    this.kinds[exercise.kind] = (this.kinds[exercise.kind] ?? 0) + 1;
+    this.linkExercises += treatsLink ? 1 : 0;
+  }
+
+  worth({ exercise: { kind }, aims, values, treatsLink, bias }: Candidate) {
+    let best = -FIRST_FOR_A_PAIN;
+    let reach = 0;
+    let bestAim = 0;
+    let isFirst = false;
+    for (let pain = 0; pain < aims.length; pain++) {
+      const aim = aims[pain];
+      if (aim) {
+        const served = this.served[pain] ?? 0;
+        const value = (values[pain] ?? 0) - served * ALREADY_SERVED;
+        isFirst ||= served === 0;
+        reach += aim;
+        if (value > best) {
+          best = value;
+          bestAim = aim;
+        }
+      }
+    }
+    return (
+      best +
+      bias +
+      (reach - bestAim) * FURTHER_PAIN -
+      (this.kinds[kind] ?? 0) * REPEAT_COST[kind] +
+      (isFirst ? FIRST_FOR_A_PAIN : 0) +
+      (treatsLink && this.linkExercises < LINK_EXERCISES_FIRST ? BOTH_ENDS_OF_A_LINK : 0)
+    );
+  }
+}
+
+/**
+ * Best first. The first `count` are picked one by one, each as the best addition to those
+ * before it and to `kept`, so every leading part of the list is a balanced session.
+ */
+export function ranked(
+  candidates: readonly Candidate[],
+  count: number,
+  kept: readonly Candidate[] = []
+) {
+  const tally = new Tally();
+  kept.forEach((candidate) => tally.add(candidate));
+  const rest = candidates.map((candidate) => ({ candidate, worth: 0 }));
+  const picked: Exercise[] = [];
+
+  while (picked.length < count) {
+    let best = rest[0];
+    if (!best) {
+      break;
+    }
+    for (const entry of rest) {
+      entry.worth = tally.worth(entry.candidate);
+      best = entry.worth > best.worth ? entry : best;
+    }
+    rest.splice(rest.indexOf(best), 1);
+    tally.add(best.candidate);
+    picked.push(best.candidate.exercise);
+  }
+  rest.sort((a, b) => b.worth - a.worth);
+  return picked.concat(rest.map(({ candidate }) => candidate.exercise));
+}
