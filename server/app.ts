@@ -1,18 +1,27 @@
 import express, { type Router } from 'express';
 
+import { buildCatalogue } from '@/services/catalogue/build';
 import type { ServerConfig } from '@/types/auth';
+import type { Catalogue } from '@/types/catalogue';
 
 import type { IdentityProvider } from './auth/idTokens';
 import { createAuthRouter } from './auth/router';
 import { createSessions } from './auth/sessions';
+import { createCatalogueRouter } from './catalogue/router';
 import { Refusal, sendError } from './http/errors';
 import { securityHeaders } from './http/securityHeaders';
 import { webBuild } from './http/webBuild';
+import type { Model } from './rank/model';
+import { createRankRouter } from './rank/router';
 
 /** What the local and the production server both let an operator set. */
 export interface Settings {
   dataDir: string;
   webDir?: string;
+  /** Served in place of the one that ships with this code. */
+  catalogue?: Catalogue;
+  /** With none, the built-in planner ranks. */
+  model?: Model;
   /** Requests a minute: sign-ins from one address, and rankings for one account. */
   rateLimit?: number;
   /** How many proxies stand in front, so that the caller's address can be read. */
@@ -27,7 +36,13 @@ interface Parts {
 }
 
 export function createApp(
-  { webDir, rateLimit = 60, trustedProxies = 0 }: Settings,
+  {
+    webDir,
+    catalogue = buildCatalogue(),
+    model,
+    rateLimit = 60,
+    trustedProxies = 0,
+  }: Settings,
   { config, secret, provider, routes }: Parts
 ) {
   const sessions = createSessions(secret);
@@ -35,6 +50,8 @@ export function createApp(
 
   app.get('/health', (_request, response) => response.json({ status: 'ok' }));
   app.get('/config', (_request, response) => response.json(config));
+  app.use(createCatalogueRouter(catalogue));
+  app.use(createRankRouter({ catalogue, sessions, rateLimit, model }));
   app.use('/auth', createAuthRouter(provider, sessions, rateLimit));
   if (routes) {
     app.use(routes);

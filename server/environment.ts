@@ -4,6 +4,7 @@ import path from 'node:path';
 import { z } from 'zod';
 
 import type { Settings } from './app';
+import { readPublishedCatalogue } from './catalogue/published';
 
 const wholeNumber = (min: number, max: number) => {
   const error = `must be a whole number from ${min} to ${max}`;
@@ -14,6 +15,12 @@ const wholeNumber = (min: number, max: number) => {
 export const environmentSchema = z.object({
   PORT: wholeNumber(0, 65_535).default(3000),
   DATA_DIR: z.string().default(() => path.join(os.homedir(), '.pain-exercise-therapy')),
+  CATALOGUE_FILE: z.string().optional(),
+  MODEL_URL: z
+    .url({ protocol: /^https?$/, error: 'must be an http or https address' })
+    .optional(),
+  MODEL_NAME: z.string().optional(),
+  MODEL_API_KEY: z.string().optional(),
   RATE_LIMIT: wholeNumber(1, 1e9).optional(),
   TRUSTED_PROXIES: wholeNumber(0, 10).optional(),
 });
@@ -35,6 +42,10 @@ export const settingsFrom = (env: z.infer<typeof environmentSchema>): Settings =
   dataDir: path.resolve(env.DATA_DIR),
   // This runs from dist/server, beside dist/web.
   webDir: path.join(__dirname, '../web'),
+  catalogue: env.CATALOGUE_FILE ? readPublishedCatalogue(env.CATALOGUE_FILE) : undefined,
+  model: env.MODEL_URL
+    ? { url: env.MODEL_URL, name: env.MODEL_NAME, apiKey: env.MODEL_API_KEY }
+    : undefined,
   rateLimit: env.RATE_LIMIT,
   trustedProxies: env.TRUSTED_PROXIES,
 });

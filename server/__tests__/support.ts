@@ -5,6 +5,8 @@ import type { AddressInfo } from 'node:net';
 import os from 'node:os';
 import path from 'node:path';
 
+import { buildCatalogue } from '@/services/catalogue/build';
+
 import type { Settings } from '../app';
 import { createLocalApp } from '../local/app';
 
@@ -33,9 +35,15 @@ export const startLocal = (settings: Partial<Settings> = {}) =>
   listen(createLocalApp({ dataDir: tempFolder(), ...settings }));
 
 /** Sends a string as it is, and anything else as JSON. */
-export async function post(url: string, body: unknown = {}, token?: string) {
+export async function post(
+  url: string,
+  body: unknown = {},
+  token?: string,
+  signal?: AbortSignal
+) {
   const response = await fetch(url, {
     method: 'POST',
+    signal,
     headers: {
       'Content-Type': 'application/json',
       ...(token && { Authorization: `Bearer ${token}` }),
@@ -50,3 +58,16 @@ export async function signIn(url: string, account?: string) {
   const { body } = await post(`${url}/local/id-token`, { account });
   return (await post(`${url}/auth/google`, body)).body;
 }
+
+export const rankRequest = () => ({
+  pains: [{ regionCode: 'lower-back', side: 'left', painType: 'dull', intensity: 5 }],
+  level: 2,
+  exerciseIds: buildCatalogue()
+    .exercises.filter((it) => it.level === 2 && it.regionCodes.includes('lower-back'))
+    .slice(0, 60)
+    .map(({ id }) => id),
+});
+
+/** What an OpenAI-style server sends when the model's words are `answer` as JSON. */
+export const completion = (answer: unknown) =>
+  JSON.stringify({ choices: [{ message: { content: JSON.stringify(answer) } }] });
