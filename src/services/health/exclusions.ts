@@ -1,0 +1,57 @@
+import type { ExerciseTag } from '@/types/exercise';
+import type { Answers, SignId } from '@/types/health';
+import type { Pain } from '@/types/pain';
+import { keysOf } from '@/utils/collections';
+
+type PainWithSigns = Pain & { signs?: readonly SignId[] };
+
+/** From this score up, a nerve is too easily stirred to be stretched. */
+const IRRITABLE_NERVE = 7;
+
+/** The kinds of exercise that this person should not be given. */
+export function excludedTags(answers: Answers, pains: readonly PainWithSigns[]) {
+  const has = (...signs: SignId[]) =>
+    pains.some((pain) => pain.signs?.some((sign) => signs.includes(sign)));
+  const excluded: Record<ExerciseTag, boolean | undefined> = {
+    floor: answers['floor-difficult'] || answers['recent-surgery'],
+    'unsupported-balance':
+      answers.falls ||
+      answers.osteoporosis ||
+      answers.pregnant ||
+      answers['recent-surgery'] ||
+      answers['floor-difficult'] ||
+      (answers.age ?? 0) >= 80 ||
+      has('unsteady', 'limb-weakness', 'locks-or-gives-way'),
+    'deep-spinal-bend':
+      answers.osteoporosis ||
+      answers.steroids ||
+      answers.cancer ||
+      answers.pregnant ||
+      answers['recent-surgery'],
+    'long-lying-back': answers.pregnant,
+    'lying-front':
+      answers.pregnant || answers['recent-birth'] || answers['recent-surgery'],
+    'nerve-tension':
+      answers.numbness ||
+      has('limb-weakness', 'both-legs') ||
+      pains.some(
+        ({ painType, intensity }) =>
+          (painType === 'radiating' || painType === 'tingling') &&
+          intensity >= IRRITABLE_NERVE
+      ),
+    'tendon-load': answers.quinolone || has('snap'),
+  };
+  return keysOf(excluded).filter((tag) => excluded[tag]);
+}
+
+/** Whether a programme starts at level 1 however mild the pain. */
+export const startsAtLevelOne = (answers: Answers) =>
+  Boolean(
+    answers['heart-disease'] ||
+      answers['recent-surgery'] ||
+      answers.pregnant ||
+      answers['recent-birth'] ||
+      answers.falls ||
+      answers['fear-of-movement'] ||
+      (answers.age ?? 0) >= 80
+  );

@@ -1,0 +1,86 @@
+import { QUESTIONS } from '@/config/health/questions';
+import { DEEPER_GROUPS, QUESTIONNAIRE, single } from '@/config/health/steps';
+import { BACK } from '@/config/health/zones';
+import type { AnswerId, AnswerValue, Answers } from '@/types/health';
+import type { Pain } from '@/types/pain';
+import type { Step } from '@/types/question';
+import { keysOf } from '@/utils/collections';
+
+const DAY_MS = 86_400_000;
+const ANSWER_IDS = keysOf(QUESTIONS);
+
+/** The follow-ups that this answer has opened, in the order to ask them. */
+export const followUpsOf = (id: AnswerId, answers: Answers) =>
+  ANSWER_IDS.filter((other) => {
+    const { followUp } = QUESTIONS[other];
+    return followUp?.of === id && followUp.when(answers);
+  });
+
+/** The screens for these answers, each followed by the follow-ups that it has opened. */
+export const stepsFor = (answers: Answers, steps: readonly Step[] = QUESTIONNAIRE) =>
+  steps.flatMap((step) => [
+    step,
+    ...step.questions.flatMap((id) => followUpsOf(id, answers)).map(single),
+  ]);
+
+/** The first screen that still waits for an answer; none when all are answered. */
+export const nextStep = (answers: Answers, steps: readonly Step[] = QUESTIONNAIRE) =>
+  stepsFor(answers, steps).find(({ questions }) =>
+    questions.some((id) => answers[id] === undefined)
+  );
+
+/** Applies changes, and drops the answers to follow-ups that are no longer open. */
+export function withAnswers(answers: Answers, changes: Answers): Answers {
+  const next = { ...answers, ...changes };
+  for (const id of ANSWER_IDS) {
+    if (QUESTIONS[id].followUp?.when(next) === false) {
+      delete next[id];
+    }
+  }
+  return next;
+}
+
+/** "Yes", "Badly", "58 years". */
+export function answerLabel(id: AnswerId, value: AnswerValue) {
+  const question = QUESTIONS[id];
+  switch (question.kind) {
+    case 'yes-no':
+      return value ? 'Yes' : 'No';
+    case 'number':
+      return `${value} ${question.unit}`;
+    case 'choice':
+      return question.choices.find((choice) => choice.value === value)?.label ?? '';
+  }
+}
+
+/** The dated yeses that have run out. They count until the person answers again. */
+export const expiredAnswers = (
+  answers: Answers,
+  answeredAt: Partial<Record<AnswerId, string>>,
+  now: Date
+) =>
+  ANSWER_IDS.filter((id) => {
+    const days = QUESTIONS[id].expiresAfterDays;
+    const given = answeredAt[id];
+    return (
+      answers[id] === true &&
+      days !== undefined &&
+      given !== undefined &&
+      now.getTime() - Date.parse(given) >= days * DAY_MS
+    );
+  });
+
+/** The age at which a pain began, when the person's age is known. */
+export const onsetAge = (pain: Pain, { age }: Answers) =>
+  age === undefined ? undefined : age - pain.durationWeeks / 52;
+
+/** The optional groups that could add a measure for this person, answered or not. */
+export function deeperGroupsFor(answers: Answers, pains: readonly Pain[]) {
+  const youngLastingBack = pains.some(
+    (pain) =>
+      (BACK.regions.has(pain.regionCode) || pain.regionCode === 'buttock') &&
+      pain.durationWeeks > 12 &&
+      (onsetAge(pain, answers) ?? Infinity) < 45
+  );
+  return DEEPER_GROUPS.filter(({ id }) => id !== 'back-pattern' || youngLastingBack);
+}

@@ -1,0 +1,237 @@
+import { z } from 'zod';
+
+import { painScoreSchema, type Pain } from './pain';
+import { placeSchema } from './region';
+
+// Every id in this file is stored on people's phones, so none is ever renamed.
+
+/** Most urgent first. The first three stop exercise until cleared. */
+export const URGENCIES = [
+  'emergency',
+  'today',
+  'this-week',
+  'routine',
+  'self-care',
+] as const;
+export const urgencySchema = z.enum(URGENCIES);
+
+export const RED_FLAG_IDS = [
+  'night-pain',
+  'fever',
+  'numbness',
+  'bladder-change',
+  'recent-trauma',
+  'weight-loss',
+] as const;
+
+const yesNo = z.boolean();
+const twoWeekScore = z.number().int().min(0).max(3);
+
+/** An answer is absent until it is given. */
+export const answersSchema = z
+  .object({
+    age: z
+      .number('Enter your age in years.')
+      .int('Enter your age in whole years.')
+      .min(18, 'This app is for people aged 18 or over.')
+      .max(120, 'Enter an age of 120 or less.'),
+
+    'night-pain': yesNo,
+    'night-pain-spine': yesNo,
+    fever: yesNo,
+    'fever-back-pain': yesNo,
+    'fever-very-unwell': yesNo,
+    numbness: yesNo,
+    'numbness-saddle': yesNo,
+    'numbness-sudden': yesNo,
+    'bladder-change': yesNo,
+    'bladder-back-pain': yesNo,
+    'recent-trauma': yesNo,
+    'trauma-serious': yesNo,
+    'trauma-head': yesNo,
+    'trauma-spine': yesNo,
+    'weight-loss': yesNo,
+    'weight-loss-spine': yesNo,
+
+    cancer: yesNo,
+    osteoporosis: yesNo,
+    diabetes: yesNo,
+    'heart-disease': yesNo,
+    'weak-immunity': yesNo,
+    'inflammatory-history': yesNo,
+    steroids: yesNo,
+    'blood-thinners': yesNo,
+    quinolone: yesNo,
+    'recent-surgery': yesNo,
+    pregnant: yesNo,
+    'recent-birth': yesNo,
+    falls: yesNo,
+    'floor-difficult': yesNo,
+
+    activity: z.enum(['low', 'medium', 'high']),
+    'job-posture': z.enum(['sitting', 'standing', 'lifting', 'mixed']),
+    sleep: z.enum(['good', 'fair', 'poor']),
+
+    'other-areas': yesNo,
+    'fear-of-movement': yesNo,
+    smoker: yesNo,
+    'painkiller-days': z
+      .number('Enter a number of days.')
+      .int('Enter whole days.')
+      .min(0, 'Enter 0 to 31 days.')
+      .max(31, 'Enter 0 to 31 days.'),
+    'strong-painkillers': yesNo,
+    'weight-kg': z
+      .number('Enter your weight in kilograms.')
+      .min(25, 'Enter 25 to 350 kilograms.')
+      .max(350, 'Enter 25 to 350 kilograms.'),
+    'height-cm': z
+      .number('Enter your height in centimetres.')
+      .min(100, 'Enter 100 to 230 centimetres.')
+      .max(230, 'Enter 100 to 230 centimetres.'),
+    'phq-interest': twoWeekScore,
+    'phq-mood': twoWeekScore,
+    'self-harm': z.enum(['no', 'thoughts', 'unsafe']),
+    'gad-nervous': twoWeekScore,
+    'gad-worry': twoWeekScore,
+    'wakes-second-half': yesNo,
+    'buttock-pain': yesNo,
+    'eases-with-movement': yesNo,
+    'nsaid-helps': yesNo,
+    'past-arthritis': yesNo,
+    'past-enthesitis': yesNo,
+  })
+  .partial();
+export const answerIdSchema = answersSchema.keyof();
+
+/** Signs about one pain. */
+export const PAIN_SIGN_IDS = [
+  'after-injury',
+  'deformed',
+  'cannot-use',
+  'snap',
+  'blackout-or-vomiting',
+  'hard-impact',
+  'bone-tender',
+  'sudden-severe',
+  'on-exertion',
+  'waves-to-groin',
+  'walking-cramp',
+  'getting-worse',
+  'swollen',
+  'hot-or-red',
+  'cold-or-pale',
+  'rash',
+  'lump',
+  'wound',
+  'locks-or-gives-way',
+  'morning-stiffness',
+  'jaw-locked',
+  'new-or-worse',
+] as const;
+
+/** Signs about the person: stored with one pain of an entry, and read for all of them. */
+export const PERSON_SIGN_IDS = [
+  'faint-or-confused',
+  'breathless',
+  'chest-pressure',
+  'sweaty-or-sick',
+  'stroke-signs',
+  'limb-weakness',
+  'unsteady',
+  'saddle-numbness',
+  'both-legs',
+  'vision-change',
+  'sight-loss',
+  'stiff-neck-or-light',
+  'tender-scalp',
+  'urine-pain-or-blood',
+  'belly-pulse',
+  'bleeding-or-fluid',
+  'heavy-bleeding',
+  'contractions',
+] as const;
+export const signIdSchema = z.enum([...PAIN_SIGN_IDS, ...PERSON_SIGN_IDS]);
+
+/** A sign with the place of the pain that it is stored with. */
+export const placedSignSchema = placeSchema.extend({ sign: signIdSchema });
+
+export const painFeedbackSchema = z.object({
+  daysAgo: z.number().min(0),
+  painNow: painScoreSchema,
+});
+
+/** Findings that ask for the same visit share one card. */
+export const visitSchema = z.enum([
+  'urgent-care',
+  'crisis',
+  'doctor',
+  'physiotherapist',
+  'dentist',
+  'pharmacist',
+]);
+
+const adviceSchema = z.object({
+  /** An action: "Get medical advice today". */
+  title: z.string(),
+  urgency: urgencySchema,
+  /** Made from this person's own answers. */
+  reason: z.string(),
+  steps: z.array(z.string()),
+  guideline: z.string(),
+  icdCode: z.string().optional(),
+  link: z.object({ label: z.string(), url: z.string() }).optional(),
+  visit: visitSchema.optional(),
+});
+
+/** One part of a reason: a pain ("a dull ache in your left calf"), what was said, or both. */
+const clueSchema = z.object({ pain: z.string().optional(), said: z.string().optional() });
+
+/** One rule that fired. It stands alone, so it can be stored and outlive its pain. */
+export const findingSchema = adviceSchema.extend({
+  /** The rule's id. An assessment holds at most one finding for each. */
+  code: z.string(),
+  /** What made it fire. */
+  answers: z.array(answerIdSchema),
+  signs: z.array(placedSignSchema),
+  places: z.array(placeSchema),
+  /** Changes with those answers, signs and places, and with nothing else. */
+  fingerprint: z.string(),
+  clues: z.array(clueSchema),
+  why: z.string(),
+  reassuring: z.boolean(),
+});
+
+export type Urgency = z.infer<typeof urgencySchema>;
+export type RedFlagId = (typeof RED_FLAG_IDS)[number];
+export type Answers = z.infer<typeof answersSchema>;
+export type AnswerId = keyof Answers;
+export type AnswerValue = NonNullable<Answers[AnswerId]>;
+export type YesNoId = {
+  [Id in AnswerId]-?: Required<Answers>[Id] extends boolean ? Id : never;
+}[AnswerId];
+export type SignId = z.infer<typeof signIdSchema>;
+export type PlacedSign = z.infer<typeof placedSignSchema>;
+export type SignedPain = Pain & { signs: SignId[] };
+export type PainFeedback = z.infer<typeof painFeedbackSchema>;
+export type Visit = z.infer<typeof visitSchema>;
+export type Clue = z.infer<typeof clueSchema>;
+export type Finding = z.infer<typeof findingSchema>;
+
+/** One card. Its `code` is that of its first, most urgent finding. */
+export interface Measure extends z.infer<typeof adviceSchema> {
+  code: string;
+  findings: Finding[];
+}
+
+export interface HealthInput {
+  answers: Answers;
+  pains: readonly SignedPain[];
+  feedback?: readonly PainFeedback[];
+}
+
+export interface Assessment {
+  urgency: Urgency;
+  blocked: boolean;
+  measures: Measure[];
+}
