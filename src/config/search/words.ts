@@ -1,0 +1,89 @@
+import type { PainType, Side } from '@/types/region';
+
+export const SIDE_WORDS: Record<Side, string> = {
+  left: 'left l lt lh lhs lft',
+  right: 'right r rt rh rhs rite rght',
+  both: 'both bilateral each either across',
+  centre: 'middle',
+};
+
+/** Only words that say how it feels: "ache" and "pulled" name no type. */
+export const TYPE_WORDS: Record<PainType, string> = {
+  sharp: 'sharp cutting',
+  dull: 'dull aching achy achey nagging gnawing',
+  burning: 'burning burns searing stinging',
+  pulling: 'pulling pulls tight tightness tugging',
+  radiating: 'radiating radiates spreading spreads travelling traveling travels',
+  stabbing: 'stabbing stabs stabby jabbing jabs piercing',
+  stiff: 'stiff stiffness stiffens',
+  tingling: 'tingling tingles tingly numb numbness prickling paraesthesia paresthesia',
+};
+
+/** Other ways to say a word that the terms use, common misspellings among them. */
+export const SYNONYMS: Record<string, string> = {
+  back: 'behind posterior bak',
+  front: 'anterior',
+  inner: 'inside medial',
+  outer: 'outside lateral',
+  lower: 'low base',
+  under: 'below beneath underneath underside',
+  middle: 'mid centre center central',
+  foot: 'feet',
+  calf: 'calves',
+  tooth: 'teeth',
+  knee: 'nee kne',
+  neck: 'nek',
+  wrist: 'rist',
+  thumb: 'thum',
+  heel: 'heal',
+  waist: 'waste',
+  thigh: 'thy',
+  knuckle: 'nuckle',
+  sciatica: 'siatica syatica cyatica psiatica',
+  coccyx: 'coxix cocyx coxyx cocsix',
+};
+
+/** One of a pair, so that the plural means both. Ten fingers or ribs may be on one side. */
+export const PAIRED_WORDS =
+  'temple shoulder blade arm forearm elbow wrist thumb hand palm buttock hip thigh leg knee kneecap shin calf ankle heel sole foot';
+
+/** These part one place from the next: "my back when I bend my knee". */
+export const JOINING_WORDS =
+  'and or but also plus with when while after if then to into down from since because';
+
+/** Never read as a slip for a body word, though many are one letter from one. */
+export const SMALL_WORDS = `a about ache ached aches again all along always am an are area around as at bad
+  badly band be been bend bending bit broke by can cant could day days did do does doing dont
+  during even ever feel feeling feels felt fell for get gets getting go goes going got had
+  hard has have having he hear heard heat heavy help her here him his hit hold hurt
+  hurting hurts i im in is it its ive just keep keeps kneel kneeling knelt last least lift
+  lifting like long lot lying me might month months more morning most move moving much muscle
+  my near need never next night now of off often on one only other our out over pain painful
+  pains part play playing problem pulled quite reach reaching really region run running
+  same she should sides sleep so some sometimes sore spin stairs stand standing start started
+  step steps still swollen than that the their there these they thing think this those
+  though time tired today too trouble turn turning twisted two up very walk walking was way
+  we week weeks were what where which will work worse worst would year years you your`;
+
+/** Phrases whose words would mislead one by one. They are rewritten in this order. */
+export const IDIOMS: [RegExp, string][] = [
+  [/\bpins (and |n )?ne\w*/g, 'tingling'],
+  [/\bon fire\b/g, 'burning'],
+  [/\b(left (and |or )?right|right (and |or )?left|l (and )?r)\b/g, 'both'],
+  [/\bright (now|away|here|there|after|through|down|up|across)\b/g, ''],
+  [/\bright (?=(in|on|at|between|under|behind|above|below) (the|my)\b)/g, ''],
+  [
+    /\b(all right|not right|left (me|it)|(left|right) handed|each (day|time|\w+ing|night))\b/g,
+    '',
+  ],
+  [/\b(not|no|isnt|never) (the |my |a |in |on |really )*\w+/g, ''],
+  [/\b(come|comes|came|coming|is|its|while|weeks|months|years) back\b(?! of)/g, ''],
+  [/\b(left|right) hand side\b/g, '$1'],
+  [/^(?:pain |in |on |my |the )*(left |right )?side( pain| hurts)? ?$/, '$1flank'],
+  [/\b(left|right) side\b/g, '$1'],
+  [/\bback (pain|ache|hurts|is)\b/g, 'backache'],
+  [/\bbottom of\b/g, 'lower'],
+  [/\bit band\b/g, 'itband'],
+  [/\ball over( my body)?$/g, 'allover'],
+  [/\b(cant|cannot) breathe?\b/g, 'breathless'],
+];

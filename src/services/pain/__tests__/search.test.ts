@@ -1,0 +1,140 @@
+import fc from 'fast-check';
+
+import { PLACE_TERMS } from '@/config/search/places';
+import { REGIONS } from '@/config/regions';
+import { REGION_CODES } from '@/types/region';
+
+import { PLACES, placeLabel, sidesOf } from '../places';
+import { searchPlaces } from '../search';
+
+const found = (query: string) =>
+  searchPlaces(query).matches.map((match) => Object.values(match).join(' '));
+
+describe('searching for a place', () => {
+  it.each([
+    ['left knee sharp', 'knee-front left sharp'],
+    ['tennis elbow', 'elbow-outer'],
+    ['LUMBAGO', 'lower-back'],
+    ['between my shoulder blades', 'upper-back centre'],
+    ['between my neck and shoulder', 'shoulder-top'],
+    ['pins and needles right hand', 'hand right tingling'],
+    ['NÉCK!!', 'neck'],
+    ['R. shoulder', 'shoulder right'],
+    ['outside of rt elbow', 'elbow-outer right'],
+    ['my knees', 'knee-front both'],
+    ["my knee's sore", 'knee-front'],
+    ['calves', 'calf both'],
+    ['left and right heel', 'heel both'],
+    ['fingers on my left hand', 'hand left'],
+    ['back of my left knee', 'knee-back left'],
+    ['upper left back', 'upper-back left'],
+    ['middle of my lower back', 'lower-back centre'],
+    ['knee hurts after a walk, on the inside', 'knee-inner'],
+    ['the pain in my knee came back', 'knee-front'],
+    ['my hip hurts right now', 'hip'],
+    ["it's not sharp, more of a dull hip pain", 'hip dull'],
+    ['a horrible pain in the bottom of my right foot since Christmas', 'heel right'],
+    ['left tailbone', 'tailbone'],
+    ['my left side', 'ribs left'],
+    ['my side', 'ribs'],
+    ['it hurts when I chew', 'jaw'],
+  ])('reads "%s"', (query, best) => {
+    expect(found(query)[0]).toBe(best);
+  });
+
+  it.each([
+    ['sholder', 'shoulder'],
+    ['lwoer back', 'lower-back'],
+    ['lowerback', 'lower-back'],
+    ['rigth ankel', 'ankle right'],
+    ['acheles tendon', 'achilles'],
+    ['heal pain', 'heel'],
+    ['kn', 'knee-front'],
+    ['should', 'shoulder'],
+    ['shoulder bl', 'shoulder-blade'],
+    ['tenn', 'elbow-outer'],
+  ])('forgives the misspelt or half-typed "%s"', (query, best) => {
+    expect(found(query)[0]).toBe(best);
+  });
+
+  it('offers every part of the knee, and the places of a condition with no side or type', () => {
+    expect(found('knee')).toEqual([
+      'knee-front',
+      'knee-inner',
+      'knee-outer',
+      'knee-back',
+    ]);
+    expect(found('sciatica')).toEqual(['lower-back', 'buttock', 'thigh-back', 'calf']);
+    expect(found('arthritis in my thumb')).toEqual(['thumb']);
+  });
+
+  it('keeps each side with its own place', () => {
+    expect(found('left hip right wrist')).toEqual(['hip left', 'wrist right']);
+  });
+
+  it('does not take everyday words for slips', () => {
+    expect(found('a hard time with my neck when I lift')).toEqual(['neck']);
+    expect(found('hip replacement')).toEqual(['hip']);
+    expect(searchPlaces('xyzzy')).toEqual({ matches: [] });
+  });
+
+  it.each([
+    ['my eye', /optician/],
+    ['toothache', /dentist/],
+    ['ears', /earache/],
+    ['genitals', /sexual health/],
+    ['heart attack', /emergency/],
+  ])('says whom to see for "%s"', (query, advice) => {
+    expect(searchPlaces(query)).toEqual({
+      matches: [],
+      note: { title: expect.any(String), body: expect.stringMatching(advice) },
+    });
+  });
+
+  it('finds each of more than 300 lay terms', () => {
+    const terms = PLACE_TERMS.flatMap((row) =>
+      row.terms.split(', ').map((term) => ({ term, regionCode: row.regions[0] }))
+    );
+    expect(terms.length).toBeGreaterThan(300);
+    expect(
+      terms.filter(
+        ({ term, regionCode }) => searchPlaces(term).matches[0]?.regionCode !== regionCode
+      )
+    ).toEqual([]);
+  });
+
+  it('finds every region and place by the name that the app gives it', () => {
+    expect(
+      REGION_CODES.filter(
+        (code) => searchPlaces(REGIONS[code].name).matches[0]?.regionCode !== code
+      )
+    ).toEqual([]);
+    expect(
+      PLACES.filter(
+        (place) =>
+          place.side !== 'centre' &&
+          !found(placeLabel(place)).includes(`${place.regionCode} ${place.side}`)
+      )
+    ).toEqual([]);
+  });
+
+  it('reads the start of a very long text', () => {
+    expect(found('My left wrist hurts dreadfully. '.repeat(5000))).toEqual([
+      'wrist left',
+    ]);
+  });
+
+  it('gives only valid sides, whatever is typed', () => {
+    const word = fc.oneof(
+      fc.string({ unit: 'binary' }),
+      fc.constantFrom('left', 'middle', 'both', 'crown', 'knees', 'back', 'constructor')
+    );
+    fc.assert(
+      fc.property(fc.array(word), (words) =>
+        searchPlaces(words.join(' ')).matches.every(
+          ({ regionCode, side }) => !side || sidesOf(regionCode).includes(side)
+        )
+      )
+    );
+  });
+});

@@ -1,0 +1,107 @@
+import { NOTE_TERMS, type SearchNote } from '@/config/search/notes';
+import type { PainType, RegionCode, Side } from '@/types/region';
+
+import { sidesOf } from '../places';
+import { lexicon } from './lexicon';
+import { mentionsIn, type Mention } from './mentions';
+import { completions, isUnknown, knownWords, typedWords, type Word } from './spelling';
+
+export interface PlaceMatch {
+  regionCode: RegionCode;
+  side?: Side;
+  painType?: PainType;
+}
+
+const MAX_WORDS = 80;
+/** Past this, the query is a story and its last word is hardly the point. */
+const MAX_WORDS_TO_COMPLETE = 8;
+const MAX_MATCHES = 12;
+
+/** Terms that the words only begin: "tennis", "lower". */
+function begunTerms(words: Word[]): Mention[] {
+  const { terms, termWords, joining } = lexicon();
+  const begun = words.filter(({ text }) => termWords.has(text) && !joining.has(text));
+  const rest = words.filter((word) => !begun.includes(word));
+  return terms
+    .filter((term) => term.place && begun.some(({ text }) => term.words[0] === text))
+    .slice(0, MAX_MATCHES)
+    .flatMap((term) =>
+      mentionsIn([...rest, ...term.words.map((text) => ({ text, pair: false }))])
+    );
+}
+
+/** Readings of a half-typed last word. Those that finish a longer term come first. */
+function completed(earlier: string[], start: string): Mention[] {
+  const { termWords } = lexicon();
+  const lastLength = (reading: Mention[]) =>
+    reading[reading.length - 1]?.term.words.length ?? 0;
+  // A letter or two is too little to state a side or a type.
+  const endings = completions(start).filter(
+    ({ text }) => start.length > 2 || termWords.has(text)
+  );
+  if (endings.length === 0) {
+    return [];
+  }
+  const before = knownWords(earlier);
+  const readings = endings
+    .map((word) => mentionsIn([...before, word]))
+    .sort((a, b) => lastLength(b) - lastLength(a))
+    .flat()
+    // A note speaks of doctors, so it waits until its word is nearly whole.
+    .filter(({ term }) => !term.note || (start.length > 3 && endings.length === 1));
+  return readings.length > 0 ? readings : begunTerms([...before, ...endings]);
+}
+
+function readQuery(query: string): Mention[] {
+  const typed = typedWords(query);
+  const words = knownWords(typed).slice(0, MAX_WORDS);
+  const whole = mentionsIn(words);
+  const last = typed[typed.length - 1];
+  const stillTyping =
+    last !== undefined &&
+    /[a-z]$/i.test(query) &&
+    words.length <= MAX_WORDS_TO_COMPLETE &&
+    (whole.length === 0 || isUnknown(last));
+  const guesses = stillTyping ? completed(typed.slice(0, -1), last) : [];
+  if (guesses.length > 0) {
+    return [...guesses, ...whole.filter(({ term }) => term.note)];
+  }
+  return whole.length > 0 ? whole : begunTerms(words);
+}
+
+/**
+ * The places that a person's words may mean, best first, with only what they stated filled in.
+ * An empty query finds nothing, but builds the index ahead of the first keystroke.
+ */
+export function searchPlaces(query: string): {
+  matches: PlaceMatch[];
+  note?: SearchNote;
+} {
+  const mentions = readQuery(query);
+  const named = mentions.filter(({ term }) => !term.vague);
+  const matches = new Map<string, PlaceMatch>();
+  for (const { term, side, painType } of named.length > 0 ? named : mentions) {
+    for (const regionCode of term.place?.regions ?? []) {
+      const stated = side && sidesOf(regionCode).includes(side) ? side : undefined;
+      const key = `${regionCode}:${stated}`;
+      if (!matches.has(key)) {
+        matches.set(key, {
+          regionCode,
+          ...(stated && { side: stated }),
+          ...(painType && { painType }),
+        });
+      }
+    }
+  }
+  const all = [...matches.values()];
+  // "The fingers of my left hand" names one place twice.
+  const fullest = all.filter(
+    ({ regionCode, side }) =>
+      side || !all.some((other) => other.regionCode === regionCode && other.side)
+  );
+  const note = NOTE_TERMS.find((row) => mentions.some(({ term }) => term.note === row));
+  return {
+    matches: fullest.slice(0, MAX_MATCHES),
+    ...(note && { note: { title: note.title, body: note.body } }),
+  };
+}

@@ -1,0 +1,92 @@
+import MiniSearch from 'minisearch';
+
+import { NOTE_TERMS } from '@/config/search/notes';
+import { CONDITION_TERMS, PLACE_TERMS, type PlaceTerms } from '@/config/search/places';
+import {
+  JOINING_WORDS,
+  PAIRED_WORDS,
+  SIDE_WORDS,
+  SMALL_WORDS,
+  SYNONYMS,
+  TYPE_WORDS,
+} from '@/config/search/words';
+import { keysOf, unique } from '@/utils/collections';
+
+export interface Term {
+  words: string[];
+  place?: PlaceTerms;
+  /** Counts only when no place is named. */
+  vague?: boolean;
+  note?: (typeof NOTE_TERMS)[number];
+}
+
+export const wordsIn = (text: string) => text.split(/\s+/).filter(Boolean);
+
+export const singular = (word: string) =>
+  word.length > 3 && /[^siu]s$/.test(word) ? word.slice(0, -1) : word;
+
+/** "Back of knee" and "knee, at the back" are one term. */
+export const termKey = (words: string[]) => [...words].sort().join(' ');
+
+const byWord = <K extends string>(table: Record<K, string>) =>
+  new Map(
+    keysOf(table).flatMap((key) =>
+      wordsIn(table[key]).map((word) => [singular(word), key] as const)
+    )
+  );
+
+function buildLexicon() {
+  const small = new Set(wordsIn(SMALL_WORDS));
+  const synonyms = byWord(SYNONYMS);
+  const sides = byWord(SIDE_WORDS);
+  const types = byWord(TYPE_WORDS);
+  const joining = new Set(wordsIn(JOINING_WORDS));
+
+  const termsIn = (list: string, meaning: Omit<Term, 'words'>): Term[] =>
+    list.split(',').map((term) => ({
+      ...meaning,
+      words: wordsIn(term.replace(/'s/g, ''))
+        .filter((word) => !small.has(word))
+        .map((word) => synonyms.get(word) ?? singular(word)),
+    }));
+  const terms = [
+    ...PLACE_TERMS.flatMap((place) => termsIn(place.terms, { place })),
+    ...CONDITION_TERMS.flatMap((place) => termsIn(place.terms, { place, vague: true })),
+    ...NOTE_TERMS.flatMap((note) => termsIn(note.terms, { note })),
+  ];
+
+  const termWords = new Set(terms.flatMap((term) => term.words));
+  const spellings = unique([
+    ...termWords,
+    ...synonyms.keys(),
+    ...sides.keys(),
+    ...types.keys(),
+  ]);
+  const index = new MiniSearch<{ id: number; word: string }>({ fields: ['word'] });
+  index.addAll(spellings.map((word, id) => ({ id, word })));
+
+  return {
+    terms,
+    termsByKey: new Map(terms.map((term) => [termKey(term.words), term])),
+    /** "lowerback", typed without its space. */
+    compounds: new Map(
+      terms
+        .filter(({ words }) => words.length === 2)
+        .map(({ words }) => [words.join(''), words])
+    ),
+    known: new Set([...spellings, ...joining]),
+    paired: new Set(wordsIn(PAIRED_WORDS)),
+    small,
+    joining,
+    synonyms,
+    sides,
+    types,
+    termWords,
+    index,
+  };
+}
+
+let built: ReturnType<typeof buildLexicon> | undefined;
+
+/** Built on first use, so that start-up does not pay for it. */
+export const lexicon = () => (built ??= buildLexicon());
