@@ -1,0 +1,160 @@
+import {
+  ALL_FOURS,
+  BRIDGE,
+  FACING_WALL,
+  HALF_KNEELING,
+  HAND,
+  HAND_UP,
+  ON_BACK,
+  ON_BACK_KNEES_BENT,
+  ON_FRONT,
+  ON_SIDE,
+  SEATED,
+  SEATED_ARMS_FREE,
+  STANDING,
+  STANDING_AT_CHAIR,
+} from '@/config/catalogue/demos/base';
+import type { Demo } from '@/types/demo';
+
+export const EXAMPLE_DEMOS: Record<string, Demo> = {
+  squat: { ...STANDING, poses: [{}, { hip: 60, knee: 85, lean: 35, shoulder: 115 }] },
+  'heel-raise': { ...STANDING_AT_CHAIR, poses: [{}, { ankle: -35 }] },
+  'sit-to-stand': {
+    ...STANDING,
+    chair: 'under',
+    set: { handR: 'shoulderL', handL: 'shoulderR' },
+    poses: [{ hip: 90, knee: 100, lean: 25 }, {}],
+  },
+  'wall-press-up': {
+    ...FACING_WALL,
+    keep: ['hand'],
+    poses: [{ pitch: 6 }, { pitch: 15 }],
+  },
+  'chin-tuck': { ...SEATED, zoom: 'head', poses: [{ chinTuck: -0.5 }, { chinTuck: 1 }] },
+  'neck-press': {
+    ...SEATED,
+    view: 'front',
+    zoom: 'upper',
+    set: { handR: 'temple' },
+    poses: [{}, { press: { templeR: 'right' } }],
+  },
+  'jaw-open': { ...SEATED, view: [65, 0], zoom: 'head', poses: [{}, { jaw: 1 }] },
+  'arm-raise': {
+    ...SEATED_ARMS_FREE,
+    view: 'three-quarter',
+    poses: [{}, { shoulderOutR: 150 }],
+  },
+  'wrist-bend': {
+    ...HAND,
+    set: { forearmR: -90 },
+    view: [0, 15],
+    poses: [{ wristR: 55 }, { wristR: -55 }],
+  },
+  'tendon-glide': {
+    ...HAND_UP,
+    view: [45, 0],
+    loop: 'round',
+    poses: [
+      { spread: 15 },
+      { fingers: 95, fingertips: 70 },
+      { knuckles: 85, fingers: 100, fingertips: 60 },
+      { pinch: 2 },
+    ],
+  },
+  'wrist-stretch': {
+    ...STANDING,
+    zoom: 'upper',
+    set: {
+      shoulderR: 75,
+      elbowR: 0,
+      shoulderAcrossR: 25,
+      forearmR: -90,
+      shoulderL: 50,
+      handL: 'fingersR',
+    },
+    poses: [{ wristR: -20 }, { wristR: -75 }],
+  },
+  bridge: { ...BRIDGE, poses: [{}, { hip: 0, knee: 100 }] },
+  'knee-hug': {
+    ...ON_BACK_KNEES_BENT,
+    poses: [{}, { footR: 'free', hipR: 125, kneeR: 125, hand: 'shinR', shoulder: 40 }],
+  },
+  'leg-raise': { ...ON_BACK, poses: [{}, { hipR: 50, ankleR: 10 }] },
+  'cat-cow': {
+    ...ALL_FOURS,
+    poses: [
+      { pelvisTilt: 10, lean: 20, lowBack: -22, upperBack: -18, neck: -25 },
+      { pelvisTilt: -10, lean: -30, lowBack: 30, upperBack: 35, neck: 30 },
+    ],
+  },
+  'bird-dog': {
+    ...ALL_FOURS,
+    poses: [{}, { handL: 'free', shoulderL: 170, hipR: -8, kneeR: 0 }],
+  },
+  clam: {
+    ...ON_SIDE,
+    view: [-30, 20],
+    set: { hip: 45, knee: 90 },
+    poses: [{}, { kneeOutR: 55 }],
+  },
+  'press-up': {
+    ...ON_FRONT,
+    keep: ['hand'],
+    set: { hand: 'floor', shoulder: -20, elbow: 140 },
+    poses: [{}, { lean: -10, lowBack: -30, upperBack: -15 }],
+  },
+  plank: {
+    ...ON_FRONT,
+    rest: ['elbows', 'feet'],
+    work: ['waist', 'pelvis'],
+    set: { shoulder: 80, elbow: 90, ankle: 0, hip: 5 },
+    poses: [{ belly: 0.3 }, {}],
+  },
+  'hip-flexor': {
+    ...HALF_KNEELING,
+    poses: [{}, { hipR: -22, kneeR: 70, pelvisTilt: -10 }],
+  },
+  lunge: {
+    ...STANDING,
+    rest: ['footR'],
+    keep: ['footL'],
+    set: { hand: 'hip', footL: 'floor' },
+    poses: [
+      { hipR: 25, kneeR: 10, hipL: -22, ankleL: -15 },
+      { hipR: 60, kneeR: 65, ankleL: -30 },
+    ],
+  },
+  'toe-lift': {
+    ...SEATED,
+    zoom: 'foot',
+    view: [35, 20],
+    poses: [{ toes: -40 }, { bigToeR: 45 }],
+  },
+  'belly-breath': {
+    ...ON_BACK_KNEES_BENT,
+    zoom: 'trunk',
+    set: { handR: 'belly', handL: 'chest' },
+    poses: [{}, { belly: 1, hold: 1.5 }],
+  },
+  'side-bend': {
+    ...STANDING,
+    view: 'front',
+    set: { handL: 'hip', hipOut: 6 },
+    poses: [{}, { sideBend: -30, shoulderOutR: 165, elbowR: 25 }],
+  },
+  'knee-roll': {
+    ...ON_BACK_KNEES_BENT,
+    view: [65, 30],
+    set: { shoulderOut: 70, hand: 'free' },
+    poses: [
+      { kneeOutR: 45, kneeOutL: -45 },
+      { kneeOutR: -45, kneeOutL: 45 },
+    ],
+  },
+  'hands-behind-head': {
+    ...SEATED,
+    view: 'three-quarter',
+    set: { hand: 'headBack' },
+    poses: [{}, { twist: 40 }],
+  },
+};
