@@ -1,0 +1,15 @@
+export const APP_NAME = 'Pain Exercise Therapy';
+
+export const MESSAGES = {
+  safetyNotice:
+    'This app is no substitute for a doctor, and it makes no diagnosis. If your pain is sudden and severe, or you feel very unwell, get medical help now.',
+  regionLimit: 'Maximum three regions; remove one first',
+  saveFailed:
+    'That could not be saved. What you entered is still here. Check that your device has free space, then try again.',
+  readFailed: 'Your data could not be read just now. Nothing was deleted.',
+  newerData:
+    'Your data was saved by a newer version of the app. Update the app to open it. Nothing was deleted.',
+  otherTab: 'The app is open in another tab. Close that tab, then try again here.',
+  signInFailed:
+    'We could not sign you in. Check your internet connection, then try again.',
+} as const;

@@ -1,0 +1,1 @@
+export { createTestBilling as createBilling } from './testBilling';

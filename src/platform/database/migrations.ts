@@ -1,0 +1,9 @@
+import { PAIN_TABLES } from './tables/pain';
+import { PREVENTION_TABLES } from './tables/prevention';
+import { PROGRAMME_TABLES } from './tables/programme';
+import { USER_TABLES } from './tables/user';
+import type { Migrations } from './types';
+
+export const ACCOUNT_MIGRATIONS: Migrations = [
+  [...USER_TABLES, ...PAIN_TABLES, ...PROGRAMME_TABLES, ...PREVENTION_TABLES],
+];

@@ -1,0 +1,1 @@
+export const removeReports = async () => undefined;

@@ -1,0 +1,21 @@
+import { GoogleSignin } from '@react-native-google-signin/google-signin';
+
+import settings from '../settings.json';
+import type { IdentityProvider } from './types';
+
+export const identity: IdentityProvider = {
+  async getIdToken({ googleClientId }) {
+    // Required here so that Metro leaves the module out of a release build.
+    if (__DEV__ && !googleClientId) {
+      return (require('./local') as typeof import('./local')).localIdToken();
+    }
+    GoogleSignin.configure({
+      webClientId: googleClientId,
+      iosClientId: settings.googleIosClientId,
+    });
+    await GoogleSignin.hasPlayServices();
+    const response = await GoogleSignin.signIn();
+    return response.type === 'success' ? response.data.idToken : null;
+  },
+  forget: () => GoogleSignin.signOut(),
+};

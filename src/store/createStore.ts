@@ -1,0 +1,40 @@
+import { configureStore } from '@reduxjs/toolkit';
+import { persistReducer, persistStore } from 'redux-persist';
+
+import { rootReducer } from './reducer';
+import type { Extra } from './types';
+
+/** Preferences and drafts are kept by redux-persist. Thunks save everything else. */
+export async function createStore(extra: Extra) {
+  // Read here, as redux-persist answers a failed read by overwriting what was stored.
+  const stored = await extra.secrets.get('drafts');
+  const storage = {
+    getItem: async () => stored,
+    setItem: (_: string, value: string) => extra.secrets.set('drafts', value),
+    removeItem: () => extra.secrets.remove('drafts'),
+  };
+  const store = configureStore({
+    reducer: persistReducer(
+      {
+        key: 'drafts',
+        version: 1,
+        storage,
+        timeout: 0,
+        whitelist: ['drafts', 'preferences'],
+      },
+      rootReducer
+    ),
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument: extra },
+        serializableCheck: false,
+        immutableCheck: false,
+      }),
+    // The browser extension would show health data to whoever has it installed.
+    devTools: false,
+  });
+  const persistor = await new Promise<ReturnType<typeof persistStore>>((resolve) => {
+    const created = persistStore(store, null, () => resolve(created));
+  });
+  return { store, persistor };
+}

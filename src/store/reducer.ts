@@ -1,0 +1,17 @@
+import { combineReducers } from '@reduxjs/toolkit';
+
+import { accountReducer } from './slices/account';
+import { draftsReducer } from './slices/drafts';
+import { healthReducer } from './slices/health';
+import { painReducer } from './slices/pain';
+import { preferencesReducer } from './slices/preferences';
+import { programmeReducer } from './slices/programme';
+
+export const rootReducer = combineReducers({
+  account: accountReducer,
+  drafts: draftsReducer,
+  health: healthReducer,
+  pain: painReducer,
+  preferences: preferencesReducer,
+  programme: programmeReducer,
+});

@@ -1,0 +1,5 @@
+import type { AppThunk, RootState } from '../types';
+
+export const healthReducer = (state = {}) => state;
+export const loadHealth = (): AppThunk => async () => undefined;
+export const selectQuestionnaireDone = (_: RootState) => true;

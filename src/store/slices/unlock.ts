@@ -1,0 +1,47 @@
+import type { Product, PurchaseResult } from '@/platform/billing/types';
+import { withTimeout } from '@/utils/timeout';
+
+import type { AppThunk } from '../types';
+import { selectUnlocked, updateUser } from './account';
+
+const STORE_TIMEOUT_MS = 15_000;
+
+// The user's record keeps the store's last answer, so a bought unlock works offline.
+const keepUnlock =
+  (unlocked: boolean): AppThunk<boolean> =>
+  async (dispatch, getState) => {
+    if (unlocked !== selectUnlocked(getState())) {
+      await dispatch(updateUser({ unlocked }));
+    }
+    return unlocked;
+  };
+
+/** Picks up a refund, or a pending purchase that has gone through. */
+export const refreshUnlock =
+  (): AppThunk<boolean> =>
+  async (dispatch, _, { billing }) =>
+    dispatch(keepUnlock(await billing.isUnlocked()));
+
+export const fetchProducts =
+  (): AppThunk<Product[]> =>
+  (_, __, { billing }) =>
+    withTimeout(billing.getProducts(), STORE_TIMEOUT_MS);
+
+/** It has no time limit, as the person is in the store's own sheet. */
+export const purchaseUnlock =
+  (id: string): AppThunk<PurchaseResult> =>
+  async (dispatch, _, { billing }) => {
+    const result = await billing.purchase(id);
+    if (result === 'unlocked') {
+      await dispatch(keepUnlock(true));
+    }
+    return result;
+  };
+
+export const restoreUnlock =
+  (): AppThunk<boolean> =>
+  (dispatch, _, { billing }) =>
+    withTimeout(
+      billing.restore().then((unlocked) => dispatch(keepUnlock(unlocked))),
+      STORE_TIMEOUT_MS
+    );
