@@ -1,0 +1,55 @@
+import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+
+import { GRADIENT } from '@/constants/colours';
+import { TEXT_SCALE, TYPE, useColours } from '@/theme';
+
+import { useOnGradient } from './ground';
+
+type Variant = keyof typeof TYPE;
+
+interface Props extends TextProps {
+  variant?: Variant;
+  tone?: 'text' | 'secondary' | 'brand' | 'go' | 'info' | 'danger' | 'caution';
+  /** For text on a tint or a fill. */
+  colour?: string;
+  centred?: boolean;
+  /** Makes it a heading of that level. A screen's title is level 1. */
+  heading?: 1 | 2 | 3;
+}
+
+// Large type grows less, or one word would no longer fit a small phone.
+const LARGEST_SIZE = 36;
+const growthOf = (variant: Variant) => Math.max(1, LARGEST_SIZE / TYPE[variant].fontSize);
+
+export function textStyle(variant: Variant): TextStyle {
+  const type = TYPE[variant];
+  const scale = Math.min(TEXT_SCALE, growthOf(variant));
+  return {
+    ...type,
+    fontSize: type.fontSize * scale,
+    lineHeight: type.lineHeight * scale,
+  };
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'text',
+  colour,
+  centred,
+  heading,
+  style,
+  ...props
+}: Props) {
+  const colours = useColours();
+  const ink = useOnGradient() ? GRADIENT.ink : colours[tone];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={growthOf(variant)}
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      {...props}
+      style={[textStyle(variant), { color: colour ?? ink }, centred && CENTRED, style]}
+    />
+  );
+}
+
+const CENTRED: TextStyle = { textAlign: 'center' };

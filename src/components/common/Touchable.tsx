@@ -1,0 +1,66 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { useHaptics } from '@/hooks/useHaptics';
+import type { Haptic } from '@/platform/haptics';
+import { SIZE } from '@/theme';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress(): void;
+  haptic?: Haptic;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Every control's base: large enough for a thumb, and it shows that it was pressed. */
+export function Touchable({
+  onPress,
+  haptic,
+  style,
+  role = 'button',
+  ...props
+}: TouchableProps) {
+  const playHaptic = useHaptics();
+
+  function press() {
+    if (haptic) {
+      playHaptic(haptic);
+    }
+    onPress();
+  }
+
+  // A browser presses only real buttons with the space bar.
+  const spaceBar = role !== 'button' && {
+    onKeyDown(event: { nativeEvent: { key: string }; preventDefault(): void }) {
+      if (event.nativeEvent.key === ' ' && !props.disabled) {
+        event.preventDefault();
+        press();
+      }
+    },
+  };
+
+  return (
+    <Pressable
+      role={role}
+      onPress={press}
+      {...spaceBar}
+      {...props}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        props.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: SIZE.target, minWidth: SIZE.target },
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.5 },
+});

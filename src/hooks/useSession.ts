@@ -1,0 +1,29 @@
+import { createContext, useContext, useEffect } from 'react';
+
+import { holdsChanged } from '@/store/slices/account';
+
+import { useAppDispatch } from './store';
+
+interface SessionControls {
+  signOut(): Promise<void>;
+  deleteAllData(): Promise<void>;
+}
+
+export const SessionContext = createContext<SessionControls | null>(null);
+
+export function useSession() {
+  const controls = useContext(SessionContext);
+  if (!controls) {
+    throw new Error('Nobody is signed in');
+  }
+  return controls;
+}
+
+/** While the calling screen is open, a 401 waits instead of returning to Welcome. */
+export function useHoldSession() {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    dispatch(holdsChanged(1));
+    return () => void dispatch(holdsChanged(-1));
+  }, [dispatch]);
+}
