@@ -1,0 +1,17 @@
+require('react-native-gesture-handler/jestSetup');
+require('@shopify/flash-list/jestSetup');
+
+const { configure } = require('@testing-library/react-native');
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default
+);
+jest.mock('@/platform/backendUrl', () => ({
+  backendUrl: () => require('./device').device.backendUrl,
+}));
+
+// Node's own client reaches the real backend; the preset's XMLHttpRequest does not.
+jest.mock('axios', () => jest.requireActual('../node_modules/axios/dist/node/axios.cjs'));
+
+configure({ asyncUtilTimeout: 15_000 });

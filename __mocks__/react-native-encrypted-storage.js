@@ -1,0 +1,19 @@
+const { device } = require('../test/device');
+
+module.exports = {
+  async getItem(key) {
+    device.beforeRead(key);
+    return device.keychain.get(key);
+  },
+  async setItem(key, value) {
+    device.beforeWrite(key);
+    device.keychain.set(key, value);
+  },
+  async removeItem(key) {
+    device.beforeWrite(key);
+    if (!device.keychain.delete(key)) {
+      throw new Error('As on iOS, a missing key cannot be removed');
+    }
+  },
+  clear: async () => device.keychain.clear(),
+};

@@ -1,0 +1,51 @@
+import type { StaticParamList } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { AnswersScreen } from '@/screens/AnswersScreen';
+import { CauseQuestionsScreen } from '@/screens/CauseQuestionsScreen';
+import { CheckInScreen } from '@/screens/CheckInScreen';
+import { CompareScreen } from '@/screens/CompareScreen';
+import { DoctorScreen } from '@/screens/DoctorScreen';
+import { FeedbackScreen } from '@/screens/FeedbackScreen';
+import { HistoryScreen } from '@/screens/HistoryScreen';
+import { MeasuresScreen } from '@/screens/MeasuresScreen';
+import { PainMapScreen } from '@/screens/PainMapScreen';
+import { PlayerScreen } from '@/screens/PlayerScreen';
+import { PreviewScreen } from '@/screens/PreviewScreen';
+import { PrivacyScreen } from '@/screens/PrivacyScreen';
+import { QuestionnaireScreen } from '@/screens/QuestionnaireScreen';
+import { ReportScreen } from '@/screens/ReportScreen';
+import { SettingsScreen } from '@/screens/SettingsScreen';
+import { UnlockScreen } from '@/screens/UnlockScreen';
+
+import { Tabs } from './Tabs';
+
+/** Each screen declares its own params, with `StaticScreenProps`. */
+export const RootStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  screens: {
+    Tabs,
+    Answers: AnswersScreen,
+    CauseQuestions: CauseQuestionsScreen,
+    CheckIn: CheckInScreen,
+    Compare: CompareScreen,
+    Doctor: DoctorScreen,
+    Feedback: FeedbackScreen,
+    History: HistoryScreen,
+    Measures: MeasuresScreen,
+    PainMap: PainMapScreen,
+    Player: PlayerScreen,
+    Preview: PreviewScreen,
+    Privacy: PrivacyScreen,
+    Questionnaire: QuestionnaireScreen,
+    Report: ReportScreen,
+    Settings: SettingsScreen,
+    Unlock: UnlockScreen,
+  },
+});
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StaticParamList<typeof RootStack> {}
+  }
+}

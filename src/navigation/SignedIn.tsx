@@ -1,0 +1,71 @@
+import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
+import { AppState } from 'react-native';
+import { Provider } from 'react-redux';
+
+import { APP_NAME } from '@/constants/messages';
+import { useAppSelector } from '@/hooks/store';
+import { SessionContext, useSession } from '@/hooks/useSession';
+import type { Session } from '@/store/session';
+import { selectMustSignOut } from '@/store/slices/account';
+import { selectQuestionnaireDone } from '@/store/slices/health';
+import { refreshUnlock } from '@/store/slices/unlock';
+import { useColours } from '@/theme';
+
+import { RootStack } from './RootStack';
+
+const Navigation = createStaticNavigation(RootStack);
+const DOCUMENT_TITLE = { formatter: () => APP_NAME };
+
+function Routes() {
+  const { page } = useColours();
+  const { signOut } = useSession();
+  const mustSignOut = useAppSelector(selectMustSignOut);
+  const [first] = useState(
+    useAppSelector(selectQuestionnaireDone) ? 'Tabs' : 'Questionnaire'
+  );
+
+  useEffect(() => {
+    if (mustSignOut) {
+      void signOut();
+    }
+  }, [mustSignOut, signOut]);
+
+  return (
+    <Navigation
+      initialState={{ routes: [{ name: first }] }}
+      documentTitle={DOCUMENT_TITLE}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
+    />
+  );
+}
+
+export function SignedIn({ session, onEnd }: { session: Session; onEnd(): void }) {
+  const controls = useMemo(
+    () => ({
+      signOut: () => session.signOut().then(onEnd),
+      deleteAllData: () => session.deleteAllData().then(onEnd),
+    }),
+    [session, onEnd]
+  );
+
+  useEffect(() => {
+    // Offline, both fail and the app carries on with what it has.
+    const refresh = () =>
+      Promise.allSettled([session.renewToken(), session.store.dispatch(refreshUnlock())]);
+    void refresh();
+    const listener = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && refresh()
+    );
+    return () => listener.remove();
+  }, [session]);
+
+  return (
+    <Provider store={session.store}>
+      <SessionContext value={controls}>
+        <Routes />
+      </SessionContext>
+    </Provider>
+  );
+}

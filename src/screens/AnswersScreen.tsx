@@ -1,0 +1,5 @@
+import { Screen } from '@/components/common';
+
+export function AnswersScreen() {
+  return <Screen title="Answers">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@/components/common';
+
+export function DoctorScreen() {
+  return <Screen title="Doctor">{null}</Screen>;
+}

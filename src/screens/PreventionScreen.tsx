@@ -1,0 +1,5 @@
+import { Screen } from '@/components/common';
+
+export function PreventionScreen() {
+  return <Screen title="Prevention">{null}</Screen>;
+}

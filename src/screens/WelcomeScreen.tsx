@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, Card, CheckRow, Notice, Screen, Stack, Text } from '@/components/common';
+import { AppMark } from '@/components/common/AppMark';
+import { APP_NAME, MESSAGES } from '@/constants/messages';
+import { useAction } from '@/hooks/useAction';
+import { useLoad } from '@/hooks/useLoad';
+import { fetchServerConfig } from '@/platform/backend';
+import { signIn } from '@/store/session';
+import { SPACE } from '@/theme';
+
+export function WelcomeScreen({ onSignedIn }: { onSignedIn(): void }) {
+  const [agreed, setAgreed] = useState(false);
+  const [reminded, setReminded] = useState(false);
+  const { run, busy, error } = useAction(MESSAGES.signInFailed);
+  const config = useLoad(fetchServerConfig).data;
+
+  function proceed() {
+    setReminded(!agreed);
+    if (agreed) {
+      void run(async () => (await signIn()) && onSignedIn());
+    }
+  }
+
+  return (
+    <Screen
+      look="guided"
+      footer={
+        <>
+          <Notice>{reminded && !agreed && 'Please tick the box first.'}</Notice>
+          <Notice tint="danger" action={{ label: 'Try again', onPress: proceed }}>
+            {error}
+          </Notice>
+          <Button
+            label="Continue with Google"
+            icon="google"
+            busy={busy}
+            onPress={proceed}
+          />
+        </>
+      }
+    >
+      <Stack gap="s" style={styles.brand}>
+        <AppMark />
+        <Text variant="choice" heading={1} centred>
+          {APP_NAME}
+        </Text>
+        <Text variant="large" centred>
+          Show where it hurts. Learn what to do next.
+        </Text>
+      </Stack>
+      <Card
+        strip={{
+          tint: 'caution',
+          icon: 'shield-alert-outline',
+          label: 'Before you start',
+        }}
+      >
+        <Text>{MESSAGES.safetyNotice}</Text>
+        <CheckRow
+          label="I am 18 or older, and I agree"
+          description="My health answers may be kept on this device to guide my exercises."
+          checked={agreed}
+          onChange={setAgreed}
+        />
+      </Card>
+      {config?.mode === 'local' && (
+        <Text variant="caption" centred>
+          This is a local run. The button signs you in to a test account, with no Google
+          account.
+        </Text>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: SPACE.l,
+  },
+});

@@ -1,0 +1,49 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  backend,
+  device,
+  launch,
+  press,
+  relaunch,
+  signedInStore,
+} from '../../../test/app';
+
+const CONTINUE = 'Continue with Google';
+const signedIn = () =>
+  screen.findByRole('heading', { name: /^(?!Pain Exercise Therapy)/ });
+
+test('asks for the tick, signs in, and stays signed in with the backend down', async () => {
+  launch();
+  await press(CONTINUE);
+  expect(screen.getByText('Please tick the box first.')).toBeOnTheScreen();
+
+  await press(/18 or older/, 'checkbox');
+  await press(CONTINUE);
+  await signedIn();
+  expect(JSON.parse(device.keychain.get('credentials')).authSubject).not.toContain('@');
+
+  backend.intercept = (request) => request.destroy();
+  await relaunch();
+  await signedIn();
+});
+
+test('a first sign-in with no backend offers to try again', async () => {
+  backend.intercept = (request) => request.destroy();
+  launch();
+  await press(/18 or older/, 'checkbox');
+  await press(CONTINUE);
+  expect(await screen.findByText(/could not sign you in/)).toBeOnTheScreen();
+
+  backend.intercept = undefined;
+  await press('Try again');
+  await signedIn();
+});
+
+test('a reinstall wipes what the iOS keychain kept, and shows Welcome', async () => {
+  await signedInStore({ unlocked: true });
+  device.disk.clear();
+  launch();
+  expect(await screen.findByRole('button', { name: CONTINUE })).toBeOnTheScreen();
+  expect(device.keychain.size).toBe(0);
+});

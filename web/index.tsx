@@ -1,0 +1,7 @@
+import './noEval';
+
+import { createRoot } from 'react-dom/client';
+
+import { App } from '@/App';
+
+createRoot(document.getElementById('root') as HTMLElement).render(<App />);
