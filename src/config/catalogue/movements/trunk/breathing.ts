@@ -150,7 +150,7 @@ export const BREATHING_MOVEMENTS: Movement[] = [
         eachSide: false,
         contraRegions: ['shoulder'],
         steps: [
-          'Face a wall and rest your forearms on it at chest height.',
+          'Face a wall and rest your forearms on it, with your elbows at chest height.',
           'Breathe in through your nose and let your back widen and round a little.',
           'Breathe out slowly and let your back settle.',
         ],

@@ -33,7 +33,7 @@ export const BUTTOCK_MOVEMENTS: Movement[] = [
         levels: [1, 2, 3, 4, 5],
         eachSide: false,
         steps: [
-          'Stand tall facing a wall, with your fingertips on it.',
+          'Stand tall facing a wall, with your hands resting on it.',
           'Squeeze your buttocks together, without leaning back.',
           'Hold while you breathe, then let go fully.',
         ],

@@ -119,13 +119,12 @@ export const CHEST_MOVEMENTS: Movement[] = [
       },
       {
         key: 'standing',
-        title: 'Standing palm press with arms forward',
+        title: 'Standing palm press',
         position: 'standing',
         levels: [1, 2, 3, 4, 5],
         eachSide: false,
-        contraRegions: ['shoulder'],
         steps: [
-          'Stand with your back against a wall and your palms together, a little way in front of your chest.',
+          'Stand with your back against a wall and your palms together in front of your chest.',
           'Press your palms together with about half your strength.',
           'Hold while you breathe, then let go.',
         ],

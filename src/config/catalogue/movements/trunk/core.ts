@@ -169,7 +169,7 @@ export const CORE_MOVEMENTS: Movement[] = [
         tags: ['deep-spinal-bend', 'long-lying-back'],
         contraRegions: ['neck', 'neck-front', 'head-back', 'ribs'],
         steps: [
-          'Lie on your back with one knee bent and your hands by your lower back.',
+          'Lie on your back with one knee bent and your hands on your hips.',
           'Lift your head and shoulders just off the floor, as one piece.',
           'Lower them slowly.',
         ],

@@ -123,7 +123,7 @@ export const LOWER_BACK_MOVEMENTS: Movement[] = [
         eachSide: false,
         contraRegions: ['shoulder', 'abdomen'],
         steps: [
-          'Lie on your front with your forearms on the floor beside your chest.',
+          'Lie on your front with your forearms on the floor, hands beside your head.',
           'Press through your forearms to lift your chest, leaving your hips down.',
           'Lower yourself slowly.',
         ],
@@ -184,7 +184,7 @@ export const LOWER_BACK_MOVEMENTS: Movement[] = [
         tags: ['deep-spinal-bend'],
         contraRegions: ['hip', 'mid-back', 'abdomen'],
         steps: [
-          'Sit with your feet wide and your hands on your knees.',
+          'Sit with your feet wide and your hands on your thighs.',
           'Nod your head and curl forward, sliding your hands down your shins.',
           'Uncurl slowly, bringing your head up last.',
         ],

@@ -116,8 +116,8 @@ export const PELVIS_MOVEMENTS: Movement[] = [
         tags: ['long-lying-back'],
         steps: [
           'Lie on your back with your knees bent and your feet flat.',
+          'Tip your pelvis towards your feet, leaving a small gap under your lower back.',
           'Tighten your belly and press your lower back gently into the floor.',
-          'Let go and tip your pelvis the other way, leaving a small gap under your back.',
         ],
       },
     ],
@@ -178,7 +178,7 @@ export const PELVIS_MOVEMENTS: Movement[] = [
         levels: [1, 2, 3, 4, 5],
         eachSide: true,
         steps: [
-          'Sit near the front of a chair with your hands on your knees.',
+          'Sit near the front of a chair with your hands on your thighs.',
           'Lean a little forward, then circle your body to one side, back and round.',
           'Let your weight roll around your sitting bones.',
           'Circle the other way for the second side.',
@@ -212,16 +212,15 @@ export const PELVIS_MOVEMENTS: Movement[] = [
     variations: [
       {
         key: 'chair',
-        title: 'Rock back with hands on a chair',
+        title: 'Rock back behind a chair',
         position: 'standing',
         levels: [1, 2, 3, 4, 5],
         eachSide: false,
-        contraRegions: ['wrist'],
         steps: [
-          'Put a firm chair against a wall, face it and rest your hands on the seat.',
+          'Stand behind a firm chair that will not slide, and hold its back.',
           'Bend your knees a little and keep your back long.',
           'Ease your hips backwards, away from the chair.',
-          'Rock forward until your shoulders are over your hands.',
+          'Rock forward until you are upright again.',
         ],
       },
       {

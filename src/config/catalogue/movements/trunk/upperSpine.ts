@@ -181,7 +181,7 @@ export const UPPER_SPINE_MOVEMENTS: Movement[] = [
         levels: [1, 2, 3, 4, 5],
         eachSide: true,
         steps: [
-          'Sit leaning a little forward, with one hand on the knee of the same side.',
+          'Sit leaning a little forward, with one hand resting on the knee below it.',
           'Slide your other hand through the gap under that arm, letting your chest turn.',
           'Draw the hand back and turn to face the front.',
         ],
@@ -234,8 +234,8 @@ export const UPPER_SPINE_MOVEMENTS: Movement[] = [
         eachSide: false,
         steps: [
           'Sit near the front of a chair with your hands on your knees.',
-          'Breathe out, round your back a little and look down.',
           'Breathe in, lift your chest and let your back arch gently.',
+          'Breathe out, round your back a little and look down.',
         ],
       },
       {
@@ -248,8 +248,8 @@ export const UPPER_SPINE_MOVEMENTS: Movement[] = [
         contraRegions: ['knee-front'],
         steps: [
           'Stand with your knees bent and lean forward with your hands on your thighs.',
-          'Breathe out and round your back gently upwards.',
           'Breathe in, lift your chest and let your back dip.',
+          'Breathe out and round your back gently upwards.',
         ],
       },
       {
@@ -262,8 +262,8 @@ export const UPPER_SPINE_MOVEMENTS: Movement[] = [
         contraRegions: ON_ALL_FOURS,
         steps: [
           'Kneel on all fours, with hands under shoulders and knees under hips.',
-          'Breathe out, round your back up and let your head drop.',
           'Breathe in, let your belly sink and look a little forward.',
+          'Breathe out, round your back up and let your head drop.',
         ],
       },
     ],
@@ -347,7 +347,7 @@ export const UPPER_SPINE_MOVEMENTS: Movement[] = [
   },
   {
     number: 78,
-    id: 'upper-back-hug',
+    id: 'upper-back-stretch',
     kind: 'stretch',
     works: ['upper-back', 'mid-back'],
     helps: ['shoulder-blade', 'ribs', 'shoulder-top'],
@@ -363,7 +363,7 @@ export const UPPER_SPINE_MOVEMENTS: Movement[] = [
         levels: [1, 2, 3, 4, 5],
         eachSide: false,
         steps: [
-          'Sit tall and wrap your arms around yourself, with your hands on your upper arms.',
+          'Sit tall and wrap your arms around yourself, with each hand on the opposite shoulder.',
           'Let your shoulder blades slide apart and nod your head a little.',
           'Hold, breathing into your upper back.',
           'Let go and sit tall.',
