@@ -36,7 +36,8 @@ export const ARM_NERVE_MOVEMENTS: Movement[] = [
         eachSide: true,
         tags: ['nerve-tension'],
         steps: [
-          'Sit with one arm a little out to the side, elbow bent and wrist tipped back, as if carrying a tray.',
+          'Sit with one arm a little out to the side, elbow bent and palm towards your shoulder.',
+          'Tip your hand back at the wrist, away from you.',
           'Straighten your elbow and let your wrist curl forward.',
           'Bend your elbow and tip your wrist back again, in one smooth flow.',
         ],

@@ -253,7 +253,7 @@ export const NECK_MOVEMENTS: Movement[] = [
         levels: [1, 2, 3, 4, 5],
         eachSide: false,
         steps: [
-          'Sit tall and put both palms on your forehead, elbows pointing down.',
+          'Sit tall and put both palms on your forehead, elbows in front of you.',
           'Tuck your chin in a little.',
           'Press your head lightly into your hands and hold it still.',
           'Ease off slowly.',
