@@ -4,6 +4,7 @@ export { Card } from './Card';
 export { CheckRow } from './CheckRow';
 export { ChoiceCard } from './ChoiceCard';
 export { Dialog } from './Dialog';
+export { DrawingView } from './DrawingView';
 export { EmptyState } from './EmptyState';
 export { Group, Row } from './Group';
 export { Icon, type IconName } from './Icon';

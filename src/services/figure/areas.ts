@@ -1,0 +1,73 @@
+import figure from '@/config/body-figure.json';
+import type { Box, Point } from '@/types/drawing';
+import type { BodyView } from '@/types/figure';
+import { regionCodeSchema, type Place } from '@/types/region';
+
+import { samePlace, sitesOf } from '../pain/places';
+import { boundsOf } from './geometry';
+
+export const VIEWS: readonly BodyView[] = ['front', 'back'];
+
+/** The midline is x = 0. */
+export const FIGURE_BOX: Box = [-225, 0, 450, 890];
+
+/** One site as it is drawn on one view. */
+export interface Area {
+  site: Place;
+  points: Point[];
+  bounds: Box;
+  /** The point deepest inside it. */
+  anchor: Point;
+  path: string;
+}
+
+export const otherView = (view: BodyView): BodyView =>
+  view === 'front' ? 'back' : 'front';
+
+/** Facing us, the person's left is on our right. */
+export const sideAt = (view: BodyView, x: number) =>
+  x > 0 === (view === 'front') ? 'left' : 'right';
+
+function readAreas(view: BodyView) {
+  return figure.views[view].areas.flatMap(
+    ({ region, mirrored, anchor: [anchorX = 0, anchorY = 0], path }) => {
+      const corners = path
+        .slice(1, -1)
+        .split('L')
+        .map((corner) => corner.split(' ').map(Number));
+      return (mirrored ? [1, -1] : [1]).map((sign): Area => {
+        const points = corners.map(([x = 0, y = 0]): Point => [x * sign, y]);
+        return {
+          site: {
+            regionCode: regionCodeSchema.parse(region),
+            side: mirrored ? sideAt(view, sign) : 'centre',
+          },
+          points,
+          bounds: boundsOf(points),
+          anchor: [anchorX * sign, anchorY],
+          path: `M${points.map(([x, y]) => `${x} ${y}`).join('L')}Z`,
+        };
+      });
+    }
+  );
+}
+
+const read: Partial<Record<BodyView, Area[]>> = {};
+
+export const areasOn = (view: BodyView) => (read[view] ??= readAreas(view));
+
+/** None when the place is on the other view, and two for both sides. */
+export const areasOf = (view: BodyView, place: Place) =>
+  sitesOf(place).flatMap((site) =>
+    areasOn(view).filter((area) => samePlace(area.site, site))
+  );
+
+export const showsOn = (view: BodyView, place: Place) => areasOf(view, place).length > 0;
+
+/** The view that shows most of the places. */
+export function bestView(places: readonly Place[], preferred: BodyView = 'front') {
+  const shown = (view: BodyView) => places.filter((place) => showsOn(view, place)).length;
+  return shown(otherView(preferred)) > shown(preferred)
+    ? otherView(preferred)
+    : preferred;
+}
