@@ -1,5 +1,6 @@
 import { exchangeIdToken, fetchServerConfig, signedInBackend } from '@/platform/backend';
 import { createBilling } from '@/platform/billing';
+import { createCatalogueCache } from '@/platform/catalogue';
 import { claimStorage } from '@/platform/claimStorage';
 import { ACCOUNT_MIGRATIONS } from '@/platform/database/migrations';
 import { openDatabase } from '@/platform/database/open';
@@ -39,6 +40,7 @@ async function openSession(first: Credentials) {
       secrets: own,
       billing: createBilling(own),
       now: () => new Date(),
+      ...createCatalogueCache(),
     });
     await Promise.all(
       [loadUser, loadHealth, loadPain, loadProgramme].map((load) =>

@@ -2,13 +2,14 @@ import type { Action, ThunkAction, ThunkDispatch } from '@reduxjs/toolkit';
 import type { AxiosInstance } from 'axios';
 
 import type { Billing } from '@/platform/billing/types';
+import type { CatalogueCache } from '@/platform/catalogue';
 import type { Database } from '@/platform/database/types';
 import type { AccountSecrets } from '@/platform/secrets/account';
 
 import type { rootReducer } from './reducer';
 
 /** The outside world, as one signed-in account sees it. */
-export interface Extra {
+export interface Extra extends CatalogueCache {
   userId: string;
   db: Database;
   secrets: AccountSecrets;

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
+import { demoSchema } from './demo';
 import { exerciseSchema } from './exercise';
 import { regionLinkSchema } from './link';
 import { painTypeSchema, placeSchema } from './region';
 
 /** `<edition>-<fingerprint of the content>`. Editions count up, which orders versions. */
-export const catalogueVersionSchema = z.string().regex(/^[1-9]\d{0,8}-[0-9a-f]{8}$/);
+const catalogueVersionSchema = z.string().regex(/^[1-9]\d{0,8}-[0-9a-f]{8}$/);
 
 const descriptorSchema = placeSchema.extend({
   id: z.number().int().positive(),
@@ -18,12 +19,15 @@ export const catalogueSchema = z.object({
   descriptors: z.array(descriptorSchema),
   links: z.array(regionLinkSchema),
   exercises: z.array(exerciseSchema),
+  /** By `videoId`. */
+  demos: z.record(z.string(), demoSchema),
+});
+
+export const catalogueMetaSchema = z.object({
+  version: catalogueVersionSchema,
+  /** Null for the copy that came with the app. */
+  downloadedAt: z.iso.datetime().nullable(),
 });
 
 export type Catalogue = z.infer<typeof catalogueSchema>;
-
-export interface CatalogueMeta {
-  version: string;
-  /** Null for the copy that came with the app. */
-  downloadedAt: string | null;
-}
+export type CatalogueMeta = z.infer<typeof catalogueMetaSchema>;

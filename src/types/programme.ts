@@ -60,6 +60,22 @@ export const sessionFeedbackSchema = feedbackAnswersSchema.extend({
   level: levelSchema,
 });
 
+/** A local date with a session done, and the length of the streak up to it. */
+export const streakDaySchema = z.object({
+  date: z.iso.date(),
+  /** Minutes east of Greenwich. */
+  utcOffset: z.number(),
+  streak: z.number().int(),
+});
+
+/** How many were used on the latest local date that had any. */
+export const regenerationsSchema = z.object({
+  date: z.iso.date(),
+  count: z.number().int(),
+});
+
+export type StreakDay = z.infer<typeof streakDaySchema>;
+export type Regenerations = z.infer<typeof regenerationsSchema>;
 export type Programme = z.infer<typeof programmeSchema>;
 export type Session = z.infer<typeof sessionSchema>;
 export type Effort = z.infer<typeof effortSchema>;

@@ -1,3 +1,4 @@
+import { DEMOS } from '@/config/catalogue/demos';
 import { REGION_LINKS } from '@/config/catalogue/links';
 import { MOVEMENTS } from '@/config/catalogue/movements';
 import { allDescriptors } from '@/services/pain/descriptors';
@@ -18,4 +19,5 @@ export const buildCatalogue = (): Catalogue => ({
   })),
   links: REGION_LINKS,
   exercises: MOVEMENTS.flatMap(exercisesOf).sort((a, b) => a.id - b.id),
+  demos: DEMOS,
 });

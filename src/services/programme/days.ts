@@ -1,6 +1,10 @@
 import moment from 'moment';
 
-import { REGENERATIONS_A_DAY } from '@/types/programme';
+import {
+  REGENERATIONS_A_DAY,
+  type Regenerations,
+  type StreakDay,
+} from '@/types/programme';
 
 export const localDate = (now: Date) => moment(now).format('YYYY-MM-DD');
 
@@ -8,17 +12,7 @@ export const localDate = (now: Date) => moment(now).format('YYYY-MM-DD');
 export const daysBetween = (from: string, to: string) =>
   moment.utc(to).diff(moment.utc(from), 'days');
 
-/** Where and when the person is. */
-export interface LocalDay {
-  date: string;
-  /** Minutes east of Greenwich. */
-  utcOffset: number;
-}
-
-/** A date with a session done, and the length of the streak up to it. */
-export interface StreakDay extends LocalDay {
-  streak: number;
-}
+type LocalDay = Omit<StreakDay, 'streak'>;
 
 export const localDay = (now: Date): LocalDay => ({
   date: localDate(now),
@@ -44,16 +38,12 @@ export function streakDayFor(days: readonly StreakDay[], today: LocalDay): Strea
   return { ...today, streak: Math.max(longest(before) + 1, longest(known)) };
 }
 
-export interface Regenerations {
-  date: string;
-  count: number;
-}
-
 /** Only a later date starts the count again, so setting the clock back does not. */
 export const regenerationsOn = (
   used: Regenerations | null,
   today: string
-): Regenerations => (used && used.date >= today ? used : { date: today, count: 0 });
+): Regenerations =>
+  used && used.count > 0 && used.date >= today ? used : { date: today, count: 0 };
 
 export const regenerationsLeft = (used: Regenerations | null, today: string) =>
   Math.max(0, REGENERATIONS_A_DAY - regenerationsOn(used, today).count);

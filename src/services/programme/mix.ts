@@ -1,5 +1,5 @@
 import { REGIONS, type BodyArea } from '@/config/regions';
-import type { ExerciseKind } from '@/types/exercise';
+import type { ExerciseKind, Level } from '@/types/exercise';
 import type { PainSummary } from '@/types/rank';
 import type { PainType } from '@/types/region';
 
@@ -67,5 +67,7 @@ export const kindFit = (kind: ExerciseKind, pain: PainSummary) =>
   (BY_PAIN_TYPE[pain.painType][kind] ?? 0) +
   (pain.intensity >= STRONG_PAIN ? IN_STRONG_PAIN[kind] ?? 0 : 0);
 
-export const startingLevel = (pains: readonly PainSummary[], startGently: boolean) =>
-  startGently || highestIntensity(pains) >= STRONG_PAIN ? 1 : 2;
+export const startingLevel = (
+  pains: readonly PainSummary[],
+  startGently: boolean
+): Level => (startGently || highestIntensity(pains) >= STRONG_PAIN ? 1 : 2);

@@ -1,4 +1,94 @@
-import type { AppThunk } from '../types';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export const programmeReducer = (state = {}) => state;
-export const loadProgramme = (): AppThunk => async () => undefined;
+import { readProgrammeState } from '@/platform/database/tables/programme';
+import type { LevelChange } from '@/services/programme/intensity';
+import { highestIntensity } from '@/services/programme/needs';
+import type { Swap } from '@/services/programme/review';
+import { isOpen, wasTried } from '@/services/programme/session';
+import type {
+  Programme,
+  Regenerations,
+  Session,
+  SessionFeedback,
+  StreakDay,
+} from '@/types/programme';
+
+import type { AppThunk, RootState } from '../types';
+
+export interface ProgrammeState {
+  active: Programme | null;
+  draft: Programme | null;
+  /** The active programme's newest session. */
+  session: Session | null;
+  /** The newest twelve weeks or so, oldest first. */
+  feedback: SessionFeedback[];
+  /** How often each movement has hurt. */
+  hurts: Record<string, number>;
+  streakDays: StreakDay[];
+  regenerations: Regenerations | null;
+  /** What has just changed in the programme, for Today to tell. It is not stored. */
+  news: { level?: LevelChange; swaps: Swap[] };
+}
+
+const initialState: ProgrammeState = {
+  active: null,
+  draft: null,
+  session: null,
+  feedback: [],
+  hurts: {},
+  streakDays: [],
+  regenerations: null,
+  news: { swaps: [] },
+};
+
+const slice = createSlice({
+  name: 'programme',
+  initialState,
+  reducers: {
+    programmeSaved: (state, { payload }: PayloadAction<Partial<ProgrammeState>>) =>
+      Object.assign(state, payload),
+  },
+});
+
+export const programmeReducer = slice.reducer;
+export const { programmeSaved } = slice.actions;
+
+export const loadProgramme =
+  (): AppThunk =>
+  async (dispatch, _, { db }) => {
+    dispatch(programmeSaved(await readProgrammeState(db)));
+  };
+
+export const selectActiveProgramme = (state: RootState) => state.programme.active;
+export const selectDraftProgramme = (state: RootState) => state.programme.draft;
+export const selectRecentFeedback = (state: RootState) => state.programme.feedback;
+export const selectStreakDays = (state: RootState) => state.programme.streakDays;
+export const selectRegenerations = (state: RootState) => state.programme.regenerations;
+export const selectProgrammeNews = (state: RootState) => state.programme.news;
+
+const selectLastFeedback = ({ programme: { feedback } }: RootState) =>
+  feedback[feedback.length - 1];
+
+/** The session that has ended and still waits for its feedback. */
+export function selectUnratedSession(state: RootState) {
+  const { session } = state.programme;
+  const isRated = selectLastFeedback(state)?.sessionId === session?.id;
+  return session && !isOpen(session) && wasTried(session) && !isRated ? session : null;
+}
+
+/** The newest feedback, unless a pain has been mapped since. */
+export function selectFeedbackSinceEntry(state: RootState) {
+  const feedback = selectLastFeedback(state);
+  const entry = state.pain.latest;
+  return feedback && feedback.createdAt >= (entry?.createdAt ?? '')
+    ? feedback
+    : undefined;
+}
+
+export function selectCurrentPain(state: RootState) {
+  const entry = state.pain.latest;
+  return (
+    selectFeedbackSinceEntry(state)?.painNow ??
+    (entry ? highestIntensity(entry.entries) : undefined)
+  );
+}

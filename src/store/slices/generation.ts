@@ -1,0 +1,161 @@
+import { nanoid } from '@reduxjs/toolkit';
+
+import {
+  DROP_DRAFT,
+  putProgramme,
+  putRegenerations,
+  putSession,
+} from '@/platform/database/tables/programme';
+import { askForRanking } from '@/platform/rank';
+import { startsAtLevelOne } from '@/services/health/exclusions';
+import { chooseFrom, differingFrom } from '@/services/programme/choose';
+import { localDate, regenerationsLeft, regenerationsOn } from '@/services/programme/days';
+import { startingLevel } from '@/services/programme/mix';
+import { highestIntensity, isSuitable, summaryOf } from '@/services/programme/needs';
+import { closed, isOpen } from '@/services/programme/session';
+import { rankRequestFor, shortlistFor, type Retry } from '@/services/programme/shortlist';
+import type { Programme } from '@/types/programme';
+import { unique } from '@/utils/collections';
+import { PlainError } from '@/utils/errors';
+
+import type { AppThunk, RootState } from '../types';
+import { selectUnlocked } from './account';
+import { selectAnswers } from './health';
+import { selectLatestEntry } from './pain';
+import { inTurn, needsOf, refuseIfBlocked, save } from './programmeSteps';
+
+/** What a programme for the newest entry starts from. */
+function basisOf(state: RootState) {
+  refuseIfBlocked(state);
+  const entry = selectLatestEntry(state);
+  if (!entry) {
+    throw new PlainError('Map your pain first.');
+  }
+  const pains = summaryOf(entry.entries);
+  return {
+    painEntryId: entry.id,
+    pains,
+    startPain: highestIntensity(pains),
+    intensityLevel: startingLevel(pains, startsAtLevelOne(selectAnswers(state))),
+  };
+}
+
+/** Whether a draft still suits the newest entry and answers. */
+function fits(draft: Programme, state: RootState) {
+  const basis = basisOf(state);
+  const needs = needsOf(state, basis);
+  return (
+    draft.painEntryId === basis.painEntryId &&
+    draft.intensityLevel === basis.intensityLevel &&
+    JSON.stringify(draft.pains) === JSON.stringify(basis.pains) &&
+    draft.exercises.every((exercise) => isSuitable(exercise, needs))
+  );
+}
+
+const OUT_OF_DATE = 'Your pain or answers have changed. Go back and analyse again.';
+
+const makeDraft =
+  (retry?: Retry): AppThunk =>
+  async (dispatch, getState, { backend, catalogue, now, userId }) => {
+    const replaced = getState().programme.draft;
+    const basis = basisOf(getState());
+    const needs = needsOf(getState(), basis);
+    const shortlist = shortlistFor(await catalogue(), needs, retry);
+    const answer =
+      shortlist.length > 0
+        ? await askForRanking(backend, rankRequestFor(needs, shortlist))
+        : undefined;
+    const choice = chooseFrom(shortlist, basis.pains, answer);
+    const exercises = retry
+      ? differingFrom(retry.previous, choice.exercises, shortlist, basis.pains)
+      : choice.exercises;
+    if (!exercises) {
+      throw new PlainError('These are all the exercises that suit you just now.');
+    }
+
+    // The wait can be long, so only the save takes its turn, and it checks again.
+    const keep: AppThunk = async () => {
+      const { draft: current, regenerations: used } = getState().programme;
+      const isOvertaken = current !== replaced;
+      if (isOvertaken && (retry || (current && fits(current, getState())))) {
+        return;
+      }
+      const { date, count } = regenerationsOn(used, localDate(now()));
+      const regenerations = { date, count: retry ? count + 1 : count };
+      const draft: Programme = {
+        ...basis,
+        id: nanoid(),
+        userId,
+        createdAt: now().toISOString(),
+        status: 'draft',
+        exercises,
+        source: choice.source,
+        regenerationsToday: regenerations.count,
+      };
+      if (!fits(draft, getState())) {
+        throw new PlainError(OUT_OF_DATE);
+      }
+      await dispatch(
+        save([DROP_DRAFT, putProgramme(draft), putRegenerations(regenerations)], {
+          draft,
+          regenerations,
+        })
+      );
+    };
+    await dispatch(inTurn(keep));
+  };
+
+/** Makes a draft for the newest entry. An unchanged entry keeps the one that it has. */
+export const prepareDraft = (): AppThunk => async (dispatch, getState) => {
+  const { draft } = getState().programme;
+  if (!draft?.exercises.length || !fits(draft, getState())) {
+    await dispatch(makeDraft());
+  }
+};
+
+export const regenerateDraft =
+  (): AppThunk =>
+  async (dispatch, getState, { now }) => {
+    const { draft, regenerations } = getState().programme;
+    const today = localDate(now());
+    if (regenerationsLeft(regenerations, today) === 0) {
+      throw new PlainError('You can regenerate three times a day. Try again tomorrow.');
+    }
+    const seed = regenerationsOn(regenerations, today).count + 1;
+    await dispatch(makeDraft({ seed, previous: draft?.exercises ?? [] }));
+  };
+
+/** The free tier has one programme, for one region. */
+export function selectAcceptNeedsUnlock(state: RootState) {
+  const { active, draft } = state.programme;
+  const regions = unique(draft?.pains.map(({ regionCode }) => regionCode) ?? []);
+  return (
+    !selectUnlocked(state) && draft !== null && (active !== null || regions.length > 1)
+  );
+}
+
+/** Makes the draft the one active programme. */
+export const acceptDraft = (): AppThunk =>
+  inTurn(async (dispatch, getState) => {
+    const { draft, active: old, session } = getState().programme;
+    if (!draft) {
+      return;
+    }
+    if (!fits(draft, getState()) || draft.exercises.length === 0) {
+      throw new PlainError(OUT_OF_DATE);
+    }
+    if (selectAcceptNeedsUnlock(getState())) {
+      throw new PlainError('This programme needs the full app. Unlock it first.');
+    }
+    const active: Programme = { ...draft, status: 'active' };
+    await dispatch(
+      save(
+        [
+          ...(session && isOpen(session) ? [putSession(closed(session))] : []),
+          ...(old ? [putProgramme({ ...old, status: 'archived' })] : []),
+          putProgramme(active),
+        ],
+        { active, draft: null, session: null, news: { swaps: [] } }
+      )
+    );
+  });
