@@ -1,0 +1,58 @@
+import {
+  DEPTH_WORDS,
+  EASERS,
+  INTENSITY_BANDS,
+  TIME_OF_DAY_WORDS,
+} from '@/config/painWords';
+import { TRIGGERS } from '@/config/triggers';
+import type { Pain } from '@/types/pain';
+import type { Place } from '@/types/region';
+import { capitalise } from '@/utils/text';
+
+import { durationPhrase } from './duration';
+import { placeLabel } from './places';
+
+const TRIGGER_LABELS = new Map<string, string>(Object.entries(TRIGGERS));
+
+/** A trigger that is not one of ours is the person's own words. */
+export const triggerLabel = (trigger: string) => TRIGGER_LABELS.get(trigger) ?? trigger;
+
+/** Typing one of our own triggers picks it, so that the rules can read it. */
+export function triggerFromWords(typed: string) {
+  const words = typed.trim().replace(/\s+/g, ' ');
+  const known = [...TRIGGER_LABELS].find((names) =>
+    names.some((name) => name.toLowerCase() === words.toLowerCase())
+  );
+  return known?.[0] ?? words;
+}
+
+export const intensityLabel = (intensity: number) =>
+  INTENSITY_BANDS.filter((band) => band.from <= intensity).pop()?.label ?? '';
+
+/** "Left neck · 4". */
+export const chipLabel = (pain: Place & { intensity: number }) =>
+  `${placeLabel(pain)} · ${pain.intensity}`;
+
+/** "Stiff, deep, 4 of 10, for about 3 months". */
+export const painSummary = (pain: Pain) =>
+  [
+    capitalise(pain.painType),
+    DEPTH_WORDS[pain.depth].short,
+    `${pain.intensity} of 10`,
+    durationPhrase(pain),
+  ].join(', ');
+
+/** Whatever else the person said of a pain, as label and value. */
+export function painDetails(pain: Partial<Pain>) {
+  const lists = {
+    'Worse with': pain.triggers?.map(triggerLabel),
+    'Also feels': pain.qualities?.map(capitalise),
+    'Travels to': pain.travelsTo?.map(placeLabel),
+    'Worst in': pain.timesOfDay?.map((time) => TIME_OF_DAY_WORDS[time]),
+    'Eased by': pain.easedBy?.map((id) => EASERS[id] ?? id),
+    Note: pain.note ? [pain.note] : [],
+  };
+  return Object.entries(lists).flatMap(([label, items]) =>
+    items?.length ? [{ label, value: items.join('; ') }] : []
+  );
+}

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+import { bodyViewSchema } from './figure';
+import { painSchema } from './pain';
+import { placeSchema } from './region';
+
+const sheetStepSchema = z.enum([
+  'type',
+  'intensity',
+  'depth',
+  'duration',
+  'triggers',
+  'details',
+  'travel',
+  'review',
+  'signs',
+  'locked',
+]);
+
+/** A note may be too long while it is typed, and is still kept. */
+const unfinishedPainSchema = painSchema
+  .partial()
+  .required({ regionCode: true, triggers: true })
+  .extend({ note: z.string().optional() });
+
+/** The descriptor sheet while it is open. */
+export const painDraftSchema = z.object({
+  values: unfinishedPainSchema,
+  step: sheetStepSchema,
+  view: bodyViewSchema,
+  /** Where the finger landed on the figure. */
+  point: z.tuple([z.number(), z.number()]).readonly().optional(),
+  /** The saved pain that this one will replace. */
+  editing: placeSchema.optional(),
+  /** What is typed in the box for a trigger of one's own, and not yet added. */
+  typedTrigger: z.string().optional(),
+});
+
+export type SheetStep = z.infer<typeof sheetStepSchema>;
+export type UnfinishedPain = z.infer<typeof unfinishedPainSchema>;
+export type PainDraft = z.infer<typeof painDraftSchema>;
