@@ -1,4 +1,4 @@
-// Bundles the two servers into dist/server, or into the folder given.
+// Bundles the two servers and their video worker into dist/server, or into the folder given.
 const path = require('node:path');
 
 const { buildSync } = require('esbuild');
@@ -7,7 +7,11 @@ const root = path.join(__dirname, '..');
 
 buildSync({
   absWorkingDir: root,
-  entryPoints: { local: 'server/local/main.ts', production: 'server/production/main.ts' },
+  entryPoints: {
+    local: 'server/local/main.ts',
+    production: 'server/production/main.ts',
+    'render-worker': 'server/video/worker.ts',
+  },
   outdir: process.argv[2] ?? 'dist/server',
   tsconfig: 'tsconfig.node.json',
   bundle: true,

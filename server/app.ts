@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import express, { type Router } from 'express';
 
 import { buildCatalogue } from '@/services/catalogue/build';
@@ -13,6 +15,7 @@ import { securityHeaders } from './http/securityHeaders';
 import { webBuild } from './http/webBuild';
 import type { Model } from './rank/model';
 import { createRankRouter } from './rank/router';
+import { createVideoRouter } from './video/router';
 
 /** What the local and the production server both let an operator set. */
 export interface Settings {
@@ -22,6 +25,10 @@ export interface Settings {
   catalogue?: Catalogue;
   /** With none, the built-in planner ranks. */
   model?: Model;
+  /** Holds filmed clips, served in place of the drawn ones. */
+  filmedDir?: string;
+  /** While it gives false, videos answer 503. */
+  videoAvailable?: () => boolean;
   /** Requests a minute: sign-ins from one address, and rankings for one account. */
   rateLimit?: number;
   /** How many proxies stand in front, so that the caller's address can be read. */
@@ -36,15 +43,16 @@ interface Parts {
 }
 
 export function createApp(
-  {
+  settings: Settings,
+  { config, secret, provider, routes }: Parts
+) {
+  const {
     webDir,
     catalogue = buildCatalogue(),
     model,
     rateLimit = 60,
     trustedProxies = 0,
-  }: Settings,
-  { config, secret, provider, routes }: Parts
-) {
+  } = settings;
   const sessions = createSessions(secret);
   const app = express().set('trust proxy', trustedProxies).use(securityHeaders(config));
 
@@ -53,6 +61,14 @@ export function createApp(
   app.use(createCatalogueRouter(catalogue));
   app.use(createRankRouter({ catalogue, sessions, rateLimit, model }));
   app.use('/auth', createAuthRouter(provider, sessions, rateLimit));
+  app.use(
+    createVideoRouter({
+      demos: catalogue.demos,
+      cacheDir: path.join(settings.dataDir, 'videos'),
+      filmedDir: settings.filmedDir,
+      available: settings.videoAvailable,
+    })
+  );
   if (routes) {
     app.use(routes);
   }

@@ -16,6 +16,8 @@ export const environmentSchema = z.object({
   PORT: wholeNumber(0, 65_535).default(3000),
   DATA_DIR: z.string().default(() => path.join(os.homedir(), '.pain-exercise-therapy')),
   CATALOGUE_FILE: z.string().optional(),
+  FILMED_DIR: z.string().optional(),
+  VIDEOS: z.enum(['on', 'off'], 'must be on or off').default('on'),
   MODEL_URL: z
     .url({ protocol: /^https?$/, error: 'must be an http or https address' })
     .optional(),
@@ -46,6 +48,8 @@ export const settingsFrom = (env: z.infer<typeof environmentSchema>): Settings =
   model: env.MODEL_URL
     ? { url: env.MODEL_URL, name: env.MODEL_NAME, apiKey: env.MODEL_API_KEY }
     : undefined,
+  filmedDir: env.FILMED_DIR,
+  videoAvailable: () => env.VIDEOS === 'on',
   rateLimit: env.RATE_LIMIT,
   trustedProxies: env.TRUSTED_PROXIES,
 });

@@ -89,6 +89,17 @@ test('a published catalogue is served, and a cut-off one stops the start', async
   );
 });
 
+test('the bundle renders and streams a video, unless videos are off', async () => {
+  const route = `/video/${buildCatalogue().exercises[0].videoId}`;
+  const url = await addressOf(run('local'));
+  const stream = (await (await fetch(url + route)).json()).url;
+  const clip = await fetch(url + stream, { headers: { Range: 'bytes=4-7' } });
+  expect([clip.status, await clip.text()]).toEqual([206, 'ftyp']);
+
+  const off = await addressOf(run('local', { VIDEOS: 'off' }));
+  expect((await fetch(off + route)).status).toBe(503);
+});
+
 test('a request under way is answered before the server stops', async () => {
   const request = rankRequest();
   const exerciseIds = request.exerciseIds.slice(0, 6);
