@@ -9,6 +9,7 @@ import { makeStyles, SPACE, ThemeProvider } from '@/theme';
 import { GradientFill } from './GradientFill';
 import { OnGradient } from './ground';
 import { ScreenHeader, type HeaderProps } from './ScreenHeader';
+import { TapShield } from './TapShield';
 
 interface Props extends Partial<HeaderProps> {
   /** All gradient; a gradient header over a grey page; or near-black. */
@@ -80,6 +81,7 @@ function Frame({
         )}
         {!allScrolls && bottom}
         {!aboveTabs && <View style={{ height: insets.bottom }} />}
+        {scrollKey !== undefined && <TapShield key={`shield-${scrollKey}`} />}
       </KeyboardAvoidingView>
     </OnGradient>
   );

@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 
 import { GRADIENT } from '@/constants/colours';
@@ -5,10 +6,11 @@ import { TEXT_SCALE, TYPE, useColours } from '@/theme';
 
 import { useOnGradient } from './ground';
 
-type Variant = keyof typeof TYPE;
+export type TextVariant = keyof typeof TYPE;
 
 interface Props extends TextProps {
-  variant?: Variant;
+  ref?: Ref<NativeText>;
+  variant?: TextVariant;
   tone?: 'text' | 'secondary' | 'brand' | 'go' | 'info' | 'danger' | 'caution';
   /** For text on a tint or a fill. */
   colour?: string;
@@ -19,9 +21,10 @@ interface Props extends TextProps {
 
 // Large type grows less, or one word would no longer fit a small phone.
 const LARGEST_SIZE = 36;
-const growthOf = (variant: Variant) => Math.max(1, LARGEST_SIZE / TYPE[variant].fontSize);
+const growthOf = (variant: TextVariant) =>
+  Math.max(1, LARGEST_SIZE / TYPE[variant].fontSize);
 
-export function textStyle(variant: Variant): TextStyle {
+export function textStyle(variant: TextVariant): TextStyle {
   const type = TYPE[variant];
   const scale = Math.min(TEXT_SCALE, growthOf(variant));
   return {
