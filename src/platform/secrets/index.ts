@@ -5,10 +5,5 @@ import type { Secrets } from './types';
 export const secrets: Secrets = {
   get: async (key) => (await EncryptedStorage.getItem(key)) ?? null,
   set: (key, value) => EncryptedStorage.setItem(key, value),
-  async remove(key) {
-    // iOS rejects the removal of a missing key.
-    if ((await secrets.get(key)) !== null) {
-      await EncryptedStorage.removeItem(key);
-    }
-  },
+  remove: (key) => EncryptedStorage.removeItem(key),
 };

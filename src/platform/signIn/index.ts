@@ -17,5 +17,9 @@ export const identity: IdentityProvider = {
     const response = await GoogleSignin.signIn();
     return response.type === 'success' ? response.data.idToken : null;
   },
-  forget: () => GoogleSignin.signOut(),
+  forget() {
+    // Android refuses to sign out until this has run, and would then skip the account chooser.
+    GoogleSignin.configure({ iosClientId: settings.googleIosClientId });
+    return GoogleSignin.signOut();
+  },
 };
