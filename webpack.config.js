@@ -41,6 +41,12 @@ module.exports = {
         type: 'asset/resource',
         generator: { filename: 'icons.[contenthash].woff2' },
       },
+      // The PDF's fonts travel in its chunk, so that making one fetches nothing.
+      {
+        test: /Roboto-\w+\.ttf$/,
+        type: 'asset/inline',
+        generator: { dataUrl: (font) => font.toString('base64') },
+      },
       { test: /\.(wasm|png)$/, type: 'asset/resource' },
     ],
   },

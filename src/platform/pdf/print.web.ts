@@ -1,0 +1,86 @@
+import htmlToPdfmake from 'html-to-pdfmake';
+import pdfMake from 'pdfmake';
+import bold from 'pdfmake/build/fonts/Roboto/Roboto-Medium.ttf';
+import normal from 'pdfmake/build/fonts/Roboto/Roboto-Regular.ttf';
+import type { ContentTable, CustomTableLayout } from 'pdfmake/interfaces';
+
+import { CELL, INK, TYPE } from '@/services/report/look';
+import { A4, type PdfDocument } from '@/types/report';
+
+import { GLYPH_KEY, spellOutMissing } from './glyphs';
+
+const layout = (overrides: CustomTableLayout): CustomTableLayout => ({
+  hLineWidth: () => 0,
+  vLineWidth: () => 0,
+  paddingLeft: () => 0,
+  paddingRight: () => CELL.gap,
+  paddingTop: () => CELL.padding,
+  paddingBottom: () => CELL.padding,
+  ...overrides,
+});
+
+pdfMake.addVirtualFileSystem({ normal, bold });
+pdfMake.setFonts({ Roboto: { normal: 'normal', bold: 'bold' } });
+pdfMake.setUrlAccessPolicy(() => false);
+// One for each table class of the template's style sheet.
+pdfMake.setTableLayouts({
+  columns: layout({ paddingTop: () => 0, paddingBottom: () => 0 }),
+  rows: layout({ hLineWidth: (line) => (line > 0 ? 0.5 : 0), hLineColor: INK.line }),
+  underlined: layout({ hLineWidth: (line) => line, hLineColor: INK.text }),
+  boxed: layout({
+    hLineWidth: () => 1,
+    vLineWidth: (line) => (line === 0 ? 5 : 1),
+    paddingLeft: () => CELL.gap,
+    paddingTop: () => CELL.boxed,
+    paddingBottom: () => CELL.boxed,
+  }),
+});
+
+/** The converter reads inline styles only. This says what the style sheet says. */
+function applyClasses({ element, ret }: { element: HTMLElement; ret: ContentTable }) {
+  if (element instanceof HTMLTableElement) {
+    ret.layout = element.className;
+    ret.table.widths = [...element.querySelectorAll(':scope > colgroup > col')].map(
+      (column) => column.getAttribute('width') ?? '*'
+    );
+    ret.table.headerRows = element.tHead ? 1 : 0;
+    ret.table.dontBreakRows = element.className === 'rows';
+  }
+  if (element.classList.contains('together')) {
+    ret.unbreakable = true;
+  }
+  if (element.classList.contains('new-page')) {
+    ret.pageBreak = 'before';
+  }
+  return ret;
+}
+
+export function print({ html, title, footer }: PdfDocument) {
+  let allPrinted = true;
+  const content = htmlToPdfmake(html, {
+    removeTagClasses: true,
+    defaultStyles: { th: null },
+    customTag: applyClasses,
+    replaceText(text) {
+      const { printable, complete } = spellOutMissing(text);
+      allPrinted &&= complete;
+      return printable;
+    },
+  });
+  return pdfMake
+    .createPdf({
+      info: { title },
+      language: 'en-GB',
+      pageSize: 'A4',
+      pageMargins: A4.margin,
+      defaultStyle: { fontSize: TYPE.body, color: INK.text, lineHeight: 1.1 },
+      content: [content, allPrinted ? [] : { text: GLYPH_KEY, marginTop: CELL.gap }],
+      footer: (page, pages) => ({
+        columns: [footer, { text: `Page ${page} of ${pages}`, width: 'auto' }],
+        margin: [A4.margin, CELL.gap],
+        fontSize: TYPE.small,
+        color: INK.quiet,
+      }),
+    })
+    .getBlob();
+}
