@@ -1,0 +1,101 @@
+import { useEffect, useState } from 'react';
+
+import { Button, Dialog, Notice, Screen, Text } from '@/components/common';
+import { useAction } from '@/hooks/useAction';
+import { useLayoutRoom } from '@/hooks/useLayoutRoom';
+import type { Outcome } from '@/services/programme/session';
+import type { Exercise } from '@/types/exercise';
+
+import { Controls } from './Controls';
+import { Demonstration } from './Demonstration';
+import { Steps } from './Steps';
+import { TimerFace } from './TimerFace';
+import { useTimer } from './useTimer';
+
+interface Props {
+  exercise: Exercise;
+  /** "Exercise 2 of 8". */
+  place: string;
+  /** It has just taken the place of the exercise before. */
+  follows: boolean;
+  onOutcome(outcome: Outcome): Promise<unknown>;
+  onSomethingNew(): void;
+}
+
+const DOUBLE_TAP_MS = 400;
+
+export function ExercisePlayer({
+  exercise,
+  place,
+  follows,
+  onOutcome,
+  onSomethingNew,
+}: Props) {
+  const timer = useTimer(exercise);
+  const { short } = useLayoutRoom();
+  const { run, error } = useAction();
+  const [hurting, setHurting] = useState(false);
+
+  // The second half of a double tap on Next must not finish this exercise too.
+  const [locked, setLocked] = useState(follows);
+  useEffect(() => {
+    const timeout = setTimeout(() => setLocked(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
+  function end(outcome: Outcome, then?: () => void) {
+    timer.pause();
+    setHurting(false);
+    void run(() => onOutcome(outcome).then(then));
+  }
+
+  function askAboutPain() {
+    timer.pause();
+    setHurting(true);
+  }
+
+  return (
+    <Screen
+      look="exercising"
+      title={place}
+      footer={
+        <>
+          <Notice tint="danger">{error}</Notice>
+          <Controls
+            timer={timer}
+            locked={locked}
+            onNext={() => end('completed')}
+            onSkip={() => end('skipped')}
+            onHurts={askAboutPain}
+          />
+        </>
+      }
+    >
+      <Text variant={short ? 'label' : 'title'} heading={2} centred>
+        {exercise.title}
+      </Text>
+      <Demonstration exercise={exercise} mirrored={timer.phase?.side === 2} />
+      <TimerFace exercise={exercise} timer={timer} />
+      <Steps exercise={exercise} />
+      {hurting && (
+        <Dialog
+          title="Stop and rest"
+          message="A mild ache or pull is fine. Sharp, rising or spreading pain is a reason to stop. We will remember that this one hurt."
+          onClose={() => setHurting(false)}
+        >
+          <Button label="Stop this exercise" tone="danger" onPress={() => end('hurt')} />
+          <Button
+            label="Something new or worse?"
+            variant="outline"
+            onPress={() => end('hurt', onSomethingNew)}
+          />
+          <Button
+            label="It is fine, go back"
+            variant="link"
+            onPress={() => setHurting(false)}
+          />
+        </Dialog>
+      )}
+    </Screen>
+  );
+}
