@@ -1,5 +1,5 @@
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import { Screen } from '@/components/common';
 import { ExercisePlayer } from '@/components/player/ExercisePlayer';
@@ -21,7 +21,6 @@ export function PlayerScreen() {
   const blocked = useAppSelector(selectBlocked);
   const exercises = useAppSelector(selectSessionExercises);
   const exercise = useAppSelector(selectCurrentExercise);
-  const [openedOn] = useState(exercise?.id);
 
   useHoldSession();
   useEffect(() => (focused ? keepAwake() : undefined), [focused]);
@@ -40,7 +39,6 @@ export function PlayerScreen() {
       key={exercise.id}
       exercise={exercise}
       place={`Exercise ${exercises.indexOf(exercise) + 1} of ${exercises.length}`}
-      follows={exercise.id !== openedOn}
       onOutcome={(outcome) =>
         dispatch(recordExercise({ exerciseId: exercise.id, outcome }))
       }

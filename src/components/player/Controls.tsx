@@ -6,14 +6,12 @@ import type { Timer } from './useTimer';
 
 interface Props {
   timer: Timer;
-  /** Holds back the buttons that end the exercise. */
-  locked: boolean;
   onNext(): void;
   onSkip(): void;
   onHurts(): void;
 }
 
-export function Controls({ timer, locked, onNext, onSkip, onHurts }: Props) {
+export function Controls({ timer, onNext, onSkip, onHurts }: Props) {
   const { status } = timer;
   const done = status === 'done';
   return (
@@ -36,7 +34,6 @@ export function Controls({ timer, locked, onNext, onSkip, onHurts }: Props) {
           label="Next"
           variant={done ? 'filled' : 'outline'}
           tone={done ? 'go' : 'brand'}
-          disabled={locked}
           onPress={onNext}
           style={styles.next}
         />
@@ -50,13 +47,7 @@ export function Controls({ timer, locked, onNext, onSkip, onHurts }: Props) {
           onPress={onHurts}
         />
         {!done && (
-          <Button
-            label="Skip"
-            variant="link"
-            icon="skip-next"
-            disabled={locked}
-            onPress={onSkip}
-          />
+          <Button label="Skip" variant="link" icon="skip-next" onPress={onSkip} />
         )}
       </Inline>
     </>

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { Button, Dialog, Notice, Screen, Text } from '@/components/common';
 import { useAction } from '@/hooks/useAction';
@@ -16,32 +16,15 @@ interface Props {
   exercise: Exercise;
   /** "Exercise 2 of 8". */
   place: string;
-  /** It has just taken the place of the exercise before. */
-  follows: boolean;
   onOutcome(outcome: Outcome): Promise<unknown>;
   onSomethingNew(): void;
 }
 
-const DOUBLE_TAP_MS = 400;
-
-export function ExercisePlayer({
-  exercise,
-  place,
-  follows,
-  onOutcome,
-  onSomethingNew,
-}: Props) {
+export function ExercisePlayer({ exercise, place, onOutcome, onSomethingNew }: Props) {
   const timer = useTimer(exercise);
   const { short } = useLayoutRoom();
   const { run, error } = useAction();
   const [hurting, setHurting] = useState(false);
-
-  // The second half of a double tap on Next must not finish this exercise too.
-  const [locked, setLocked] = useState(follows);
-  useEffect(() => {
-    const timeout = setTimeout(() => setLocked(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timeout);
-  }, []);
 
   function end(outcome: Outcome, then?: () => void) {
     timer.pause();
@@ -58,12 +41,13 @@ export function ExercisePlayer({
     <Screen
       look="exercising"
       title={place}
+      // This also keeps a double tap on Next from finishing two exercises.
+      scrollKey={exercise.id}
       footer={
         <>
           <Notice tint="danger">{error}</Notice>
           <Controls
             timer={timer}
-            locked={locked}
             onNext={() => end('completed')}
             onSkip={() => end('skipped')}
             onHurts={askAboutPain}
