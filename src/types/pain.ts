@@ -24,7 +24,7 @@ export const painSchema = placeSchema.extend({
   intensity: painScoreSchema,
   /** Whole weeks at the time of the entry; `painsAsOf` adds the time since. */
   durationWeeks: z.number().int().min(0).max(6000),
-  /** Days at the time of the entry, for a pain under a week old. */
+  /** Days on top of those weeks. They carry over when an entry is repeated. */
   durationDays: z.number().int().min(0).max(6).optional(),
   /** Ids from `config/triggers`, or the person's own words. */
   triggers: z.array(z.string().min(1).max(MAX_TRIGGER_LENGTH)),
@@ -32,7 +32,13 @@ export const painSchema = placeSchema.extend({
   travelsTo: z.array(placeSchema).optional(),
   timesOfDay: z.array(timeOfDaySchema).optional(),
   easedBy: z.array(z.string()).optional(),
-  note: z.string().max(MAX_NOTE_LENGTH).optional(),
+  note: z
+    .string()
+    .max(
+      MAX_NOTE_LENGTH,
+      `A note can hold ${MAX_NOTE_LENGTH} letters. Please shorten it.`
+    )
+    .optional(),
 });
 
 export const painRegionSchema = painSchema.extend({

@@ -27,21 +27,22 @@ export const distanceToBox = ([x, y]: Point, [left, top, width, height]: Box) =>
 
 /** Zero inside the polygon. */
 export function distanceToPolygon([x, y]: Point, corners: readonly Point[]) {
-  let [ax, ay] = corners[corners.length - 1] ?? [0, 0];
+  let from = corners[corners.length - 1] ?? [0, 0];
   let inside = false;
-  let nearest = Infinity;
-  for (const [bx, by] of corners) {
-    const [dx, dy] = [bx - ax, by - ay];
-    if (ay > y !== by > y && x < ax + ((y - ay) * dx) / dy) {
+  let nearestSquared = Infinity;
+  for (const to of corners) {
+    const edgeX = to[0] - from[0];
+    const edgeY = to[1] - from[1];
+    const offX = x - from[0];
+    const offY = y - from[1];
+    if (from[1] > y !== to[1] > y && offX < (offY * edgeX) / edgeY) {
       inside = !inside;
     }
-    const along = Math.min(
-      1,
-      Math.max(0, ((x - ax) * dx + (y - ay) * dy) / (dx * dx + dy * dy || 1))
-    );
-    nearest = Math.min(nearest, Math.hypot(x - ax - along * dx, y - ay - along * dy));
-    ax = bx;
-    ay = by;
+    const share = (offX * edgeX + offY * edgeY) / (edgeX * edgeX + edgeY * edgeY || 1);
+    const along = share < 0 ? 0 : share > 1 ? 1 : share;
+    const squared = (offX - along * edgeX) ** 2 + (offY - along * edgeY) ** 2;
+    nearestSquared = squared < nearestSquared ? squared : nearestSquared;
+    from = to;
   }
-  return inside ? 0 : nearest;
+  return inside ? 0 : Math.sqrt(nearestSquared);
 }

@@ -1,24 +1,24 @@
+import moment from 'moment';
+
 import type { Pain, PainEntry, PainRegion } from '@/types/pain';
 import { countOf } from '@/utils/text';
 
 type Duration = Pick<Pain, 'durationWeeks' | 'durationDays'>;
 
-const DAY_MS = 86_400_000;
 const WEEKS_IN_MONTH = 52 / 12;
 
 /** An entry's pains with their durations grown to `now`. A clock set back takes nothing off. */
 export function painsAsOf(entry: PainEntry, now: Date): PainRegion[] {
-  const since = Math.floor((now.getTime() - Date.parse(entry.createdAt)) / DAY_MS);
+  // Calendar days, so that entries less than 24 hours apart still add up.
+  const since = moment(now)
+    .startOf('day')
+    .diff(moment(entry.createdAt).startOf('day'), 'days');
   if (since < 1) {
     return entry.entries;
   }
-  return entry.entries.map(({ durationDays = 0, ...pain }) => {
-    const days = pain.durationWeeks * 7 + durationDays + since;
-    return {
-      ...pain,
-      durationWeeks: Math.floor(days / 7),
-      ...(days < 7 && { durationDays: days }),
-    };
+  return entry.entries.map((pain) => {
+    const days = pain.durationWeeks * 7 + (pain.durationDays ?? 0) + since;
+    return { ...pain, durationWeeks: Math.floor(days / 7), durationDays: days % 7 };
   });
 }
 
