@@ -10,6 +10,7 @@ export const MESSAGES = {
   newerData:
     'Your data was saved by a newer version of the app. Update the app to open it. Nothing was deleted.',
   otherTab: 'The app is open in another tab. Close that tab, then try again here.',
+  storeFailed: 'The store did not answer, or it refused. Please try again later.',
   signInFailed:
     'We could not sign you in. Check your internet connection, then try again.',
 } as const;

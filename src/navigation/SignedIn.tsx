@@ -8,6 +8,7 @@ import { useAppSelector } from '@/hooks/store';
 import { SessionContext, useSession } from '@/hooks/useSession';
 import type { Session } from '@/store/session';
 import { selectMustSignOut } from '@/store/slices/account';
+import { refreshCatalogue } from '@/store/slices/catalogue';
 import { selectQuestionnaireDone } from '@/store/slices/health';
 import { refreshUnlock } from '@/store/slices/unlock';
 import { useColours } from '@/theme';
@@ -50,9 +51,13 @@ export function SignedIn({ session, onEnd }: { session: Session; onEnd(): void }
   );
 
   useEffect(() => {
-    // Offline, both fail and the app carries on with what it has.
+    // Offline, these fail and the app carries on with what it has.
     const refresh = () =>
-      Promise.allSettled([session.renewToken(), session.store.dispatch(refreshUnlock())]);
+      Promise.allSettled([
+        session.renewToken(),
+        session.store.dispatch(refreshUnlock()),
+        session.store.dispatch(refreshCatalogue()),
+      ]);
     void refresh();
     const listener = AppState.addEventListener(
       'change',

@@ -1,5 +1,31 @@
-import { Screen } from '@/components/common';
+import { Group, Row, Screen } from '@/components/common';
 
 export function PrivacyScreen() {
-  return <Screen title="Privacy">{null}</Screen>;
+  return (
+    <Screen title="Your data">
+      <Group title="What leaves this device">
+        <Row
+          label="When you sign in"
+          value="Google’s proof of who you are. Our server checks it and keeps nothing."
+        />
+        <Row
+          label="When a programme is made"
+          value="Where it hurts, its kind and strength, your level and a list of exercises. No name, e-mail, note or health answer."
+        />
+        <Row label="When a video plays" value="Which video you asked for." />
+        <Row label="When you share a PDF" value="The PDF, and only to whom you choose." />
+      </Group>
+      <Group title="What stays here">
+        <Row label="Your health answers" value="The app encrypts them." />
+        <Row
+          label="Your pain maps, programmes and sessions"
+          value="These rely on your device’s own encryption, so use a screen lock."
+        />
+        <Row
+          label="There is no backup"
+          value="If you remove the app or clear your browser’s data, all of it goes. Create a PDF to keep a copy."
+        />
+      </Group>
+    </Screen>
+  );
 }

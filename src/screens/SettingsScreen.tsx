@@ -1,5 +1,114 @@
-import { Screen } from '@/components/common';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+
+import { Card, Group, Notice, Row, Screen, Text } from '@/components/common';
+import { ConfirmDelete } from '@/components/common/ConfirmDelete';
+import { MESSAGES } from '@/constants/messages';
+import { useAppDispatch, useAppSelector } from '@/hooks/store';
+import { useAction } from '@/hooks/useAction';
+import { useLoad } from '@/hooks/useLoad';
+import { useSession } from '@/hooks/useSession';
+import { useStorePurchase } from '@/hooks/useStorePurchase';
+import { selectUnlocked } from '@/store/slices/account';
+import { fetchCatalogueMeta } from '@/store/slices/catalogue';
+import { hapticsSwitched } from '@/store/slices/preferences';
 
 export function SettingsScreen() {
-  return <Screen title="Settings">{null}</Screen>;
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const { signOut, deleteAllData } = useSession();
+  const unlocked = useAppSelector(selectUnlocked);
+  const haptics = useAppSelector((state) => state.preferences.haptics);
+  const catalogue = useLoad(
+    useCallback(() => dispatch(fetchCatalogueMeta()), [dispatch])
+  );
+  const purchase = useStorePurchase();
+  const leaving = useAction('We could not sign you out. Please try again.');
+  const [deleting, setDeleting] = useState(false);
+
+  return (
+    <Screen title="Settings">
+      <Group title="You">
+        <Row
+          icon="clipboard-text-outline"
+          label="Change health answers"
+          onPress={() => navigation.navigate('Answers')}
+        />
+        <Row
+          icon="history"
+          label="Pain history"
+          onPress={() => navigation.navigate('History')}
+        />
+        <Row
+          icon="vibrate"
+          label="Vibrate on taps"
+          on={haptics}
+          onPress={() => dispatch(hapticsSwitched(!haptics))}
+        />
+      </Group>
+      <Group title="Your version">
+        {unlocked ? (
+          <Row
+            icon="lock-open-variant-outline"
+            label="Unlocked"
+            value="Three places, new programmes and prevention"
+          />
+        ) : (
+          <Row
+            icon="lock-outline"
+            label="Free version"
+            value="One place and one programme. Tap to unlock."
+            onPress={() => navigation.navigate('Unlock')}
+          />
+        )}
+        <Row
+          icon="restore"
+          label="Restore purchases"
+          value={purchase.busy ? 'Asking the store' : undefined}
+          onPress={purchase.restore}
+        />
+        <Row
+          icon="book-open-outline"
+          label="Catalogue version"
+          value={catalogue.data?.version ?? catalogue.error}
+        />
+      </Group>
+      <Notice tint="danger">{purchase.error}</Notice>
+      <Notice tint="info">{purchase.outcome}</Notice>
+      <Group title="Your data">
+        <Row
+          icon="shield-lock-outline"
+          label="What leaves this device"
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <Row
+          icon="logout"
+          label="Sign out"
+          value="Your data stays on this device"
+          onPress={() => leaving.run(signOut)}
+        />
+        <Row
+          icon="delete-outline"
+          label="Delete all data"
+          danger
+          onPress={() => setDeleting(true)}
+        />
+      </Group>
+      <Notice tint="danger">{leaving.error}</Notice>
+      <Card
+        strip={{ tint: 'caution', icon: 'shield-alert-outline', label: 'Safety notice' }}
+      >
+        <Text>{MESSAGES.safetyNotice}</Text>
+      </Card>
+      {deleting && (
+        <ConfirmDelete
+          title="Delete all data?"
+          message="Your answers, pain maps, programmes and PDFs will be removed from this device, and you will be signed out. This cannot be undone."
+          label="Delete everything"
+          onDelete={deleteAllData}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -6,6 +6,7 @@ import { SIZE, SPACE } from '@/theme';
 
 import { Card } from './Card';
 import { Stack } from './layout';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 
 interface Props {
@@ -31,6 +32,7 @@ export function Dialog({ title, message, onClose, children }: Props) {
           </Stack>
         </Card>
       </ScrollView>
+      <TapShield />
     </Modal>
   );
 }
