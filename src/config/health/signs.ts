@@ -80,7 +80,7 @@ export const SIGNS: Record<SignId, Sign> = {
   'hard-impact': sign('It was a fast crash, a dive or a fall from over a metre', 'a hard impact', 'Dangerous mechanism of injury', 'the injury was a fast crash or a fall from a height', within(HEAD_AND_NECK, BACK, TRUNK)),
   'bone-tender': sign('One spot on the bone is very sore to press', 'a sore bone', 'Focal bony tenderness', 'one spot on the bone is very sore to press', within(KNEE, FOOT, HAND)),
 
-  'sudden-severe': sign('It struck out of the blue, and was agony within a minute', 'struck as sudden agony', 'Abrupt, severe onset', 'it struck suddenly and was severe at once', within(HEAD_AND_NECK, BACK, TRUNK, FLANK_ZONE, SHOULDER)),
+  'sudden-severe': sign('In the last two weeks it struck out of the blue, and was agony within a minute', 'struck as sudden agony', 'Abrupt, severe onset', 'it struck suddenly and was severe at once', within(HEAD_AND_NECK, BACK, TRUNK, FLANK_ZONE, SHOULDER)),
   'on-exertion': sign('Hurrying or climbing brings it on, even if I keep this part still', 'comes on when I hurry', 'Exertional pain', 'hurrying or climbing brings it on', within(HEART_ZONE, HEAD_AND_NECK)),
   'waves-to-groin': sign('It comes in strong waves, from my side towards my groin', 'comes in waves to my groin', 'Colicky loin-to-groin pain', 'it comes in waves towards your groin', within(FLANK_ZONE)),
   'walking-cramp': sign('It starts after the same distance on each walk, and stops when I rest', 'starts at the same point in a walk', 'Claudication', 'it starts after the same distance on each walk', within(WALKING_MUSCLES)),

@@ -1,4 +1,5 @@
-import { RED_FLAG_IDS, type AnswerId } from '@/types/health';
+import { RED_FLAG_IDS, type AnswerId, type Answers } from '@/types/health';
+import type { Pain } from '@/types/pain';
 import type { Step } from '@/types/question';
 
 export const single = (id: AnswerId): Step => ({ kind: 'single', id, questions: [id] });
@@ -46,6 +47,9 @@ export const QUESTIONNAIRE: Step[] = [
   single('job-posture'),
   single('sleep'),
 ];
+
+export const beganBeforeAge = (years: number, pain: Pain, { age = Infinity }: Answers) =>
+  age - pain.durationWeeks / 52 < years;
 
 export interface DeeperGroup {
   id: 'back-pattern' | 'living-with-pain' | 'mood' | 'habits' | 'weight';

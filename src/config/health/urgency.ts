@@ -1,4 +1,4 @@
-import type { Urgency } from '@/types/health';
+import type { Urgency, Visit } from '@/types/health';
 
 export const URGENCY_WORDS: Record<Urgency, { label: string; action: string }> = {
   emergency: { label: 'Emergency', action: 'Call the emergency number now' },
@@ -9,4 +9,10 @@ export const URGENCY_WORDS: Record<Urgency, { label: string; action: string }> =
     action: 'Book a doctor or physiotherapist in the next weeks',
   },
   'self-care': { label: 'At home', action: 'Things to do at home' },
+};
+
+/** The title of a card that several routine rules share. */
+export const SHARED_VISIT_TITLES: Partial<Record<Visit, string>> = {
+  doctor: 'Book a visit with your doctor',
+  physiotherapist: 'See a physiotherapist',
 };

@@ -1,5 +1,10 @@
 import { QUESTIONS } from '@/config/health/questions';
-import { DEEPER_GROUPS, QUESTIONNAIRE, single } from '@/config/health/steps';
+import {
+  DEEPER_GROUPS,
+  QUESTIONNAIRE,
+  beganBeforeAge,
+  single,
+} from '@/config/health/steps';
 import { BACK } from '@/config/health/zones';
 import type { AnswerId, AnswerValue, Answers } from '@/types/health';
 import type { Pain } from '@/types/pain';
@@ -70,17 +75,13 @@ export const expiredAnswers = (
     );
   });
 
-/** The age at which a pain began, when the person's age is known. */
-export const onsetAge = (pain: Pain, { age }: Answers) =>
-  age === undefined ? undefined : age - pain.durationWeeks / 52;
-
 /** The optional groups that could add a measure for this person, answered or not. */
 export function deeperGroupsFor(answers: Answers, pains: readonly Pain[]) {
   const youngLastingBack = pains.some(
     (pain) =>
       (BACK.regions.has(pain.regionCode) || pain.regionCode === 'buttock') &&
       pain.durationWeeks > 12 &&
-      (onsetAge(pain, answers) ?? Infinity) < 45
+      beganBeforeAge(45, pain, answers)
   );
   return DEEPER_GROUPS.filter(({ id }) => id !== 'back-pattern' || youngLastingBack);
 }

@@ -47,7 +47,7 @@ export const DEEPER_QUESTIONS = {
     unit: 'days',
     said: (days) => `you take painkillers on ${days} days a month`,
   },
-  'strong-painkillers': yesNo('Are any of them strong or combined painkillers?', 'Opioid, triptan or combination analgesic', 'some of them are strong or combined painkillers', 'These cause problems sooner than simple painkillers do.', {
+  'strong-painkillers': yesNo('Are any of them strong or combined painkillers?', 'Opioid, triptan or combination analgesic', 'some of your painkillers are strong or combined ones', 'These cause problems sooner than simple painkillers do.', {
     hint: 'Such as codeine, co-codamol, tramadol, morphine or a triptan for migraine.',
     followUp: { of: 'painkiller-days', when: (answers) => (answers['painkiller-days'] ?? 0) >= 10 },
   }),

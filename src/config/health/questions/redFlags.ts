@@ -89,7 +89,7 @@ export const RED_FLAG_QUESTIONS = {
     hint: 'Neck pain counts too.',
     clinical: 'Sphincter change with spinal or leg pain',
     why: 'Together, these need help at once.',
-    said: 'it comes with back, neck or leg pain',
+    said: 'the toilet trouble comes with back, neck or leg pain',
     followUp: afterYes('bladder-change'),
   },
   'recent-trauma': {
@@ -106,7 +106,7 @@ export const RED_FLAG_QUESTIONS = {
     hint: 'More than a metre or five stairs, a dive, or a collision on a bicycle.',
     clinical: 'Dangerous mechanism of injury',
     why: 'The harder the impact, the sooner it should be checked.',
-    said: 'it was a fast crash or a fall from a height',
+    said: 'the injury was a fast crash or a fall from a height',
     followUp: afterYes('recent-trauma'),
   },
   'trauma-head': {
@@ -122,7 +122,7 @@ export const RED_FLAG_QUESTIONS = {
     label: 'Has your neck or back hurt since then?',
     clinical: 'Spinal pain since the injury',
     why: 'An injured spine should be checked before you move it much.',
-    said: 'your neck or back has hurt since then',
+    said: 'your neck or back has hurt since the injury',
     followUp: afterYes('recent-trauma'),
   },
   'weight-loss': {

@@ -1,0 +1,130 @@
+import { all, any, at, atLeast, scoreFrom, weeks } from './conditions';
+import { GENERAL_PRACTICE, emergency, thisWeek, today } from './levels';
+
+const IFOMPT = 'IFOMPT red flags framework (2020)';
+
+export const GENERAL_RULES = [
+  emergency('faint-or-confused', {
+    when: 'faint-or-confused',
+    why: 'Wherever it hurts, feeling faint or confused with pain needs help at once.',
+    steps: ['Lie down, and have someone stay with you.'],
+    guideline: GENERAL_PRACTICE,
+    icdCode: 'R55',
+  }),
+  emergency('breathless', {
+    when: 'breathless',
+    why: 'With new breathlessness, your heart and lungs need checking at once.',
+    steps: ['Sit upright and stay still while you wait.'],
+    guideline: 'NHS advice on heart attack and blood clots',
+    icdCode: 'R06.0',
+  }),
+  emergency('fever-very-unwell', {
+    when: all('fever', 'fever-very-unwell'),
+    why: 'A serious infection needs ruling out at once.',
+    steps: ['Say that you have a fever, and ask: “Could this be sepsis?”'],
+    guideline: GENERAL_PRACTICE,
+    icdCode: 'R50.9',
+  }),
+  today('fever-at-risk', {
+    when: all(
+      'fever',
+      any(
+        'weak-immunity',
+        'cancer',
+        'steroids',
+        'diabetes',
+        'recent-surgery',
+        'rash',
+        'bladder-change'
+      )
+    ),
+    why: 'In your case a fever should not wait, because an infection could spread quickly.',
+    steps: [
+      'Tell them your temperature, and every medicine that you take.',
+      'Call the emergency number if you get confused or breathless, or a rash does not fade under a glass.',
+    ],
+    guideline: GENERAL_PRACTICE,
+    icdCode: 'R50.9',
+  }),
+  today('several-red-flags', {
+    when: atLeast(2, 'night-pain', 'weight-loss', 'fever', 'cancer'),
+    why: 'Together, these should be checked without delay.',
+    steps: ['Tell them about each of these, and when it began.'],
+    guideline: IFOMPT,
+  }),
+  today('injury-on-blood-thinners', {
+    when: all('recent-trauma', 'blood-thinners'),
+    why: 'On blood thinners, a hard knock can cause bleeding that you cannot see.',
+    steps: ['Tell them which blood thinner you take. Do not stop it unless they say so.'],
+    guideline: GENERAL_PRACTICE,
+  }),
+  today('unbearable-new-pain', {
+    when: all(scoreFrom(9), weeks(0, 0)),
+    why: 'A new pain this strong needs a cause found, and proper pain relief.',
+    steps: ['Tell them how it started, and what you have taken for it.'],
+    guideline: GENERAL_PRACTICE,
+  }),
+  today('bladder-change-with-belly-pain', {
+    when: all('bladder-change', at('abdomen', 'ribs')),
+    why: 'Your bladder, bowel and kidneys need checking.',
+    steps: ['If you cannot pee at all, go to an emergency department now.'],
+    guideline: GENERAL_PRACTICE,
+  }),
+  thisWeek('severe-and-worsening', {
+    when: all(scoreFrom(8), 'getting-worse'),
+    why: 'Strong pain that keeps rising should be examined before you exercise.',
+    steps: ['Note your pain score each day, and take the list with you.'],
+    guideline: IFOMPT,
+  }),
+
+  thisWeek('red-flag-night-pain', {
+    when: 'night-pain',
+    why: 'Aches from muscles and joints usually ease in some position, so this should be checked.',
+    steps: ['Tell them how many nights it has kept you awake.'],
+    guideline: IFOMPT,
+  }),
+  thisWeek('red-flag-fever', {
+    when: 'fever',
+    why: 'A doctor should find the cause of a fever before you exercise.',
+    steps: [
+      'Take your temperature twice a day, and drink plenty.',
+      'Get help the same day if a joint turns hot or swollen, or you feel worse.',
+    ],
+    guideline: IFOMPT,
+    icdCode: 'R50.9',
+  }),
+  thisWeek('red-flag-numbness', {
+    when: 'numbness',
+    why: 'A doctor should test the feeling and strength in that area.',
+    steps: [
+      'Note where the numbness starts and ends.',
+      'Call the emergency number if it spreads between your legs, or one side goes weak.',
+    ],
+    guideline: IFOMPT,
+    icdCode: 'R20.8',
+  }),
+  thisWeek('red-flag-bladder-change', {
+    when: 'bladder-change',
+    why: 'A new change like this needs a cause found.',
+    steps: [
+      'Call the emergency number if you cannot pee, or get back pain, weak legs or numbness between your legs.',
+    ],
+    guideline: IFOMPT,
+  }),
+  thisWeek('red-flag-recent-trauma', {
+    when: 'recent-trauma',
+    why: 'An injury should be examined before you exercise it.',
+    steps: [
+      'Tell them how and when it happened.',
+      'Get help the same day if you cannot use a limb, or the pain is rising.',
+    ],
+    guideline: IFOMPT,
+  }),
+  thisWeek('red-flag-weight-loss', {
+    when: 'weight-loss',
+    why: 'Weight loss with no clear cause should be looked into.',
+    steps: ['Tell them how much you have lost, and over how long.'],
+    guideline: IFOMPT,
+    icdCode: 'R63.4',
+  }),
+];

@@ -1,0 +1,32 @@
+import type { Rule } from '@/types/healthRule';
+
+import { BELLY_RULES } from './belly';
+import { DAILY_LIFE_RULES } from './dailyLife';
+import { GENERAL_RULES } from './general';
+import { HEAD_RULES } from './head';
+import { HEART_RULES } from './heart';
+import { INJURY_RULES } from './injuries';
+import { JOINT_RULES } from './joints';
+import { MIND_RULES } from './mind';
+import { PAIN_CARE_RULES } from './painCare';
+import { PHYSIOTHERAPY_RULES } from './physiotherapy';
+import { SPINE_RULES } from './spine';
+import { VISIT_RULES } from './visits';
+
+/** Among rules of one urgency, the earlier leads a shared card. So general rules come late. */
+export const RULE_TOPICS: Record<string, Rule[]> = {
+  'Heart, lungs and circulation': HEART_RULES,
+  'Head and jaw': HEAD_RULES,
+  'Spine and nerves': SPINE_RULES,
+  'Belly, kidneys and pregnancy': BELLY_RULES,
+  'Joints and skin': JOINT_RULES,
+  Injuries: INJURY_RULES,
+  'Unwell, and the six red flags': GENERAL_RULES,
+  'Doctor, pharmacist and dentist': VISIT_RULES,
+  Physiotherapy: PHYSIOTHERAPY_RULES,
+  Mind: MIND_RULES,
+  'Caring for the pain': PAIN_CARE_RULES,
+  'Daily life': DAILY_LIFE_RULES,
+};
+
+export const RULES = Object.values(RULE_TOPICS).flat();

@@ -1,0 +1,49 @@
+import type { Urgency, Visit } from '@/types/health';
+import type { Rule } from '@/types/healthRule';
+
+import { URGENCY_WORDS } from '../urgency';
+import { conditionOf, type Term } from './conditions';
+
+type Draft = Omit<Rule, 'id' | 'urgency' | 'when'> & { when: Term };
+
+const level =
+  (urgency: Urgency, visit?: Visit) =>
+  (id: string, draft: Draft): Rule => ({
+    id,
+    urgency,
+    visit,
+    ...draft,
+    when: conditionOf(draft.when),
+  });
+
+/** Urgent rules share a title and a first step, so that several read as one instruction. */
+const urgent =
+  (urgency: Urgency, firstStep: string) => (id: string, draft: Omit<Draft, 'title'>) =>
+    level(urgency, 'urgent-care')(id, {
+      ...draft,
+      title: URGENCY_WORDS[urgency].action,
+      steps: [firstStep, ...draft.steps],
+    });
+
+export const emergency = urgent(
+  'emergency',
+  'Call your emergency number now. Do not drive yourself.'
+);
+export const today = urgent(
+  'today',
+  'Ring your doctor or an urgent care line now, and ask to be seen today.'
+);
+export const thisWeek = urgent(
+  'this-week',
+  'Ring your doctor and ask for a visit in the next few days.'
+);
+
+export const crisis = (urgency: Urgency) => level(urgency, 'crisis');
+export const doctor = level('routine', 'doctor');
+export const physiotherapist = level('routine', 'physiotherapist');
+export const dentist = level('routine', 'dentist');
+export const pharmacist = level('routine', 'pharmacist');
+export const selfCare = level('self-care');
+
+/** Marks a rule, or its level, that rests on general clinical practice and no one guideline. */
+export const GENERAL_PRACTICE = 'General clinical practice';

@@ -1,0 +1,108 @@
+import { RED_FLAG_IDS, type Answers, type AnswerId } from '@/types/health';
+import type { Condition } from '@/types/healthRule';
+import type { Side } from '@/types/region';
+
+import { NEW_WEEKS } from '../signs';
+import { HEAD, LEG, NERVE_TYPES, SPINE, VEIN_ZONE } from '../zones';
+import {
+  all,
+  answerEvidence,
+  answerFrom,
+  any,
+  at,
+  conditionOf,
+  feels,
+  onSide,
+  painTest,
+  weeks,
+  type Term,
+} from './conditions';
+
+/** Patterns that several rules share. The clinicians' page defines each once, by its name. */
+export const PATTERNS: { name: string; text: string }[] = [];
+
+function named(name: string, term: Term): Condition {
+  const { text, test } = conditionOf(term);
+  PATTERNS.push({ name, text });
+  return { text: `*${name}*`, test };
+}
+
+export const aged = (years: number) => answerFrom('age', years);
+
+/** A sum or ratio of several answers. */
+export const computed = (
+  text: string,
+  ids: AnswerId[],
+  holds: (answers: Answers) => boolean
+): Condition => ({
+  text,
+  test: ({ answers }) =>
+    holds(answers) ? ids.flatMap((id) => answerEvidence(id, answers)) : null,
+});
+
+export const SOME_PAIN = painTest('any pain', () => true);
+export const DEEP = painTest('deep', (pain) => pain.depth === 'deep');
+export const FRESH = weeks(0, NEW_WEEKS);
+export const RECENT = weeks(0, 6);
+export const UNDER_3_MONTHS = weeks(0, 12);
+export const LASTING = weeks(13);
+export const NERVE_LIKE = feels(...NERVE_TYPES);
+export const ONE_SIDE = onSide('left', 'right');
+
+export const ACTIVE = named('active', any(FRESH, 'getting-worse'));
+/** For a sign that may have been there for years. */
+export const NEW = named('new', any(FRESH, 'new-or-worse', 'getting-worse'));
+
+export const INJURED = named(
+  'injured',
+  any(
+    all('after-injury', any(RECENT, 'new-or-worse', 'recent-trauma')),
+    all('recent-trauma', RECENT)
+  )
+);
+export const HEAD_INJURY = named(
+  'head injury',
+  any('trauma-head', all(at(HEAD), INJURED))
+);
+export const SPINE_INJURY = named(
+  'spine injury',
+  any('trauma-spine', all(at(SPINE), INJURED))
+);
+
+export const ANY_RED_FLAG = named('any red flag', any(...RED_FLAG_IDS));
+export const FRAGILE_BONES = named(
+  'fragile bones',
+  any('osteoporosis', 'steroids', aged(70))
+);
+export const HEART_RISK = named('heart risk', any('heart-disease', 'diabetes', aged(60)));
+export const CLOT_RISK = named(
+  'clot risk',
+  any('recent-surgery', 'pregnant', 'recent-birth', 'cancer')
+);
+export const CORD_SIGNS = named(
+  'cord signs',
+  any('limb-weakness', 'unsteady', 'numbness')
+);
+export const CLOT_SIGNS = named(
+  'clot signs',
+  all(
+    at(VEIN_ZONE),
+    ONE_SIDE,
+    any('hot-or-red', all('swollen', any(UNDER_3_MONTHS, NEW, CLOT_RISK)))
+  )
+);
+
+const reaches = (side: Side) => (place: { side: Side }) =>
+  place.side === side || place.side === 'both';
+
+export const DOWN_BOTH_LEGS = painTest(
+  'travels to both legs',
+  ({ travelsTo = [] }) => {
+    const legs = travelsTo.filter(
+      ({ regionCode }) =>
+        LEG.regions.has(regionCode) && !['buttock', 'hip', 'groin'].includes(regionCode)
+    );
+    return legs.some(reaches('left')) && legs.some(reaches('right'));
+  },
+  () => 'it travels down both legs'
+);

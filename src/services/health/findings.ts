@@ -1,0 +1,78 @@
+import { AREA_LINKS, REGION_PAGES } from '@/config/health/links';
+import { RULES } from '@/config/health/rules';
+import { REGIONS } from '@/config/regions';
+import { descriptorId } from '@/services/pain/descriptors';
+import { placeKey } from '@/services/pain/places';
+import type { Answers, Finding, HealthInput } from '@/types/health';
+import type { Evidence, Rule } from '@/types/healthRule';
+import { unique } from '@/utils/collections';
+
+import { clueOf, describedPain, reasonFrom } from './reason';
+import { placeOf } from './signLists';
+
+const uniqueBy = <T>(items: T[], key: (item: T) => string) => [
+  ...new Map(items.map((item) => [key(item), item])).values(),
+];
+
+/** Durations, scores and trends are left out: they drift with no answer being changed. */
+function fingerprintOf(evidence: Evidence[], answers: Answers) {
+  const parts = evidence.flatMap((item) => {
+    const pain = describedPain(item);
+    const place = pain ? placeKey(pain) : '';
+    return [
+      item.answer ? `${item.answer}=${answers[item.answer]}` : place,
+      item.sign ? `${place}+${item.sign}` : '',
+    ];
+  });
+  return unique(parts).filter(Boolean).sort().join(' ');
+}
+
+function findingOf(rule: Rule, evidence: Evidence[], answers: Answers): Finding {
+  const places = unique(evidence.flatMap((item) => describedPain(item) ?? [])).map(
+    placeOf
+  );
+  const region = places[0]?.regionCode;
+  const clues = uniqueBy(evidence.map(clueOf), ({ pain, said }) => `${pain}|${said}`);
+  return {
+    code: rule.id,
+    urgency: rule.urgency,
+    visit: rule.visit,
+    title: rule.title,
+    reason: reasonFrom(clues, [rule.why]),
+    why: rule.why,
+    clues,
+    steps: rule.steps,
+    guideline: rule.guideline,
+    icdCode: rule.icdCode ?? (region && REGIONS[region].icdCode),
+    link:
+      rule.link ??
+      // A page on everyday aches would be false comfort in an emergency.
+      (region && rule.urgency !== 'emergency'
+        ? REGION_PAGES[region] ?? AREA_LINKS[REGIONS[region].area]
+        : undefined),
+    reassuring: rule.reassuring ?? false,
+    answers: unique(evidence.flatMap(({ answer }) => answer ?? [])),
+    signs: uniqueBy(
+      evidence.flatMap(({ sign, pain }) =>
+        sign && pain ? { sign, ...placeOf(pain) } : []
+      ),
+      (placed) => `${placed.sign}:${placeKey(placed)}`
+    ),
+    places,
+    fingerprint: fingerprintOf(evidence, answers),
+  };
+}
+
+/** One finding for each rule that fires, in the table's order. */
+export function findingsFor(given: HealthInput): Finding[] {
+  // The strongest pain leads each reason, whatever order the pains were marked in.
+  const pains = [...given.pains].sort(
+    (a, b) => b.intensity - a.intensity || descriptorId(a) - descriptorId(b)
+  );
+  const input = { ...given, pains };
+  const focuses = pains.length > 0 ? pains : [undefined];
+  return RULES.flatMap((rule) => {
+    const evidence = focuses.flatMap((pain) => rule.when.test(input, pain) ?? []);
+    return evidence.length > 0 ? findingOf(rule, evidence, input.answers) : [];
+  });
+}

@@ -1,0 +1,46 @@
+import type {
+  AnswerId,
+  Finding,
+  HealthInput,
+  SignId,
+  SignedPain,
+  Urgency,
+  Visit,
+} from './health';
+
+/** One thing that made a condition hold. */
+export interface Evidence {
+  answer?: AnswerId;
+  sign?: SignId;
+  /** The pain that it describes, or that a sign about the person is stored with. */
+  pain?: SignedPain;
+  /** How long the pain has lasted mattered. */
+  duration?: boolean;
+  /** Follows "You said that". */
+  said?: string;
+}
+
+export interface Condition {
+  /** For the page on which a clinician reviews the rules. */
+  text: string;
+  /** The evidence when it holds, else null. A rule is tried on each pain in turn, or on none. */
+  test: (input: HealthInput, pain: SignedPain | undefined) => Evidence[] | null;
+}
+
+export interface Rule {
+  /** Stored with flags and dismissals, so never renamed. */
+  id: string;
+  urgency: Urgency;
+  visit?: Visit;
+  when: Condition;
+  title: string;
+  /** Ends the reason. It says what needs ruling out or what helps, never what someone has. */
+  why: string;
+  steps: string[];
+  guideline: string;
+  /** Left out, these two come from the region of the pain that fired the rule. */
+  icdCode?: string;
+  link?: Finding['link'];
+  /** Calms or encourages movement, so it is hidden beside anything urgent. */
+  reassuring?: boolean;
+}
