@@ -5,6 +5,7 @@ import { Provider } from 'react-redux';
 
 import { APP_NAME } from '@/constants/messages';
 import { useAppSelector } from '@/hooks/store';
+import { useHealthWatch } from '@/hooks/useHealthWatch';
 import { SessionContext, useSession } from '@/hooks/useSession';
 import type { Session } from '@/store/session';
 import { selectMustSignOut } from '@/store/slices/account';
@@ -19,6 +20,7 @@ const Navigation = createStaticNavigation(RootStack);
 const DOCUMENT_TITLE = { formatter: () => APP_NAME };
 
 function Routes() {
+  useHealthWatch();
   const { page } = useColours();
   const { signOut } = useSession();
   const mustSignOut = useAppSelector(selectMustSignOut);

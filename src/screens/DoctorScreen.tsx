@@ -1,5 +1,98 @@
-import { Screen } from '@/components/common';
+import { useNavigation } from '@react-navigation/native';
+
+import {
+  Button,
+  EmptyState,
+  Group,
+  Notice,
+  Row,
+  Screen,
+  Text,
+} from '@/components/common';
+import { ClearanceForm } from '@/components/health/ClearanceForm';
+import { EmergencyCall } from '@/components/health/EmergencyCall';
+import { MeasureCard } from '@/components/health/MeasureCard';
+import { WrongAnswer } from '@/components/health/WrongAnswer';
+import { useAppSelector } from '@/hooks/store';
+import { openFollowUps } from '@/services/health/record/answers';
+import { blocks } from '@/services/health/urgency';
+import {
+  selectAnswers,
+  selectFlags,
+  selectMeasures,
+  selectQuestionnaireDone,
+} from '@/store/slices/health';
 
 export function DoctorScreen() {
-  return <Screen title="Doctor">{null}</Screen>;
+  const navigation = useNavigation();
+  const flags = useAppSelector(selectFlags);
+  const done = useAppSelector(selectQuestionnaireDone);
+  const ids = openFollowUps(useAppSelector(selectAnswers));
+  const urgent = useAppSelector(selectMeasures).filter(({ urgency }) => blocks(urgency));
+  const emergency = urgent[0]?.urgency === 'emergency';
+
+  if (urgent.length === 0) {
+    return (
+      <Screen title="You can carry on">
+        <EmptyState
+          icon="check-circle-outline"
+          title="Exercise is no longer paused"
+          message="Start gently. If anything is new or gets worse, stop and tell us from the Today screen."
+          action={{ label: 'Continue', onPress: navigation.goBack }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title="See a doctor before starting"
+      help="Some of your answers should be checked before you exercise. This is a precaution, not a diagnosis. You can still mark your pain and make a PDF to take with you."
+      footer={
+        !done && (
+          <Button
+            variant={emergency ? 'link' : 'filled'}
+            label="Carry on with the questions"
+            onPress={navigation.goBack}
+          />
+        )
+      }
+    >
+      <EmergencyCall />
+      {done && !emergency && ids.length > 0 && (
+        <Notice
+          action={{
+            label: 'Answer now',
+            onPress: () => navigation.navigate('Question', { ids }),
+          }}
+        >
+          A little more detail will show how soon you should be seen.
+        </Notice>
+      )}
+      {urgent.map((measure) => (
+        <MeasureCard key={measure.code} measure={measure} open />
+      ))}
+      <Text tone="secondary">Exercise is paused until you have been seen.</Text>
+      <ClearanceForm key={flags.map(({ id }) => id).join()} flags={flags} />
+      <WrongAnswer flags={flags} />
+      <Group title="In the meantime">
+        {done && (
+          <Row
+            icon="human"
+            label="Mark my pain on the map"
+            onPress={() => navigation.navigate('PainMap', undefined, { pop: true })}
+          />
+        )}
+        <Row
+          icon="clipboard-pulse-outline"
+          label="See my measures"
+          onPress={() => navigation.navigate('Measures', undefined, { pop: true })}
+        />
+        <Row
+          icon="file-pdf-box"
+          label="Make a PDF for the doctor"
+          onPress={() => navigation.navigate('Report')}
+        />
+      </Group>
+    </Screen>
+  );
 }

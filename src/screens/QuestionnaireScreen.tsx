@@ -1,5 +1,23 @@
-import { Screen } from '@/components/common';
+import { useNavigation } from '@react-navigation/native';
+
+import { QuestionFlow } from '@/components/health/QuestionFlow';
+import { QUESTIONNAIRE } from '@/config/health/steps';
 
 export function QuestionnaireScreen() {
-  return <Screen title="Questionnaire">{null}</Screen>;
+  const navigation = useNavigation();
+  return (
+    <QuestionFlow
+      title="Your health"
+      steps={QUESTIONNAIRE}
+      resume
+      onDone={(flagged) => {
+        navigation.reset({
+          routes: [{ name: 'Tabs' }, { name: 'PainMap', params: { firstRun: true } }],
+        });
+        if (flagged) {
+          navigation.navigate('Doctor');
+        }
+      }}
+    />
+  );
 }

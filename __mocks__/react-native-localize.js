@@ -1,0 +1,1 @@
+module.exports = { getCountry: jest.fn(() => 'GB') };

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Button, Card, Inline, Text } from '@/components/common';
+import { useAppSelector } from '@/hooks/store';
+import { blocks } from '@/services/health/urgency';
+import { selectMeasures } from '@/store/slices/health';
+import { countOf, uncapitalise } from '@/utils/text';
+
+import { EmergencyCall } from './EmergencyCall';
+import { stripFor } from './strips';
+
+const ALL_CLEAR = {
+  tint: 'go',
+  icon: 'shield-check-outline',
+  label: 'Your measures',
+} as const;
+
+/** The first measure, and the way to the rest. */
+export function TopMeasure() {
+  const navigation = useNavigation();
+  const measures = useAppSelector(selectMeasures);
+  const [top] = measures;
+  const seeAll = (
+    <Button
+      variant="link"
+      label="See measures"
+      onPress={() => navigation.navigate('Measures')}
+    />
+  );
+
+  if (top && blocks(top.urgency)) {
+    return (
+      <Card strip={stripFor(top.urgency)}>
+        <Text variant="section" heading={2}>
+          {top.title}
+        </Text>
+        <Text>{top.reason}</Text>
+        <EmergencyCall />
+        <Button
+          variant="outline"
+          label="Why exercise is paused"
+          onPress={() => navigation.navigate('Doctor')}
+        />
+        <Inline>{seeAll}</Inline>
+      </Card>
+    );
+  }
+  return (
+    <Card strip={ALL_CLEAR}>
+      <Text variant="section" heading={2}>
+        {top
+          ? `${countOf(measures.length, 'thing')} that may help`
+          : 'Nothing extra to do just now'}
+      </Text>
+      {top && <Text>First: {uncapitalise(top.title)}.</Text>}
+      <Inline>{seeAll}</Inline>
+    </Card>
+  );
+}

@@ -1,0 +1,2 @@
+/** react-native-localize answers "US" for a browser that names no country. */
+export const deviceCountry = () => new Intl.Locale(navigator.language).region;

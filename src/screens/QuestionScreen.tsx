@@ -1,0 +1,26 @@
+import {
+  StackActions,
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+
+import { QuestionFlow } from '@/components/health/QuestionFlow';
+import { single } from '@/config/health/steps';
+import type { AnswerId } from '@/types/health';
+import type { Step } from '@/types/question';
+
+type Props = StaticScreenProps<{ ids: AnswerId[] } | { steps: Step[] }>;
+
+/** Asks a few questions by themselves: one to change, follow-ups or an optional group. */
+export function QuestionScreen({ route: { params } }: Props) {
+  const navigation = useNavigation();
+  return (
+    <QuestionFlow
+      title="Your health"
+      steps={'ids' in params ? params.ids.map(single) : params.steps}
+      onDone={(flagged) =>
+        navigation.dispatch(flagged ? StackActions.popTo('Doctor') : StackActions.pop())
+      }
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export * from './selectors';
+export { healthReducer } from './state';
+export * from './thunks';
