@@ -1,0 +1,42 @@
+import { useTapGesture } from 'react-native-gesture-handler';
+
+import { useHaptics } from '@/hooks/useHaptics';
+import { toFigure, type Size } from '@/services/figure/camera';
+import type { Area } from '@/services/figure/areas';
+import { areaAt } from '@/services/figure/hitTest';
+import type { Box, Point } from '@/types/drawing';
+import type { BodyView } from '@/types/figure';
+
+/** In screen points: how far a finger may slide, and how far from the body it may land. */
+export const TAP_DRIFT = 16;
+const TAP_REACH = 44;
+
+export type OnPick = (area: Area, point: Point) => void;
+
+export function pickAt(view: BodyView, box: Box, frame: Size, touch: Point) {
+  const point = toFigure(touch, box, frame);
+  return { point, area: areaAt(view, point, (TAP_REACH * box[2]) / frame.width) };
+}
+
+/** One tap over the whole picture, patient with a slow or unsteady hand. */
+export function useFigureTap(
+  testID: string,
+  view: BodyView,
+  box: Box,
+  frame: Size,
+  onPick: OnPick
+) {
+  const playHaptic = useHaptics();
+  return useTapGesture({
+    testID,
+    maxDuration: 3000,
+    maxDistance: TAP_DRIFT,
+    onActivate({ x, y }) {
+      const { area, point } = pickAt(view, box, frame, [x, y]);
+      if (area) {
+        playHaptic('medium');
+        onPick(area, point);
+      }
+    },
+  });
+}
