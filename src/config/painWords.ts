@@ -1,3 +1,4 @@
+import type { RegionLink } from '@/types/link';
 import type { Depth, Quality, TimeOfDay } from '@/types/pain';
 import type { PainType } from '@/types/region';
 
@@ -90,4 +91,12 @@ export const EASERS: Record<string, string> = {
   painkillers: 'Painkillers',
   position: 'Changing position',
   massage: 'Massage',
+};
+
+export const EVIDENCE_WORDS: Record<RegionLink['evidence'], string> = {
+  good: 'Good evidence',
+  moderate: 'Some evidence',
+  mixed: 'Mixed evidence',
+  weak: 'Weak evidence',
+  anatomical: 'Known from anatomy',
 };

@@ -6,6 +6,7 @@ import { CauseQuestionsScreen } from '@/screens/CauseQuestionsScreen';
 import { CheckInScreen } from '@/screens/CheckInScreen';
 import { CompareScreen } from '@/screens/CompareScreen';
 import { DoctorScreen } from '@/screens/DoctorScreen';
+import { EntryScreen } from '@/screens/EntryScreen';
 import { FeedbackScreen } from '@/screens/FeedbackScreen';
 import { HistoryScreen } from '@/screens/HistoryScreen';
 import { MeasuresScreen } from '@/screens/MeasuresScreen';
@@ -14,6 +15,7 @@ import { PlayerScreen } from '@/screens/PlayerScreen';
 import { PreviewScreen } from '@/screens/PreviewScreen';
 import { PrivacyScreen } from '@/screens/PrivacyScreen';
 import { QuestionnaireScreen } from '@/screens/QuestionnaireScreen';
+import { QuestionScreen } from '@/screens/QuestionScreen';
 import { ReportScreen } from '@/screens/ReportScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { UnlockScreen } from '@/screens/UnlockScreen';
@@ -30,6 +32,7 @@ export const RootStack = createNativeStackNavigator({
     CheckIn: CheckInScreen,
     Compare: CompareScreen,
     Doctor: DoctorScreen,
+    Entry: EntryScreen,
     Feedback: FeedbackScreen,
     History: HistoryScreen,
     Measures: MeasuresScreen,
@@ -37,6 +40,7 @@ export const RootStack = createNativeStackNavigator({
     Player: PlayerScreen,
     Preview: PreviewScreen,
     Privacy: PrivacyScreen,
+    Question: QuestionScreen,
     Questionnaire: QuestionnaireScreen,
     Report: ReportScreen,
     Settings: SettingsScreen,

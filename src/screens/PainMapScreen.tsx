@@ -1,5 +1,96 @@
-import { Screen } from '@/components/common';
+import {
+  useNavigation,
+  usePreventRemove,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import { useState } from 'react';
 
-export function PainMapScreen() {
-  return <Screen title="PainMap">{null}</Screen>;
+import { Button, Inline, Notice, Pill, Screen, Text } from '@/components/common';
+import { AnalyseButton } from '@/components/pain/AnalyseButton';
+import { MapCard } from '@/components/pain/MapCard';
+import { PainChips } from '@/components/pain/PainChips';
+import { PlaceSearch } from '@/components/pain/PlaceSearch';
+import { RepeatSheet } from '@/components/pain/RepeatSheet';
+import { DraftSheet } from '@/components/pain/sheet/DraftSheet';
+import { usePainMap } from '@/components/pain/usePainMap';
+import { isAmendable } from '@/services/pain/entry';
+import { dayAndTime } from '@/utils/dates';
+
+const HELP =
+  'Tap the body where it hurts. A rough tap is fine: you can move the mark next.\n\nSwipe sideways to turn the body, and pinch to look closer. The buttons do the same.\n\nSearch takes your own words, and lists every place.';
+
+export function PainMapScreen({
+  route,
+}: StaticScreenProps<{ firstRun?: boolean } | undefined>) {
+  const navigation = useNavigation();
+  const { entry, pains, view, setView, message, error, open, remove, clearMessage } =
+    usePainMap();
+  const [mode, setMode] = useState<'map' | 'search' | 'repeat'>('map');
+  const showMap = () => setMode('map');
+  usePreventRemove(mode === 'search', showMap);
+
+  if (mode === 'search') {
+    return (
+      <PlaceSearch
+        onBack={showMap}
+        onPick={(match) => {
+          showMap();
+          open(match);
+        }}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      look="guided"
+      title="Where does it hurt?"
+      help={HELP}
+      footer={
+        <>
+          <Notice tint="danger">{error}</Notice>
+          <Notice tint={message?.action ? 'neutral' : 'caution'} action={message?.action}>
+            {message?.text}
+          </Notice>
+          <AnalyseButton ready={pains.length > 0} />
+          {route.params?.firstRun && !entry && (
+            <Button variant="link" label="Later" onPress={navigation.goBack} />
+          )}
+        </>
+      }
+    >
+      <MapCard
+        pains={pains}
+        view={view}
+        onTurn={setView}
+        onPick={({ site }, point) => open(site, point)}
+        onSearch={() => setMode('search')}
+      />
+      {entry && (
+        <PainChips
+          pains={pains}
+          onEdit={({ regionCode, side }) => open({ regionCode, side })}
+          onRemove={remove}
+        />
+      )}
+      {entry && !isAmendable(entry, new Date()) && (
+        <>
+          <Text variant="caption">{`Last marked: ${dayAndTime(entry.createdAt)}`}</Text>
+          <Inline wrap>
+            <Pill
+              icon="repeat"
+              label="Same places as last time"
+              onPress={() => {
+                clearMessage();
+                setMode('repeat');
+              }}
+            />
+            <Pill label="History" onPress={() => navigation.navigate('History')} />
+          </Inline>
+        </>
+      )}
+      {entry && mode === 'repeat' && <RepeatSheet entry={entry} onClose={showMap} />}
+      <DraftSheet pains={pains} />
+    </Screen>
+  );
 }

@@ -1,3 +1,60 @@
+import { useState } from 'react';
+
+import { Button, Card, DrawingView, Fill, Inline, Stack } from '@/components/common';
+import { useAppSelector } from '@/hooks/store';
+import { useCatalogue } from '@/hooks/useCatalogue';
+import { useLayoutRoom } from '@/hooks/useLayoutRoom';
+import { drawCropped } from '@/services/figure/drawings';
+import { painsAsOf } from '@/services/pain/duration';
+import { detectLinks } from '@/services/pain/links';
+import { selectLatestEntry } from '@/store/slices/pain';
+import { useColours } from '@/theme';
+
+import { LinkCards } from './LinkCards';
+import { PainFigure } from './PainFigure';
+import { PainWords } from './PainWords';
+
+const CROP = { width: 132, height: 190 };
+
+/** What Analyse found: the pains on the figure, and how they may be linked. */
 export function Findings() {
-  return null;
+  const entry = useAppSelector(selectLatestEntry);
+  const catalogue = useCatalogue();
+  const colours = useColours();
+  const { largeText } = useLayoutRoom();
+  const [full, setFull] = useState(false);
+  if (!entry) {
+    return null;
+  }
+  const pains = painsAsOf(entry, new Date());
+  const links = catalogue && detectLinks(pains, catalogue.links);
+  const cropped =
+    !full &&
+    !largeText &&
+    drawCropped(pains, links ?? [], colours, CROP.width, CROP.height);
+  const words = <PainWords pains={pains} full={full} />;
+
+  return (
+    <Stack>
+      <Card>
+        {cropped ? (
+          <Inline gap="m">
+            <DrawingView drawing={cropped} style={CROP} />
+            <Fill>{words}</Fill>
+          </Inline>
+        ) : (
+          <>
+            <PainFigure pains={pains} links={links} />
+            {words}
+          </>
+        )}
+        <Button
+          variant="link"
+          label={full ? 'Hide details' : 'Details and clinical words'}
+          onPress={() => setFull(!full)}
+        />
+      </Card>
+      {links && pains.length > 1 && <LinkCards links={links} />}
+    </Stack>
+  );
 }

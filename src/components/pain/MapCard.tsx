@@ -1,0 +1,61 @@
+import { StyleSheet } from 'react-native';
+
+import { BodyMap } from '@/components/bodymap/BodyMap';
+import type { OnPick } from '@/components/bodymap/useFigureTap';
+import { ViewPills } from '@/components/bodymap/ViewPills';
+import { Button, Card, Inline, Pill, Text } from '@/components/common';
+import { otherView, showsOn } from '@/services/figure/areas';
+import { RADIUS, SPACE } from '@/theme';
+import type { BodyView } from '@/types/figure';
+import { MAX_PAINS, type Pain } from '@/types/pain';
+
+interface Props {
+  pains: readonly Pain[];
+  view: BodyView;
+  onTurn(view: BodyView): void;
+  onPick: OnPick;
+  onSearch(): void;
+}
+
+export function MapCard({ pains, view, onTurn, onPick, onSearch }: Props) {
+  const hidden = pains.filter((pain) => !showsOn(view, pain)).length;
+  const corner =
+    hidden > 0 ? (
+      <Button
+        variant="link"
+        label={`${hidden} on the ${otherView(view)}`}
+        onPress={() => onTurn(otherView(view))}
+      />
+    ) : (
+      <Text variant="caption" tone="secondary" aria-live="polite" style={styles.count}>
+        {pains.length > 0
+          ? `${pains.length} of ${MAX_PAINS} places`
+          : 'Tap where it hurts'}
+      </Text>
+    );
+  return (
+    <Card flush style={styles.card}>
+      <Inline wrap gap="xs" style={styles.tools}>
+        <ViewPills view={view} onTurn={onTurn} />
+        <Pill icon="magnify" label="Search" onPress={onSearch} />
+      </Inline>
+      <BodyMap
+        view={view}
+        marks={pains}
+        onTurn={onTurn}
+        onPick={onPick}
+        corner={corner}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, borderRadius: RADIUS.choice },
+  tools: {
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACE.s,
+    paddingTop: SPACE.s,
+  },
+  count: { padding: SPACE.xs, fontWeight: '600' },
+});

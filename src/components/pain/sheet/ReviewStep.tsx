@@ -1,0 +1,56 @@
+import { Button, Group, Prompt, Row, SheetPage } from '@/components/common';
+import { DEPTH_WORDS } from '@/config/painWords';
+import { descriptorOf } from '@/services/pain/descriptors';
+import { durationPhrase } from '@/services/pain/duration';
+import { placeTitle } from '@/services/pain/places';
+import { intensityLabel, painDetails, triggerLabel } from '@/services/pain/words';
+import type { Pain } from '@/types/pain';
+import { capitalise } from '@/utils/text';
+
+import type { StepProps } from './steps';
+
+/** A saved pain, where each answer can be changed by itself. */
+export function ReviewStep({ pain, go }: { pain: Pain } & Pick<StepProps, 'go'>) {
+  const details = painDetails({ ...pain, triggers: [] }).map(
+    ({ label, value }) => `${label}: ${value}`
+  );
+  return (
+    <SheetPage footer={<Button label="Save" onPress={() => go()} />}>
+      <Prompt question={placeTitle(pain)} hint="Tap what you want to change." />
+      <Group>
+        <Row
+          label="Place and feel"
+          value={descriptorOf(pain).label}
+          onPress={() => go('type')}
+        />
+        <Row
+          label="Strength"
+          value={`${pain.intensity} of 10, ${intensityLabel(
+            pain.intensity
+          ).toLowerCase()}`}
+          onPress={() => go('intensity')}
+        />
+        <Row
+          label="Depth"
+          value={DEPTH_WORDS[pain.depth].label}
+          onPress={() => go('depth')}
+        />
+        <Row
+          label="How long"
+          value={capitalise(durationPhrase(pain))}
+          onPress={() => go('duration')}
+        />
+        <Row
+          label="Worse with"
+          value={pain.triggers.map(triggerLabel).join('; ') || 'Nothing special'}
+          onPress={() => go('triggers')}
+        />
+        <Row
+          label="More detail"
+          value={details.join('\n') || 'None'}
+          onPress={() => go('details')}
+        />
+      </Group>
+    </SheetPage>
+  );
+}

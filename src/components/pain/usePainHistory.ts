@@ -1,0 +1,34 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+
+import { useAppDispatch, useAppSelector } from '@/hooks/store';
+import { useLoad } from '@/hooks/useLoad';
+import { fetchPainEntries, selectLatestEntry } from '@/store/slices/pain';
+
+const PAGE = 40;
+
+/** The entries, newest first. Only as many are read as the person scrolls to. */
+export function usePainHistory() {
+  const dispatch = useAppDispatch();
+  const [limit, setLimit] = useState(PAGE);
+  const latest = useAppSelector(selectLatestEntry);
+  const focused = useIsFocused();
+  const {
+    data: entries,
+    error,
+    reload,
+  } = useLoad(
+    // Coming back to the list reads it again, as an entry may have been deleted.
+    // eslint-disable-next-line react-hooks/exhaustive-deps
+    useCallback(
+      () => dispatch(fetchPainEntries(limit)),
+      [dispatch, limit, latest, focused]
+    )
+  );
+  return {
+    entries,
+    error,
+    reload,
+    loadMore: () => entries?.length === limit && setLimit(limit * 2),
+  };
+}
