@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { MESSAGES } from '@/constants/messages';
 import { messageOf } from '@/utils/errors';
@@ -22,10 +22,10 @@ export function useLoad<T>(
     };
   }, [load, failure, attempt]);
 
-  function reload() {
+  const reload = useCallback(() => {
     setResult(({ data }) => ({ data }));
     setAttempt((count) => count + 1);
-  }
+  }, []);
 
   return { ...result, reload };
 }

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
@@ -12,19 +12,13 @@ export function usePainHistory() {
   const dispatch = useAppDispatch();
   const [limit, setLimit] = useState(PAGE);
   const latest = useAppSelector(selectLatestEntry);
-  const focused = useIsFocused();
-  const {
-    data: entries,
-    error,
-    reload,
-  } = useLoad(
-    // Coming back to the list reads it again, as an entry may have been deleted.
-    // eslint-disable-next-line react-hooks/exhaustive-deps
-    useCallback(
-      () => dispatch(fetchPainEntries(limit)),
-      [dispatch, limit, latest, focused]
-    )
+  const load = useCallback(
+    async () => (latest ? dispatch(fetchPainEntries(limit)) : []),
+    [dispatch, limit, latest]
   );
+  const { data: entries, error, reload } = useLoad(load);
+  // An older entry may have been deleted meanwhile.
+  useFocusEffect(reload);
   return {
     entries,
     error,
