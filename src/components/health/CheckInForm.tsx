@@ -55,16 +55,6 @@ export function CheckInForm({ onDone }: { onDone(reported: boolean): void }) {
       look="guided"
       title="Quick check"
       help="Warning signs can appear weeks after a pain begins, so we ask again from time to time. Tick only what is new, or has got worse, since we last asked."
-      footer={
-        <>
-          <Notice tint="danger">{error}</Notice>
-          <Button
-            label={reported ? 'Continue' : 'None of these'}
-            busy={busy}
-            onPress={() => run(submit)}
-          />
-        </>
-      }
     >
       {dated.length > 0 && (
         <Card>
@@ -108,6 +98,13 @@ export function CheckInForm({ onDone }: { onDone(reported: boolean): void }) {
           />
         </Card>
       ))}
+      {/* Not a footer: nobody should deny what they have not scrolled past. */}
+      <Notice tint="danger">{error}</Notice>
+      <Button
+        label={reported ? 'Continue' : 'None of these'}
+        busy={busy}
+        onPress={() => run(submit)}
+      />
     </Screen>
   );
 }

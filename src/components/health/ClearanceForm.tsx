@@ -16,9 +16,9 @@ import { causeWords } from './causeWords';
 import { RadioRow } from './RadioRow';
 
 const FRESH_ANSWERS = [
-  { value: 'gone', label: 'Not any more' },
-  { value: 'same', label: 'Same as when examined' },
-  { value: 'worse', label: 'Worse since then' },
+  { value: 'gone', label: 'Gone' },
+  { value: 'same', label: 'Same' },
+  { value: 'worse', label: 'Worse' },
 ] as const;
 
 /** A tick, or after an emergency a statement and fresh answers. */
@@ -47,7 +47,7 @@ export function ClearanceForm({ flags }: { flags: Flag[] }) {
       {questions.length > 0 && (
         <Stack gap="l">
           <Text variant="label" heading={3}>
-            You told us this. How is it now?
+            How is this now, since you were examined?
           </Text>
           {questions.map((cause) => (
             <RadioRow

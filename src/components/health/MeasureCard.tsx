@@ -46,7 +46,7 @@ export function MeasureCard({ measure, open, children }: Props) {
           </Text>
         </Stack>
       )}
-      <Inline wrap style={styles.actions}>
+      <Inline wrap gap="l" style={styles.actions}>
         {!fixed && (
           <Button
             variant="link"
@@ -72,5 +72,5 @@ export function MeasureCard({ measure, open, children }: Props) {
 
 const styles = StyleSheet.create({
   step: { alignItems: 'flex-start' },
-  actions: { columnGap: SPACE.l, rowGap: 0, marginBottom: -SPACE.s },
+  actions: { marginBottom: -SPACE.s },
 });

@@ -54,7 +54,9 @@ export function ClearedMeasures() {
           key={index}
           icon="check-circle-outline"
           label={`Cleared on ${moment(clearedAt).format('D MMMM YYYY')}`}
-          value={toAssessment(findings).measures[0]?.reason}
+          value={toAssessment(findings)
+            .measures.map(({ reason }) => reason)
+            .join(' ')}
         />
       ))}
     </Group>

@@ -104,6 +104,13 @@ export function QuestionFlow({ title, steps, resume, onDone }: Props) {
         }
       />
       {resume && !unshownFlag.current && <PausedNotice />}
+      {resume && index === 0 && (
+        <Button
+          variant="link"
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      )}
       {doubted && (
         <Dialog
           title="Was your earlier answer a mistake?"

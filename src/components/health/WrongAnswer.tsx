@@ -91,6 +91,16 @@ export function WrongAnswer({ flags }: { flags: Flag[] }) {
               )
             }
           />
+          {stillMapped && (
+            <Button
+              variant="outline"
+              label="Open the map"
+              onPress={() => {
+                close();
+                navigation.navigate('PainMap', undefined, { pop: true });
+              }}
+            />
+          )}
           <Button variant="outline" label="No, keep it" onPress={close} />
         </Dialog>
       )}

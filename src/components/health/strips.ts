@@ -6,7 +6,7 @@ import type { Urgency } from '@/types/health';
 const LOOKS: Record<Urgency, { tint: Tint; icon: IconName }> = {
   emergency: { tint: 'danger', icon: 'ambulance' },
   today: { tint: 'danger', icon: 'alert-circle-outline' },
-  'this-week': { tint: 'caution', icon: 'doctor' },
+  'this-week': { tint: 'danger', icon: 'doctor' },
   routine: { tint: 'caution', icon: 'calendar-outline' },
   'self-care': { tint: 'go', icon: 'home-heart' },
 };
