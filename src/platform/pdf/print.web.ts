@@ -2,7 +2,7 @@ import htmlToPdfmake from 'html-to-pdfmake';
 import pdfMake from 'pdfmake';
 import bold from 'pdfmake/build/fonts/Roboto/Roboto-Medium.ttf';
 import normal from 'pdfmake/build/fonts/Roboto/Roboto-Regular.ttf';
-import type { ContentTable, CustomTableLayout } from 'pdfmake/interfaces';
+import type { Content, CustomTableLayout } from 'pdfmake/interfaces';
 
 import { CELL, INK, TYPE } from '@/services/report/look';
 import { A4, type PdfDocument } from '@/types/report';
@@ -37,7 +37,7 @@ pdfMake.setTableLayouts({
 });
 
 /** The converter reads inline styles only. This says what the style sheet says. */
-function applyClasses({ element, ret }: { element: HTMLElement; ret: ContentTable }) {
+function applyClasses({ element, ret }: htmlToPdfmake.CustomTagParams) {
   if (element instanceof HTMLTableElement) {
     ret.layout = element.className;
     ret.table.widths = [...element.querySelectorAll(':scope > colgroup > col')].map(
@@ -66,7 +66,7 @@ export function print({ html, title, footer }: PdfDocument) {
       allPrinted &&= complete;
       return printable;
     },
-  });
+  }) as Content;
   return pdfMake
     .createPdf({
       info: { title },

@@ -1,0 +1,40 @@
+import { answerSection } from './answers';
+import { flagSection, summaryBox } from './flags';
+import type { ReportInput } from './input';
+import { clearanceSection, measureSection, reasonSection } from './measures';
+import {
+  earlierSection,
+  linkReasonSection,
+  linkSection,
+  noteSection,
+  painSection,
+} from './pains';
+import { documentOf, newPage } from './parts';
+import { programmeSection, sessionSection } from './programme';
+import { trendSection } from './trend';
+
+/** What a clinician reads in a minute. */
+const FIRST_PAGE = [summaryBox, painSection, linkSection, flagSection, measureSection];
+
+const DETAILS = [
+  noteSection,
+  answerSection,
+  clearanceSection,
+  programmeSection,
+  trendSection,
+  sessionSection,
+  earlierSection,
+  linkReasonSection,
+  reasonSection,
+];
+
+export const painReport = (input: ReportInput) =>
+  documentOf(
+    'Pain report',
+    input.now,
+    FIRST_PAGE.map((part) => part(input)),
+    // With no pain map, the rest fits on the first page too.
+    input.pains.length > 0
+      ? newPage(DETAILS.map((part) => part(input)))
+      : DETAILS.map((part) => part(input))
+  );

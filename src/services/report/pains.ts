@@ -1,0 +1,138 @@
+import { DEPTH_WORDS } from '@/config/painWords';
+import { SIGNS } from '@/config/health/signs';
+import { COLOURS } from '@/constants/colours';
+import { drawPainMap } from '@/services/figure/drawings';
+import { descriptorOf } from '@/services/pain/descriptors';
+import { durationPhrase } from '@/services/pain/duration';
+import { linkPattern } from '@/services/pain/links';
+import { placeLabel } from '@/services/pain/places';
+import { painDetails, painSummary } from '@/services/pain/words';
+import type { SignedPain } from '@/types/health';
+import type { DetectedLink } from '@/types/link';
+
+import type { ReportInput } from './input';
+import { INK } from './look';
+import {
+  columns,
+  figure,
+  heading,
+  labelled,
+  lead,
+  line,
+  minuteOf,
+  quiet,
+  section,
+  small,
+  strong,
+  table,
+  together,
+  typed,
+} from './parts';
+
+const MAP_PERCENT = 42;
+/** A longer note may run over a page break. */
+const SHORT_NOTE = { characters: 2000, lines: 20 };
+
+const EVIDENCE: Record<DetectedLink['evidence'], string> = {
+  good: 'good evidence',
+  moderate: 'moderate evidence',
+  mixed: 'mixed evidence',
+  weak: 'weak evidence',
+  anatomical: 'based on anatomy',
+};
+
+function painBlock({ note, signs, ...pain }: SignedPain, index: number) {
+  const { id, clinicalLabel, icdCode } = descriptorOf(pain);
+  const depth = DEPTH_WORDS[pain.depth].short;
+  return [
+    line(lead(clinicalLabel), index === 0 ? 0 : 7),
+    small([
+      `${placeLabel(pain)} · ICD-10 ${icdCode} · descriptor ${id}`,
+      note && ' · note overleaf',
+    ]),
+    line([strong(`${pain.intensity}/10`), `, ${depth}, ${durationPhrase(pain)}`], 1),
+    painDetails(pain).map(labelled),
+    line([
+      quiet('Signs: '),
+      signs.length > 0
+        ? strong(signs.map((sign) => SIGNS[sign].clinical).join('; '), INK.alarm)
+        : 'None reported',
+    ]),
+  ];
+}
+
+export function painSection({ entries: [entry], pains, links }: ReportInput) {
+  if (!entry) {
+    return section('Pain', line('No pain has been marked on the body map yet.', 4));
+  }
+  const key = [
+    'Numbers are intensity, from 0 to 10. Left and right are the person’s own.',
+    pains.some(({ travelsTo }) => travelsTo?.length) && ' Paler areas: where it travels.',
+    links.length > 0 && ' Dark dots: a possible link.',
+  ];
+  return [
+    heading(`Pain, as marked on ${minuteOf(entry.createdAt)}`),
+    columns(
+      [MAP_PERCENT, 100 - MAP_PERCENT],
+      [
+        [
+          figure((width) => drawPainMap(pains, links, COLOURS.light, width), MAP_PERCENT),
+          small(key, 2),
+        ],
+        pains.map(painBlock),
+      ],
+      6
+    ),
+  ];
+}
+
+export const linkSection = ({ links }: ReportInput) =>
+  links.length > 0 &&
+  section(
+    'Possible links',
+    line(
+      [
+        links.map(({ title, evidence }) => [title, quiet(` (${EVIDENCE[evidence]}). `)]),
+        linkPattern(links) && strong('The three may be one pattern.'),
+      ],
+      4
+    )
+  );
+
+export const linkReasonSection = ({ links }: ReportInput) =>
+  links.length > 0 &&
+  section(
+    'Why the pains may be linked',
+    table(
+      [30, 70],
+      links.map(({ title, reason }) => [strong(title), reason])
+    )
+  );
+
+export const noteSection = ({ pains }: ReportInput) =>
+  pains
+    .flatMap(({ note, ...pain }) => (note ? [{ note, pain }] : []))
+    .map(({ note, pain }, index) => {
+      const block = [
+        index === 0 && heading('In their own words'),
+        line(strong(placeLabel(pain)), 5),
+        typed(note),
+      ];
+      const isShort =
+        note.length <= SHORT_NOTE.characters &&
+        note.split('\n').length <= SHORT_NOTE.lines;
+      return isShort ? together(block) : block;
+    });
+
+export const earlierSection = ({ entries: [, ...earlier] }: ReportInput) =>
+  earlier.length > 0 &&
+  section(
+    'The pain maps before this one',
+    table(
+      [22, 78],
+      earlier.map(({ createdAt, entries }) => [
+        quiet(minuteOf(createdAt)),
+        entries.map((pain) => line([strong(placeLabel(pain)), `: ${painSummary(pain)}`])),
+      ])
+    )
+  );
