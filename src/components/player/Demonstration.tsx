@@ -36,7 +36,7 @@ export const Demonstration = memo(({ exercise: { videoId, title }, mirrored }: P
     <Stack gap="s">
       <Notice icon="wifi-off">{online === false && 'Video needs internet'}</Notice>
       <Notice action={{ label: 'Retry', onPress: retry }}>
-        {online && status === 'failed' && 'The video could not play.'}
+        {online && status === 'failed' && 'Video did not play'}
       </Notice>
       <View style={[styles.panel, short ? styles.low : styles.full]}>
         <View

@@ -22,7 +22,7 @@ interface Props {
 
 export function ExercisePlayer({ exercise, place, onOutcome, onSomethingNew }: Props) {
   const timer = useTimer(exercise);
-  const { short } = useLayoutRoom();
+  const { short, largeText } = useLayoutRoom();
   const { run, error } = useAction();
   const [hurting, setHurting] = useState(false);
 
@@ -37,29 +37,33 @@ export function ExercisePlayer({ exercise, place, onOutcome, onSomethingNew }: P
     setHurting(true);
   }
 
+  const controls = (
+    <>
+      <Notice tint="danger">{error}</Notice>
+      <Controls
+        timer={timer}
+        onNext={() => end('completed')}
+        onSkip={() => end('skipped')}
+        onHurts={askAboutPain}
+      />
+    </>
+  );
+
   return (
     <Screen
       look="exercising"
       title={place}
       // This also keeps a double tap on Next from finishing two exercises.
       scrollKey={exercise.id}
-      footer={
-        <>
-          <Notice tint="danger">{error}</Notice>
-          <Controls
-            timer={timer}
-            onNext={() => end('completed')}
-            onSkip={() => end('skipped')}
-            onHurts={askAboutPain}
-          />
-        </>
-      }
+      footer={!largeText && controls}
     >
       <Text variant={short ? 'label' : 'title'} heading={2} centred>
         {exercise.title}
       </Text>
       <Demonstration exercise={exercise} mirrored={timer.phase?.side === 2} />
       <TimerFace exercise={exercise} timer={timer} />
+      {/* With large text the footer scrolls, and would be far from the timer. */}
+      {largeText && controls}
       <Steps exercise={exercise} />
       {hurting && (
         <Dialog
