@@ -18,6 +18,7 @@ async function startServer(env = {}) {
   const [line] = await once(child.stdout, 'data');
   return {
     url: String(line).match(/http:\S+/)[0],
+    pid: child.pid,
     async stop() {
       child.kill('SIGKILL');
       await once(child, 'exit');
