@@ -87,13 +87,13 @@ export const SIGNS: Record<SignId, Sign> = {
   'getting-worse': sign('It is clearly getting worse', 'is getting worse', 'Progressive pain', 'it is getting worse', anywhere),
 
   swollen: sign('It is swollen', 'swollen', 'Swelling', 'the area is swollen', within(LIMB, HEAD_AND_NECK)),
-  'hot-or-red': sign('It is hot to touch, or red', 'hot, red', 'Heat or redness', 'the area is hot or red', anywhere),
-  'cold-or-pale': sign('This limb has turned cold, pale or blue', 'cold and pale', 'Cold, pale or blue limb', 'the limb has turned cold, pale or blue', within(LIMB)),
+  'hot-or-red': sign('It is hot to touch, or red', 'hot or red', 'Heat or redness', 'the area is hot or red', anywhere),
+  'cold-or-pale': sign('This limb has turned cold, pale or blue', 'cold or pale', 'Cold, pale or blue limb', 'the limb has turned cold, pale or blue', within(LIMB)),
   rash: sign('There is a new rash or blisters', 'a rash', 'Rash or blisters', 'there is a new rash', anywhere),
   lump: sign('There is a lump, or a change in shape', 'a lump', 'Lump or change in shape', 'there is a lump or a change in shape', anywhere),
   wound: sign('There is a wound or sore that leaks or will not heal', 'an open sore', 'Leaking or non-healing wound', 'there is a wound that leaks or will not heal', (pain, answers) => answers['recent-surgery'] === true || (answers.diabetes === true && within(FOOT)(pain, answers))),
 
-  'locks-or-gives-way': sign('It locks or gives way', 'locks, gives way', 'Locking or giving way', 'the joint locks or gives way', within(LIMB)),
+  'locks-or-gives-way': sign('It locks or gives way', 'locks or gives way', 'Locking or giving way', 'the joint locks or gives way', within(LIMB)),
   'morning-stiffness': sign('It is stiff for over 30 minutes each morning', 'is stiff for over 30 minutes each morning', 'Morning stiffness over 30 minutes', 'the area is stiff for over 30 minutes each morning', within(LIMB, SPINE_OR_BUTTOCK)),
   'jaw-locked': sign('My jaw is stuck open or shut', 'has left my jaw stuck', 'Locked jaw', 'your jaw is stuck open or shut', within(HEAD_AND_NECK)),
   'new-or-worse': sign('This is new, or clearly worse, in the last two weeks', 'new or worse', 'New or worse within two weeks', 'this is new or clearly worse in the last two weeks', (pain) => pain.durationWeeks > NEW_WEEKS),
@@ -101,7 +101,7 @@ export const SIGNS: Record<SignId, Sign> = {
   'faint-or-confused': sign('I have fainted, feel about to, or am newly confused', 'fainting, confusion', 'Syncope, presyncope or new confusion', 'you feel faint or confused', anywhere),
   breathless: sign('I am newly short of breath, or coughing blood', 'new breathlessness', 'New dyspnoea or haemoptysis', 'you are newly short of breath or coughing blood', anywhere),
   'chest-pressure': sign('My chest feels tight, heavy or crushed', 'a tight or heavy chest', 'Chest pressure', 'your chest feels tight, heavy or crushed', within(HEART_ZONE, BACK, VEIN_ZONE)),
-  'sweaty-or-sick': sign('I am in a cold sweat, or feel or have been sick', 'a cold sweat or sickness', 'Sweating, nausea or vomiting', 'you are in a cold sweat or feel sick', within(HEART_ZONE, FLANK_ZONE, HEAD_AND_NECK)),
+  'sweaty-or-sick': sign('I am in a cold sweat, or feel or have been sick', 'a cold sweat or sickness', 'Sweating, nausea or vomiting', 'you are in a cold sweat or feel sick', within(HEART_ZONE, FLANK_ZONE, BACK, HEAD_AND_NECK)),
 
   'stroke-signs': sign('Sudden face droop, slurred speech, trouble swallowing or weakness on one side', 'a drooping face or slurred speech', 'Facial droop, dysarthria, dysphagia or hemiparesis', 'you have a drooping face, slurred speech, trouble swallowing or a weak side', either(nerves, within(HEART_ZONE))),
   'limb-weakness': sign('An arm, hand, leg or foot is newly weak, or getting weaker', 'new weakness', 'New or progressive limb weakness', 'a limb is newly weak or getting weaker', nerves),

@@ -47,7 +47,11 @@ function groupedItems(groups: SignGroup[], keep: Filter, limit: number): SignIte
       return items;
     }
     const shorts = items.map(({ sign }) => SIGNS[sign].short);
-    return [{ key, label: capitalise(lead + listOf(shorts, 'or')), followUps: items }];
+    // A comma keeps the last part apart from an "or" inside the others.
+    const label = shorts.some((short) => short.includes(' or '))
+      ? listOf(shorts, ', or').replace(' ,', ',')
+      : listOf(shorts, 'or');
+    return [{ key, label: capitalise(lead + label), followUps: items }];
   });
 }
 

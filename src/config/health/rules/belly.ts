@@ -36,7 +36,7 @@ export const BELLY_RULES = [
       at(FLANK_ZONE),
       ACTIVE,
       scoreFrom(7),
-      any('belly-pulse', all(aged(60), 'sweaty-or-sick'))
+      any(all(aged(55), 'belly-pulse'), all(aged(60), 'sweaty-or-sick'))
     ),
     why: 'The main artery in your belly needs checking at once.',
     steps: [LIE_STILL],
@@ -50,7 +50,7 @@ export const BELLY_RULES = [
         'lump',
         any('sweaty-or-sick', all(ACTIVE, scoreFrom(7)))
       ),
-      all('waves-to-groin', 'fever')
+      all(at(FLANK_ZONE), 'waves-to-groin', 'fever')
     ),
     why: 'A blockage or a serious infection needs ruling out at once.',
     steps: [LIE_STILL],
@@ -128,7 +128,7 @@ export const BELLY_RULES = [
     guideline: KIDNEY,
   }),
   today('waves-to-groin', {
-    when: 'waves-to-groin',
+    when: all(at(FLANK_ZONE), 'waves-to-groin'),
     why: 'Pain in waves needs checking for a kidney stone.',
     steps: [
       'Be ready to give a pee sample.',

@@ -104,7 +104,7 @@ export const INJURY_RULES = [
     when: all(
       at(FOOT, HAND),
       INJURED,
-      any('bone-tender', all(at(HAND), 'recent-trauma'))
+      any('bone-tender', all(at(HAND), 'recent-trauma', any('swollen', scoreFrom(4))))
     ),
     why: 'A small break can feel like a sprain, so the bone needs checking.',
     steps: [X_RAY],

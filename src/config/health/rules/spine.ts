@@ -52,6 +52,7 @@ const NEW_IN_BOTH_LEGS = all(
 );
 // A follow-up answered "no" does not outweigh a pain on the map.
 const FEVER_WITH_SPINE = all('fever', any('fever-back-pain', at(SPINE_OR_BUTTOCK)));
+const NERVE_PAIN = any(at(SPINE_OR_BUTTOCK), NERVE_LIKE, 'numbness');
 const SETTLED_HAND = all(at(HAND, 'forearm', 'elbow-inner'), LASTING);
 
 export const SPINE_RULES = [
@@ -203,7 +204,7 @@ export const SPINE_RULES = [
     guideline: FRACTURE,
   }),
   today('limb-weakness', {
-    when: all('limb-weakness', any(not(SETTLED_HAND), 'getting-worse')),
+    when: all('limb-weakness', NERVE_PAIN, any(not(SETTLED_HAND), 'getting-worse')),
     why: 'A nerve that is losing strength should be tested without delay.',
     steps: [
       'Tell them what you can no longer do, such as grip or lift your foot.',
@@ -213,7 +214,11 @@ export const SPINE_RULES = [
     icdCode: 'R29.8',
   }),
   today('unsteady', {
-    when: all('unsteady', any(at(SPINE_OR_BUTTOCK), UNDER_3_MONTHS, 'getting-worse')),
+    when: all(
+      'unsteady',
+      NERVE_PAIN,
+      any(at(SPINE_OR_BUTTOCK), UNDER_3_MONTHS, 'getting-worse')
+    ),
     why: 'A change in walking or in your hands can come from the spinal cord, which needs checking.',
     steps: [
       'Take care on stairs, and do not let anyone click or stretch your neck.',

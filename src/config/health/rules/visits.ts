@@ -1,5 +1,3 @@
-import type { Condition } from '@/types/healthRule';
-
 import { LINKS } from '../links';
 import { beganBeforeAge } from '../steps';
 import {
@@ -33,15 +31,12 @@ import { GENERAL_PRACTICE, dentist, doctor, pharmacist } from './levels';
 import { INJURED, LASTING, NERVE_LIKE, SOME_PAIN, aged } from './patterns';
 import { RISING } from './trends';
 
-const beganBefore = (age: number): Condition =>
-  painTest(
-    `began before age ${age}`,
-    (pain, answers) => beganBeforeAge(age, pain, answers),
-    () => `it began before you were ${age}`
-  );
-
 const INFLAMED_BACK_FEATURES = [
-  beganBefore(35),
+  painTest(
+    'began before age 35',
+    (pain, answers) => beganBeforeAge(35, pain, answers),
+    () => 'it began before you were 35'
+  ),
   'wakes-second-half',
   any('buttock-pain', at('buttock'), anotherPain(at('buttock'))),
   any(
@@ -57,7 +52,11 @@ const INFLAMED_BACK_FEATURES = [
   'past-arthritis',
   'past-enthesitis',
 ] as const;
-const YOUNG_LASTING_BACK = all(at(BACK, 'buttock'), LASTING, beganBefore(45));
+const YOUNG_LASTING_BACK = all(
+  at(BACK, 'buttock'),
+  LASTING,
+  painTest('began before age 45', (pain, answers) => beganBeforeAge(45, pain, answers))
+);
 
 export const VISIT_RULES = [
   doctor('inflammatory-back-pattern', {
@@ -82,8 +81,8 @@ export const VISIT_RULES = [
     title: 'Ask your doctor about blood tests',
     why: 'Blood tests can help to show whether inflammation plays a part.',
     steps: [
-      'Ask about blood tests for inflammation, and one called HLA-B27.',
-      'Note how long you are stiff each morning for a week.',
+      'Ask whether blood tests for inflammation would help.',
+      'Ask whether to include a test called HLA-B27.',
     ],
     guideline: 'NICE NG65',
   }),
@@ -93,7 +92,7 @@ export const VISIT_RULES = [
       all(at(JOINT, 'achilles', 'heel'), 'inflammatory-history', any('swollen', weeks(6)))
     ),
     title: 'Ask your doctor about blood tests',
-    why: 'Blood tests can help to tell inflammation from everyday joint pain.',
+    why: 'Blood tests can help to show whether inflammation plays a part.',
     steps: [
       'Ask whether blood tests for inflammation would help.',
       'Note how long you are stiff each morning for a week.',

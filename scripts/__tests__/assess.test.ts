@@ -1,0 +1,61 @@
+import { spawnSync } from 'node:child_process';
+import fs from 'node:fs';
+
+import { assessCase, assessCases } from '../assessCases';
+import { rulesPage } from '../rulesPage';
+
+const withPain = (given) => ({
+  pains: [
+    {
+      regionCode: 'wrist',
+      side: 'left',
+      painType: 'sharp',
+      depth: 'deep',
+      intensity: 5,
+      durationWeeks: 0,
+      ...given,
+    },
+  ],
+});
+const run = (input) =>
+  spawnSync(process.execPath, ['--import', 'tsx', 'scripts/assess.ts', '-'], {
+    input,
+    encoding: 'utf8',
+  });
+
+test('the command prints JSON for standard input, and fails on a bad case', () => {
+  const good = run(`\uFEFF${JSON.stringify([withPain({})])}`);
+  expect(JSON.parse(good.stdout)).toMatchObject([
+    { urgency: 'self-care', blocked: false },
+  ]);
+  expect(run('{"answers":{"feaver":true}}')).toMatchObject({
+    status: 1,
+    stdout: '',
+    stderr: 'Case: answers: unknown id "feaver"\n',
+  });
+});
+
+test('a follow-up sign counts without its parent, and a sign never shown does not', () => {
+  expect(assessCase(withPain({ signs: ['deformed'] })).urgency).toBe('emergency');
+  expect(assessCase(withPain({ signs: ['contractions'] }))).toMatchObject({
+    blocked: false,
+    notAsked: ['contractions'],
+  });
+});
+
+test.each([
+  [withPain({ signs: ['swolen'] }), 'pains[0].signs[0]: unknown id "swolen"'],
+  [withPain({ regionCode: 'elbow' }), 'unknown id "elbow"'],
+  [withPain({ side: 'centre' }), 'pains[0].side is "centre"'],
+  [withPain({ intensity: 11 }), 'pains[0].intensity is 11'],
+  [withPain({ depth: undefined }), 'pains[0].depth is missing'],
+  [{ answers: { age: 17 } }, 'answers.age is 17'],
+  [{ pain: [] }, 'unknown id "pain"'],
+  [[{}, { answers: { sleep: 'bad' } }], 'Case 2: answers.sleep is "bad"'],
+])('a bad case is refused by name (%#)', (given, message) => {
+  expect(() => assessCases(given)).toThrow(message);
+});
+
+test('docs/rules.md is current (npx tsx scripts/rules-doc.ts)', () => {
+  expect(fs.readFileSync('docs/rules.md', 'utf8')).toBe(rulesPage());
+});

@@ -1,0 +1,26 @@
+import { RULES } from '@/config/health/rules';
+
+import { assessCase } from '../../../../scripts/assessCases';
+import emergency from './cases/emergency.json';
+import more from './cases/more.json';
+import ordinary from './cases/ordinary.json';
+import thisWeek from './cases/this-week.json';
+import today from './cases/today.json';
+
+// Model-labelled from the guidelines, before the rules were run on them.
+const CASES = [...emergency, ...today, ...thisWeek, ...ordinary, ...more];
+
+test.each(CASES)('$name is $expected', (given) => {
+  expect(assessCase(given)).toMatchObject({
+    urgency: given.expected,
+    blocked: !['routine', 'self-care'].includes(given.expected),
+    notAsked: [],
+  });
+});
+
+test('every rule fires in some case', () => {
+  const fired = CASES.flatMap((given) => assessCase(given).measures).flatMap(
+    (m) => m.rules
+  );
+  expect(RULES.map(({ id }) => id).filter((id) => !fired.includes(id))).toEqual([]);
+});
