@@ -49,10 +49,14 @@ const either =
 const nerveLike: Scope = (pain) => NERVE_TYPES.includes(pain.painType);
 const pregnant: Scope = (_, answers) => answers.pregnant === true;
 const aroundBirth = either(pregnant, (_, answers) => answers['recent-birth'] === true);
-const nerves = either(
-  within(HEAD_AND_NECK, SPINE_OR_BUTTOCK),
-  nerveLike,
-  (_, answers) => answers.numbness === true
+const NERVE_ANSWERS = [
+  'numbness',
+  'bladder-change',
+  'fever-back-pain',
+  'trauma-spine',
+] as const;
+const nerves = either(within(HEAD_AND_NECK, SPINE_OR_BUTTOCK), nerveLike, (_, answers) =>
+  NERVE_ANSWERS.some((id) => answers[id])
 );
 const lowNerves: Scope = (pain, answers) =>
   within(SPINE)(pain, answers) ||

@@ -111,7 +111,7 @@ export function atLeast(count: number, ...terms: Term[]): Condition {
 
 export const any = (...terms: Term[]) => atLeast(1, ...terms);
 
-/** Only for advice that does not block: a yes must never lower the urgency. */
+/** Take care around an answer or a sign: a yes must never lower the urgency. */
 export function not(term: Term): Condition {
   const { text, test } = conditionOf(term);
   return { text: `not ${text}`, test: (input, pain) => (test(input, pain) ? null : []) };

@@ -28,7 +28,7 @@ import {
   worseWith,
 } from './conditions';
 import { GENERAL_PRACTICE, dentist, doctor, pharmacist } from './levels';
-import { INJURED, LASTING, NERVE_LIKE, SOME_PAIN, aged } from './patterns';
+import { LASTING, NERVE_LIKE, SOME_PAIN, aged } from './patterns';
 import { RISING } from './trends';
 
 const INFLAMED_BACK_FEATURES = [
@@ -191,7 +191,7 @@ export const VISIT_RULES = [
     guideline: 'NICE NG226 and QS155',
   }),
   doctor('lump-or-swelling', {
-    when: any('lump', all('swollen', at(LIMB), any(not(INJURED), weeks(3)))),
+    when: any('lump', all('swollen', at(LIMB), weeks(2))),
     title: 'Show your doctor the lump or swelling',
     why: 'A lump or a swelling that stays is worth having looked at.',
     steps: [
@@ -254,7 +254,7 @@ export const VISIT_RULES = [
     guideline: 'NICE NG234',
   }),
   doctor('bone-health', {
-    when: all(not('osteoporosis'), any('steroids', all('falls', aged(65)))),
+    when: any('steroids', all('falls', aged(65), not('osteoporosis'))),
     title: 'Ask for a bone health check',
     why: 'Thin bones give no warning, and they can be treated.',
     steps: [
