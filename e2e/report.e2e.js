@@ -22,6 +22,7 @@ const {
   tap,
 } = require('./support');
 const { completeQuestionnaire } = require('./support/health');
+const { unlock } = require('./support/pain');
 
 const pain = (regionCode, intensity, more) =>
   withDescriptor({
@@ -84,9 +85,11 @@ test('check 8: PDF export', async () => {
   const answers = { age: 58, diabetes: true, 'job-posture': 'sitting', sleep: 'poor' };
   const page = await personWith(THREE_PAINS, { feedbacks: 400, answers });
   const fetchedAhead = page.waitForResponse(/\/pdf\.\w+\.js/);
+  await unlock(page);
   await tap(page, 'Pain Map');
   await tap(page, 'Analyse');
   await tap(page, /^Accept/);
+  await control(page, 'Report').waitFor();
   await fetchedAhead;
   await page.waitForLoadState('networkidle');
   await page.context().setOffline(true);
