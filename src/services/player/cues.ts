@@ -1,7 +1,7 @@
 import type { Dose, Phase, Reading } from './timer';
 
 /** What the timer shows: one number, what it counts, and what to do now. */
-export interface Cue {
+interface Cue {
   number: number;
   unit: string;
   action: string;

@@ -2,7 +2,7 @@ import { PACE } from '@/config/catalogue/doses';
 import { repetitionSeconds } from '@/services/programme/dose';
 import type { Exercise } from '@/types/exercise';
 
-export const LEAD_IN_SEC = 5;
+const LEAD_IN_SEC = 5;
 
 export type Dose = Pick<Exercise, 'kind' | 'sets' | 'reps' | 'holdSec' | 'eachSide'>;
 
