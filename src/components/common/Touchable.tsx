@@ -33,21 +33,10 @@ export function Touchable({
     onPress();
   }
 
-  // A browser presses only real buttons with the space bar.
-  const spaceBar = role !== 'button' && {
-    onKeyDown(event: { nativeEvent: { key: string }; preventDefault(): void }) {
-      if (event.nativeEvent.key === ' ' && !props.disabled) {
-        event.preventDefault();
-        press();
-      }
-    },
-  };
-
   return (
     <Pressable
       role={role}
       onPress={press}
-      {...spaceBar}
       {...props}
       style={({ pressed }) => [
         styles.target,
