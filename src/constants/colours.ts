@@ -69,3 +69,5 @@ export const BACKDROP = 'rgba(13, 13, 13, 0.5)';
 export const PAIN_COLOURS = [
   '#8FCB9B', '#F6D860', '#F6CE52', '#F5BE45', '#F2A63B', '#EF8F36', '#EA7233', '#E25238', '#D33A32', '#BF2430', '#A3122E',
 ] as const;
+
+export const inkOnPain = (score: number) => (score < 8 ? dark.onFill : light.onFill);

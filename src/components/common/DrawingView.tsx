@@ -4,7 +4,9 @@ import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 
 import type { Drawing, Shape } from '@/types/drawing';
 
-const FONT = Platform.select({ web: 'system-ui, Roboto, sans-serif' });
+const FONT = Platform.select({
+  web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Arial, sans-serif',
+});
 
 function element(shape: Shape, key: number) {
   switch (shape.kind) {

@@ -2,6 +2,7 @@ import { Children, Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
+import { useLayoutRoom } from '@/hooks/useLayoutRoom';
 import { SIZE, SPACE, useColours } from '@/theme';
 
 import { Card } from './Card';
@@ -44,9 +45,12 @@ interface RowProps {
 
 export function Row({ label, value, icon, danger, onPress, on }: RowProps) {
   const colours = useColours();
+  const { largeText } = useLayoutRoom();
   const content = (
     <>
-      {icon && <Icon name={icon} colour={danger ? colours.danger : undefined} />}
+      {icon && !largeText && (
+        <Icon name={icon} colour={danger ? colours.danger : undefined} />
+      )}
       <Fill>
         <Text variant="large" tone={danger ? 'danger' : 'text'}>
           {label}

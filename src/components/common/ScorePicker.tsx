@@ -27,7 +27,7 @@ export function ScorePicker({
 }) {
   const styles = useStyles();
   const { onFill } = useColours();
-  const { largeText } = useLayoutRoom();
+  const { largeText, short } = useLayoutRoom();
   const Band = largeText ? Stack : Inline;
   const Words = largeText ? View : Fill;
   return (
@@ -51,6 +51,7 @@ export function ScorePicker({
                 onPress={() => onChange(score)}
                 style={[
                   styles.score,
+                  !short && styles.roomy,
                   { borderColor: PAIN_COLOURS[score] },
                   score === value && styles.chosen,
                 ]}
@@ -78,5 +79,6 @@ const useStyles = makeStyles((colours) => ({
     borderWidth: 3,
     borderRadius: RADIUS.card,
   },
+  roomy: { minHeight: 76 },
   chosen: { backgroundColor: colours.brand },
 }));

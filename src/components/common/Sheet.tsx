@@ -31,7 +31,6 @@ export function Sheet({ label, onBack, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const { short } = useLayoutRoom();
   const motion = useReducedMotion() ? 1 : MOTION_MS.quick;
   return (
     <Modal
@@ -53,7 +52,7 @@ export function Sheet({ label, onBack, children }: Props) {
             style={[
               styles.sheet,
               {
-                marginTop: insets.top + (short ? SPACE.s : SPACE.xxl),
+                marginTop: insets.top + SPACE.m,
                 paddingBottom: insets.bottom,
               },
             ]}

@@ -24,9 +24,9 @@ const LARGEST_SIZE = 36;
 const growthOf = (variant: TextVariant) =>
   Math.max(1, LARGEST_SIZE / TYPE[variant].fontSize);
 
-export function textStyle(variant: TextVariant): TextStyle {
+export function textStyle(variant: TextVariant, growth = growthOf(variant)): TextStyle {
   const type = TYPE[variant];
-  const scale = Math.min(TEXT_SCALE, growthOf(variant));
+  const scale = Math.min(TEXT_SCALE, growth);
   return {
     ...type,
     fontSize: type.fontSize * scale,
@@ -50,7 +50,12 @@ export function Text({
       maxFontSizeMultiplier={growthOf(variant)}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...props}
-      style={[textStyle(variant), { color: colour ?? ink }, centred && CENTRED, style]}
+      style={[
+        textStyle(variant, props.maxFontSizeMultiplier ?? undefined),
+        { color: colour ?? ink },
+        centred && CENTRED,
+        style,
+      ]}
     />
   );
 }

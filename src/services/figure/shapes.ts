@@ -1,5 +1,5 @@
 import figure from '@/config/body-figure.json';
-import { PAIN_COLOURS, type Colours } from '@/constants/colours';
+import { inkOnPain, PAIN_COLOURS, type Colours } from '@/constants/colours';
 import type { Point, Shape } from '@/types/drawing';
 import type { BodyView } from '@/types/figure';
 import type { Place } from '@/types/region';
@@ -111,16 +111,16 @@ export const scoreShapes = (
         cx: x,
         cy: y,
         r: 10.5 * unit,
-        fill: colours.card,
-        stroke: PAIN_COLOURS[mark.intensity],
-        strokeWidth: 2.5 * unit,
+        fill: PAIN_COLOURS[mark.intensity],
+        stroke: colours.card,
+        strokeWidth: 1.5 * unit,
       },
       {
         kind: 'text',
         text: String(mark.intensity),
         x,
         y: y + 5 * unit,
-        fill: colours.text,
+        fill: inkOnPain(mark.intensity),
         fontSize: 14 * unit,
         fontWeight: 'bold',
         textAnchor: 'middle',

@@ -120,4 +120,4 @@ export function DurationStep(step: StepProps) {
   );
 }
 
-const TALL = { minHeight: 96 };
+const TALL = { minHeight: 120 };
