@@ -63,7 +63,7 @@ export async function denySigns() {
     await press('None of these');
     await settle();
   } while (
-    screen.queryByLabelText('Describe your pain') &&
+    screen.queryAllByLabelText('Describe your pain').length > 0 &&
     screen.queryByText('None of these')
   );
 }

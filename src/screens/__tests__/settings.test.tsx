@@ -1,0 +1,148 @@
+import { screen } from '@testing-library/react-native';
+import { trigger } from 'react-native-haptic-feedback';
+
+import { savePainEntry } from '@/store/slices/pain';
+
+import {
+  backend,
+  device,
+  launch,
+  press,
+  relaunch,
+  settle,
+  signedInStore,
+} from '../../../test/app';
+import { answerQuestionnaire } from '../../../test/health';
+import { aPain } from '../../../test/pain';
+
+const CONTINUE = 'Continue with Google';
+
+async function withData() {
+  const store = await signedInStore();
+  await answerQuestionnaire(store, { sleep: 'poor' });
+  await store.dispatch(savePainEntry([aPain({ note: 'a private note' })]));
+}
+
+async function signIn(account?: string) {
+  backend.intercept = (request, _, pass) => {
+    if (account && request.url === '/local/id-token') {
+      request.body = { account };
+      request.resume().once('end', pass);
+    } else {
+      pass();
+    }
+  };
+  await press(/18 or older/, 'checkbox');
+  await press(CONTINUE);
+}
+
+async function expectTheData() {
+  await press('Pain Map');
+  expect(await screen.findByText('Left lower back · 5')).toBeOnTheScreen();
+}
+
+test('another account sees nothing of the first, which gets all of its data back', async () => {
+  await withData();
+  launch();
+  await press('Settings');
+  await press(/^Sign out/);
+
+  await signIn('second');
+  expect(await screen.findByText(/How old are you/)).toBeOnTheScreen();
+  expect(
+    [...device.disk.keys()].filter((name) => name.startsWith('account-'))
+  ).toHaveLength(2);
+
+  device.keychain.delete('credentials');
+  await relaunch();
+  await signIn();
+  await expectTheData();
+});
+
+test('a 401 returns to Welcome, and the data is kept', async () => {
+  await withData();
+  const credentials = JSON.parse(device.keychain.get('credentials'));
+  device.keychain.set(
+    'credentials',
+    JSON.stringify({ ...credentials, token: 'expired' })
+  );
+  launch();
+  await signIn();
+  await expectTheData();
+});
+
+test('the token renews itself', async () => {
+  await withData();
+  const { expiresAt } = JSON.parse(device.keychain.get('credentials'));
+  await settle(1100);
+  launch();
+  await screen.findByRole('button', { name: 'Settings' });
+  await settle(300);
+  expect(JSON.parse(device.keychain.get('credentials')).expiresAt > expiresAt).toBe(true);
+});
+
+test.each(['credentials', 'health', 'drafts'])(
+  'a failed read of %s wipes nothing and signs nobody out',
+  async (secret) => {
+    await withData();
+    const before = new Map(device.keychain);
+    device.beforeRead = (key) => {
+      if (key.endsWith(secret)) {
+        throw new Error('The phone is locked');
+      }
+    };
+    launch();
+    expect(await screen.findByText(/Nothing was deleted/)).toBeOnTheScreen();
+    expect(device.keychain.get('credentials')).toBe(before.get('credentials'));
+
+    device.beforeRead = () => {};
+    await press('Try again');
+    await expectTheData();
+  }
+);
+
+test.each([
+  ['unreadable', /could not be read/, (bytes) => bytes.fill(7, 0, 100)],
+  ['newer', /newer version/, (bytes) => bytes.fill(99, 63, 64)],
+])(
+  'a database that is %s is named as such, and left as it is',
+  async (_, message, damage) => {
+    await withData();
+    const [name, bytes] = [...device.disk].find(([file]) => file.startsWith('account-'));
+    const damaged = damage(bytes).slice();
+    launch();
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+    expect(device.disk.get(name)).toEqual(damaged);
+  }
+);
+
+test('the haptics switch is obeyed, and kept', async () => {
+  await withData();
+  launch();
+  await press('Settings');
+  await press('Vibrate on taps', 'switch');
+  await relaunch();
+  trigger.mockClear();
+  await press('Pain Map');
+  await press('Front', 'radio');
+  expect(trigger).not.toHaveBeenCalled();
+});
+
+test('a store that refuses leaves the free version, and says so', async () => {
+  await withData();
+  launch();
+  await press('Settings');
+  await press('Restore purchases');
+  expect(await screen.findByText(/no purchase/)).toBeOnTheScreen();
+
+  await press(/^Free version/);
+  device.beforeWrite = () => {
+    throw new Error('Declined');
+  };
+  await press('Unlock for free');
+  expect(
+    await screen.findByText(/store did not answer, or it refused/)
+  ).toBeOnTheScreen();
+  await press('Back');
+  expect(await screen.findByText('Free version')).toBeOnTheScreen();
+});
