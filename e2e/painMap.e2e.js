@@ -97,10 +97,9 @@ test.each([
     await turnTo(page, view);
     for (const { anchor, site } of areasOn(view)) {
       let at = await onScreen(page, view, anchor);
-      while (
-        zooms &&
-        (Math.abs(at.x - middle.x) > 100 || Math.abs(at.y - middle.y) > 200)
-      ) {
+      const isFar = () =>
+        Math.abs(at.x - middle.x) > 100 || Math.abs(at.y - middle.y) > 260;
+      for (let drags = 0; zooms && drags < 6 && isFar(); drags++) {
         const pull = (gap, most) => Math.max(-most, Math.min(most, gap));
         await page.mouse.move(middle.x, middle.y);
         await page.mouse.down();

@@ -13,6 +13,7 @@ import { PlaceSearch } from '@/components/pain/PlaceSearch';
 import { RepeatSheet } from '@/components/pain/RepeatSheet';
 import { DraftSheet } from '@/components/pain/sheet/DraftSheet';
 import { usePainMap } from '@/components/pain/usePainMap';
+import { useLayoutRoom } from '@/hooks/useLayoutRoom';
 import { isAmendable } from '@/services/pain/entry';
 import { dayAndTime } from '@/utils/dates';
 
@@ -26,6 +27,7 @@ export function PainMapScreen({
   const { entry, pains, view, setView, message, error, open, remove, clearMessage } =
     usePainMap();
   const [mode, setMode] = useState<'map' | 'search' | 'repeat'>('map');
+  const { short } = useLayoutRoom();
   const showMap = () => setMode('map');
   usePreventRemove(mode === 'search', showMap);
 
@@ -40,6 +42,17 @@ export function PainMapScreen({
       />
     );
   }
+
+  // On a small screen the chips go first, or the figure would hide them below the fold.
+  const figure = (
+    <MapCard
+      pains={pains}
+      view={view}
+      onTurn={setView}
+      onPick={({ site }, point) => open(site, point)}
+      onSearch={() => setMode('search')}
+    />
+  );
 
   return (
     <Screen
@@ -59,13 +72,7 @@ export function PainMapScreen({
         </>
       }
     >
-      <MapCard
-        pains={pains}
-        view={view}
-        onTurn={setView}
-        onPick={({ site }, point) => open(site, point)}
-        onSearch={() => setMode('search')}
-      />
+      {!short && figure}
       {entry && (
         <PainChips
           pains={pains}
@@ -89,6 +96,7 @@ export function PainMapScreen({
           </Inline>
         </>
       )}
+      {short && figure}
       {entry && mode === 'repeat' && <RepeatSheet entry={entry} onClose={showMap} />}
       <DraftSheet pains={pains} />
     </Screen>

@@ -1,9 +1,10 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BodyMap } from '@/components/bodymap/BodyMap';
 import type { OnPick } from '@/components/bodymap/useFigureTap';
 import { ViewPills } from '@/components/bodymap/ViewPills';
 import { Button, Card, Inline, Pill, Text } from '@/components/common';
+import { useLayoutRoom } from '@/hooks/useLayoutRoom';
 import { otherView, showsOn } from '@/services/figure/areas';
 import { RADIUS, SPACE } from '@/theme';
 import type { BodyView } from '@/types/figure';
@@ -18,6 +19,7 @@ interface Props {
 }
 
 export function MapCard({ pains, view, onTurn, onPick, onSearch }: Props) {
+  const { largeText } = useLayoutRoom();
   const hidden = pains.filter((pain) => !showsOn(view, pain)).length;
   const corner =
     hidden > 0 ? (
@@ -44,8 +46,9 @@ export function MapCard({ pains, view, onTurn, onPick, onSearch }: Props) {
         marks={pains}
         onTurn={onTurn}
         onPick={onPick}
-        corner={corner}
+        corner={!largeText && corner}
       />
+      {largeText && <View style={styles.below}>{corner}</View>}
     </Card>
   );
 }
@@ -57,5 +60,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.s,
     paddingTop: SPACE.s,
   },
+  below: { alignItems: 'center', padding: SPACE.s },
   count: { padding: SPACE.xs, fontWeight: '600' },
 });
