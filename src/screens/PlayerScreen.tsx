@@ -42,7 +42,10 @@ export function PlayerScreen() {
       onOutcome={(outcome) =>
         dispatch(recordExercise({ exerciseId: exercise.id, outcome }))
       }
-      onSomethingNew={() => navigation.navigate('CheckIn')}
+      // The check-in may stop the programme, so it returns to Today.
+      onSomethingNew={() =>
+        navigation.reset({ routes: [{ name: 'Tabs' }, { name: 'CheckIn' }] })
+      }
     />
   );
 }
