@@ -1,5 +1,138 @@
-import { Screen } from '@/components/common';
+// The findings show at once, and the programme loads beneath them.
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Inline, Notice, Screen, Stack } from '@/components/common';
+import { Findings } from '@/components/pain/Findings';
+import { CareNotes } from '@/components/programme/CareNotes';
+import { DraftSummary } from '@/components/programme/DraftSummary';
+import { ExerciseCard } from '@/components/programme/ExerciseCard';
+import { Planning } from '@/components/programme/Planning';
+import { useDraftProgramme } from '@/components/programme/useDraftProgramme';
+import { useAppDispatch, useAppSelector } from '@/hooks/store';
+import { useAction } from '@/hooks/useAction';
+import { useCatalogue } from '@/hooks/useCatalogue';
+import { useLayoutRoom } from '@/hooks/useLayoutRoom';
+import { useToday } from '@/hooks/useToday';
+import { detectLinks } from '@/services/pain/links';
+import { regenerationsLeft } from '@/services/programme/days';
+import { reasonFor } from '@/services/programme/explain';
+import {
+  acceptDraft,
+  regenerateDraft,
+  selectAcceptNeedsUnlock,
+} from '@/store/slices/generation';
+import { selectBlocked } from '@/store/slices/health';
+import { selectRegenerations } from '@/store/slices/programme';
+import { SPACE } from '@/theme';
+
+const HELP =
+  'Accept makes this your daily programme, in place of any that you have now. Regenerate gives you a different list, up to three times a day. The level then follows your feedback.';
 
 export function PreviewScreen() {
-  return <Screen title="Preview">{null}</Screen>;
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { largeText } = useLayoutRoom();
+  const catalogue = useCatalogue();
+  const blocked = useAppSelector(selectBlocked);
+  const needsUnlock = useAppSelector(selectAcceptNeedsUnlock);
+  const left = regenerationsLeft(useAppSelector(selectRegenerations), useToday().date);
+  const accepting = useAction();
+  const regenerating = useAction();
+  const { draft, error, reload } = useDraftProgramme(useIsFocused() && !accepting.busy);
+
+  const shown = regenerating.busy ? null : draft;
+  const links = detectLinks(shown?.pains ?? [], catalogue?.links ?? []);
+  const isWaiting = !shown && !blocked && !error && !accepting.busy;
+
+  const accept = () =>
+    needsUnlock
+      ? navigation.navigate('Unlock')
+      : accepting.run(async () => {
+          await dispatch(acceptDraft());
+          navigation.reset({ routes: [{ name: 'Tabs' }] });
+        });
+
+  const actions = !blocked && (
+    <>
+      <Notice tint="danger">{accepting.error ?? regenerating.error}</Notice>
+      <Inline wrap>
+        <Button
+          label={`Regenerate (${left})`}
+          spokenLabel={`Regenerate (${left}) left today`}
+          variant="outline"
+          disabled={!draft || left === 0}
+          busy={regenerating.busy}
+          onPress={() => regenerating.run(() => dispatch(regenerateDraft()))}
+          style={styles.action}
+        />
+        <Button
+          label="Accept"
+          disabled={!shown?.exercises.length}
+          busy={accepting.busy}
+          onPress={accept}
+          style={styles.action}
+        />
+      </Inline>
+    </>
+  );
+
+  return (
+    <Screen
+      look="guided"
+      title="Your programme"
+      help={HELP}
+      scroll={false}
+      footer={!largeText && actions}
+    >
+      <FlashList
+        tabIndex={0}
+        data={shown?.exercises}
+        extraData={catalogue}
+        keyExtractor={({ id }) => String(id)}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <Stack style={styles.spaced}>
+            <Findings />
+            <Notice>
+              {blocked &&
+                'We will choose your exercises once you have had medical advice.'}
+            </Notice>
+            {isWaiting && <Planning />}
+            <Notice tint="danger" action={{ label: 'Try again', onPress: reload }}>
+              {error}
+            </Notice>
+            {shown && shown.exercises.length > 0 && <DraftSummary draft={shown} />}
+            {shown && <CareNotes programme={shown} />}
+          </Stack>
+        }
+        renderItem={({ item, index }) => (
+          <View style={styles.spaced}>
+            <ExerciseCard
+              exercise={item}
+              number={index + 1}
+              reason={reasonFor(item, shown?.pains ?? [], links)}
+            />
+          </View>
+        )}
+        ListFooterComponent={
+          <Stack style={styles.spaced}>
+            <Notice tint="info">
+              {left === 0 &&
+                'You have regenerated three times today. You can again tomorrow.'}
+            </Notice>
+            {largeText && actions}
+          </Stack>
+        }
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SPACE.gutter },
+  spaced: { paddingBottom: SPACE.m },
+  action: { flexGrow: 1, paddingHorizontal: SPACE.m },
+});

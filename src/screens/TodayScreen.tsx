@@ -1,5 +1,120 @@
-import { Screen } from '@/components/common';
+// The home screen: the day's session, and the way to everything else.
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import {
+  Card,
+  EmptyState,
+  Group,
+  IconButton,
+  Notice,
+  Row,
+  Screen,
+} from '@/components/common';
+import { TopMeasure } from '@/components/health/TopMeasure';
+import { CareNotes } from '@/components/programme/CareNotes';
+import { News } from '@/components/programme/News';
+import { SessionList } from '@/components/programme/SessionList';
+import { Shortcuts } from '@/components/programme/Shortcuts';
+import { StartButton } from '@/components/programme/StartButton';
+import { TodayTiles } from '@/components/programme/TodayTiles';
+import { useAppDispatch, useAppSelector } from '@/hooks/store';
+import { useLayoutRoom } from '@/hooks/useLayoutRoom';
+import { useToday } from '@/hooks/useToday';
+import { painIsBack } from '@/services/programme/intensity';
+import { canResume } from '@/services/programme/session';
+import { selectPhase } from '@/store/slices/account';
+import { selectBlocked } from '@/store/slices/health';
+import { selectLatestEntry } from '@/store/slices/pain';
+import {
+  selectActiveProgramme,
+  selectFeedbackSinceEntry,
+} from '@/store/slices/programme';
+import { reviewProgramme, selectSession } from '@/store/slices/session';
 
 export function TodayScreen() {
-  return <Screen title="Today">{null}</Screen>;
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { narrow, short } = useLayoutRoom();
+  const { date } = useToday();
+  const programme = useAppSelector(selectActiveProgramme);
+  const blocked = useAppSelector(selectBlocked);
+  const hasEntry = useAppSelector(selectLatestEntry) !== null;
+  const isUpkeep = useAppSelector(selectPhase) === 'prevention';
+  const feedback = useAppSelector(selectFeedbackSinceEntry);
+  const latest = useAppSelector(selectSession);
+  const session =
+    latest && (latest.date === date || canResume(latest, date)) ? latest : null;
+
+  const mustReview = useIsFocused() && programme !== null && !blocked;
+  useEffect(() => {
+    if (mustReview) {
+      // Start reviews again, and reports a failure there.
+      dispatch(reviewProgramme()).catch(() => undefined);
+    }
+  }, [dispatch, mustReview]);
+
+  const mapPain = {
+    label: 'Map your pain',
+    onPress: () => navigation.navigate('PainMap'),
+  };
+  const tiles = programme && <TodayTiles level={programme.intensityLevel} />;
+  const canStart = !blocked && Boolean(programme?.exercises.length);
+
+  return (
+    <Screen
+      title="Today"
+      action={
+        <IconButton
+          icon="cog-outline"
+          label="Settings"
+          small={narrow}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+      banner={!short && tiles}
+      footer={canStart && <StartButton session={session} />}
+      scrollKey={feedback?.id}
+    >
+      {short && tiles}
+      {blocked ? <TopMeasure /> : <News />}
+      <Notice action={mapPain}>
+        {isUpkeep &&
+          feedback &&
+          painIsBack(feedback.painNow) &&
+          'Your pain seems to be back. A new map gives you a programme for it.'}
+      </Notice>
+      {!programme && (
+        <Card>
+          <EmptyState
+            icon="human-handsup"
+            title="No programme yet — map your pain"
+            message="Show us where it hurts, and we will choose exercises for you."
+            action={mapPain}
+          />
+        </Card>
+      )}
+      <Shortcuts />
+      {programme && !blocked && (
+        <>
+          <CareNotes programme={programme} />
+          <SessionList
+            exercises={programme.exercises}
+            session={session}
+            isUpkeep={isUpkeep}
+          />
+        </>
+      )}
+      {!blocked && <TopMeasure />}
+      {(hasEntry || programme) && (
+        <Group>
+          <Row
+            icon="comment-alert-outline"
+            label="Something new or worse?"
+            onPress={() => navigation.navigate('CheckIn')}
+          />
+        </Group>
+      )}
+    </Screen>
+  );
 }

@@ -9,7 +9,7 @@ export function repeatsIn<T>(items: readonly T[]) {
 }
 
 /** What the app relies on in any catalogue, beyond its shape. */
-export function structureProblems({ exercises, descriptors }: Catalogue) {
+export function structureProblems({ exercises, descriptors, demos }: Catalogue) {
   const numbers = new Map(exercises.map((e) => [e.movementId, movementNumberOf(e.id)]));
   return [
     ...repeatsIn(exercises.map(({ id }) => id)).map((id) => `Exercise id ${id} repeats.`),
@@ -22,6 +22,7 @@ export function structureProblems({ exercises, descriptors }: Catalogue) {
         ? []
         : [`Exercise ${e.id} is outside the ids of "${e.movementId}".`]),
       ...(e.reps || e.holdSec ? [] : [`Exercise ${e.id} has no dose.`]),
+      ...(demos[e.videoId] ? [] : [`Exercise ${e.id} has no demonstration.`]),
     ]),
   ];
 }

@@ -75,6 +75,13 @@ export function swapNote({ from, to, why }: Swap) {
     : `${reason}, so we have taken it out.`;
 }
 
+export function levelTitle({ from, to }: LevelChange) {
+  if (to === from) {
+    return `You stay at level ${to}`;
+  }
+  return `${to > from ? 'Up' : 'Down'} to level ${to}`;
+}
+
 export function levelNote({ from, to, why }: LevelChange) {
   const gentler =
     to < from

@@ -8,6 +8,9 @@ export const HURTS_TO_RETIRE = 2;
 export const painRose = (painNow: number, startPain: number) =>
   painNow - startPain >= CLEAR_RISE;
 
+/** In the prevention phase, a score that calls for a new map. */
+export const painIsBack = (painNow: number) => painNow >= 4;
+
 export interface LevelChange {
   from: Level;
   to: Level;

@@ -20,7 +20,7 @@ import { PlainError } from '@/utils/errors';
 
 import type { AppThunk, RootState } from '../types';
 import { selectUnlocked } from './account';
-import { selectAnswers } from './health';
+import { selectAnswers, selectBlocked } from './health';
 import { selectLatestEntry } from './pain';
 import { inTurn, needsOf, refuseIfBlocked, save } from './programmeSteps';
 
@@ -52,6 +52,13 @@ function fits(draft: Programme, state: RootState) {
   );
 }
 
+export function selectFittingDraft(state: RootState) {
+  const { draft } = state.programme;
+  return draft && selectLatestEntry(state) && !selectBlocked(state) && fits(draft, state)
+    ? draft
+    : null;
+}
+
 const OUT_OF_DATE = 'Your pain or answers have changed. Go back and analyse again.';
 
 const makeDraft =
@@ -77,7 +84,7 @@ const makeDraft =
     const keep: AppThunk = async () => {
       const { draft: current, regenerations: used } = getState().programme;
       const isOvertaken = current !== replaced;
-      if (isOvertaken && (retry || (current && fits(current, getState())))) {
+      if (isOvertaken && (retry || selectFittingDraft(getState()))) {
         return;
       }
       const { date, count } = regenerationsOn(used, localDate(now()));
@@ -107,8 +114,7 @@ const makeDraft =
 
 /** Makes a draft for the newest entry. An unchanged entry keeps the one that it has. */
 export const prepareDraft = (): AppThunk => async (dispatch, getState) => {
-  const { draft } = getState().programme;
-  if (!draft?.exercises.length || !fits(draft, getState())) {
+  if (!selectFittingDraft(getState())) {
     await dispatch(makeDraft());
   }
 };

@@ -60,7 +60,6 @@ export const loadProgramme =
   };
 
 export const selectActiveProgramme = (state: RootState) => state.programme.active;
-export const selectDraftProgramme = (state: RootState) => state.programme.draft;
 export const selectRecentFeedback = (state: RootState) => state.programme.feedback;
 export const selectStreakDays = (state: RootState) => state.programme.streakDays;
 export const selectRegenerations = (state: RootState) => state.programme.regenerations;

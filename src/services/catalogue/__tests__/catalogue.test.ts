@@ -31,6 +31,7 @@ test.each([
   [{ steps: ['Sit.'] }, /exercises\.0\.steps/],
   [{ videoId: 'new', steps: ['Sit.', 'Hold a towel.', 'Pull.'] }, /needs equipment/],
   [{ videoId: 'new', steps: ['Sit.', 'Nod 10 times.', 'Rest.'] }, /dose in its steps/],
+  [{ videoId: 'new' }, /no demonstration/],
   [{ movementId: 'another' }, /lacks one of the five levels/],
 ])('the checks catch %j', (change, message) => {
   expect(contentProblems(withFirst(change)).join('\n')).toMatch(message);
