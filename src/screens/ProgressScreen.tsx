@@ -1,5 +1,10 @@
 import { Screen } from '@/components/common';
+import { PreventionGate } from '@/components/progress/PreventionGate';
 
 export function ProgressScreen() {
-  return <Screen title="Progress">{null}</Screen>;
+  return (
+    <Screen title="Progress">
+      <PreventionGate />
+    </Screen>
+  );
 }

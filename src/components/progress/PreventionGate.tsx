@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Button, Card, Notice, Text } from '@/components/common';
+import { useAppDispatch, useAppSelector } from '@/hooks/store';
+import { useAction } from '@/hooks/useAction';
+import { CRITERIA } from '@/services/prevention/criteria';
+import { selectPhase, selectUnlocked } from '@/store/slices/account';
+import { selectBlocked } from '@/store/slices/health';
+import { fetchReadiness, moveToPrevention } from '@/store/slices/progress';
+
+import { StillNeeded } from './StillNeeded';
+import { useFocusedLoad } from './useFocusedLoad';
+
+function Invitation() {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const unlocked = useAppSelector(selectUnlocked);
+  const { run, busy, error } = useAction();
+
+  async function confirm() {
+    if (unlocked) {
+      await dispatch(moveToPrevention());
+      navigation.navigate('Tabs', { screen: 'Prevention' });
+    } else {
+      navigation.navigate('Unlock', { reason: 'prevention' });
+    }
+  }
+
+  return (
+    <Card strip={{ tint: 'go', icon: 'shield-check', label: 'Your next step' }}>
+      <Text variant="section" heading={2}>
+        Your pain has eased
+      </Text>
+      <Text>
+        {`Your last ${CRITERIA.scores} pain scores average ${CRITERIA.highestAverage} or less. Now see which muscles to train, to help it stay that way. You keep your exercises.`}
+      </Text>
+      <Notice tint="danger">{error}</Notice>
+      <Button
+        tone="go"
+        label="Move to prevention"
+        busy={busy}
+        onPress={() => run(confirm)}
+      />
+    </Card>
+  );
+}
+
+function Gate() {
+  const navigation = useNavigation();
+  const blocked = useAppSelector(selectBlocked);
+  const { data, error, reload } = useFocusedLoad(fetchReadiness);
+  if (!data) {
+    return (
+      <Notice tint="danger" action={{ label: 'Try again', onPress: reload }}>
+        {error}
+      </Notice>
+    );
+  }
+  if (blocked) {
+    return (
+      <Notice action={{ label: 'See why', onPress: () => navigation.navigate('Doctor') }}>
+        Prevention has to wait while your exercises are paused.
+      </Notice>
+    );
+  }
+  return data.ready ? <Invitation /> : <StillNeeded readiness={data} />;
+}
+
+/** What prevention still needs, or the card that moves there. Nothing once it is reached. */
+export function PreventionGate() {
+  return useAppSelector(selectPhase) === 'relief' ? <Gate /> : null;
+}
