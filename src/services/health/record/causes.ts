@@ -2,6 +2,7 @@ import { QUESTIONS } from '@/config/health/questions';
 import { placeKey } from '@/services/pain/places';
 import { RED_FLAG_IDS, type AnswerId, type Finding } from '@/types/health';
 import type { Cause, HealthRecord } from '@/types/healthRecord';
+import type { Place } from '@/types/region';
 
 import { isPersonSign } from '../signLists';
 import { compareUrgency } from '../urgency';
@@ -58,3 +59,9 @@ export const uncleared = (record: HealthRecord, keys: string[]): HealthRecord =>
     Object.entries(record.cleared).filter(([key]) => !keys.includes(key))
   ),
 });
+
+/** What was cleared about this place, or about the person: all that its worsening puts in doubt. */
+export const clearedAround = ({ cleared }: HealthRecord, place: Place) =>
+  Object.keys(cleared).filter(
+    (key) => !key.includes('@') || key.endsWith(`@${placeKey(place)}`)
+  );

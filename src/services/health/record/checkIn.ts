@@ -1,4 +1,4 @@
-import { placeKey, placeTitle, samePlace } from '@/services/pain/places';
+import { placeTitle, samePlace } from '@/services/pain/places';
 import {
   RED_FLAG_IDS,
   type Answers,
@@ -12,7 +12,7 @@ import type { SignItem } from '@/types/question';
 import { expiredAnswers, followUpsOf } from '../questionnaire';
 import { checkInLists, isPersonSign } from '../signLists';
 import { answered } from './answers';
-import { causeKey, uncleared } from './causes';
+import { causeKey, clearedAround, uncleared } from './causes';
 import { CLEARANCE_DAYS } from './flags';
 import { daysSince, notedAt, type Present } from './record';
 import { noted } from './signs';
@@ -92,11 +92,7 @@ export function checkedIn(
   }
   // A pain that a clinician has seen, and that has since got worse, needs to be seen again.
   for (const worse of signs.filter(({ sign }) => sign === 'getting-worse')) {
-    const here = `@${placeKey(worse)}`;
-    next = uncleared(
-      next,
-      Object.keys(next.cleared).filter((key) => key.endsWith(here))
-    );
+    next = uncleared(next, clearedAround(next, worse));
   }
   return { ...next, lastCheckIn: present.now.toISOString(), checkInAsked: false };
 }

@@ -21,7 +21,7 @@ const MUST_BE_GONE = new Set<AnswerId | SignId>([
   'heavy-bleeding',
 ]);
 
-export const mustBeGone = (cause: Cause) =>
+const mustBeGone = (cause: Cause) =>
   MUST_BE_GONE.has('answer' in cause ? cause.answer : cause.sign);
 
 const emergencies = (flags: Flag[]) =>

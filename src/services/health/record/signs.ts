@@ -8,14 +8,14 @@ import { unique } from '@/utils/collections';
 import { findingsFor } from '../assess';
 import { isPersonSign, placeOf, signLists, signsIn } from '../signLists';
 import { blocks, compareUrgency, highestUrgency } from '../urgency';
-import { causeKey, uncleared } from './causes';
+import { causeKey, clearedAround, uncleared } from './causes';
 import { CLEARANCE_DAYS, unclearedFindings, withCorrectedFlags } from './flags';
 import { daysSince, inputOf, notedAt, type Present } from './record';
 
 const MAX_PLACES = 12;
 
 /** One pain as the sheet has it, before it is saved. */
-export interface Described {
+interface Described {
   pain: Pain;
   signs: SignId[];
   otherPains: readonly Pain[];
@@ -53,13 +53,25 @@ export function described(
       ? before.signs.filter((sign) => isPersonSign(sign) && !asked.includes(sign))
       : [];
 
-  const reportedAnew = signs.flatMap((sign) => {
-    const key = causeKey({ ...placeOf(pain), sign });
+  const clearedFor = (days: number) => (key: string) => {
     const at = record.cleared[key]?.at;
-    const lasts = sign === 'getting-worse' ? 1 : CLEARANCE_DAYS;
-    return at && daysSince(at, now) >= lasts ? [key] : [];
-  });
-  return noted(uncleared(record, reportedAnew), pain, [...signs, ...kept], now);
+    return at !== undefined && daysSince(at, now) >= days;
+  };
+  // Ticking it again in an edit on the day of the clearance is not a further worsening.
+  const worse = signs.includes('getting-worse')
+    ? clearedAround(record, pain).filter(
+        (key) => !before?.signs.includes('getting-worse') || clearedFor(1)(key)
+      )
+    : [];
+  const reportedAnew = signs
+    .map((sign) => causeKey({ ...placeOf(pain), sign }))
+    .filter(clearedFor(CLEARANCE_DAYS));
+  return noted(
+    uncleared(record, [...worse, ...reportedAnew]),
+    pain,
+    [...signs, ...kept],
+    now
+  );
 }
 
 /** The level that this pain's own signs reach, leaving aside what has been cleared. */

@@ -93,6 +93,17 @@ describe('clearance', () => {
     ).toBe(true);
   });
 
+  it('of a red flag ends when the pain is getting worse, in the sheet or the check-in', () => {
+    const seen = () => new Person({ 'night-pain': true }).marks(BACK).isCleared();
+    expect(seen().checksIn({ signs: [{ ...BACK, sign: 'getting-worse' }] }).blocked).toBe(
+      true
+    );
+    const person = seen().marks(BACK, ['getting-worse']);
+    expect(person.blocked).toBe(true);
+    expect(person.isCleared().marks(BACK, ['getting-worse']).blocked).toBe(false);
+    expect(person.waits(2).marks(BACK, ['getting-worse']).blocked).toBe(true);
+  });
+
   it('holds through an edit of the pain, but not for the same signs months later', () => {
     const person = withClot().isCleared();
     expect(person.marks(CALF, ['swollen', 'hot-or-red']).blocked).toBe(false);
