@@ -61,6 +61,7 @@ export const healthRecordSchema = z.object({
 
 export type HealthRecord = z.infer<typeof healthRecordSchema>;
 export type Flag = z.infer<typeof flagSchema>;
+export type Clearance = z.infer<typeof clearanceSchema>;
 
 /** Something that the person reported, and that a flag rests on. */
 export type Cause = { answer: AnswerId } | PlacedSign;

@@ -27,11 +27,11 @@ interface Props {
   /** The entry's other pains: what they asked about the person is not asked again. */
   otherPains: readonly Pain[];
   onDone(signs: SignId[], urgent: boolean): void;
-  onBack(): void;
+  onBack?(): void;
 }
 
 /** The safety lists that end the descriptor sheet. */
-export function PainSigns({ pain, otherPains, onDone, onBack }: Props) {
+export function PainSigns({ pain, otherPains, onDone }: Props) {
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const lists = signLists(pain, useAppSelector(selectAnswers), otherPains);
@@ -73,21 +73,7 @@ export function PainSigns({ pain, otherPains, onDone, onBack }: Props) {
     return null;
   }
   return (
-    <SheetPage
-      key={index}
-      footer={
-        <>
-          <Notice tint="danger">{error}</Notice>
-          <Button
-            label={
-              anyTicked(list.items, list.about, ticks) ? 'Continue' : 'None of these'
-            }
-            busy={busy}
-            onPress={() => run(advance)}
-          />
-        </>
-      }
-    >
+    <SheetPage key={index}>
       <Prompt question={list.title} variant="section" />
       <View>
         <SignChecklist
@@ -97,11 +83,20 @@ export function PainSigns({ pain, otherPains, onDone, onBack }: Props) {
           onToggle={(tick) => setTicks(toggled(ticks, tick))}
         />
       </View>
+      {/* Not a footer: nobody should deny what they have not scrolled past. */}
+      <Notice tint="danger">{error}</Notice>
       <Button
-        variant="link"
-        label="Previous question"
-        onPress={() => (index > 0 ? setIndex(index - 1) : onBack())}
+        label={anyTicked(list.items, list.about, ticks) ? 'Continue' : 'None of these'}
+        busy={busy}
+        onPress={() => run(advance)}
       />
+      {index > 0 && (
+        <Button
+          variant="link"
+          label="Previous question"
+          onPress={() => setIndex(index - 1)}
+        />
+      )}
     </SheetPage>
   );
 }

@@ -15,7 +15,7 @@ async function open(pain: Pain, otherPains: Pain[] = []) {
   const onDone = jest.fn();
   render(
     <Provider store={store}>
-      <PainSigns pain={pain} otherPains={otherPains} onDone={onDone} onBack={jest.fn()} />
+      <PainSigns pain={pain} otherPains={otherPains} onDone={onDone} />
     </Provider>
   );
   return { onDone, blocked: () => selectBlocked(store.getState()) };

@@ -7,7 +7,7 @@ import type { Cause, HealthRecord } from '@/types/healthRecord';
 import { isPersonSign } from '../signLists';
 import { causeKey, causesOf, distinctCauses } from './causes';
 
-interface FlagStatus {
+export interface FlagStatus {
   key: string;
   /** In clinical words. */
   label: string;
