@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { chainRuleSchema, muscleChainSchema } from './chain';
 import { demoSchema } from './demo';
 import { exerciseSchema } from './exercise';
 import { regionLinkSchema } from './link';
@@ -21,6 +22,8 @@ export const catalogueSchema = z.object({
   exercises: z.array(exerciseSchema),
   /** By `videoId`. */
   demos: z.record(z.string(), demoSchema),
+  chains: z.array(muscleChainSchema),
+  chainRules: z.array(chainRuleSchema),
 });
 
 export const catalogueMetaSchema = z.object({

@@ -1,3 +1,4 @@
+import { CHAIN_RULES, CHAINS } from '@/config/catalogue/chains';
 import { DEMOS } from '@/config/catalogue/demos';
 import { REGION_LINKS } from '@/config/catalogue/links';
 import { MOVEMENTS } from '@/config/catalogue/movements';
@@ -20,4 +21,6 @@ export const buildCatalogue = (): Catalogue => ({
   links: REGION_LINKS,
   exercises: MOVEMENTS.flatMap(exercisesOf).sort((a, b) => a.id - b.id),
   demos: DEMOS,
+  chains: CHAINS,
+  chainRules: CHAIN_RULES,
 });

@@ -1,3 +1,4 @@
+import { chainProblems } from '@/services/prevention/checks';
 import { catalogueSchema, type Catalogue } from '@/types/catalogue';
 import { exerciseKindSchema, type Exercise } from '@/types/exercise';
 import { USUAL_EXERCISES } from '@/types/programme';
@@ -53,6 +54,7 @@ export function contentProblems(catalogue: Catalogue) {
   return [
     ...issues.map(({ path, message }) => `${path.join('.')}: ${message}`),
     ...structureProblems(catalogue),
+    ...chainProblems(catalogue),
     ...unmet([
       [
         exercises.length === EXERCISES,
