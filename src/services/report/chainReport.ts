@@ -1,4 +1,6 @@
-import type { Drawing } from '@/types/drawing';
+import { COLOURS } from '@/constants/colours';
+import { drawChain } from '@/services/prevention/diagram';
+import type { PreventionPlan, RankedChain } from '@/types/prevention';
 import type { Fact } from '@/types/report';
 
 import {
@@ -19,41 +21,19 @@ import {
 
 const DIAGRAM_PERCENT = 44;
 
-interface Chain {
-  name: string;
-  clinicalName: string;
-  job: string;
-  muscles: readonly { name: string; clinical: string }[];
-  evidence: { note: string };
-}
-
-interface RankedChain {
-  chain: Chain;
-  reasons: readonly string[];
-}
-
 export interface ChainReportInput {
-  plan: {
-    /** The one to train first comes first. */
-    chains: readonly RankedChain[];
-    causes: readonly { title: string; reason: string; advice: string }[];
-  };
-  diagram(chains: Chain[], width: number): Drawing;
+  plan: PreventionPlan;
   /** The cause questions that were answered, in words. */
   answers: readonly Fact[];
 }
 
-function chainSection(
-  { chain, reasons }: RankedChain,
-  rank: number,
-  diagram: ChainReportInput['diagram']
-) {
+function chainSection({ chain, reasons }: RankedChain, rank: number) {
   return section(
     `${rank}. ${chain.name} (${chain.clinicalName})`,
     columns(
       [DIAGRAM_PERCENT, 100 - DIAGRAM_PERCENT],
       [
-        figure((width) => diagram([chain], width), DIAGRAM_PERCENT),
+        figure((width) => drawChain(chain, COLOURS.light, width), DIAGRAM_PERCENT),
         [
           line(chain.job),
           line(strong('Why this chain'), 6),
@@ -70,7 +50,7 @@ function chainSection(
   );
 }
 
-export const chainReport = ({ plan, diagram, answers }: ChainReportInput, now: Date) =>
+export const chainReport = ({ plan, answers }: ChainReportInput, now: Date) =>
   documentOf(
     'Muscle chains',
     now,
@@ -83,7 +63,7 @@ export const chainReport = ({ plan, diagram, answers }: ChainReportInput, now: D
         1
       )
     ),
-    plan.chains.map((ranked, index) => chainSection(ranked, index + 1, diagram)),
+    plan.chains.map((ranked, index) => chainSection(ranked, index + 1)),
     plan.causes.map(({ title, reason, advice }, index) =>
       together(
         index === 0 && heading('Possible causes'),

@@ -1,1 +1,48 @@
-export const PREVENTION_TABLES: string[] = [];
+import {
+  painTallySchema,
+  preventionResultSchema,
+  type PainTally,
+  type PreventionResult,
+} from '@/types/prevention';
+
+import { jsonColumn, upsert } from '../sql';
+import type { Database } from '../types';
+
+export const PREVENTION_TABLES = [
+  `CREATE TABLE PreventionResult (
+    seq INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, userId TEXT NOT NULL,
+    answers TEXT NOT NULL, chainIds TEXT NOT NULL, createdAt TEXT NOT NULL
+  )`,
+];
+
+const resultRow = preventionResultSchema.extend({
+  answers: jsonColumn(preventionResultSchema.shape.answers),
+  chainIds: jsonColumn(preventionResultSchema.shape.chainIds),
+});
+
+const tallyRow = painTallySchema.extend({
+  triggers: jsonColumn(painTallySchema.shape.triggers.array()).transform((lists) => [
+    ...new Set(lists.flat()),
+  ]),
+});
+
+export const putPreventionResult = (result: PreventionResult) =>
+  upsert('PreventionResult', preventionResultSchema.parse(result));
+
+export async function readLatestResult(db: Database) {
+  const [row] = await db.read('SELECT * FROM PreventionResult ORDER BY seq DESC LIMIT 1');
+  return row && resultRow.parse(row);
+}
+
+/** One row for each place that has ever hurt, however many entries there are. */
+export async function readPainTallies(db: Database): Promise<PainTally[]> {
+  const rows = await db.read(
+    `SELECT json_extract(value, '$.regionCode') AS regionCode,
+       json_extract(value, '$.side') AS side,
+       count(*) AS times,
+       avg(json_extract(value, '$.intensity')) AS averageIntensity,
+       '[' || group_concat(DISTINCT json_extract(value, '$.triggers')) || ']' AS triggers
+     FROM PainEntry, json_each(entries) GROUP BY 1, 2`
+  );
+  return rows.map((row) => tallyRow.parse(row));
+}

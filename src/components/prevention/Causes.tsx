@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Button, Card, Stack, Text } from '@/components/common';
+import { useAppSelector } from '@/hooks/store';
+import { selectUnlocked } from '@/store/slices/account';
+import type { PossibleCause } from '@/types/prevention';
+
+import { useCauseDraft } from './useCauseDraft';
+
+interface Props {
+  causes: PossibleCause[];
+  answered: boolean;
+  /** False in relief, where an old result can only be read. */
+  askable: boolean;
+}
+
+export function Causes({ causes, answered, askable }: Props) {
+  const navigation = useNavigation();
+  const unlocked = useAppSelector(selectUnlocked);
+  const [draft] = useCauseDraft();
+  const start = answered ? 'Answer the questions again' : 'Answer the questions';
+  const ask = () =>
+    unlocked
+      ? navigation.navigate('CauseQuestions')
+      : navigation.navigate('Unlock', { reason: 'prevention' });
+
+  return (
+    <Card>
+      <Text variant="section" heading={2}>
+        Possible causes
+      </Text>
+      {causes.map(({ id, title, reason, advice }) => (
+        <Stack key={id} gap="xs">
+          <Text variant="strong" heading={3}>
+            {title}
+          </Text>
+          <Text tone="secondary">{reason}</Text>
+          <Text>{advice}</Text>
+        </Stack>
+      ))}
+      {answered && causes.length === 0 && (
+        <Text>Nothing in your answers stands out. Pain often has no single cause.</Text>
+      )}
+      {!answered && (
+        <Text>
+          A few questions about your day, your sleep and how you move can show what may
+          play a part. They also fine-tune your chains.
+        </Text>
+      )}
+      {askable && (
+        <Button
+          variant={answered ? 'outline' : 'filled'}
+          label={draft ? 'Carry on with the questions' : start}
+          onPress={ask}
+        />
+      )}
+    </Card>
+  );
+}
