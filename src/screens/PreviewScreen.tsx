@@ -4,6 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Inline, Notice, Screen, Stack } from '@/components/common';
+import { TopMeasure } from '@/components/health/TopMeasure';
 import { Findings } from '@/components/pain/Findings';
 import { CareNotes } from '@/components/programme/CareNotes';
 import { DraftSummary } from '@/components/programme/DraftSummary';
@@ -48,7 +49,7 @@ export function PreviewScreen() {
 
   const accept = () =>
     needsUnlock
-      ? navigation.navigate('Unlock')
+      ? navigation.navigate('Unlock', { reason: 'programme' })
       : accepting.run(async () => {
           await dispatch(acceptDraft());
           navigation.reset({ routes: [{ name: 'Tabs' }] });
@@ -96,6 +97,7 @@ export function PreviewScreen() {
         ListHeaderComponent={
           <Stack style={styles.spaced}>
             <Findings />
+            <TopMeasure />
             <Notice>
               {blocked &&
                 'We will choose your exercises once you have had medical advice.'}

@@ -2,17 +2,10 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import {
-  Card,
-  EmptyState,
-  Group,
-  IconButton,
-  Notice,
-  Row,
-  Screen,
-} from '@/components/common';
+import { Card, EmptyState, IconButton, Notice, Screen } from '@/components/common';
 import { TopMeasure } from '@/components/health/TopMeasure';
 import { CareNotes } from '@/components/programme/CareNotes';
+import { HealthRows } from '@/components/programme/HealthRows';
 import { News } from '@/components/programme/News';
 import { SessionList } from '@/components/programme/SessionList';
 import { Shortcuts } from '@/components/programme/Shortcuts';
@@ -25,7 +18,6 @@ import { painIsBack } from '@/services/programme/intensity';
 import { canResume } from '@/services/programme/session';
 import { selectPhase } from '@/store/slices/account';
 import { selectBlocked } from '@/store/slices/health';
-import { selectLatestEntry } from '@/store/slices/pain';
 import {
   selectActiveProgramme,
   selectFeedbackSinceEntry,
@@ -39,7 +31,6 @@ export function TodayScreen() {
   const { date } = useToday();
   const programme = useAppSelector(selectActiveProgramme);
   const blocked = useAppSelector(selectBlocked);
-  const hasEntry = useAppSelector(selectLatestEntry) !== null;
   const isUpkeep = useAppSelector(selectPhase) === 'prevention';
   const feedback = useAppSelector(selectFeedbackSinceEntry);
   const latest = useAppSelector(selectSession);
@@ -95,6 +86,7 @@ export function TodayScreen() {
         </Card>
       )}
       <Shortcuts />
+      <HealthRows />
       {programme && !blocked && (
         <>
           <CareNotes programme={programme} />
@@ -104,16 +96,6 @@ export function TodayScreen() {
             isUpkeep={isUpkeep}
           />
         </>
-      )}
-      {!blocked && <TopMeasure />}
-      {(hasEntry || programme) && (
-        <Group>
-          <Row
-            icon="comment-alert-outline"
-            label="Something new or worse?"
-            onPress={() => navigation.navigate('CheckIn')}
-          />
-        </Group>
       )}
     </Screen>
   );

@@ -27,7 +27,6 @@ interface Props {
   /** The entry's other pains: what they asked about the person is not asked again. */
   otherPains: readonly Pain[];
   onDone(signs: SignId[], urgent: boolean): void;
-  onBack?(): void;
 }
 
 /** The safety lists that end the descriptor sheet. */

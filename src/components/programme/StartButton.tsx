@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 
 import { Button, Notice } from '@/components/common';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
@@ -22,6 +23,30 @@ export function StartButton({ session }: { session: Session | null }) {
   const unrated = useAppSelector(selectUnratedSession);
   const { run, busy, error } = useAction();
 
+  const checkingIn = useRef(false);
+  const isCheckInDue = () =>
+    dispatch((_, getState, { now }) => selectCheckInDue(getState(), now()));
+
+  const start = () =>
+    run(async () => {
+      checkingIn.current = isCheckInDue();
+      if (checkingIn.current) {
+        return navigation.navigate('CheckIn');
+      }
+      await dispatch(startSession());
+      navigation.navigate('Player');
+    });
+
+  // A check-in that found nothing leads straight on to the session that was asked for.
+  useEffect(() =>
+    navigation.addListener('focus', () => {
+      if (checkingIn.current && !isCheckInDue()) {
+        void start();
+      }
+      checkingIn.current = false;
+    })
+  );
+
   if (unrated) {
     return (
       <Button
@@ -30,15 +55,6 @@ export function StartButton({ session }: { session: Session | null }) {
       />
     );
   }
-
-  const start = () =>
-    run(async () => {
-      if (dispatch((_, getState, { now }) => selectCheckInDue(getState(), now()))) {
-        return navigation.navigate('CheckIn');
-      }
-      await dispatch(startSession());
-      navigation.navigate('Player');
-    });
 
   return (
     <>

@@ -16,10 +16,11 @@ import {
   type Outcome,
 } from '@/services/programme/session';
 import type { Exercise } from '@/types/exercise';
-import type { Session } from '@/types/programme';
+import type { Programme, Session } from '@/types/programme';
 import { PlainError } from '@/utils/errors';
 
 import type { AppThunk, RootState } from '../types';
+import { selectRecord } from './health';
 import { programmeSaved } from './programme';
 import { inTurn, needsOf, refuseIfBlocked, save } from './programmeSteps';
 
@@ -57,6 +58,16 @@ const saveSession =
     );
   };
 
+/** An operation reported since the level was last set takes it back to the start. */
+function levelNow(state: RootState, programme: Programme) {
+  const { answers, answeredAt } = selectRecord(state);
+  const reported = answeredAt['recent-surgery'] ?? '';
+  const isNews = [programme, ...state.programme.feedback].every(
+    ({ createdAt }) => createdAt < reported
+  );
+  return answers['recent-surgery'] && isNews ? 1 : programme.intensityLevel;
+}
+
 const review: AppThunk = async (dispatch, getState, { catalogue }) => {
   const content = await catalogue();
   const { active: before, news } = getState().programme;
@@ -64,12 +75,13 @@ const review: AppThunk = async (dispatch, getState, { catalogue }) => {
   if (!before) {
     return;
   }
-  const needs = needsOf(getState(), before);
+  const intensityLevel = levelNow(getState(), before);
+  const needs = needsOf(getState(), { ...before, intensityLevel });
   const { exercises, swaps } = reviewExercises(before.exercises, content, needs);
   const text = (list: Exercise[]) =>
     JSON.stringify(list.map((e) => Object.entries(e).sort()));
   if (text(exercises) !== text(before.exercises)) {
-    const active = { ...before, exercises };
+    const active = { ...before, intensityLevel, exercises };
     await dispatch(
       save([putProgramme(active)], {
         active,

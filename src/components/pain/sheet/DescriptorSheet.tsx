@@ -118,7 +118,6 @@ export function DescriptorSheet({ start, pains, onDraft, onClose }: Props) {
               pain={pain}
               otherPains={othersThan(pain)}
               onDone={(signs) => finish(pain, signs)}
-              onBack={() => go(before)}
             />
           )
         );

@@ -1,3 +1,4 @@
+import { painRose } from '@/services/programme/intensity';
 import { placeTitle, samePlace } from '@/services/pain/places';
 import {
   RED_FLAG_IDS,
@@ -18,7 +19,6 @@ import { daysSince, notedAt, type Present } from './record';
 import { noted } from './signs';
 
 const CHECK_IN_DAYS = 7;
-const WORRYING_RISE = 2;
 
 /** Dated answers that have run out, and red flags that were cleared a while ago. */
 export const answersToReconfirm = (record: HealthRecord, now: Date) => [
@@ -42,7 +42,7 @@ export function isCheckInDue(record: HealthRecord, { feedback, now }: Present) {
     days >= CHECK_IN_DAYS ||
     feedback.some(
       ({ createdAt, painNow, startPain }) =>
-        createdAt > lastCheckIn && painNow - startPain >= WORRYING_RISE
+        createdAt > lastCheckIn && painRose(painNow, startPain)
     ) ||
     answersToReconfirm(record, now).length > 0
   );
