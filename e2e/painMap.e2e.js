@@ -1,7 +1,7 @@
 const { areasOn, VIEWS } = require('../src/services/figure/areas.ts');
 const { placeTitle } = require('../src/services/pain/places.ts');
-const { audit, control, openApp, see, shoot, signIn, tap } = require('./support');
-const { completeQuestionnaire } = require('./support/health');
+const { audit, control, see, shoot, tap } = require('./support');
+const { inspector, LOOKS, openMap } = require('./support/journey');
 const {
   denySigns,
   describePain,
@@ -9,28 +9,14 @@ const {
   onScreen,
   tapBody,
   turnTo,
-  unlock,
 } = require('./support/pain');
-
-async function openMap({ unlocked = true, ...options } = {}) {
-  const page = await openApp(options);
-  await signIn(page);
-  await completeQuestionnaire(page);
-  if (unlocked) {
-    await tap(page, 'Later');
-    await unlock(page);
-    await tap(page, 'Map your pain');
-  }
-  await see(page, 'Tap where it hurts');
-  return page;
-}
 
 const chips = (page) => control(page, /^Edit /).allTextContents();
 const frontBox = (page) =>
   page.getByTestId('body-map').locator('svg').first().getAttribute('viewBox');
 
 test('a new user marks a pain, reads the measure, and finds both after a reload', async () => {
-  const page = await openMap({ unlocked: false });
+  const page = await openMap();
   await markPain(page, {
     regionCode: 'lower-back',
     side: 'left',
@@ -48,7 +34,7 @@ test('a new user marks a pain, reads the measure, and finds both after a reload'
 });
 
 test('check 1: three-region limit', async () => {
-  const page = await openMap();
+  const page = await openMap({ unlocked: true });
   await markPain(page, { regionCode: 'elbow-outer', side: 'left', intensity: 2 });
   await markPain(page, { regionCode: 'shoulder-top', side: 'right', intensity: 9 });
   await markPain(page, { regionCode: 'lower-back', side: 'centre' });
@@ -59,7 +45,7 @@ test('check 1: three-region limit', async () => {
 });
 
 test('check 3: link detection', async () => {
-  const page = await openMap();
+  const page = await openMap({ unlocked: true });
   await markPain(page, {
     regionCode: 'neck',
     side: 'left',
@@ -86,7 +72,7 @@ test.each([
   ['at full size', 0],
   ['zoomed in', 1],
 ])('a tap at each of the 109 anchors names its place, %s', async (_, zooms) => {
-  const page = await openMap({ unlocked: false, reducedMotion: 'reduce' });
+  const page = await openMap({ reducedMotion: 'reduce' });
   const frame = await page.getByTestId('body-map').boundingBox();
   const middle = { x: frame.x + frame.width / 2, y: frame.y + frame.height / 2 };
   if (zooms) {
@@ -126,7 +112,7 @@ test.each([
 });
 
 test('fingers swipe, pinch and drift; a mouse hovers; none of it redraws the areas', async () => {
-  const page = await openMap({ unlocked: false });
+  const page = await openMap();
   const devtools = await page.context().newCDPSession(page);
   async function touch(...fingers) {
     for (let step = 0; step <= 6; step++) {
@@ -187,7 +173,7 @@ test('fingers swipe, pinch and drift; a mouse hovers; none of it redraws the are
 });
 
 test('a whole entry can be made with the keyboard alone', async () => {
-  const page = await openMap({ unlocked: false });
+  const page = await openMap();
   async function reach(name, key = 'Enter') {
     await page.waitForTimeout(300);
     for (let tabs = 0; tabs < 60; tabs++) {
@@ -219,72 +205,59 @@ test('a whole entry can be made with the keyboard alone', async () => {
   expect(await chips(page)).toEqual(['Right Achilles tendon · 4']);
 });
 
-test.each([
-  ['light', {}],
-  ['dark', { colorScheme: 'dark' }],
-  ['small', { width: 320, height: 568 }],
-  ['large-text', { width: 320, height: 568, textScale: 2 }],
-])('the map, its sheet and the history can be used by all: %s', async (look, options) => {
-  const page = await openMap({ ...options, clock: '2027-03-01T08:00' });
-  const faults = [];
-  async function inspect(name) {
-    await page.waitForTimeout(450);
-    await shoot(page, `${name}-${look}`);
-    faults.push(...(await audit(page)).map((fault) => `${name}: ${fault}`));
-  }
-  async function visit(name, ...taps) {
-    for (const each of taps) {
-      await tap(page, ...[each].flat());
-    }
-    await inspect(name);
-  }
-  await inspect('map-empty');
-  await visit('list', 'Search');
-  await page.getByRole('textbox').fill('left knee sharp');
-  await inspect('search');
-  await visit('sheet-type', /^Left inner knee/);
-  await visit('sheet-intensity', 'Next');
-  await visit('sheet-depth', /^7 of 10/);
-  await visit('sheet-duration', /^Deep/);
-  await visit('sheet-triggers', '6 weeks', ['Stairs', 'checkbox']);
-  await visit('sheet-details', 'Add more detail');
-  await tap(page, 'Show where it travels');
-  await tapBody(page, 'shin', 'left', 'travel-map');
-  await inspect('sheet-travel');
-  await visit('sheet-signs', 'Done', 'Next');
-  await denySigns(page);
-  await markPain(page, { regionCode: 'hip', side: 'left', intensity: 3 });
-  await tapBody(page, 'lower-back', 'left');
-  await describePain(page);
-  await tap(page, 'Nothing special');
-  await denySigns(page);
-  await inspect('map-full');
-  await visit('sheet-review', /^Edit Left hip/);
-  await visit('findings', 'Close', 'Analyse');
+test.each(LOOKS)(
+  'the map, its sheet and the history can be used by all: %s',
+  async (look, options) => {
+    const page = await openMap({ ...options, unlocked: true, clock: '2027-03-01T08:00' });
+    const { faults, visit } = inspector(page, look);
+    await visit('map-empty');
+    await visit('list', 'Search');
+    await page.getByRole('textbox').fill('left knee sharp');
+    await visit('search');
+    await visit('sheet-type', /^Left inner knee/);
+    await visit('sheet-intensity', 'Next');
+    await visit('sheet-depth', /^7 of 10/);
+    await visit('sheet-duration', /^Deep/);
+    await visit('sheet-triggers', '6 weeks', ['Stairs', 'checkbox']);
+    await visit('sheet-details', 'Add more detail');
+    await tap(page, 'Show where it travels');
+    await tapBody(page, 'shin', 'left', 'travel-map');
+    await visit('sheet-travel');
+    await visit('sheet-signs', 'Done', 'Next');
+    await denySigns(page);
+    await markPain(page, { regionCode: 'hip', side: 'left', intensity: 3 });
+    await tapBody(page, 'lower-back', 'left');
+    await describePain(page);
+    await tap(page, 'Nothing special');
+    await denySigns(page);
+    await visit('map-full');
+    await visit('sheet-review', /^Edit Left hip/);
+    await visit('findings', 'Close', 'Analyse');
 
-  await page.clock.setSystemTime(new Date('2027-03-03T19:00'));
-  await page.reload();
-  await visit('map-later', 'Pain Map');
-  await visit('repeat', 'Same places as last time');
-  await visit(
-    'history',
-    /^4 of 10/,
-    /^0 of 10/,
-    /^6 of 10/,
-    'None of these',
-    'Back',
-    'Settings',
-    'Pain history'
-  );
-  await visit('entry', /1 Mar 2027/);
-  await visit(
-    'compare',
-    'Back',
-    'Compare two maps',
-    [/Today/, 'checkbox'],
-    [/1 Mar 2027/, 'checkbox']
-  );
-  await visit('settings', 'Back', 'Back');
-  await visit('privacy', 'What leaves this device');
-  expect(faults).toEqual([]);
-});
+    await page.clock.setSystemTime(new Date('2027-03-03T19:00'));
+    await page.reload();
+    await visit('map-later', 'Pain Map');
+    await visit('repeat', 'Same places as last time');
+    await visit(
+      'history',
+      /^4 of 10/,
+      /^0 of 10/,
+      /^6 of 10/,
+      'None of these',
+      'Back',
+      'Settings',
+      'Pain history'
+    );
+    await visit('entry', /1 Mar 2027/);
+    await visit(
+      'compare',
+      'Back',
+      'Compare two maps',
+      [/Today/, 'checkbox'],
+      [/1 Mar 2027/, 'checkbox']
+    );
+    await visit('settings', 'Back', 'Back');
+    await visit('privacy', 'What leaves this device');
+    expect(faults).toEqual([]);
+  }
+);

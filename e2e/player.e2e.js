@@ -1,28 +1,7 @@
-const {
-  audit,
-  control,
-  openApp,
-  see,
-  shoot,
-  signIn,
-  startServer,
-  tap,
-} = require('./support');
-const { completeQuestionnaire } = require('./support/health');
-const { markPain } = require('./support/pain');
+const { audit, control, see, shoot, startServer, tap } = require('./support');
+const { forgiveFailedRequests, openToday } = require('./support/journey');
 
 const OFFLINE = 'Video needs internet';
-
-async function openToday(options) {
-  const page = await openApp(options);
-  await signIn(page);
-  await completeQuestionnaire(page);
-  await markPain(page);
-  await tap(page, /^Analyse/);
-  await tap(page, /^Accept/);
-  await control(page, 'Start session').waitFor();
-  return page;
-}
 
 async function clipAdvances(page) {
   await page.getByTestId('picture').waitFor({ state: 'detached' });
@@ -30,14 +9,6 @@ async function clipAdvances(page) {
   const first = await frame();
   await page.waitForFunction(() => document.querySelector('video')?.currentTime > 1.2);
   expect((await frame()).equals(first)).toBe(false);
-}
-
-/** The browser itself logs each request that fails. */
-function forgiveFailedRequests(page) {
-  const others = page.errors.filter(
-    (error) => !error.includes('Failed to load resource')
-  );
-  page.errors.splice(0, Infinity, ...others);
 }
 
 test('check 7: offline video', async () => {

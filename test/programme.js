@@ -9,17 +9,9 @@ import {
 } from '../src/store/slices/session';
 import { signedInStore } from './app';
 import { answerQuestionnaire } from './health';
+import { aPain } from './pain';
 
-const painIn = (regionCode, more = {}) => ({
-  regionCode,
-  side: 'left',
-  painType: 'dull',
-  depth: 'deep',
-  intensity: 5,
-  durationWeeks: 3,
-  triggers: [],
-  ...more,
-});
+const painIn = (regionCode, more) => aPain({ regionCode, ...more });
 
 /** Someone who has answered the questionnaire and mapped these pains. */
 async function storeWithPain({ pains = [painIn('lower-back')], answers, unlocked } = {}) {

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { updateUser } from '@/store/slices/account';
-import { checkIn } from '@/store/slices/health';
+import { checkIn, saveAnswers } from '@/store/slices/health';
 
 import {
   backend,
@@ -197,4 +197,22 @@ test('in prevention the session is upkeep, and a score of 4 suggests a new map',
 
   await see('Upkeep session is done');
   expect(screen.getByText(/Your pain seems to be back/)).toBeOnTheScreen();
+});
+
+test('the weekly check-in leads straight on to the session', async () => {
+  setClock('2027-02-01T09:00');
+  await storeWithProgramme();
+  setClock('2027-02-09T09:00');
+  launch();
+  await press('Start session');
+  await press('None of these');
+  expect(await see(/^Exercise 1 of/)).toBeOnTheScreen();
+});
+
+test('an operation reported during a programme takes it back to level 1', async () => {
+  const store = await storeWithProgramme();
+  await store.dispatch(saveAnswers({ 'recent-surgery': true }));
+  launch();
+  expect(await screen.findByLabelText('Level 1 of 5')).toBeOnTheScreen();
+  expect(screen.getByText(/surgeon's plan comes first/)).toBeOnTheScreen();
 });

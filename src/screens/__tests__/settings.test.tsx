@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { trigger } from 'react-native-haptic-feedback';
 
-import { savePainEntry } from '@/store/slices/pain';
+import { deletePainEntry, savePainEntry } from '@/store/slices/pain';
+import { createReport } from '@/store/slices/report';
 
 import {
   backend,
@@ -14,6 +15,7 @@ import {
 } from '../../../test/app';
 import { answerQuestionnaire } from '../../../test/health';
 import { aPain } from '../../../test/pain';
+import { giveFeedback, playSession, storeWithProgramme } from '../../../test/programme';
 
 const CONTINUE = 'Continue with Google';
 
@@ -41,6 +43,43 @@ async function expectTheData() {
   expect(await screen.findByText('Left lower back · 5')).toBeOnTheScreen();
 }
 
+test('check 11: data deletion', async () => {
+  const store = await storeWithProgramme({
+    pains: [aPain({ note: 'private' })],
+    unlocked: true,
+  });
+  await playSession(store);
+  await giveFeedback(store);
+  await store.dispatch(createReport());
+  const files = () =>
+    [...device.disk.keys()].filter((name) => /^account-|\.pdf$/.test(name));
+  expect(files()).toHaveLength(2);
+
+  launch();
+  await press('Settings');
+  await press('Delete all data');
+  await press('Delete everything');
+  await screen.findByRole('button', { name: CONTINUE });
+  await settle();
+  expect(files()).toEqual([]);
+  expect([...device.keychain.keys()]).toEqual([]);
+
+  await signIn();
+  expect(await screen.findByText(/How old are you/)).toBeOnTheScreen();
+});
+
+test('a deleted entry leaves none of its text in the file', async () => {
+  await withData();
+  const holdsNote = () =>
+    [...device.disk.values()].some((bytes) =>
+      Buffer.from(bytes).includes('a private note')
+    );
+  expect(holdsNote()).toBe(true);
+  const store = await signedInStore();
+  await store.dispatch(deletePainEntry(store.getState().pain.latest.id));
+  expect(holdsNote()).toBe(false);
+});
+
 test('another account sees nothing of the first, which gets all of its data back', async () => {
   await withData();
   launch();
@@ -53,8 +92,8 @@ test('another account sees nothing of the first, which gets all of its data back
     [...device.disk.keys()].filter((name) => name.startsWith('account-'))
   ).toHaveLength(2);
 
-  device.keychain.delete('credentials');
-  await relaunch();
+  await press('Settings');
+  await press(/^Sign out/);
   await signIn();
   await expectTheData();
 });

@@ -10,8 +10,7 @@ import {
 } from '../../../test/app';
 
 const CONTINUE = 'Continue with Google';
-const signedIn = () =>
-  screen.findByRole('heading', { name: /^(?!Pain Exercise Therapy)/ });
+const signedIn = () => screen.findByText(/How old are you/);
 
 test('asks for the tick, signs in, and stays signed in with the backend down', async () => {
   launch();

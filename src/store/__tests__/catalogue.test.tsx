@@ -75,6 +75,7 @@ test.each([
   const store = await signedInStore();
   serve(handle);
   await expect(store.dispatch(refreshCatalogue())).rejects.toThrow();
+  device.beforeWrite = () => {};
   expect(await versions(store)).toEqual([bundled.version]);
 });
 
