@@ -1,4 +1,14 @@
-import { useState, type ReactNode } from 'react';
+import {
+  createContext,
+  memo,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { StyleSheet, View, type PointerEvent } from 'react-native';
 import {
   GestureDetector,
@@ -17,13 +27,15 @@ import { SPACE } from '@/theme';
 import type { BodyView } from '@/types/figure';
 import type { Place } from '@/types/region';
 
-import { FigureFace } from './FigureFace';
+import { FigureFace, MarksContext } from './FigureFace';
 import { SideLabels } from './SideLabels';
 import { TurningFigure } from './TurningFigure';
 import { useCamera } from './useCamera';
 import { pickAt, TAP_DRIFT, useFigureTap, type OnPick } from './useFigureTap';
 
 const SWIPE_TO_TURN = 48;
+/** A tapped area stays lit until whatever it opens has covered it. */
+const LIT_MS = 400;
 
 interface Props {
   view: BodyView;
@@ -35,25 +47,55 @@ interface Props {
   testID?: string;
 }
 
+const CornerContext = createContext<ReactNode>(null);
+const Corner = () => useContext(CornerContext);
+
 /** The avatar: tap to pick a site, swipe to turn, pinch and drag to look closer. */
 export function BodyMap({
   view,
   marks,
-  onTurn,
-  onPick,
   corner,
   testID = 'body-map',
+  ...handlers
 }: Props) {
+  const latest = useRef(handlers);
+  useLayoutEffect(() => {
+    latest.current = handlers;
+  });
+  return (
+    <MarksContext value={marks}>
+      <CornerContext value={corner}>
+        <Stage view={view} handlers={latest} testID={testID} />
+      </CornerContext>
+    </MarksContext>
+  );
+}
+
+interface StageProps {
+  view: BodyView;
+  handlers: RefObject<Pick<Props, 'onTurn' | 'onPick'>>;
+  testID: string;
+}
+
+// Its gestures and buttons cost more than a mark does, so a new mark changes none of its props.
+const Stage = memo(({ view, handlers, testID }: StageProps) => {
   const [frame, setFrame] = useState({ width: 350, height: 560 });
   const [hovered, setHovered] = useState<Place>();
+  const [tapped, setTapped] = useState<Place>();
   const { cameras, zoomBy, panBy } = useCamera(view, frame);
   const { zoom } = cameras[view];
   const box = visibleBox(cameras[view], frame);
-  const turn = () => onTurn(otherView(view));
+  const turn = () => handlers.current.onTurn(otherView(view));
+
+  useEffect(() => {
+    const timer = tapped && setTimeout(() => setTapped(undefined), LIT_MS);
+    return () => clearTimeout(timer);
+  }, [tapped]);
 
   const tap = useFigureTap(`${testID}-tap`, view, box, frame, (area, point) => {
     setHovered(undefined);
-    onPick(area, point);
+    setTapped(area.site);
+    handlers.current.onPick(area, point);
   });
   const pinch = usePinchGesture({
     testID: `${testID}-pinch`,
@@ -83,8 +125,8 @@ export function BodyMap({
   const face = (side: BodyView) => (
     <FigureFace
       view={side}
-      marks={marks}
-      hovered={side === view ? hovered : undefined}
+      facing={side === view}
+      lit={side === view ? hovered ?? tapped : undefined}
       zoom={zoom}
       x={cameras[side].centre[0]}
       y={cameras[side].centre[1]}
@@ -113,7 +155,9 @@ export function BodyMap({
         </View>
       </GestureDetector>
       <SideLabels view={view} />
-      <View style={styles.corner}>{corner}</View>
+      <View style={styles.corner}>
+        <Corner />
+      </View>
       <Stack gap="xs" style={styles.controls}>
         <IconButton
           small
@@ -138,7 +182,7 @@ export function BodyMap({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { flexGrow: 1, minHeight: 340, overflow: 'hidden' },

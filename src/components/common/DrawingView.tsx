@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 
@@ -8,35 +8,38 @@ const FONT = Platform.select({
   web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Arial, sans-serif',
 });
 
-function element(shape: Shape, key: number) {
+function element(shape: Shape) {
   switch (shape.kind) {
     case 'group':
       return (
-        <G key={key} transform={`translate(${shape.dx} 0)`}>
+        <G transform={`translate(${shape.dx} 0)`}>
           <Shapes shapes={shape.shapes} />
         </G>
       );
     case 'text': {
       const { kind, text, ...props } = shape;
       return (
-        <Text key={`${kind}${key}`} fontFamily={FONT} {...props}>
+        <Text key={kind} fontFamily={FONT} {...props}>
           {text}
         </Text>
       );
     }
     case 'circle': {
       const { kind, ...props } = shape;
-      return <Circle key={`${kind}${key}`} {...props} />;
+      return <Circle key={kind} {...props} />;
     }
     case 'path': {
       const { kind, ...props } = shape;
-      return <Path key={`${kind}${key}`} {...props} />;
+      return <Path key={kind} {...props} />;
     }
   }
 }
 
-// A group whose list of shapes is the same as before is not drawn again.
-const Shapes = memo(({ shapes }: Pick<Drawing, 'shapes'>) => <>{shapes.map(element)}</>);
+// A shape with the same values as before is not drawn again, nor a group with the same list.
+const OneShape = memo(element);
+
+export const Shapes = ({ shapes }: Pick<Drawing, 'shapes'>) =>
+  shapes.map((shape, index) => <OneShape key={index} {...shape} />);
 
 interface Props {
   drawing: Drawing;
@@ -44,9 +47,11 @@ interface Props {
   label?: string;
   /** By default it fills the width and keeps its proportions. */
   style?: StyleProp<ViewStyle>;
+  /** More `Shapes` on top, which can change without the rest being drawn again. */
+  children?: ReactNode;
 }
 
-export function DrawingView({ drawing: { box, shapes }, label, style }: Props) {
+export function DrawingView({ drawing: { box, shapes }, label, style, children }: Props) {
   return (
     <View
       {...(label
@@ -62,6 +67,7 @@ export function DrawingView({ drawing: { box, shapes }, label, style }: Props) {
       >
         <G fill="none" strokeLinecap="round" strokeLinejoin="round">
           <Shapes shapes={shapes} />
+          {children}
         </G>
       </Svg>
     </View>
