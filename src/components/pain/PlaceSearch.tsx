@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 
 import { Group, Notice, Row, Screen, TextField } from '@/components/common';
 import { BODY_AREAS, REGIONS } from '@/config/regions';
@@ -11,8 +11,8 @@ import { capitalise } from '@/utils/text';
 const labelOf = ({ regionCode, side }: PlaceMatch) =>
   side ? placeLabel({ regionCode, side }) : REGIONS[regionCode].name;
 
-function AllPlaces({ onPick }: Pick<Props, 'onPick'>) {
-  return keysOf(BODY_AREAS).map((area) => (
+const AllPlaces = memo(({ onPick }: Pick<Props, 'onPick'>) =>
+  keysOf(BODY_AREAS).map((area) => (
     <Group key={area} title={BODY_AREAS[area]}>
       {REGION_CODES.filter((code) => REGIONS[code].area === area).map((regionCode) => (
         <Row
@@ -22,8 +22,8 @@ function AllPlaces({ onPick }: Pick<Props, 'onPick'>) {
         />
       ))}
     </Group>
-  ));
-}
+  ))
+);
 
 interface Props {
   onPick(match: PlaceMatch): void;
@@ -33,7 +33,9 @@ interface Props {
 /** The way in without the figure: type a few words, or pick from the list. */
 export function PlaceSearch({ onPick, onBack }: Props) {
   const [query, setQuery] = useState('');
-  const { matches, note } = searchPlaces(query);
+  // The field shows first. The long list and the search's index follow it.
+  const opened = useDeferredValue(true, false);
+  const { matches, note } = opened ? searchPlaces(query) : { matches: [] };
   const [best] = matches;
   return (
     <Screen title="Find the place" onBack={onBack}>
@@ -68,7 +70,7 @@ export function PlaceSearch({ onPick, onBack }: Props) {
           ))}
         </Group>
       ) : (
-        <AllPlaces onPick={onPick} />
+        opened && <AllPlaces onPick={onPick} />
       )}
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Badge, Card, Fill, Icon, Inline, Stack, Text } from '@/components/common';
@@ -23,7 +24,8 @@ interface Props {
   state?: Outcome | 'waiting';
 }
 
-export function ExerciseCard({ exercise, number, reason, state }: Props) {
+// Today redraws each time that a screen opens over it or closes.
+export const ExerciseCard = memo(({ exercise, number, reason, state }: Props) => {
   const colours = useColours();
   const { narrow, largeText } = useLayoutRoom();
   const Top = largeText ? Stack : Inline;
@@ -56,6 +58,6 @@ export function ExerciseCard({ exercise, number, reason, state }: Props) {
       {reason && <Text tone="secondary">{reason}</Text>}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({ words: { gap: SPACE.xs } });
