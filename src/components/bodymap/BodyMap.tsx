@@ -23,7 +23,7 @@ import { otherView } from '@/services/figure/areas';
 import { MAX_ZOOM, visibleBox } from '@/services/figure/camera';
 import type { Mark } from '@/services/figure/shapes';
 import { placeTitle } from '@/services/pain/places';
-import { SPACE } from '@/theme';
+import { MOTION_MS, SPACE } from '@/theme';
 import type { BodyView } from '@/types/figure';
 import type { Place } from '@/types/region';
 
@@ -34,8 +34,6 @@ import { useCamera } from './useCamera';
 import { pickAt, TAP_DRIFT, useFigureTap, type OnPick } from './useFigureTap';
 
 const SWIPE_TO_TURN = 48;
-/** A tapped area stays lit until whatever it opens has covered it. */
-const LIT_MS = 400;
 
 interface Props {
   view: BodyView;
@@ -87,8 +85,9 @@ const Stage = memo(({ view, handlers, testID }: StageProps) => {
   const box = visibleBox(cameras[view], frame);
   const turn = () => handlers.current.onTurn(otherView(view));
 
+  // A tapped area stays lit while whatever it opens slides in.
   useEffect(() => {
-    const timer = tapped && setTimeout(() => setTapped(undefined), LIT_MS);
+    const timer = tapped && setTimeout(() => setTapped(undefined), MOTION_MS.quick);
     return () => clearTimeout(timer);
   }, [tapped]);
 
