@@ -28,6 +28,8 @@ export const exerciseTagSchema = z.enum([
   'floor',
   'unsupported-balance',
   'deep-spinal-bend',
+  'deep-hip-bend',
+  'pelvic-strain',
   'long-lying-back',
   'lying-front',
   'nerve-tension',

@@ -1,12 +1,22 @@
 import type { ExerciseTag } from '@/types/exercise';
 import type { Answers, SignId } from '@/types/health';
 import type { Pain } from '@/types/pain';
+import type { RegionCode } from '@/types/region';
 import { keysOf } from '@/utils/collections';
 
 type PainWithSigns = Pain & { signs?: readonly SignId[] };
 
 /** From this score up, a nerve is too easily stirred to be stretched. */
 const IRRITABLE_NERVE = 7;
+
+const PELVIC_GIRDLE: RegionCode[] = [
+  'lower-back',
+  'sacrum',
+  'tailbone',
+  'buttock',
+  'hip',
+  'groin',
+];
 
 /** The kinds of exercise that this person should not be given. */
 export function excludedTags(answers: Answers, pains: readonly PainWithSigns[]) {
@@ -28,6 +38,11 @@ export function excludedTags(answers: Answers, pains: readonly PainWithSigns[]) 
       answers.cancer ||
       answers.pregnant ||
       answers['recent-surgery'],
+    // We do not ask which operation it was, and a new hip can slip out of joint.
+    'deep-hip-bend': answers['recent-surgery'],
+    'pelvic-strain':
+      (answers.pregnant || answers['recent-birth']) &&
+      pains.some(({ regionCode }) => PELVIC_GIRDLE.includes(regionCode)),
     'long-lying-back': answers.pregnant,
     'lying-front':
       answers.pregnant || answers['recent-birth'] || answers['recent-surgery'],

@@ -1,9 +1,10 @@
 import { REGIONS, type BodyArea } from '@/config/regions';
-import type { ExerciseKind, Level } from '@/types/exercise';
+import type { Exercise, ExerciseKind, Level } from '@/types/exercise';
 import type { PainSummary } from '@/types/rank';
 import type { PainType } from '@/types/region';
 
-import { highestIntensity } from './needs';
+import { MAINSTAYS } from './mainstays';
+import { highestIntensity, isNerveLike } from './needs';
 
 type ByKind = Partial<Record<ExerciseKind, number>>;
 
@@ -15,7 +16,7 @@ const FIRST: Record<ExerciseKind, number> = {
   isometric: 3,
   balance: -2,
   breathing: -1,
-  'nerve-glide': -9,
+  'nerve-glide': -20,
 };
 
 /** How much less each further one of that kind adds. */
@@ -26,7 +27,7 @@ export const REPEAT_COST: Record<ExerciseKind, number> = {
   isometric: 5,
   balance: 10,
   breathing: 14,
-  'nerve-glide': 9,
+  'nerve-glide': 14,
 };
 
 // Limb pain answers best to loading; the head and trunk to movement and calm breathing.
@@ -43,7 +44,7 @@ const BY_AREA: Record<BodyArea, ByKind> = {
   foot: { strength: 4, balance: 6, stretch: 1 },
 };
 
-const NERVE_LIKE: ByKind = { 'nerve-glide': 19, stretch: -3 };
+const NERVE_LIKE: ByKind = { 'nerve-glide': 30, stretch: -3 };
 const EASILY_STIRRED: ByKind = { isometric: 2, stretch: -2 };
 
 const BY_PAIN_TYPE: Record<PainType, ByKind> = {
@@ -52,20 +53,29 @@ const BY_PAIN_TYPE: Record<PainType, ByKind> = {
   pulling: { stretch: 2 },
   sharp: EASILY_STIRRED,
   stabbing: EASILY_STIRRED,
-  burning: { 'nerve-glide': 9 },
+  burning: { 'nerve-glide': 20 },
   radiating: NERVE_LIKE,
   tingling: NERVE_LIKE,
 };
 
 const STRONG_PAIN = 7;
-const IN_STRONG_PAIN: ByKind = { breathing: 4, isometric: 2, strength: -3, balance: -3 };
+const IN_STRONG_PAIN: ByKind = { breathing: 9, isometric: 2, strength: -3, balance: -3 };
 
-/** How well a kind of exercise suits one pain. */
-export const kindFit = (kind: ExerciseKind, pain: PainSummary) =>
+const kindFit = (kind: ExerciseKind, pain: PainSummary) =>
   FIRST[kind] +
   (BY_AREA[REGIONS[pain.regionCode].area][kind] ?? 0) +
   (BY_PAIN_TYPE[pain.painType][kind] ?? 0) +
   (pain.intensity >= STRONG_PAIN ? IN_STRONG_PAIN[kind] ?? 0 : 0);
+
+const MAINSTAY = 5;
+/** Pain that travels is felt far from its source, so loading the sore spot does little. */
+const LOADS_REFERRED_PAIN = -6;
+
+/** How well an exercise suits one pain that it matches. */
+export const fitFor = ({ kind, movementId, tags }: Exercise, pain: PainSummary) =>
+  kindFit(kind, pain) +
+  (MAINSTAYS[pain.regionCode]?.includes(movementId) ? MAINSTAY : 0) +
+  (isNerveLike(pain) && tags.includes('tendon-load') ? LOADS_REFERRED_PAIN : 0);
 
 export const startingLevel = (
   pains: readonly PainSummary[],

@@ -48,10 +48,24 @@ export const matches = (exercise: Exercise, region: RegionCode) =>
 export const works = (exercise: Exercise, region: RegionCode) =>
   matches(exercise, region) && !exercise.helpsRegions.includes(region);
 
+export const isNerveLike = ({ painType }: PainSummary) =>
+  painType === 'radiating' || painType === 'tingling';
+
+/** A sore nerve may be glided, but holding it taut stirs it up. */
+const pullsOnSoreNerve = (exercise: Exercise, pains: Needs['pains']) =>
+  pains.some(
+    (pain) =>
+      isNerveLike(pain) &&
+      exercise.kind !== 'nerve-glide' &&
+      exercise.tags.includes('nerve-tension') &&
+      matches(exercise, pain.regionCode)
+  );
+
 export const isSuitable = (exercise: Exercise, needs: Needs) =>
   exercise.level <= needs.level &&
   !needs.severeRegions.some((region) => exercise.contraRegions.includes(region)) &&
   !needs.excludedTags.some((tag) => exercise.tags.includes(tag)) &&
+  !pullsOnSoreNerve(exercise, needs.pains) &&
   !needs.retiredMovements.includes(exercise.movementId);
 
 /** A movement's suitable forms at the highest level that has one, easiest first. */

@@ -4,7 +4,7 @@ import type { Exercise, ExerciseKind } from '@/types/exercise';
 import type { DetectedLink } from '@/types/link';
 import type { PainSummary } from '@/types/rank';
 
-import { kindFit, REPEAT_COST } from './mix';
+import { fitFor, REPEAT_COST } from './mix';
 import { matches, works } from './needs';
 
 // How closely an exercise aims at a region. Movements list their main region first.
@@ -25,7 +25,7 @@ export interface Candidate {
   exercise: Exercise;
   /** One for each pain: how closely it aims there, or 0. */
   aims: number[];
-  /** One for each pain: its aim, with how well its kind suits that pain. */
+  /** One for each pain: its aim, with how well it suits that pain. */
   values: number[];
   treatsLink: boolean;
   bias: number;
@@ -53,7 +53,7 @@ export function scorerFor(pains: readonly PainSummary[], catalogue: Catalogue) {
     const aims = pains.map((pain) => aimAt(exercise, pain));
     const values = pains.map((pain, index) => {
       const aim = aims[index];
-      return aim ? aim + pain.intensity / 2 + kindFit(exercise.kind, pain) : 0;
+      return aim ? aim + pain.intensity / 2 + fitFor(exercise, pain) : 0;
     });
     return { exercise, aims, values, bias, treatsLink: !!linkTreatedBy(exercise, links) };
   };

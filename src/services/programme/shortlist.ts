@@ -5,7 +5,8 @@ import { USUAL_EXERCISES } from '@/types/programme';
 import { MAX_SHORTLIST, type RankRequest } from '@/types/rank';
 import { unique } from '@/utils/collections';
 
-import { highestIntensity, suitableForms, summaryOf, type Needs } from './needs';
+import { formPickerFor } from './forms';
+import { suitableForms, summaryOf, type Needs } from './needs';
 import { inSessionOrder } from './order';
 import { ranked, scorerFor } from './score';
 
@@ -21,7 +22,6 @@ const SHUFFLE = 4;
 const TURNED_DOWN = 6;
 /** For each level by which a movement's best suitable form falls short. */
 const BELOW_LEVEL = 1;
-const MILD_PAIN = 5;
 
 /** From 0 to 1, and the same each time for the same two numbers. */
 const noise = (seed: number, id: number) =>
@@ -31,14 +31,12 @@ const noise = (seed: number, id: number) =>
 export function candidatesFor(catalogue: Catalogue, needs: Needs, retry = FIRST_TRY) {
   const { seed, previous } = retry;
   const score = scorerFor(needs.pains, catalogue);
-  // A level can have several variations. Mild pain gets the fuller one.
-  const isMild = needs.level > 1 && highestIntensity(needs.pains) <= MILD_PAIN;
+  const pickForm = formPickerFor(needs, seed);
   const movements = unique(
     needs.pains.flatMap(({ regionCode }) => movementsFor(catalogue, regionCode))
   );
   return movements.flatMap((movementId) => {
-    const forms = suitableForms(catalogue, movementId, needs);
-    const form = forms[(seed + (isMild ? forms.length - 1 : 0)) % forms.length];
+    const form = pickForm(suitableForms(catalogue, movementId, needs));
     if (!form) {
       return [];
     }

@@ -129,6 +129,7 @@ export const BALANCE_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [1, 2, 3],
         eachSide: true,
+        tags: ['pelvic-strain'],
         steps: [
           'Stand side-on to a wall with one hand firmly on it.',
           'Move your weight onto the leg nearer the wall.',
@@ -141,6 +142,7 @@ export const BALANCE_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [2, 3, 4, 5],
         eachSide: true,
+        tags: ['pelvic-strain'],
         contraRegions: ['knee-inner', 'knee-outer'],
         steps: [
           'Stand side-on to a wall with your fingertips on it.',
@@ -154,7 +156,7 @@ export const BALANCE_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [3, 4, 5],
         eachSide: true,
-        tags: ['unsupported-balance'],
+        tags: ['unsupported-balance', 'pelvic-strain'],
         contraRegions: ['knee-front', 'knee-inner', 'knee-outer', 'achilles'],
         steps: [
           'Stand with a wall within reach and hold your arms out to the sides.',
@@ -170,7 +172,7 @@ export const BALANCE_MOVEMENTS: Movement[] = [
     kind: 'strength',
     works: ['hip', 'ankle', 'knee-inner', 'knee-outer'],
     helps: ['buttock', 'thigh-front', 'knee-front', 'calf', 'foot'],
-    contraRegions: ['hip', 'ankle', 'foot'],
+    contraRegions: ['hip', 'ankle', 'foot', 'knee-front', 'knee-inner', 'knee-outer'],
     chainIds: ['side-line', 'spiral'],
     feel: 'Your standing leg working to keep you steady.',
     avoid:
@@ -182,6 +184,7 @@ export const BALANCE_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [1, 2, 3, 4],
         eachSide: true,
+        tags: ['pelvic-strain'],
         steps: [
           'Stand side-on to a wall with one hand firmly on it.',
           'Tap your outer foot a short way in front, then bring it back.',
@@ -194,7 +197,7 @@ export const BALANCE_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [2, 3, 4],
         eachSide: true,
-        tags: ['tendon-load'],
+        tags: ['tendon-load', 'pelvic-strain'],
         contraRegions: ['knee-front', 'knee-inner', 'knee-outer', 'heel'],
         steps: [
           'Stand side-on to a wall with your fingertips on it, and bend the nearer knee a little.',
@@ -208,7 +211,7 @@ export const BALANCE_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [3, 4, 5],
         eachSide: true,
-        tags: ['tendon-load', 'unsupported-balance'],
+        tags: ['tendon-load', 'unsupported-balance', 'pelvic-strain'],
         contraRegions: ['knee-front', 'knee-inner', 'knee-outer', 'heel', 'achilles'],
         steps: [
           'Stand with your hands on your hips and a wall within reach, and bend one knee a little.',

@@ -45,7 +45,7 @@ export const CALF_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [3, 4, 5],
         eachSide: true,
-        tags: ['tendon-load'],
+        tags: ['tendon-load', 'pelvic-strain'],
         contraRegions: ['ankle', 'heel', 'foot', 'shin', 'knee-back'],
         steps: [
           'Stand facing a wall with your hands on it, and lift one foot behind you.',
@@ -72,7 +72,7 @@ export const CALF_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4],
         eachSide: true,
-        tags: ['tendon-load'],
+        tags: ['tendon-load', 'deep-hip-bend'],
         steps: [
           'Sit with your feet flat and put both hands on one knee.',
           'Lift that heel a little and lean on the knee with your hands.',
@@ -99,7 +99,7 @@ export const CALF_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [3, 4, 5],
         eachSide: true,
-        tags: ['tendon-load'],
+        tags: ['tendon-load', 'pelvic-strain'],
         contraRegions: [
           'ankle',
           'heel',
@@ -188,7 +188,7 @@ export const CALF_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4],
         eachSide: true,
-        tags: ['tendon-load'],
+        tags: ['tendon-load', 'deep-hip-bend'],
         steps: [
           'Sit near the front of a chair with your feet flat.',
           'Slide one foot back as far as it will go with the heel still down.',
@@ -215,7 +215,7 @@ export const CALF_MOVEMENTS: Movement[] = [
         position: 'kneeling',
         levels: [3, 4, 5],
         eachSide: true,
-        tags: ['tendon-load'],
+        tags: ['tendon-load', 'deep-hip-bend'],
         contraRegions: [
           'calf',
           'ankle',

@@ -157,7 +157,7 @@ export const FOOT_MOVEMENTS: Movement[] = [
         position: 'kneeling',
         levels: [3, 4, 5],
         eachSide: false,
-        tags: ['tendon-load'],
+        tags: ['tendon-load', 'deep-hip-bend'],
         contraRegions: [
           'heel',
           'ankle',

@@ -18,6 +18,7 @@ export const GROIN_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4, 5],
         eachSide: false,
+        tags: ['deep-hip-bend'],
         steps: [
           'Sit with your feet flat and put both fists between your knees.',
           'Squeeze your knees gently against your fists.',
@@ -56,6 +57,7 @@ export const GROIN_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4],
         eachSide: true,
+        tags: ['pelvic-strain'],
         steps: [
           'Sit near the front of a chair with one leg straight and out to the side.',
           'Press that heel lightly into the floor and slide it in to the middle.',
@@ -68,6 +70,7 @@ export const GROIN_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [2, 3, 4],
         eachSide: true,
+        tags: ['deep-hip-bend', 'pelvic-strain'],
         contraRegions: ['groin', 'hip', 'ankle', 'heel', 'foot'],
         steps: [
           'Stand side-on to a wall with one hand on it.',
@@ -81,7 +84,7 @@ export const GROIN_MOVEMENTS: Movement[] = [
         position: 'lying-side',
         levels: [3, 4, 5],
         eachSide: true,
-        tags: ['tendon-load'],
+        tags: ['tendon-load', 'deep-hip-bend', 'pelvic-strain'],
         contraRegions: ['groin', 'hip', 'knee-inner', 'shoulder'],
         steps: [
           'Lie on your side with your head on your arm and your lower leg straight.',
@@ -109,6 +112,7 @@ export const GROIN_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4],
         eachSide: false,
+        tags: ['deep-hip-bend', 'pelvic-strain'],
         steps: [
           'Sit near the front of a chair with your feet and knees wide apart.',
           'Rest your hands on the insides of your knees.',
@@ -121,7 +125,7 @@ export const GROIN_MOVEMENTS: Movement[] = [
         position: 'lying-back',
         levels: [2, 3, 4],
         eachSide: false,
-        tags: ['long-lying-back'],
+        tags: ['long-lying-back', 'pelvic-strain'],
         contraRegions: ['hip', 'sacrum', 'knee-inner'],
         steps: [
           'Lie on your back with your knees bent and your feet together.',
@@ -135,7 +139,7 @@ export const GROIN_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [3, 4, 5],
         eachSide: true,
-        tags: ['unsupported-balance', 'tendon-load'],
+        tags: ['unsupported-balance', 'tendon-load', 'pelvic-strain'],
         contraRegions: ['hip', 'knee-front', 'knee-inner', 'knee-outer', 'ankle'],
         steps: [
           'Stand with your feet wide apart and your hands on your hips.',

@@ -18,6 +18,7 @@ export const HIP_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4],
         eachSide: true,
+        tags: ['deep-hip-bend'],
         steps: [
           'Sit tall on a firm chair and hold the sides of the seat.',
           'Lift one knee a little, so that your foot leaves the floor.',
@@ -30,6 +31,7 @@ export const HIP_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [2, 3, 4],
         eachSide: true,
+        tags: ['pelvic-strain'],
         contraRegions: ['hip', 'groin', 'ankle', 'heel', 'foot'],
         steps: [
           'Stand facing a wall and rest your hands on it.',
@@ -43,7 +45,7 @@ export const HIP_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [3, 4, 5],
         eachSide: true,
-        tags: ['unsupported-balance'],
+        tags: ['unsupported-balance', 'pelvic-strain'],
         contraRegions: ['hip', 'groin', 'knee-front', 'ankle', 'heel', 'foot'],
         steps: [
           'Stand tall with a wall within reach.',
@@ -104,7 +106,7 @@ export const HIP_MOVEMENTS: Movement[] = [
         position: 'lying-side',
         levels: [3, 4, 5],
         eachSide: true,
-        tags: ['tendon-load'],
+        tags: ['tendon-load', 'pelvic-strain'],
         contraRegions: ['hip', 'buttock', 'shoulder'],
         steps: [
           'Lie on your side with your head on your arm and your knees bent.',
@@ -132,6 +134,7 @@ export const HIP_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3],
         eachSide: true,
+        tags: ['deep-hip-bend', 'pelvic-strain'],
         steps: [
           'Sit near the front of a chair and hold the sides of the seat.',
           'Lift one foot just off the floor and step it out to the side, knee and foot together.',
@@ -144,6 +147,7 @@ export const HIP_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [2, 3, 4, 5],
         eachSide: true,
+        tags: ['pelvic-strain'],
         contraRegions: ['hip', 'ankle', 'heel', 'foot'],
         steps: [
           'Stand side-on to a wall with one hand on it.',
@@ -157,7 +161,7 @@ export const HIP_MOVEMENTS: Movement[] = [
         position: 'lying-side',
         levels: [3, 4, 5],
         eachSide: true,
-        tags: ['tendon-load'],
+        tags: ['tendon-load', 'pelvic-strain'],
         contraRegions: ['hip', 'buttock', 'knee-outer', 'shoulder'],
         steps: [
           'Lie on your side with your head on your arm and your lower knee bent.',
@@ -185,6 +189,7 @@ export const HIP_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [1, 2, 3],
         eachSide: true,
+        tags: ['pelvic-strain'],
         contraRegions: ['ankle', 'foot'],
         steps: [
           'Stand facing a wall with both hands on it.',
@@ -198,6 +203,7 @@ export const HIP_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [2, 3, 4, 5],
         eachSide: true,
+        tags: ['pelvic-strain'],
         contraRegions: ['hip', 'lower-back', 'ankle', 'heel', 'foot'],
         steps: [
           'Stand facing a wall with both hands on it.',
@@ -211,6 +217,7 @@ export const HIP_MOVEMENTS: Movement[] = [
         position: 'lying-front',
         levels: [3, 4, 5],
         eachSide: true,
+        tags: ['pelvic-strain'],
         contraRegions: ['lower-back', 'sacrum', 'thigh-back', 'neck'],
         steps: [
           'Lie on your front with your forehead on your hands.',
@@ -237,6 +244,7 @@ export const HIP_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4, 5],
         eachSide: true,
+        tags: ['deep-hip-bend', 'pelvic-strain'],
         steps: [
           'Sit tall with your knees bent and hold the sides of the seat.',
           'Lift one foot just clear of the floor.',
@@ -250,7 +258,7 @@ export const HIP_MOVEMENTS: Movement[] = [
         position: 'lying-back',
         levels: [1, 2, 3, 4, 5],
         eachSide: true,
-        tags: ['long-lying-back'],
+        tags: ['long-lying-back', 'pelvic-strain'],
         steps: [
           'Lie on your back with your knees bent and your feet flat.',
           'Let one knee roll slowly out to the side, as far as is easy.',
@@ -277,6 +285,7 @@ export const HIP_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4, 5],
         eachSide: true,
+        tags: ['deep-hip-bend'],
         steps: [
           'Sit near the front of a chair with one leg out straight, heel on the floor.',
           'Roll the whole leg outwards, so that your knee and toes point out.',
@@ -289,7 +298,7 @@ export const HIP_MOVEMENTS: Movement[] = [
         position: 'lying-back',
         levels: [1, 2, 3, 4, 5],
         eachSide: false,
-        tags: ['long-lying-back'],
+        tags: ['long-lying-back', 'deep-hip-bend'],
         steps: [
           'Lie on your back with your legs straight and a little apart.',
           'Roll both legs outwards, so that your knees and toes point out.',
@@ -315,6 +324,7 @@ export const HIP_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4],
         eachSide: false,
+        tags: ['deep-hip-bend'],
         steps: [
           'Sit with your feet flat and your knees hip-width apart.',
           'Put your hands on the outsides of your knees.',
@@ -328,7 +338,7 @@ export const HIP_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [2, 3, 4],
         eachSide: true,
-        tags: ['tendon-load'],
+        tags: ['tendon-load', 'pelvic-strain'],
         contraRegions: ['hip', 'ankle', 'foot'],
         steps: [
           'Stand side-on to a wall with one hand on it.',
@@ -343,7 +353,7 @@ export const HIP_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [3, 4, 5],
         eachSide: true,
-        tags: ['tendon-load', 'unsupported-balance'],
+        tags: ['tendon-load', 'unsupported-balance', 'pelvic-strain'],
         contraRegions: ['hip', 'knee-outer', 'ankle', 'heel', 'foot'],
         steps: [
           'Stand side-on and close to a wall.',
@@ -371,6 +381,7 @@ export const HIP_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [1, 2, 3, 4],
         eachSide: true,
+        tags: ['pelvic-strain'],
         steps: [
           'Stand facing a wall with both hands on it.',
           'Take a small step to one side and put your weight on both feet.',
@@ -383,7 +394,7 @@ export const HIP_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [2, 3, 4],
         eachSide: true,
-        tags: ['unsupported-balance'],
+        tags: ['unsupported-balance', 'pelvic-strain'],
         contraRegions: ['hip', 'groin'],
         steps: [
           'Stand on a clear floor with your hands on your hips.',
@@ -397,7 +408,7 @@ export const HIP_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [3, 4, 5],
         eachSide: true,
-        tags: ['unsupported-balance', 'tendon-load'],
+        tags: ['unsupported-balance', 'tendon-load', 'pelvic-strain'],
         contraRegions: [
           'hip',
           'groin',
@@ -431,6 +442,7 @@ export const HIP_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [1, 2, 3],
         eachSide: true,
+        tags: ['pelvic-strain'],
         steps: [
           'Stand facing a wall with both hands on it, and take a short step back with one foot.',
           'Tighten the buttock of your back leg and tuck your tailbone under.',
@@ -443,6 +455,7 @@ export const HIP_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [2, 3, 4, 5],
         eachSide: true,
+        tags: ['pelvic-strain'],
         contraRegions: ['hip', 'knee-front', 'foot'],
         steps: [
           'Stand facing a wall with both hands on it.',
@@ -457,7 +470,7 @@ export const HIP_MOVEMENTS: Movement[] = [
         position: 'kneeling',
         levels: [3, 4, 5],
         eachSide: true,
-        tags: ['nerve-tension'],
+        tags: ['nerve-tension', 'pelvic-strain'],
         contraRegions: [
           'hip',
           'thigh-front',
@@ -492,6 +505,7 @@ export const HIP_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4],
         eachSide: true,
+        tags: ['deep-hip-bend'],
         steps: [
           'Sit tall with your feet flat on the floor.',
           'Put your hand on the outside of the opposite knee.',
@@ -504,7 +518,7 @@ export const HIP_MOVEMENTS: Movement[] = [
         position: 'lying-back',
         levels: [2, 3, 4],
         eachSide: true,
-        tags: ['long-lying-back', 'tendon-load'],
+        tags: ['long-lying-back', 'tendon-load', 'deep-hip-bend', 'pelvic-strain'],
         contraRegions: ['groin', 'buttock', 'sacrum', 'lower-back'],
         steps: [
           'Lie on your back with your legs straight and your arms out to the sides.',
@@ -518,7 +532,7 @@ export const HIP_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [3, 4, 5],
         eachSide: true,
-        tags: ['tendon-load'],
+        tags: ['tendon-load', 'deep-hip-bend', 'pelvic-strain'],
         contraRegions: ['knee-outer', 'lower-back', 'ankle'],
         steps: [
           'Stand side-on to a wall with one hand on it.',

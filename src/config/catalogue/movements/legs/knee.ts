@@ -56,6 +56,7 @@ export const KNEE_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4, 5],
         eachSide: true,
+        tags: ['deep-hip-bend'],
         steps: [
           'Sit well back in a chair and clasp your hands under one thigh.',
           'Lift the thigh just enough for your foot to clear the floor.',
@@ -68,7 +69,7 @@ export const KNEE_MOVEMENTS: Movement[] = [
         position: 'lying-back',
         levels: [1, 2, 3, 4, 5],
         eachSide: true,
-        tags: ['long-lying-back'],
+        tags: ['long-lying-back', 'deep-hip-bend'],
         steps: [
           'Lie on your back with your knees bent.',
           'Lift one leg and clasp your hands behind the thigh.',
@@ -95,6 +96,7 @@ export const KNEE_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4, 5],
         eachSide: true,
+        tags: ['deep-hip-bend'],
         steps: [
           'Sit near the front of a chair with one leg out, heel on the floor and foot loose.',
           'Put both hands on that thigh, above the knee.',
@@ -107,7 +109,7 @@ export const KNEE_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4, 5],
         eachSide: true,
-        tags: ['floor', 'nerve-tension'],
+        tags: ['floor', 'nerve-tension', 'deep-hip-bend'],
         contraRegions: ['tailbone', 'lower-back', 'wrist'],
         steps: [
           'Sit on the floor and lean back on your hands, with one knee bent.',
@@ -160,7 +162,7 @@ export const KNEE_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [3, 4, 5],
         eachSide: true,
-        tags: ['tendon-load'],
+        tags: ['tendon-load', 'pelvic-strain'],
         contraRegions: [
           'knee-front',
           'knee-inner',

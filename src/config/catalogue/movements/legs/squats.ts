@@ -18,6 +18,7 @@ export const SQUAT_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4],
         eachSide: false,
+        tags: ['deep-hip-bend'],
         steps: [
           'Sit near the front of a firm chair that cannot slide, with your feet a little behind your knees.',
           'Put your hands on your thighs or the seat and lean forwards.',
@@ -31,7 +32,7 @@ export const SQUAT_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [2, 3, 4],
         eachSide: false,
-        tags: ['tendon-load', 'unsupported-balance'],
+        tags: ['tendon-load', 'unsupported-balance', 'deep-hip-bend'],
         contraRegions: ['thigh-front', 'knee-back'],
         steps: [
           'Sit near the front of a firm chair that cannot slide, and cross your arms on your chest.',
@@ -45,7 +46,7 @@ export const SQUAT_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [3, 4, 5],
         eachSide: true,
-        tags: ['tendon-load', 'unsupported-balance'],
+        tags: ['tendon-load', 'unsupported-balance', 'deep-hip-bend', 'pelvic-strain'],
         contraRegions: ['thigh-front', 'knee-back', 'ankle'],
         steps: [
           'Sit near the front of a firm chair that cannot slide, with one foot back and the other well forward.',
@@ -62,7 +63,14 @@ export const SQUAT_MOVEMENTS: Movement[] = [
     kind: 'strength',
     works: ['thigh-front', 'knee-front', 'hip', 'buttock', 'knee-inner', 'knee-outer'],
     helps: ['thigh-back', 'groin', 'ankle'],
-    contraRegions: ['knee-front', 'knee-inner', 'knee-outer', 'knee-back', 'thigh-front'],
+    contraRegions: [
+      'knee-front',
+      'knee-inner',
+      'knee-outer',
+      'knee-back',
+      'thigh-front',
+      'hip',
+    ],
     chainIds: ['front-line', 'back-line'],
     feel: 'Work in your thighs and buttocks, with your weight through your whole foot.',
     avoid: 'Do not let your heels lift or your knees fall inwards.',
@@ -86,7 +94,7 @@ export const SQUAT_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [2, 3, 4],
         eachSide: false,
-        tags: ['tendon-load', 'unsupported-balance'],
+        tags: ['tendon-load', 'unsupported-balance', 'deep-hip-bend'],
         contraRegions: ['hip', 'groin', 'ankle'],
         steps: [
           'Stand with your feet hip-width apart.',
@@ -100,7 +108,7 @@ export const SQUAT_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [3, 4, 5],
         eachSide: false,
-        tags: ['tendon-load', 'unsupported-balance'],
+        tags: ['tendon-load', 'unsupported-balance', 'deep-hip-bend'],
         contraRegions: ['hip', 'groin', 'ankle', 'lower-back'],
         steps: [
           'Stand just in front of a chair that cannot slide.',
@@ -154,7 +162,7 @@ export const SQUAT_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [3, 4, 5],
         eachSide: false,
-        tags: ['tendon-load'],
+        tags: ['tendon-load', 'deep-hip-bend'],
         contraRegions: ['knee-inner', 'knee-outer', 'knee-back', 'hip', 'groin'],
         steps: [
           'Lean your back on a wall, with your feet a long step out from it.',
@@ -181,6 +189,7 @@ export const SQUAT_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [1, 2, 3, 4],
         eachSide: true,
+        tags: ['pelvic-strain'],
         steps: [
           'Stand a step away from a wall, facing it, with your hands on it.',
           'Take a small step forwards and let that knee bend a little.',
@@ -193,7 +202,7 @@ export const SQUAT_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [2, 3, 4],
         eachSide: true,
-        tags: ['tendon-load'],
+        tags: ['tendon-load', 'pelvic-strain'],
         contraRegions: ['thigh-front', 'knee-back', 'hip', 'groin', 'achilles'],
         steps: [
           'Stand facing a wall with your hands on it and one foot a long step behind, heel lifted.',
@@ -207,7 +216,7 @@ export const SQUAT_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [3, 4, 5],
         eachSide: true,
-        tags: ['tendon-load', 'unsupported-balance'],
+        tags: ['tendon-load', 'unsupported-balance', 'pelvic-strain'],
         contraRegions: ['thigh-front', 'knee-back', 'hip', 'groin', 'achilles', 'heel'],
         steps: [
           'Stand tall with your hands on your hips and a wall within reach.',

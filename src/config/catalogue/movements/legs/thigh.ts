@@ -109,6 +109,7 @@ export const THIGH_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4],
         eachSide: true,
+        tags: ['pelvic-strain'],
         steps: [
           'Sit near the front of a chair, holding the seat, with one leg out straight.',
           'Tighten your thigh and lift your heel a little off the floor.',
@@ -121,7 +122,7 @@ export const THIGH_MOVEMENTS: Movement[] = [
         position: 'lying-back',
         levels: [2, 3, 4],
         eachSide: true,
-        tags: ['long-lying-back'],
+        tags: ['long-lying-back', 'pelvic-strain'],
         contraRegions: ['sacrum', 'thigh-front'],
         steps: [
           'Lie on your back with one knee bent and the other leg straight.',
@@ -136,6 +137,7 @@ export const THIGH_MOVEMENTS: Movement[] = [
         position: 'lying-back',
         levels: [3, 4, 5],
         eachSide: true,
+        tags: ['pelvic-strain'],
         contraRegions: [
           'sacrum',
           'thigh-front',
@@ -196,7 +198,7 @@ export const THIGH_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [3, 4, 5],
         eachSide: true,
-        tags: ['tendon-load', 'nerve-tension'],
+        tags: ['tendon-load', 'nerve-tension', 'pelvic-strain'],
         contraRegions: ['knee-inner', 'knee-outer', 'ankle', 'heel', 'foot', 'shoulder'],
         steps: [
           'Stand facing a wall with one hand on it.',
@@ -223,7 +225,7 @@ export const THIGH_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4],
         eachSide: true,
-        tags: ['nerve-tension', 'tendon-load'],
+        tags: ['nerve-tension', 'tendon-load', 'deep-hip-bend'],
         steps: [
           'Sit near the front of a chair with one leg out straight, heel on the floor.',
           'Rest your hands on your other thigh.',
@@ -249,7 +251,7 @@ export const THIGH_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [3, 4, 5],
         eachSide: true,
-        tags: ['nerve-tension', 'tendon-load', 'unsupported-balance'],
+        tags: ['nerve-tension', 'tendon-load', 'unsupported-balance', 'deep-hip-bend'],
         contraRegions: ['knee-front'],
         steps: [
           'Stand with one heel on the floor a short step in front, knee straight.',
@@ -317,6 +319,7 @@ export const THIGH_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [1, 2, 3],
         eachSide: true,
+        tags: ['pelvic-strain'],
         contraRegions: ['ankle', 'foot'],
         steps: [
           'Stand facing a wall with both hands on it.',
@@ -330,7 +333,7 @@ export const THIGH_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [2, 3, 4, 5],
         eachSide: true,
-        tags: ['tendon-load'],
+        tags: ['tendon-load', 'pelvic-strain'],
         contraRegions: ['thigh-back', 'knee-back', 'ankle', 'heel', 'foot'],
         steps: [
           'Stand facing a wall with both hands on it.',
@@ -344,7 +347,7 @@ export const THIGH_MOVEMENTS: Movement[] = [
         position: 'lying-front',
         levels: [3, 4, 5],
         eachSide: true,
-        tags: ['tendon-load', 'nerve-tension'],
+        tags: ['tendon-load', 'nerve-tension', 'deep-hip-bend'],
         contraRegions: ['thigh-back', 'knee-back', 'knee-front', 'lower-back', 'neck'],
         steps: [
           'Lie on your front with your forehead on your hands, and cross your ankles.',

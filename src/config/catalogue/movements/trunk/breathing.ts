@@ -136,6 +136,7 @@ export const BREATHING_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4, 5],
         eachSide: false,
+        tags: ['deep-hip-bend'],
         steps: [
           'Sit with your feet apart and lean forward to rest your forearms on your thighs.',
           'Breathe in through your nose, as if filling your back with air.',

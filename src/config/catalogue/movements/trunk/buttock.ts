@@ -44,8 +44,8 @@ export const BUTTOCK_MOVEMENTS: Movement[] = [
     number: 100,
     id: 'bridge',
     kind: 'strength',
-    works: ['buttock', 'lower-back', 'sacrum'],
-    helps: ['tailbone', 'hip', 'thigh-back'],
+    works: ['buttock', 'lower-back', 'sacrum', 'hip', 'thigh-back'],
+    helps: ['tailbone'],
     contraRegions: [],
     chainIds: ['back-line', 'back-diagonal'],
     feel: 'Your buttocks do the work, more than your back or thighs.',
@@ -83,7 +83,7 @@ export const BUTTOCK_MOVEMENTS: Movement[] = [
         position: 'lying-back',
         levels: [4, 5],
         eachSide: true,
-        tags: ['tendon-load', 'long-lying-back'],
+        tags: ['tendon-load', 'long-lying-back', 'pelvic-strain'],
         contraRegions: ['neck', 'lower-back', 'sacrum', 'buttock', 'thigh-back', 'hip'],
         steps: [
           'Lie on your back with one knee bent and the other leg held straight, thighs side by side.',
@@ -110,6 +110,7 @@ export const BUTTOCK_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4, 5],
         eachSide: false,
+        tags: ['deep-hip-bend'],
         steps: [
           'Sit near the front of a chair with your feet apart and your arms crossed.',
           'Tip forward from your hips, keeping your back straight.',
@@ -122,6 +123,7 @@ export const BUTTOCK_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [2, 3, 4],
         eachSide: false,
+        tags: ['unsupported-balance'],
         contraRegions: ['lower-back'],
         steps: [
           'Stand a short step in front of a wall, facing away, with your hands on your hips.',
@@ -135,7 +137,7 @@ export const BUTTOCK_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [4, 5],
         eachSide: false,
-        tags: ['unsupported-balance', 'nerve-tension'],
+        tags: ['unsupported-balance', 'nerve-tension', 'deep-hip-bend'],
         contraRegions: ['lower-back', 'sacrum', 'thigh-back'],
         steps: [
           'Stand with your feet apart, knees soft and arms crossed over your chest.',
@@ -162,6 +164,7 @@ export const BUTTOCK_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4],
         eachSide: true,
+        tags: ['deep-hip-bend'],
         steps: [
           'Sit near the front of a chair with one leg out in front.',
           'Rest your other ankle on that shin and let the knee fall outwards.',
@@ -175,7 +178,7 @@ export const BUTTOCK_MOVEMENTS: Movement[] = [
         position: 'lying-back',
         levels: [2, 3, 4],
         eachSide: true,
-        tags: ['nerve-tension', 'long-lying-back'],
+        tags: ['nerve-tension', 'long-lying-back', 'deep-hip-bend', 'pelvic-strain'],
         contraRegions: [...KNEES, 'buttock'],
         steps: [
           'Lie on your back with your knees bent and rest one ankle on the other thigh.',
@@ -189,7 +192,7 @@ export const BUTTOCK_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [3, 4, 5],
         eachSide: true,
-        tags: ['nerve-tension'],
+        tags: ['nerve-tension', 'deep-hip-bend', 'pelvic-strain'],
         contraRegions: [...KNEES, 'buttock'],
         steps: [
           'Sit tall and rest one ankle on your other knee.',
@@ -217,7 +220,7 @@ export const BUTTOCK_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4, 5],
         eachSide: true,
-        tags: ['nerve-tension'],
+        tags: ['nerve-tension', 'deep-hip-bend', 'pelvic-strain'],
         steps: [
           'Sit back in a chair and hold one knee with both hands.',
           'Lift it a little and ease it across towards your opposite shoulder.',
@@ -230,7 +233,7 @@ export const BUTTOCK_MOVEMENTS: Movement[] = [
         position: 'lying-back',
         levels: [1, 2, 3, 4, 5],
         eachSide: true,
-        tags: ['nerve-tension', 'long-lying-back'],
+        tags: ['nerve-tension', 'long-lying-back', 'deep-hip-bend', 'pelvic-strain'],
         steps: [
           'Lie on your back with your legs straight, then bend one knee up and hold it.',
           'Ease it across towards your opposite shoulder.',

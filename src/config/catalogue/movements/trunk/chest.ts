@@ -46,6 +46,7 @@ export const CHEST_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [4, 5],
         eachSide: false,
+        tags: ['unsupported-balance'],
         contraRegions: ['shoulder', 'chest', 'upper-arm'],
         steps: [
           'Stand with your feet apart and link your hands behind you.',
@@ -211,7 +212,7 @@ export const CHEST_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [3, 4, 5],
         eachSide: true,
-        tags: ['unsupported-balance'],
+        tags: ['unsupported-balance', 'deep-hip-bend'],
         contraRegions: [...KNEES, 'lower-back', 'abdomen'],
         steps: [
           'Stand with your feet wide, bend your knees and reach both hands towards one knee.',

@@ -7,8 +7,8 @@ export const CORE_MOVEMENTS: Movement[] = [
     number: 92,
     id: 'belly-brace',
     kind: 'isometric',
-    works: ['abdomen', 'lower-back'],
-    helps: ['sacrum', 'tailbone', 'ribs', 'mid-back'],
+    works: ['abdomen', 'lower-back', 'sacrum'],
+    helps: ['tailbone', 'ribs', 'mid-back'],
     contraRegions: [],
     chainIds: ['deep-core'],
     feel: 'A gentle firmness low in your belly, like a wide belt.',
@@ -115,6 +115,7 @@ export const CORE_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4, 5],
         eachSide: true,
+        tags: ['deep-hip-bend'],
         steps: [
           'Sit tall and put one hand on the opposite knee.',
           'Press down with the hand as you try to lift that knee, so that it barely moves.',
@@ -127,7 +128,7 @@ export const CORE_MOVEMENTS: Movement[] = [
         position: 'lying-back',
         levels: [1, 2, 3, 4, 5],
         eachSide: true,
-        tags: ['long-lying-back'],
+        tags: ['long-lying-back', 'deep-hip-bend'],
         contraRegions: ['groin'],
         steps: [
           'Lie on your back with your knees bent, and lift one knee above your hip.',
@@ -271,6 +272,7 @@ export const CORE_MOVEMENTS: Movement[] = [
         position: 'lying-side',
         levels: [3, 4, 5],
         eachSide: true,
+        tags: ['pelvic-strain'],
         contraRegions: ['hip', 'knee-outer', 'lower-back', 'abdomen'],
         steps: [
           'Lie on your side with your knees bent, propped on your forearm.',
@@ -284,6 +286,7 @@ export const CORE_MOVEMENTS: Movement[] = [
         position: 'lying-side',
         levels: [4, 5],
         eachSide: true,
+        tags: ['pelvic-strain'],
         contraRegions: ['hip', 'knee-outer', 'ankle', 'lower-back', 'abdomen'],
         steps: [
           'Lie on your side with your legs straight, propped on your forearm.',
@@ -322,6 +325,7 @@ export const CORE_MOVEMENTS: Movement[] = [
         position: 'kneeling',
         levels: [2, 3, 4],
         eachSide: true,
+        tags: ['pelvic-strain'],
         contraRegions: [...KNEES, 'wrist', 'thumb', 'hand'],
         steps: [
           'Kneel on all fours with your back flat.',
@@ -335,6 +339,7 @@ export const CORE_MOVEMENTS: Movement[] = [
         position: 'kneeling',
         levels: [4, 5],
         eachSide: true,
+        tags: ['pelvic-strain'],
         contraRegions: [...KNEES, 'wrist', 'thumb', 'hand', 'lower-back'],
         steps: [
           'Kneel on all fours with your back flat.',

@@ -18,6 +18,7 @@ export const LOWER_BACK_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4, 5],
         eachSide: false,
+        tags: ['deep-hip-bend'],
         steps: [
           'Sit near the front of a chair with your knees together, and hold the sides of the seat.',
           'Sway both knees a little to one side, keeping your chest facing forward.',
@@ -30,7 +31,7 @@ export const LOWER_BACK_MOVEMENTS: Movement[] = [
         position: 'lying-back',
         levels: [1, 2, 3, 4, 5],
         eachSide: false,
-        tags: ['long-lying-back'],
+        tags: ['long-lying-back', 'deep-hip-bend'],
         steps: [
           'Lie on your back with your knees bent and together, and your arms out to the sides.',
           'Roll your knees part of the way to one side, keeping your shoulders down.',
@@ -57,6 +58,7 @@ export const LOWER_BACK_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4, 5],
         eachSide: true,
+        tags: ['deep-hip-bend', 'pelvic-strain'],
         steps: [
           'Sit back in a chair and link your hands under one thigh.',
           'Lift that knee gently towards your chest.',
@@ -69,7 +71,7 @@ export const LOWER_BACK_MOVEMENTS: Movement[] = [
         position: 'lying-back',
         levels: [2, 3, 4],
         eachSide: true,
-        tags: ['long-lying-back'],
+        tags: ['long-lying-back', 'deep-hip-bend', 'pelvic-strain'],
         steps: [
           'Lie on your back with both knees bent.',
           'Hold one leg behind the thigh and draw it towards your chest.',
@@ -82,7 +84,7 @@ export const LOWER_BACK_MOVEMENTS: Movement[] = [
         position: 'lying-back',
         levels: [4, 5],
         eachSide: false,
-        tags: ['deep-spinal-bend', 'long-lying-back'],
+        tags: ['deep-spinal-bend', 'long-lying-back', 'deep-hip-bend', 'pelvic-strain'],
         contraRegions: ['abdomen', 'lower-back'],
         steps: [
           'Lie on your back and bring your knees up, one after the other.',
@@ -168,7 +170,7 @@ export const LOWER_BACK_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4],
         eachSide: false,
-        tags: ['deep-spinal-bend'],
+        tags: ['deep-spinal-bend', 'deep-hip-bend'],
         steps: [
           'Sit with your feet apart and your hands on your thighs.',
           'Nod your head and curl forward, sliding your hands just past your knees.',
@@ -181,7 +183,7 @@ export const LOWER_BACK_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [2, 3, 4],
         eachSide: false,
-        tags: ['deep-spinal-bend'],
+        tags: ['deep-spinal-bend', 'deep-hip-bend'],
         contraRegions: ['hip', 'mid-back', 'abdomen'],
         steps: [
           'Sit with your feet wide and your hands on your thighs.',
@@ -195,7 +197,7 @@ export const LOWER_BACK_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [3, 4, 5],
         eachSide: false,
-        tags: ['deep-spinal-bend', 'nerve-tension'],
+        tags: ['deep-spinal-bend', 'nerve-tension', 'deep-hip-bend'],
         contraRegions: ['mid-back', 'sacrum', 'thigh-back'],
         steps: [
           'Lean your back on a wall, with your feet a step forward and your knees soft.',
@@ -298,6 +300,7 @@ export const LOWER_BACK_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4, 5],
         eachSide: false,
+        tags: ['deep-hip-bend'],
         steps: [
           'Sit leaning a little forward, with your arms hanging and your upper back relaxed.',
           'Stay leaning as you lift your chest and reach your arms back, until your back is straight.',

@@ -48,8 +48,8 @@ export const PELVIS_MOVEMENTS: Movement[] = [
     number: 66,
     id: 'pelvic-floor-lift',
     kind: 'isometric',
-    works: ['tailbone', 'abdomen'],
-    helps: ['sacrum', 'lower-back', 'groin', 'buttock'],
+    works: ['tailbone', 'abdomen', 'sacrum'],
+    helps: ['lower-back', 'groin', 'buttock'],
     contraRegions: [],
     chainIds: ['deep-core'],
     feel: 'A gentle lift inside your pelvis, then a full letting go.',
@@ -177,6 +177,7 @@ export const PELVIS_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4, 5],
         eachSide: true,
+        tags: ['deep-hip-bend'],
         steps: [
           'Sit near the front of a chair with your hands on your thighs.',
           'Lean a little forward, then circle your body to one side, back and round.',
@@ -229,6 +230,7 @@ export const PELVIS_MOVEMENTS: Movement[] = [
         position: 'kneeling',
         levels: [2, 3, 4],
         eachSide: false,
+        tags: ['deep-hip-bend'],
         contraRegions: [...KNEES, 'shoulder'],
         steps: [
           'Kneel and rest on your forearms, with your knees under your hips.',
@@ -242,6 +244,7 @@ export const PELVIS_MOVEMENTS: Movement[] = [
         position: 'kneeling',
         levels: [4, 5],
         eachSide: false,
+        tags: ['deep-hip-bend'],
         contraRegions: ON_ALL_FOURS,
         steps: [
           'Kneel on all fours with your knees a little wider than your hips.',

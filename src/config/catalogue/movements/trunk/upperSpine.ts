@@ -180,6 +180,7 @@ export const UPPER_SPINE_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4, 5],
         eachSide: true,
+        tags: ['deep-hip-bend'],
         steps: [
           'Sit leaning a little forward, with one hand resting on the knee below it.',
           'Slide your other hand through the gap under that arm, letting your chest turn.',
@@ -232,6 +233,7 @@ export const UPPER_SPINE_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4, 5],
         eachSide: false,
+        tags: ['deep-hip-bend', 'deep-spinal-bend'],
         steps: [
           'Sit near the front of a chair with your hands on your knees.',
           'Breathe in, lift your chest and let your back arch gently.',
@@ -244,7 +246,7 @@ export const UPPER_SPINE_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [2, 3, 4],
         eachSide: false,
-        tags: ['unsupported-balance'],
+        tags: ['unsupported-balance', 'deep-spinal-bend'],
         contraRegions: ['knee-front'],
         steps: [
           'Stand with your knees bent and lean forward with your hands on your thighs.',
@@ -402,6 +404,7 @@ export const UPPER_SPINE_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4, 5],
         eachSide: false,
+        tags: ['deep-hip-bend'],
         steps: [
           'Sit facing a wall, with your toes close to it and your hands on it.',
           'Slide your hands up the wall and lean forward from your hips.',
@@ -430,7 +433,7 @@ export const UPPER_SPINE_MOVEMENTS: Movement[] = [
         position: 'kneeling',
         levels: [4, 5],
         eachSide: false,
-        tags: ['deep-spinal-bend'],
+        tags: ['deep-spinal-bend', 'deep-hip-bend'],
         contraRegions: [...KNEES, 'hip', 'groin', 'ankle'],
         steps: [
           'Kneel on all fours with your knees apart.',

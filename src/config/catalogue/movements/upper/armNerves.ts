@@ -158,7 +158,7 @@ export const ARM_NERVE_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [3, 4, 5],
         eachSide: true,
-        tags: ['nerve-tension'],
+        tags: ['nerve-tension', 'unsupported-balance'],
         contraRegions: ['wrist', 'elbow-outer'],
         steps: [
           'Stand tall with one arm hanging and its palm facing behind you.',

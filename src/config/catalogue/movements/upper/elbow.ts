@@ -135,6 +135,7 @@ export const ELBOW_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4],
         eachSide: true,
+        tags: ['deep-hip-bend'],
         steps: [
           'Sit with one hand on your knee and lean forward a little, back straight.',
           'Bend your other elbow and draw it back beside your ribs.',
@@ -253,7 +254,7 @@ export const ELBOW_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4, 5],
         eachSide: true,
-        tags: ['tendon-load'],
+        tags: ['tendon-load', 'nerve-tension'],
         steps: [
           'Sit with one elbow bent at your side, palm down, and let the hand droop.',
           'Rest your other hand on the back of it.',

@@ -18,6 +18,7 @@ export const SHOULDER_MOVEMENTS: Movement[] = [
         position: 'seated',
         levels: [1, 2, 3, 4, 5],
         eachSide: true,
+        tags: ['deep-hip-bend'],
         steps: [
           'Sit with one hand on your knee and lean forward a little, back straight.',
           'Let your other arm hang loose beside the seat.',
@@ -317,7 +318,7 @@ export const SHOULDER_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [3, 4, 5],
         eachSide: false,
-        tags: ['tendon-load'],
+        tags: ['tendon-load', 'unsupported-balance'],
         contraRegions: ['shoulder-top', 'neck'],
         steps: [
           'Stand with your feet hip-width apart and your arms by your sides.',
@@ -400,7 +401,7 @@ export const SHOULDER_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [2, 3, 4],
         eachSide: true,
-        tags: ['tendon-load'],
+        tags: ['tendon-load', 'unsupported-balance'],
         steps: [
           'Stand tall with the back of one hand on your buttock.',
           'Slide it to the middle of your back and then up, as far as is comfortable.',
@@ -413,7 +414,7 @@ export const SHOULDER_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [3, 4, 5],
         eachSide: true,
-        tags: ['tendon-load'],
+        tags: ['tendon-load', 'unsupported-balance'],
         contraRegions: ['wrist'],
         steps: [
           'Stand tall with both hands behind you and hold one wrist.',

@@ -91,10 +91,9 @@ export const SHOULDER_BLADE_MOVEMENTS: Movement[] = [
     number: 20,
     id: 'blade-squeeze',
     kind: 'isometric',
-    works: ['shoulder-blade', 'upper-back'],
+    works: ['shoulder-blade', 'upper-back', 'shoulder-top'],
     helps: [
       'shoulder',
-      'shoulder-top',
       'neck',
       'neck-front',
       'upper-arm',
@@ -257,8 +256,8 @@ export const SHOULDER_BLADE_MOVEMENTS: Movement[] = [
     number: 23,
     id: 'wall-push-up',
     kind: 'strength',
-    works: ['shoulder', 'upper-arm', 'chest', 'shoulder-blade'],
-    helps: ['elbow-outer', 'elbow-inner', 'wrist'],
+    works: ['upper-arm', 'chest', 'shoulder-blade', 'shoulder'],
+    helps: [],
     contraRegions: [
       'shoulder',
       'upper-arm',
