@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { Divider } from 'react-native-paper';
 
 import { Button, Card, Stack, Text } from '@/components/common';
 import { useAppSelector } from '@/hooks/store';
@@ -18,7 +19,7 @@ export function Causes({ causes, answered, askable }: Props) {
   const navigation = useNavigation();
   const unlocked = useAppSelector(selectUnlocked);
   const [draft] = useCauseDraft();
-  const start = answered ? 'Answer the questions again' : 'Answer the questions';
+  const start = answered ? 'Answer again' : 'Answer the questions';
   const ask = () =>
     unlocked
       ? navigation.navigate('CauseQuestions')
@@ -30,7 +31,8 @@ export function Causes({ causes, answered, askable }: Props) {
         Possible causes
       </Text>
       {causes.map(({ id, title, reason, advice }) => (
-        <Stack key={id} gap="xs">
+        <Stack key={id} gap="s">
+          <Divider />
           <Text variant="strong" heading={3}>
             {title}
           </Text>

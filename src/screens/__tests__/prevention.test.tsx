@@ -76,7 +76,7 @@ test('carries on with the questions after a kill and a failed save', async () =>
   expect(
     await screen.findByText('You said that you run or take long walks.')
   ).toBeTruthy();
-  expect(screen.getByText('Answer the questions again')).toBeTruthy();
+  expect(screen.getByText('Answer again')).toBeTruthy();
   expect((await store.dispatch(fetchPrevention())).result).toMatchObject({
     answers: { sport: ['running'], 'neck-turn': [], 'one-leg': ['limited'] },
     chainIds: ['side-line', 'front-line', 'back-diagonal'],
@@ -106,7 +106,7 @@ test('still reads and shares a result without the unlock', async () => {
     /Back chain.*Front.*lower back.*Erector spinae.*Long spells of sitting.*Sitting for hours/
   );
 
-  await press('Answer the questions again');
+  await press('Answer again');
   expect(await screen.findByRole('button', { name: /^Unlock for/ })).toBeTruthy();
 });
 
