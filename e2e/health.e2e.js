@@ -46,7 +46,7 @@ test('after a cleared fever a bladder change blocks again, and outlives the entr
   expect(await control(page, 'Analyse').isEnabled()).toBe(true);
 
   await page.reload();
-  await tap(page, 'See measures');
+  await tap(page, 'Measures');
   await tap(page, 'Something new or worse?');
   await shoot(page, 'health-check-in-with-pain');
   await tap(page, /pee or poo/, 'checkbox');
@@ -115,7 +115,7 @@ test.each([
   await completeQuestionnaire(page, answers, { from: 'job-posture' });
 
   await page.reload();
-  await tap(page, 'See measures');
+  await tap(page, 'Measures');
   await tap(page, /^Things to try:.*sleep/i);
   await inspect('measures', 'Based on');
   await tap(page, /^Dismiss:.*sleep/i);

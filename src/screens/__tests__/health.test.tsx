@@ -124,7 +124,7 @@ describe('the block', () => {
   it('check 2: red-flag block', async () => {
     await withBackPain();
     launch();
-    await press('See measures');
+    await press('Measures');
     await press('Review or change my answers');
     await press(/Do you have a fever/);
     await answer(/Do you have a fever/, 'Yes');
@@ -146,7 +146,7 @@ describe('the block', () => {
     launch();
     await press('Why exercise is paused');
     await confirmClearance();
-    await press('See measures');
+    await press('Measures');
     await screen.findByText(/^Cleared on/);
     await press('Something new or worse?');
     await press(/pee or poo/, 'checkbox');
@@ -192,10 +192,10 @@ describe('the block', () => {
 it('a dismissed measure stays hidden after a restart, and can be restored', async () => {
   await withBackPain({ sleep: 'poor' });
   launch();
-  await press('See measures');
+  await press('Measures');
   await press(/^Dismiss:.*sleep/i);
   await relaunch();
-  await press('See measures');
+  await press('Measures');
   await press(/^Restore:.*sleep/i);
   expect(await screen.findByRole('button', { name: /^Dismiss:.*sleep/i })).toBeVisible();
 });

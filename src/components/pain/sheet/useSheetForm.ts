@@ -24,7 +24,7 @@ export function useSheetForm(
   const move = (change: Partial<typeof start>) =>
     setPosition((current) => ({ ...current, ...change }));
 
-  useEffect(() => onDraft({ ...position, values }), [onDraft, position, values]);
+  useEffect(() => void onDraft({ ...position, values }), [onDraft, position, values]);
 
   return {
     control,
