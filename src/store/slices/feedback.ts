@@ -62,7 +62,9 @@ export const submitFeedback = (answers: FeedbackAnswers): AppThunk =>
       save([putFeedback(feedback), putProgramme(active), ...sore.map(putHurt)], {
         active,
         hurts,
-        feedback: [...earlier, feedback].slice(-RECENT_FEEDBACK),
+        feedback: [...earlier, { ...feedback, programmeId: active.id }].slice(
+          -RECENT_FEEDBACK
+        ),
         news: { level, swaps },
       })
     );

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { readProgrammeState } from '@/platform/database/tables/programme';
+import { daysSince } from '@/services/health/record/record';
 import type { LevelChange } from '@/services/programme/intensity';
 import { highestIntensity } from '@/services/programme/needs';
 import type { Swap } from '@/services/programme/review';
@@ -21,7 +22,7 @@ export interface ProgrammeState {
   /** The active programme's newest session. */
   session: Session | null;
   /** The newest twelve weeks or so, oldest first. */
-  feedback: SessionFeedback[];
+  feedback: (SessionFeedback & { programmeId: string | null })[];
   /** How often each movement has hurt. */
   hurts: Record<string, number>;
   streakDays: StreakDay[];
@@ -79,9 +80,16 @@ export function selectUnratedSession(state: RootState) {
 export function selectFeedbackSinceEntry(state: RootState) {
   const feedback = selectLastFeedback(state);
   const entry = state.pain.latest;
-  return feedback && feedback.createdAt >= (entry?.createdAt ?? '')
-    ? feedback
-    : undefined;
+  if (!feedback || !entry) {
+    return feedback;
+  }
+  // What is dated well ahead came before the clock was set back, so it is the older.
+  const isAhead = (time: string) => daysSince(time, new Date(state.health.time)) < -1;
+  const isNewer =
+    isAhead(feedback.createdAt) === isAhead(entry.createdAt)
+      ? feedback.createdAt >= entry.createdAt
+      : isAhead(entry.createdAt);
+  return isNewer ? feedback : undefined;
 }
 
 export function selectCurrentPain(state: RootState) {

@@ -63,7 +63,10 @@ const sessionRow = sessionSchema.extend({
   skippedExerciseIds: idsColumn,
   hurtExerciseIds: idsColumn,
 });
-const feedbackRow = sessionFeedbackSchema.extend({ hurtExerciseIds: idsColumn });
+const feedbackRow = sessionFeedbackSchema.extend({
+  hurtExerciseIds: idsColumn,
+  programmeId: z.string().nullable(),
+});
 const hurtRow = z.object({ id: z.string(), times: z.number() });
 
 export const putProgramme = (programme: Programme) =>
@@ -94,7 +97,8 @@ export async function readProgrammeState(db: Database) {
       read(sessionRow, 'SELECT * FROM Session ORDER BY seq DESC LIMIT 1'),
       read(
         feedbackRow,
-        `SELECT * FROM SessionFeedback ORDER BY seq DESC LIMIT ${RECENT_FEEDBACK}`
+        `SELECT *, (SELECT programmeId FROM Session WHERE id = sessionId) AS programmeId
+         FROM SessionFeedback ORDER BY seq DESC LIMIT ${RECENT_FEEDBACK}`
       ),
       read(hurtRow, 'SELECT * FROM HurtMovement'),
       read(

@@ -32,7 +32,7 @@ export function presentAt(
   return {
     now,
     pains: watchedPains(record, state.pain.latest, active?.pains ?? [], now),
-    feedback: feedback.filter(({ createdAt }) => active && createdAt >= active.createdAt),
+    feedback: feedback.filter(({ programmeId }) => programmeId === active?.id),
   };
 }
 
@@ -64,8 +64,12 @@ export const selectUrgency = (state: RootState) => selectAssessment(state).urgen
 export const selectMeasures = (state: RootState) => selectAssessment(state).measures;
 export const selectDismissed = (state: RootState) => selectAssessment(state).dismissed;
 
-export const selectCheckInDue = (state: RootState, now = selectPresent(state).now) =>
-  isCheckInDue(selectRecord(state), { ...selectPresent(state), now });
+export function selectCheckInDue(state: RootState, now = selectPresent(state).now) {
+  const { pains, feedback } = selectPresent(state);
+  // No check-in could ever come after a feedback that a wrong clock dated in the future.
+  const past = feedback.filter(({ createdAt }) => createdAt <= now.toISOString());
+  return isCheckInDue(selectRecord(state), { pains, feedback: past, now });
+}
 
 export const selectAnswersToReconfirm = createSelector(
   [selectRecord, selectPresent],

@@ -1,0 +1,83 @@
+import { setClock, signedInStore } from '../../../test/app';
+import {
+  giveFeedback,
+  painIn,
+  playSession,
+  storeWithProgramme,
+} from '../../../test/programme';
+import { acceptDraft, prepareDraft } from '../slices/generation';
+import {
+  checkIn,
+  reviewHealth,
+  saveAnswers,
+  selectBlocked,
+  selectCheckInDue,
+  selectPresent,
+} from '../slices/health';
+import { fetchPainEntries, savePainEntry } from '../slices/pain';
+import { saveMap } from '../slices/painMap';
+import { selectCurrentPain } from '../slices/programme';
+
+const TODAY = '2026-03-10T10:00:00Z';
+const nothingNew = () => checkIn({ redFlags: [], signs: [], reconfirmed: {} });
+const isDue = (store) => selectCheckInDue(store.getState(), new Date());
+
+beforeEach(() => setClock(TODAY));
+
+describe.each([
+  ['back', '2025-03-10T10:00:00Z'],
+  ['forward', '2027-03-10T10:00:00Z'],
+])('with the clock set %s a year', (_, wrong) => {
+  async function restartAt(time) {
+    setClock(time);
+    const store = await signedInStore();
+    await store.dispatch(reviewHealth());
+    return store;
+  }
+
+  test('a flag stands', async () => {
+    const store = await storeWithProgramme();
+    await store.dispatch(saveAnswers({ 'bladder-change': true }));
+    expect(selectBlocked((await restartAt(wrong)).getState())).toBe(true);
+    expect(selectBlocked((await restartAt(TODAY)).getState())).toBe(true);
+  });
+
+  test('a new pain is the newest, and replaces no entry', async () => {
+    await storeWithProgramme();
+    await (await restartAt(wrong)).dispatch(saveMap([painIn('calf')]));
+    const entries = await (await restartAt(TODAY)).dispatch(fetchPainEntries(9));
+    expect(entries.map((entry) => entry.entries[0].regionCode)).toEqual([
+      'calf',
+      'lower-back',
+    ]);
+  });
+
+  test('one check-in after a bad day is enough, then and once it is put right', async () => {
+    let store = await storeWithProgramme();
+    for (const time of [wrong, TODAY]) {
+      await playSession(store);
+      await giveFeedback(store, { painNow: 7 });
+      store = await restartAt(time);
+      expect(isDue(store)).toBe(true);
+      await store.dispatch(nothingNew());
+      expect(isDue(store)).toBe(false);
+    }
+  });
+
+  test('the rules read the feedback of this programme, and of no other', async () => {
+    await storeWithProgramme({ unlocked: true });
+    let store = await restartAt(wrong);
+    await playSession(store);
+    await giveFeedback(store, { painNow: 6 });
+    expect(selectPresent(store.getState()).feedback).toMatchObject([{ painNow: 6 }]);
+    expect(selectCurrentPain(store.getState())).toBe(6);
+
+    store = await restartAt(TODAY);
+    expect(selectPresent(store.getState()).feedback).toHaveLength(1);
+    await store.dispatch(savePainEntry([painIn('calf', { intensity: 4 })]));
+    expect(selectCurrentPain(store.getState())).toBe(4);
+    await store.dispatch(prepareDraft());
+    await store.dispatch(acceptDraft());
+    expect(selectPresent(store.getState()).feedback).toEqual([]);
+  });
+});
