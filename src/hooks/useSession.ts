@@ -20,10 +20,12 @@ export function useSession() {
 }
 
 /** While the calling screen is open, a 401 waits instead of returning to Welcome. */
-export function useHoldSession() {
+export function useHoldSession(holding = true) {
   const dispatch = useAppDispatch();
   useEffect(() => {
-    dispatch(holdsChanged(1));
-    return () => void dispatch(holdsChanged(-1));
-  }, [dispatch]);
+    if (holding) {
+      dispatch(holdsChanged(1));
+      return () => void dispatch(holdsChanged(-1));
+    }
+  }, [dispatch, holding]);
 }

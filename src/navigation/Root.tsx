@@ -1,35 +1,43 @@
 import { useCallback, useState } from 'react';
 
 import { Loading, Screen } from '@/components/common';
-import { Problem } from '@/components/common/Problem';
 import { useLoad } from '@/hooks/useLoad';
 import { WelcomeScreen } from '@/screens/WelcomeScreen';
 import { resumeSession } from '@/store/session';
 
+import { CannotOpen } from './CannotOpen';
 import { SignedIn } from './SignedIn';
+import type { Relaunch, Step } from './types';
 
-function Launch({ onChange }: { onChange(): void }) {
-  const { data: session, error, reload } = useLoad(resumeSession);
+function Launch({ first, relaunch }: { first?: Step; relaunch: Relaunch }) {
+  const open = useCallback(async () => {
+    await first?.();
+    return resumeSession();
+  }, [first]);
+  const { data: session, error, reload } = useLoad(open);
   if (error) {
-    return <Problem title="The app could not open" message={error} onRetry={reload} />;
+    return <CannotOpen message={error} onRetry={reload} relaunch={relaunch} />;
   }
   if (session === undefined) {
     return (
       <Screen look="guided">
-        <Loading label="Opening" />
+        <Loading label={first ? 'One moment' : 'Opening'} />
       </Screen>
     );
   }
   return session ? (
-    <SignedIn session={session} onEnd={onChange} />
+    <SignedIn session={session} relaunch={relaunch} />
   ) : (
-    <WelcomeScreen onSignedIn={onChange} />
+    <WelcomeScreen onSignedIn={() => relaunch()} />
   );
 }
 
 /** Signing in or out starts afresh from what is stored, so nothing of an account lingers. */
 export function Root() {
-  const [launches, setLaunches] = useState(0);
-  const relaunch = useCallback(() => setLaunches((count) => count + 1), []);
-  return <Launch key={launches} onChange={relaunch} />;
+  const [launch, setLaunch] = useState<{ count: number; first?: Step }>({ count: 0 });
+  const relaunch = useCallback<Relaunch>(
+    (first) => setLaunch(({ count }) => ({ count: count + 1, first })),
+    []
+  );
+  return <Launch key={launch.count} first={launch.first} relaunch={relaunch} />;
 }

@@ -1,5 +1,6 @@
 import type { StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createElement } from 'react';
 
 import { AnswersScreen } from '@/screens/AnswersScreen';
 import { CauseQuestionsScreen } from '@/screens/CauseQuestionsScreen';
@@ -20,11 +21,15 @@ import { ReportScreen } from '@/screens/ReportScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { UnlockScreen } from '@/screens/UnlockScreen';
 
+import { guardLateActions } from './lateActions';
+import { StackLayout } from './StackLayout';
 import { Tabs } from './Tabs';
 
 /** Each screen declares its own params, with `StaticScreenProps`. */
 export const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
+  layout: (props) => createElement(StackLayout, props),
+  UNSTABLE_router: guardLateActions,
   screens: {
     Tabs,
     Answers: AnswersScreen,

@@ -6,15 +6,15 @@ import { Provider } from 'react-redux';
 import { APP_NAME } from '@/constants/messages';
 import { useAppSelector } from '@/hooks/store';
 import { useHealthWatch } from '@/hooks/useHealthWatch';
-import { SessionContext, useSession } from '@/hooks/useSession';
-import type { Session } from '@/store/session';
-import { selectMustSignOut } from '@/store/slices/account';
+import { SessionContext } from '@/hooks/useSession';
+import { deleteAllData, type Session } from '@/store/session';
 import { refreshCatalogue } from '@/store/slices/catalogue';
 import { selectQuestionnaireDone } from '@/store/slices/health';
 import { refreshUnlock } from '@/store/slices/unlock';
 import { useColours } from '@/theme';
 
 import { RootStack } from './RootStack';
+import type { Relaunch } from './types';
 
 const Navigation = createStaticNavigation(RootStack);
 const DOCUMENT_TITLE = { formatter: () => APP_NAME };
@@ -22,17 +22,9 @@ const DOCUMENT_TITLE = { formatter: () => APP_NAME };
 function Routes() {
   useHealthWatch();
   const { page } = useColours();
-  const { signOut } = useSession();
-  const mustSignOut = useAppSelector(selectMustSignOut);
   const [first] = useState(
     useAppSelector(selectQuestionnaireDone) ? 'Tabs' : 'Questionnaire'
   );
-
-  useEffect(() => {
-    if (mustSignOut) {
-      void signOut();
-    }
-  }, [mustSignOut, signOut]);
 
   return (
     <Navigation
@@ -43,13 +35,20 @@ function Routes() {
   );
 }
 
-export function SignedIn({ session, onEnd }: { session: Session; onEnd(): void }) {
+export function SignedIn({
+  session,
+  relaunch,
+}: {
+  session: Session;
+  relaunch: Relaunch;
+}) {
   const controls = useMemo(
     () => ({
-      signOut: () => session.signOut().then(onEnd),
-      deleteAllData: () => session.deleteAllData().then(onEnd),
+      signOut: () => session.signOut().then(() => relaunch()),
+      // With the account closed first, a deletion that fails leaves no half-working app.
+      deleteAllData: () => session.close().then(() => relaunch(deleteAllData)),
     }),
-    [session, onEnd]
+    [session, relaunch]
   );
 
   useEffect(() => {

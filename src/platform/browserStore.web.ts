@@ -3,9 +3,15 @@ import { createStore, promisifyRequest, type UseStore } from 'idb-keyval';
 export const browserStore = (name: string) => createStore(name, name);
 
 /** Chromium reports an ordinary write before it reaches the disk. */
-export const putDurably = (store: UseStore, key: string, value: unknown) =>
+const durably = (store: UseStore, change: (table: IDBObjectStore) => void) =>
   store('readonly', ({ name, transaction: { db } }) => {
     const transaction = db.transaction(name, 'readwrite', { durability: 'strict' });
-    transaction.objectStore(name).put(value, key);
+    change(transaction.objectStore(name));
     return promisifyRequest(transaction);
   });
+
+export const putDurably = (store: UseStore, key: string, value: unknown) =>
+  durably(store, (table) => table.put(value, key));
+
+export const deleteDurably = (store: UseStore, key: string) =>
+  durably(store, (table) => table.delete(key));

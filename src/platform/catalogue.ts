@@ -9,10 +9,11 @@ import {
 import { createQueue } from '@/utils/queue';
 
 import { publicBackend } from './backend';
-import { openFile } from './database/file';
+import { eraseFile } from './database/file';
 import { openDatabase } from './database/open';
 import { upsert } from './database/sql';
 import type { Database } from './database/types';
+import { notDownloaded } from './failures';
 
 const FILE = 'catalogue';
 const DOWNLOAD_TIMEOUT_MS = 60_000;
@@ -33,7 +34,7 @@ const inTurn = createQueue();
 const withFile = <T>(work: (db: Database) => Promise<T>) =>
   inTurn(async () => {
     const db = await openDatabase(FILE, MIGRATIONS).catch(async () => {
-      await (await openFile(FILE)).erase();
+      await eraseFile(FILE);
       return openDatabase(FILE, MIGRATIONS);
     });
     return work(db).finally(db.close);
@@ -55,7 +56,9 @@ const catalogueMeta = () =>
 const readCatalogue = () =>
   readDownload('content')
     .then((row): Catalogue => JSON.parse(z.string().parse(row?.content)))
-    .catch(async () => (await import('@/services/catalogue/build')).buildCatalogue());
+    .catch(async () =>
+      (await import('@/services/catalogue/build').catch(notDownloaded)).buildCatalogue()
+    );
 
 /** Nothing is read or built until it is first asked for. */
 export function createCatalogueCache() {

@@ -1,14 +1,17 @@
 import EncryptedStorage from 'react-native-encrypted-storage';
 
-import { openDatabase } from './database/open';
+import { openFile } from './database/file';
+import { noRoom } from './failures';
 
 /** The iOS keychain outlives the app. A new install has no marker, and wipes what is left. */
 export async function claimStorage() {
-  const db = await openDatabase('install', [['CREATE TABLE Install (marked INTEGER)']]);
+  const db = await openFile('install');
   try {
-    if ((await db.read('SELECT marked FROM Install')).length === 0) {
+    // A marker too damaged to read still shows that this is no new install.
+    const [row] = await db.read('PRAGMA user_version').catch(() => []);
+    if (row?.user_version === 0) {
       await EncryptedStorage.clear();
-      await db.write([['INSERT INTO Install VALUES (1)']]);
+      await db.write([['PRAGMA user_version = 1']]).catch(noRoom);
     }
   } finally {
     await db.close();

@@ -10,7 +10,9 @@ export async function createStore(extra: Extra) {
   const stored = await extra.secrets.get('drafts');
   const storage = {
     getItem: async () => stored,
-    setItem: (_: string, value: string) => extra.secrets.set('drafts', value),
+    // A draft is never shown as saved, and the next change writes all of it again.
+    setItem: (_: string, value: string) =>
+      extra.secrets.set('drafts', value).catch(() => undefined),
     removeItem: () => extra.secrets.remove('drafts'),
   };
   const store = configureStore({

@@ -5,12 +5,18 @@ import { createQueue } from '@/utils/queue';
 
 import { SECURE_DELETE, type Database } from './types';
 
-export async function openFile(name: string): Promise<Database> {
-  const file = open({
+const connect = (name: string) =>
+  open({
     name: `${name}.sqlite`,
     // The app delegate keeps this folder out of backups.
     ...(Platform.OS === 'ios' && { location: `${IOS_LIBRARY_PATH}/Databases` }),
   });
+
+/** For a file that is not open. It may be damaged, or gone already. */
+export const eraseFile = async (name: string) => connect(name).delete();
+
+export async function openFile(name: string): Promise<Database> {
+  const file = connect(name);
   await file.execute(SECURE_DELETE);
   // Closing under a running statement would crash the native side.
   const inTurn = createQueue();
@@ -25,6 +31,5 @@ export async function openFile(name: string): Promise<Database> {
         }
       }),
     close: () => inTurn(async () => file.close()),
-    erase: () => inTurn(async () => file.delete()),
   };
 }

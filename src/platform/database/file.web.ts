@@ -1,18 +1,22 @@
-import { del, get } from 'idb-keyval';
+import { get } from 'idb-keyval';
 import initSqlJs, { type SqlJsStatic } from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import { createQueue } from '@/utils/queue';
 
-import { browserStore, putDurably } from '../browserStore.web';
+import { browserStore, deleteDurably, putDurably } from '../browserStore.web';
+import { notDownloaded } from '../failures';
 import { SECURE_DELETE, type Database, type Row } from './types';
 
 const files = browserStore('databases');
 let engine: SqlJsStatic | undefined;
 
+/** For a file that is not open. It may be damaged, or gone already. */
+export const eraseFile = (name: string) => deleteDurably(files, name);
+
 export async function openFile(name: string): Promise<Database> {
   const [SQL, stored] = await Promise.all([
-    engine ?? initSqlJs({ locateFile: () => wasmUrl }),
+    engine ?? initSqlJs({ locateFile: () => wasmUrl }).catch(notDownloaded),
     get<Uint8Array>(name, files),
   ]);
   engine = SQL;
@@ -50,10 +54,5 @@ export async function openFile(name: string): Promise<Database> {
         }
       }),
     close: () => inTurn(async () => memory.close()),
-    erase: () =>
-      inTurn(async () => {
-        await del(name, files);
-        memory.close();
-      }),
   };
 }

@@ -1,6 +1,7 @@
 import { MESSAGES } from '@/constants/messages';
 import { PlainError } from '@/utils/errors';
 
+import { noRoom } from '../failures';
 import { openFile } from './file';
 import type { Database, Migrations, Statement } from './types';
 
@@ -17,13 +18,15 @@ export async function openDatabase(
       throw new PlainError(MESSAGES.newerData);
     }
     if (version < migrations.length) {
-      await db.write([
-        ...migrations
-          .slice(version)
-          .flat()
-          .map((sql): Statement => [sql]),
-        [`PRAGMA user_version = ${migrations.length}`],
-      ]);
+      await db
+        .write([
+          ...migrations
+            .slice(version)
+            .flat()
+            .map((sql): Statement => [sql]),
+          [`PRAGMA user_version = ${migrations.length}`],
+        ])
+        .catch(noRoom);
     }
     return db;
   } catch (error) {

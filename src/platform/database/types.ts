@@ -7,8 +7,6 @@ export interface Database {
   /** One transaction. It resolves once it is on disk, and changes nothing if it fails. */
   write(statements: Statement[]): Promise<void>;
   close(): Promise<void>;
-  /** Closes the database and removes its file. */
-  erase(): Promise<void>;
 }
 
 /** Migration n takes a file from `user_version` n - 1 to n. A released one never changes. */

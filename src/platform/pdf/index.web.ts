@@ -3,6 +3,7 @@ import type { PdfDocument } from '@/types/report';
 import { keepReport } from '../reportFiles.web';
 
 const AFTER_FIRST_SCREEN_MS = 2000;
+const RETRY_MS = 15_000;
 
 export const makePdf = (pdf: PdfDocument) =>
   keepReport(`${pdf.fileName}.pdf`, async () => {
@@ -12,10 +13,10 @@ export const makePdf = (pdf: PdfDocument) =>
 
 // A PDF must not need the network, so its code is fetched ahead. The templates share
 // their chunk with the printer, which is thus downloaded but not run.
-const fetchAhead = () =>
+const fetchAhead = (): unknown =>
   Promise.all([
     import(/* webpackChunkName: "pdf" */ '@/services/report'),
     import('@/services/catalogue/build'),
-  ]).catch(() => window.addEventListener('online', fetchAhead, { once: true }));
+  ]).catch(() => setTimeout(fetchAhead, RETRY_MS));
 
 setTimeout(fetchAhead, AFTER_FIRST_SCREEN_MS);

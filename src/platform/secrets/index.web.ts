@@ -1,8 +1,8 @@
-import { del, get } from 'idb-keyval';
+import { get } from 'idb-keyval';
 
 import { createQueue } from '@/utils/queue';
 
-import { browserStore, putDurably } from '../browserStore.web';
+import { browserStore, deleteDurably, putDurably } from '../browserStore.web';
 import type { Secrets } from './types';
 
 interface Sealed {
@@ -42,5 +42,5 @@ export const secrets: Secrets = {
       );
       await putDurably(store, name, { key, iv, data } satisfies Sealed);
     }),
-  remove: (name) => inTurn(() => del(name, store)),
+  remove: (name) => inTurn(() => deleteDurably(store, name)),
 };

@@ -1,14 +1,17 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { putUser, readUser } from '@/platform/database/tables/user';
+import type { Statement } from '@/platform/database/types';
+import { noRoom } from '@/platform/failures';
 import type { User } from '@/types/user';
+import { createQueue } from '@/utils/queue';
 
 import type { AppThunk, RootState } from '../types';
 
 interface AccountState {
   user: User | null;
   tokenRefused: boolean;
-  /** How many open screens must not be interrupted by a return to Welcome. */
+  /** How many open screens and saves must not be interrupted by a return to Welcome. */
   holds: number;
 }
 
@@ -21,8 +24,8 @@ const slice = createSlice({
     userSaved(state, { payload }: PayloadAction<User>) {
       state.user = payload;
     },
-    tokenRefused(state) {
-      state.tokenRefused = true;
+    tokenRefused(state, { payload }: PayloadAction<boolean>) {
+      state.tokenRefused = payload;
     },
     holdsChanged(state, { payload }: PayloadAction<1 | -1>) {
       state.holds += payload;
@@ -31,7 +34,8 @@ const slice = createSlice({
 });
 
 export const accountReducer = slice.reducer;
-export const { userSaved, tokenRefused, holdsChanged } = slice.actions;
+const { userSaved } = slice.actions;
+export const { tokenRefused, holdsChanged } = slice.actions;
 
 export function selectUser({ account }: RootState) {
   if (!account.user) {
@@ -58,14 +62,22 @@ export const loadUser =
         reliefSince: null,
         reliefEntryId: null,
       };
-      await db.write([putUser(user)]);
+      await db.write([putUser(user)]).catch(noRoom);
     }
     dispatch(userSaved(user));
   };
 
-export const updateUser =
-  (change: Partial<User>): AppThunk =>
-  async (dispatch, getState, { db }) => {
-    await db.write([putUser({ ...selectUser(getState()), ...change })]);
-    dispatch(userSaved({ ...selectUser(getState()), ...change }));
-  };
+const inTurn = createQueue();
+
+/** Each change starts from the last one's result, and shares its transaction with `others`. */
+export const changeUser =
+  (change: (user: User) => User, others: Statement[] = []): AppThunk =>
+  (dispatch, getState, { db }) =>
+    inTurn(async () => {
+      const user = change(selectUser(getState()));
+      await db.write([...others, putUser(user)]);
+      dispatch(userSaved(user));
+    });
+
+export const updateUser = (change: Partial<User>) =>
+  changeUser((user) => ({ ...user, ...change }));

@@ -5,13 +5,12 @@ import {
   putPainEntry,
   readPainEntries,
 } from '@/platform/database/tables/pain';
-import { putUser } from '@/platform/database/tables/user';
 import { withDescriptor } from '@/services/pain/descriptors';
 import { phaseAfterEntry } from '@/services/pain/phase';
 import type { Pain, PainEntry } from '@/types/pain';
 
 import type { AppThunk, RootState } from '../types';
-import { selectUser, userSaved } from './account';
+import { changeUser } from './account';
 
 const initialState: { latest: PainEntry | null } = { latest: null };
 
@@ -40,16 +39,16 @@ export const loadPain =
 /** Saves a new entry, or amends the one given. */
 export const savePainEntry =
   (pains: Pain[], amended?: PainEntry): AppThunk<PainEntry> =>
-  async (dispatch, getState, { db, userId, now }) => {
+  async (dispatch, _, { userId, now }) => {
     const entry = {
       id: amended?.id ?? nanoid(),
       userId,
       createdAt: amended?.createdAt ?? now().toISOString(),
       entries: pains.map(withDescriptor),
     };
-    const user = phaseAfterEntry(selectUser(getState()), entry);
-    await db.write([putPainEntry(entry), putUser(user)]);
-    dispatch(userSaved(user));
+    await dispatch(
+      changeUser((user) => phaseAfterEntry(user, entry), [putPainEntry(entry)])
+    );
     dispatch(latestEntryChanged(entry));
     return entry;
   };

@@ -1,4 +1,5 @@
 import { readTrend } from '@/platform/database/trend';
+import { NotDownloaded, notDownloaded } from '@/platform/failures';
 import { makePdf } from '@/platform/pdf';
 import { sharePdf } from '@/platform/share';
 import { withSigns } from '@/services/health/record/record';
@@ -23,9 +24,13 @@ import { selectActiveProgramme, selectRecentFeedback } from './programme';
 /** The chart covers the rest, so the report does not grow with the years. */
 const ENTRIES_LISTED = 7;
 
-const loadTemplates = () => import(/* webpackChunkName: "pdf" */ '@/services/report');
+const loadTemplates = () =>
+  import(/* webpackChunkName: "pdf" */ '@/services/report').catch(notDownloaded);
 
-function notMade(): never {
+function notMade(cause: unknown): never {
+  if (cause instanceof NotDownloaded) {
+    throw cause;
+  }
   throw new PlainError(
     'The PDF could not be made. Your records are safe. Check that this device has some free space, then try again.'
   );

@@ -1,10 +1,13 @@
 import type { Product, PurchaseResult } from '@/platform/billing/types';
+import { PlainError } from '@/utils/errors';
 import { withTimeout } from '@/utils/timeout';
 
 import type { AppThunk } from '../types';
 import { selectUnlocked, updateUser } from './account';
 
 const STORE_TIMEOUT_MS = 15_000;
+const PAID_BUT_UNSAVED =
+  'Your purchase went through, but it could not be saved. Free some space on this device, then choose Restore purchases. You will not pay again.';
 
 // The user's record keeps the store's last answer, so a bought unlock works offline.
 const keepUnlock =
@@ -33,7 +36,9 @@ export const purchaseUnlock =
   async (dispatch, _, { billing }) => {
     const result = await billing.purchase(id);
     if (result === 'unlocked') {
-      await dispatch(keepUnlock(true));
+      await dispatch(keepUnlock(true)).catch(() => {
+        throw new PlainError(PAID_BUT_UNSAVED);
+      });
     }
     return result;
   };
