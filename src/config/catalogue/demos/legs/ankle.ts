@@ -125,7 +125,15 @@ export const ANKLE_DEMOS: Record<string, Demo> = {
     work: ['shinR', 'footR'],
     poses: [
       { hipR: 7, kneeR: 60, ankleR: -50 },
-      { hipL: 19, kneeL: 35, hipR: 6, kneeR: 58, ankleR: -65, hold: 3 },
+      {
+        hipL: 19,
+        kneeL: 35,
+        hipR: 6,
+        kneeR: 58,
+        ankleR: -65,
+        press: { ankleR: 'down' },
+        hold: 3,
+      },
     ],
   },
   'shin-stretch-kneeling': {

@@ -6,7 +6,7 @@ import { ARMS_CROSSED, ON_LEFT_LEG, WALL_AHEAD, WALL_BESIDE } from './stances';
 /** Taps in front, to the side and behind, by `reach` degrees, over a knee bent by `bend`. */
 function clockTaps(reach: number, bend: number): Pose[] {
   const standing = { hipL: bend / 2, kneeL: bend, lean: bend / 4, ankleR: -20, hold: 0 };
-  const middle = { ...standing, hipR: bend / 2 + 16, kneeR: bend + 32 };
+  const middle = { ...standing, hipR: bend / 2 + 22, kneeR: bend + 46 };
   const taps: Pose[] = [
     { hipR: reach + 4 },
     { hipOutR: reach + 4 },

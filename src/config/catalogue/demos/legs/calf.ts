@@ -34,14 +34,14 @@ export const CALF_DEMOS: Record<string, Demo> = {
     ...WALL_AHEAD_BOTH_FEET,
     set: { hip: 20, knee: 40 },
     work: ['shin', 'foot'],
-    poses: [{}, { ankle: -26, hold: 3 }],
+    poses: [{}, { ankle: -26, press: { heelR: 'up' }, hold: 3 }],
   },
   'calf-hold-single': {
     ...WALL_AHEAD,
     rest: ['footR'],
     set: { hipR: 20, kneeR: 40, kneeL: 85, footLooseL: 1 },
     work: ['shinR', 'footR'],
-    poses: [{}, { ankleR: -26, hold: 3 }],
+    poses: [{}, { ankleR: -26, press: { heelR: 'up' }, hold: 3 }],
   },
   'calf-stretch-seated': {
     ...LEG_OUT,

@@ -60,7 +60,7 @@ export const FOOT_DEMOS: Record<string, Demo> = {
     keep: ['hand', 'footR'],
     work: ['footR'],
     poses: [
-      { hipL: 12, kneeL: 11, hipR: -10, kneeR: 17, footR: 'floor' },
+      { hipL: 18, kneeL: 24, hipR: -2, kneeR: 28, footR: 'floor' },
       { hipL: 22, kneeL: 33, hipR: 15, kneeR: 62, ankleR: -65, hold: 3 },
     ],
   },
@@ -68,6 +68,9 @@ export const FOOT_DEMOS: Record<string, Demo> = {
     ...ALL_FOURS,
     set: { ankle: 15, toes: 70, footLoose: 1 },
     work: ['foot'],
-    poses: [{ knee: 105 }, { hip: 120, knee: 148, shoulder: 125, hold: 3 }],
+    poses: [
+      { knee: 105 },
+      { hip: 120, knee: 148, shoulder: 125, press: { hipR: 'back' }, hold: 3 },
+    ],
   },
 };

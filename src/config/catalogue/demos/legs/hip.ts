@@ -73,6 +73,7 @@ export const HIP_DEMOS: Record<string, Demo> = {
   },
   'backward-leg-lift-tap': {
     ...WALL_AHEAD,
+    set: { footR: 'floor' },
     poses: [{}, { hipR: -14, kneeR: 10, ankleR: -30 }],
   },
   'backward-leg-lift-wall': {
@@ -176,7 +177,15 @@ export const HIP_DEMOS: Record<string, Demo> = {
     work: ['thighR', 'pelvis'],
     poses: [
       { hipL: 20, kneeL: 14, hipR: -5, kneeR: 12, footR: 'floor' },
-      { hipL: 21, kneeL: 26, hipR: -10, kneeR: 13, pelvisTilt: -14, hold: 3 },
+      {
+        hipL: 21,
+        kneeL: 26,
+        hipR: -10,
+        kneeR: 13,
+        pelvisTilt: -14,
+        press: { hipR: 'forward' },
+        hold: 3,
+      },
     ],
   },
   'hip-flexor-stretch-long': {

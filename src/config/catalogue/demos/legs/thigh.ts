@@ -59,7 +59,8 @@ export const THIGH_DEMOS: Record<string, Demo> = {
   'front-thigh-stretch-seated': {
     ...SEAT_EDGE,
     work: ['thighR'],
-    poses: [{}, { hipR: 69, kneeR: 134, ankleR: -45, lean: -12, hold: 3 }],
+    set: { footR: 'floor' },
+    poses: [{}, { footLooseR: 1, hipR: 69, kneeR: 134, ankleR: 0, lean: -12, hold: 3 }],
   },
   'front-thigh-stretch-lying': {
     ...ON_SIDE,
@@ -84,7 +85,7 @@ export const THIGH_DEMOS: Record<string, Demo> = {
     set: { handR: 'ankleR', shoulderR: -25, elbowR: 10, ankleR: -35, footLooseR: 1 },
     work: ['thighR'],
     poses: [
-      { handR: 'free', shoulderR: 0, ankleR: 0 },
+      { handR: 'free', shoulderR: 0, hipR: 6, kneeR: 50, ankleR: -10 },
       { hipR: -8, kneeR: 145, hold: 3 },
     ],
   },

@@ -60,12 +60,12 @@ export const BREATHING_DEMOS: Record<string, Demo> = {
   },
   'slow-out-breath-side': {
     ...ON_SIDE,
-    view: [0, 30],
+    view: [-30, 35],
     work: ['chest', 'waist'],
     set: { hip: 50, knee: 80, handR: 'belly' },
     poses: [
       { ribs: 1, belly: 1 },
-      { ribs: -0.6, belly: -0.5, jaw: 0.25, hold: 3 },
+      { ribs: -0.6, belly: -0.5, jaw: 0.25, press: { chin: 'right' }, hold: 3 },
     ],
   },
   'back-breathing-seated': {
@@ -73,11 +73,11 @@ export const BREATHING_DEMOS: Record<string, Demo> = {
     work: ['chest', 'waist'],
     set: { hipOut: 10, shoulder: 48, shoulderOut: 0, elbow: 88 },
     poses: [
-      { lean: 30, lowBack: 12, upperBack: 6 },
+      { lean: 36, lowBack: 4, upperBack: 4 },
       {
-        lean: 22,
-        lowBack: 20,
-        upperBack: 18,
+        lean: 32,
+        lowBack: 9,
+        upperBack: 10,
         ribs: 0.8,
         press: { lowBack: 'back' },
         ...FULL_BREATH,

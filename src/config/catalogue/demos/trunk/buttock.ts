@@ -55,7 +55,7 @@ export const BUTTOCK_DEMOS: Record<string, Demo> = {
     set: ARMS_CROSSED,
     poses: [
       { hip: 26, knee: 14 },
-      { pitch: -16, hip: -1, knee: 4, neck: 34 },
+      { pitch: -16, hip: -1, knee: 4, neck: 34, press: { hipR: 'forward' }, hold: 1 },
     ],
   },
   'bridge-floor': {

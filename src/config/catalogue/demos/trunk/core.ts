@@ -33,7 +33,10 @@ export const CORE_DEMOS: Record<string, Demo> = {
     view: [15, 5],
     work: ['waist', 'thighR', 'shinR', 'footR', 'upperArmL', 'forearmL', 'handL'],
     set: { footR: 'floor' },
-    poses: [{}, { hipR: 68, kneeR: 14, ankleR: 10, handL: 'free', shoulderL: 135 }],
+    poses: [
+      {},
+      { hipR: 68, kneeR: 14, ankleR: 10, handL: 'free', shoulderL: 130, elbowL: 22 },
+    ],
   },
   'dead-bug-taps': {
     ...ON_BACK,
@@ -82,7 +85,7 @@ export const CORE_DEMOS: Record<string, Demo> = {
     ...ON_BACK_KNEES_BENT,
     work: ['waist'],
     set: { footR: 'free', hipR: -3, kneeR: 0, hand: 'hip' },
-    poses: [{}, { upperBack: 24, neck: 4 }],
+    poses: [{}, { upperBack: 30, neck: 4, press: { chest: 'up' }, hold: 1 }],
   },
   'belly-curl-reach': {
     ...ON_BACK_KNEES_BENT,
@@ -161,8 +164,8 @@ export const CORE_DEMOS: Record<string, Demo> = {
     rest: ['footL'],
     work: ['pelvis', 'thighR', 'shinR', 'footR', 'upperArmL', 'forearmL', 'handL'],
     keep: ['handR'],
-    set: { pitch: 6, shoulder: 50, elbow: 70 },
-    poses: [{}, { hipR: -20, ankleR: -35, shoulderL: 150, elbowL: 5 }],
+    set: { pitch: 6, shoulder: 50, elbow: 70, footR: 'floor' },
+    poses: [{}, { hipR: -20, ankleR: -35, shoulderL: 125, elbowL: 5 }],
   },
   'bird-dog-leg': {
     ...ALL_FOURS,
@@ -183,7 +186,15 @@ export const CORE_DEMOS: Record<string, Demo> = {
     ],
     poses: [
       {},
-      { handL: 'free', shoulderL: 170, hipR: -8, kneeR: 0, ankleR: -20, hold: 1 },
+      {
+        handL: 'free',
+        shoulderL: 158,
+        elbowL: 22,
+        hipR: -8,
+        kneeR: 0,
+        ankleR: -20,
+        hold: 1,
+      },
     ],
   },
 };

@@ -35,10 +35,10 @@ export const LOWER_BACK_DEMOS: Record<string, Demo> = {
   'knee-to-chest-seated': {
     ...SEATED,
     work: ['pelvis', 'thighR'],
-    set: { hand: 'thighBackR' },
+    set: { handR: 'kneeOuterR', handL: 'kneeInnerR' },
     poses: [
-      { lean: 10, hipR: 94 },
-      { hipR: 128, kneeR: 118, ...HELD },
+      { lean: 22, hipR: 94 },
+      { hipR: 124, kneeR: 118, ...HELD },
     ],
   },
   'knee-to-chest-single': {
@@ -60,8 +60,9 @@ export const LOWER_BACK_DEMOS: Record<string, Demo> = {
         hip: 130,
         knee: 130,
         pelvisTilt: -12,
-        hand: 'shin',
+        hand: 'kneeOuter',
         shoulder: 40,
+        elbow: 40,
         ...HELD,
       },
     ],
@@ -75,11 +76,18 @@ export const LOWER_BACK_DEMOS: Record<string, Demo> = {
   },
   'back-bend-elbows': {
     ...ON_FRONT,
-    keep: ['hand'],
     work: ['waist'],
+    keep: ['hand'],
     set: { hand: 'floor', forearm: -85 },
     poses: [
-      { shoulder: 100, shoulderOut: 60, elbow: 120 },
+      {
+        upperBack: -8,
+        lowBack: -10,
+        shoulder: 55,
+        shoulderOut: 8,
+        elbow: 110,
+        elbowOut: 80,
+      },
       {
         lean: -8,
         lowBack: -22,
@@ -87,6 +95,7 @@ export const LOWER_BACK_DEMOS: Record<string, Demo> = {
         shoulder: 58,
         shoulderOut: 5,
         elbow: 82,
+        elbowOut: 30,
         neck: 10,
       },
     ],
@@ -190,7 +199,7 @@ export const LOWER_BACK_DEMOS: Record<string, Demo> = {
     gap: 8,
     work: ['chest', 'waist'],
     poses: [
-      { lean: 22, lowBack: 8, upperBack: 28, neck: 10, shoulder: 50, shoulderOut: 12 },
+      { lean: 26, upperBack: 14, neck: 8, shoulder: 40, shoulderOut: 12 },
       { lean: 30, upperBack: -10, squeeze: 0.7, shoulder: -12, shoulderOut: 14 },
     ],
   },

@@ -120,7 +120,7 @@ export const UPPER_SPINE_DEMOS: Record<string, Demo> = {
   },
   'thread-the-needle-wall': {
     ...FACING_WALL,
-    view: [-45, 12],
+    view: [-70, 25],
     keep: ['handR'],
     work: ['chest', 'upperArmL', 'forearmL', 'handL'],
     set: { hipOut: 5, shoulder: 85, lean: 8 },
@@ -132,7 +132,8 @@ export const UPPER_SPINE_DEMOS: Record<string, Demo> = {
         handL: 'free',
         shoulderL: 60,
         shoulderAcrossL: 55,
-        elbowL: 15,
+        elbowL: 35,
+        forearmL: -40,
         neckTurn: 25,
       },
     ],
@@ -149,7 +150,8 @@ export const UPPER_SPINE_DEMOS: Record<string, Demo> = {
         handR: 'free',
         shoulderR: 68,
         shoulderAcrossR: 20,
-        elbowR: 10,
+        elbowR: 25,
+        forearmR: -60,
         neckTurn: -20,
         elbowOutL: 50,
       },
@@ -269,11 +271,11 @@ export const UPPER_SPINE_DEMOS: Record<string, Demo> = {
   'long-back-stretch-seated': {
     ...SEATED,
     wall: 'front',
-    work: ['chest', 'waist'],
+    work: ['chest', 'waist', 'hand'],
     set: { hand: 'wall' },
     poses: [
-      { lean: 8, shoulder: 85, elbow: 10 },
-      { lean: 26, shoulder: 160, elbow: 5, ...HELD },
+      { lean: 14, shoulder: 85, elbow: 40 },
+      { lean: 26, shoulder: 156, elbow: 5, ...HELD },
     ],
   },
   'long-back-stretch-wall': {

@@ -3,7 +3,11 @@ import type { Demo } from '@/types/demo';
 import { FACE, PROFILE } from './starts';
 
 export const JAW_DEMOS: Record<string, Demo> = {
-  'jaw-open-tongue-up': { ...FACE, view: [60, 0], poses: [{}, { jaw: 0.55 }] },
+  'jaw-open-tongue-up': {
+    ...FACE,
+    view: [60, 0],
+    poses: [{}, { jaw: 0.55, press: { chin: 'down' }, hold: 0.8 }],
+  },
   'jaw-open-guided': {
     ...FACE,
     work: ['head'],
@@ -44,6 +48,8 @@ export const JAW_DEMOS: Record<string, Demo> = {
       },
       {
         jawSide: -1,
+        press: { chin: 'left' },
+        hold: 0.8,
         shoulderR: 23,
         shoulderOutR: 11,
         shoulderTurnR: -36,

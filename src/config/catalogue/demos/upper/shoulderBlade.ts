@@ -27,7 +27,7 @@ export const SHOULDER_BLADE_DEMOS: Record<string, Demo> = {
     view: 'side',
     loop: 'circle',
     work: ['upperArmR'],
-    zoom: 'upper',
+    zoom: 'trunk',
     poses: [
       { squeeze: -1, shrug: 0.2 },
       { squeeze: -0.7, shrug: 0.8 },
@@ -167,8 +167,8 @@ export const SHOULDER_BLADE_DEMOS: Record<string, Demo> = {
   'wall-push-up-shallow': {
     ...FACING_WALL,
     keep: ['hand'],
-    set: { shoulder: 55, elbow: 45 },
-    poses: [{ pitch: 3 }, { pitch: 7 }],
+    set: { shoulder: 68, elbow: 20 },
+    poses: [{ pitch: 2 }, { pitch: 8 }],
   },
   'wall-push-up-full': {
     ...FACING_WALL,
@@ -189,7 +189,7 @@ export const SHOULDER_BLADE_DEMOS: Record<string, Demo> = {
     work: ['handR'],
     poses: [
       { shoulderR: 30, elbowR: 95 },
-      { shoulderR: 135, elbowR: 20 },
+      { shoulderR: 115, elbowR: 20 },
     ],
   },
   'wall-slide-forearms': {

@@ -60,7 +60,7 @@ export const LOWER_BACK_MOVEMENTS: Movement[] = [
         eachSide: true,
         tags: ['deep-hip-bend', 'pelvic-strain'],
         steps: [
-          'Sit back in a chair and link your hands under one thigh.',
+          'Sit back in a chair and hold one thigh with both hands, close to the knee.',
           'Lift that knee gently towards your chest.',
           'Hold with your shoulders loose, then lower your foot.',
         ],
