@@ -1,10 +1,58 @@
-import { Screen } from '@/components/common';
+import { useNavigation } from '@react-navigation/native';
+
+import { Card, EmptyState, Group, Row, Screen } from '@/components/common';
+import { PainOverTime } from '@/components/progress/PainOverTime';
 import { PreventionGate } from '@/components/progress/PreventionGate';
+import { WeeklySessions } from '@/components/progress/WeeklySessions';
+import { useAppSelector } from '@/hooks/store';
+import { useToday } from '@/hooks/useToday';
+import { selectLatestEntry } from '@/store/slices/pain';
+import { selectActiveProgramme } from '@/store/slices/programme';
 
 export function ProgressScreen() {
+  const navigation = useNavigation();
+  const { date } = useToday();
+  const hasBegun = useAppSelector((state) =>
+    Boolean(selectLatestEntry(state) ?? selectActiveProgramme(state))
+  );
+
+  if (!hasBegun) {
+    return (
+      <Screen title="Progress">
+        <Card>
+          <EmptyState
+            icon="chart-line"
+            title="Nothing to show yet"
+            message="Map your pain and do a session. You will see here how your pain changes."
+            action={{
+              label: 'Map your pain',
+              onPress: () => navigation.navigate('PainMap'),
+            }}
+          />
+        </Card>
+      </Screen>
+    );
+  }
   return (
     <Screen title="Progress">
-      <PreventionGate />
+      <PreventionGate>
+        <PainOverTime today={date} />
+        <WeeklySessions today={date} />
+      </PreventionGate>
+      <Group>
+        <Row
+          icon="history"
+          label="Pain history"
+          value="Every map that you have made"
+          onPress={() => navigation.navigate('History')}
+        />
+        <Row
+          icon="file-document-outline"
+          label="Report"
+          value="A PDF for your doctor or therapist"
+          onPress={() => navigation.navigate('Report')}
+        />
+      </Group>
     </Screen>
   );
 }

@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 /** In points. */
 export const A4 = { width: 595, height: 842, margin: 40 } as const;
 
@@ -25,14 +23,3 @@ export interface Fact {
   label: string;
   value: string;
 }
-
-/** The mean of the scores of one kind in one stretch of time. */
-export const trendPointSchema = z.object({
-  kind: z.enum(['map', 'session']),
-  /** Milliseconds since 1970. */
-  time: z.number(),
-  score: z.number(),
-  count: z.number(),
-});
-
-export type TrendPoint = z.infer<typeof trendPointSchema>;

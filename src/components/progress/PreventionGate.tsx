@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 
 import { Button, Card, Notice, Text } from '@/components/common';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
@@ -45,28 +46,27 @@ function Invitation() {
   );
 }
 
-function Gate() {
+/**
+ * What prevention still needs, or the card that moves there. Nothing once it is reached.
+ * The card goes above any `children`, and what is still needed goes below them.
+ */
+export function PreventionGate({ children }: { children?: ReactNode }) {
   const navigation = useNavigation();
+  const inRelief = useAppSelector(selectPhase) === 'relief';
   const blocked = useAppSelector(selectBlocked);
   const { data, error, reload } = useFocusedLoad(fetchReadiness);
-  if (!data) {
-    return (
-      <Notice tint="danger" action={{ label: 'Try again', onPress: reload }}>
-        {error}
-      </Notice>
-    );
-  }
-  if (blocked) {
-    return (
+  const readiness = inRelief && !blocked ? data : undefined;
+  return (
+    <>
+      {readiness?.ready && <Invitation />}
+      {children}
+      {readiness && !readiness.ready && <StillNeeded readiness={readiness} />}
       <Notice action={{ label: 'See why', onPress: () => navigation.navigate('Doctor') }}>
-        Prevention has to wait while your exercises are paused.
+        {inRelief && blocked && 'Prevention has to wait while your exercises are paused.'}
       </Notice>
-    );
-  }
-  return data.ready ? <Invitation /> : <StillNeeded readiness={data} />;
-}
-
-/** What prevention still needs, or the card that moves there. Nothing once it is reached. */
-export function PreventionGate() {
-  return useAppSelector(selectPhase) === 'relief' ? <Gate /> : null;
+      <Notice tint="danger" action={{ label: 'Try again', onPress: reload }}>
+        {inRelief && error}
+      </Notice>
+    </>
+  );
 }

@@ -4,6 +4,7 @@ import { Card, Fill, Icon, Inline, ProgressBar, Stack, Text } from '@/components
 import { useAppSelector } from '@/hooks/store';
 import { useLayoutRoom } from '@/hooks/useLayoutRoom';
 import { CRITERIA, type Readiness } from '@/services/prevention/criteria';
+import { toTenths } from '@/services/progress/summary';
 import { selectUser } from '@/store/slices/account';
 import { useColours } from '@/theme';
 import { countOf } from '@/utils/text';
@@ -41,9 +42,7 @@ function painStatus({ scoresToGo, average, painIsLow }: Readiness) {
   if (scoresToGo > 0 || average === undefined) {
     return `Rate your pain after ${countOf(scoresToGo, 'more session')}.`;
   }
-  const now = `Your last ${CRITERIA.scores} scores average ${Number(
-    average.toFixed(1)
-  )}.`;
+  const now = `Your last ${CRITERIA.scores} scores average ${toTenths(average)}.`;
   return painIsLow ? `Done. ${now}` : now;
 }
 

@@ -2,8 +2,15 @@ import { PAIN_TABLES } from './tables/pain';
 import { PREVENTION_TABLES } from './tables/prevention';
 import { PROGRAMME_TABLES } from './tables/programme';
 import { USER_TABLES } from './tables/user';
+import { TREND_INDEXES } from './trend';
 import type { Migrations } from './types';
 
 export const ACCOUNT_MIGRATIONS: Migrations = [
-  [...USER_TABLES, ...PAIN_TABLES, ...PROGRAMME_TABLES, ...PREVENTION_TABLES],
+  [
+    ...USER_TABLES,
+    ...PAIN_TABLES,
+    ...PROGRAMME_TABLES,
+    ...PREVENTION_TABLES,
+    ...TREND_INDEXES,
+  ],
 ];

@@ -4,7 +4,7 @@ import type { Clearance } from '@/types/healthRecord';
 import type { DetectedLink } from '@/types/link';
 import type { PainEntry } from '@/types/pain';
 import type { Programme, SessionFeedback } from '@/types/programme';
-import type { TrendPoint } from '@/types/report';
+import type { TrendPoint } from '@/types/trend';
 
 export interface ReportInput {
   now: Date;

@@ -1,0 +1,69 @@
+import { useCallback, useState } from 'react';
+
+import { Card, Inline, Loading, Notice, Pill, Stack, Text } from '@/components/common';
+import { inWords, summarise } from '@/services/progress/summary';
+import type { PainTrend } from '@/services/progress/trend';
+import { fetchPainTrend } from '@/store/slices/progress';
+
+import { PainChart } from './PainChart';
+import { TrendStrip } from './TrendStrip';
+import { useFocusedLoad } from './useFocusedLoad';
+
+const RANGES = [
+  { label: '7 days', days: 7 },
+  { label: '30 days', days: 30 },
+  { label: 'All', days: undefined },
+];
+
+function Scores(trend: PainTrend) {
+  const summaries = summarise(trend.points);
+  const [main] = summaries;
+  if (!main) {
+    return (
+      <Text tone="secondary">
+        No pain scores in this time. Finish a session or map your pain to add one.
+      </Text>
+    );
+  }
+  return (
+    <>
+      <TrendStrip {...main} />
+      <Text aria-live="polite">
+        {summaries.map(inWords).join(' ')}
+        {!main.course && ' There is not enough here to show a trend.'}
+      </Text>
+      <PainChart {...trend} />
+    </>
+  );
+}
+
+export function PainOverTime({ today }: { today: string }) {
+  const [days, setDays] = useState<number | undefined>(30);
+  const { data, error, reload } = useFocusedLoad(
+    useCallback(() => fetchPainTrend(today, days), [today, days])
+  );
+  return (
+    <Card>
+      <Stack>
+        <Text variant="section" heading={2}>
+          Pain over time
+        </Text>
+        <Inline wrap gap="xs" role="radiogroup" aria-label="Time shown">
+          {RANGES.map((range) => (
+            <Pill
+              key={range.label}
+              role="radio"
+              label={range.label}
+              selected={range.days === days}
+              onPress={() => setDays(range.days)}
+            />
+          ))}
+        </Inline>
+        <Notice tint="danger" action={{ label: 'Try again', onPress: reload }}>
+          {error}
+        </Notice>
+        {data ? <Scores {...data} /> : !error && <Loading label="Reading your scores" />}
+      </Stack>
+    </Card>
+  );
+}
