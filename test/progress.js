@@ -6,7 +6,14 @@ const {
   putSession,
 } = require('../src/platform/database/tables/programme.ts');
 const { withDescriptor } = require('../src/services/pain/descriptors.ts');
-const { aPain } = require('./pain');
+
+const ACHE = {
+  side: 'left',
+  painType: 'dull',
+  depth: 'deep',
+  durationWeeks: 3,
+  triggers: [],
+};
 
 const daysAgo = (days) => moment().subtract(days, 'days');
 
@@ -43,9 +50,11 @@ const mapRow = (time, ...intensities) =>
     userId: 'me',
     createdAt: moment(time).toISOString(),
     entries: intensities.map((intensity, index) =>
-      withDescriptor(
-        aPain({ regionCode: ['lower-back', 'hip', 'neck'][index], intensity })
-      )
+      withDescriptor({
+        ...ACHE,
+        regionCode: ['lower-back', 'hip', 'neck'][index],
+        intensity,
+      })
     ),
   });
 
