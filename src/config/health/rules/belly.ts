@@ -1,5 +1,5 @@
 import { BACK, FLANK_ZONE, HEAD, zone } from '../zones';
-import { all, anotherPain, any, at, onSide, scoreFrom } from './conditions';
+import { all, anotherPain, any, at, onSide, scoreFrom, weeks } from './conditions';
 import { GENERAL_PRACTICE, emergency, thisWeek, today } from './levels';
 import { ACTIVE, FRESH, INJURED, ONE_SIDE, aged } from './patterns';
 
@@ -45,6 +45,8 @@ export const BELLY_RULES = [
   emergency('severe-belly-pain', {
     when: any(
       all(at('abdomen'), ACTIVE, scoreFrom(9)),
+      all(at('abdomen'), ACTIVE, scoreFrom(7), any('fever', 'sweaty-or-sick')),
+      all(at('groin'), ONE_SIDE, weeks(0, 0), scoreFrom(7), 'sweaty-or-sick'),
       all(
         at('abdomen', 'groin'),
         'lump',

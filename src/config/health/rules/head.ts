@@ -1,13 +1,14 @@
 import type { Side } from '@/types/region';
 
 import { LINKS } from '../links';
-import { ARM, HEAD, HEAD_AND_NECK, LEG, NECK } from '../zones';
+import { ARM, HEAD, HEAD_AND_NECK, LEG, NECK, SPINE_OR_BUTTOCK } from '../zones';
 import {
   all,
   anotherPain,
   any,
   at,
   feels,
+  not,
   onSide,
   scoreFrom,
   weeks,
@@ -18,8 +19,10 @@ import {
   ACTIVE,
   FRESH,
   HEAD_INJURY,
+  HEART_RISK,
   INJURED,
   NEW,
+  ONE_SIDE,
   UNDER_3_MONTHS,
   aged,
 } from './patterns';
@@ -35,6 +38,16 @@ const numbDown = (side: Side) => {
   const newlyNumb = all(feels('tingling'), onSide(side), weeks(0, 0));
   return all(at(ARM), newlyNumb, anotherPain(at('jaw', 'forehead', LEG), newlyNumb));
 };
+// People seldom call one weak limb "a weak side". With no spinal pain, a nerve root is unlikely.
+const LIMB_GONE_WEAK = all(
+  at(ARM, LEG),
+  ONE_SIDE,
+  weeks(0, 0),
+  'limb-weakness',
+  any(feels('tingling'), 'numbness'),
+  HEART_RISK,
+  not(any(at('buttock'), anotherPain(at(SPINE_OR_BUTTOCK))))
+);
 const TEMPLE_ARTERY = all(
   aged(50),
   any(
@@ -50,7 +63,8 @@ export const HEAD_RULES = [
       'stroke-signs',
       all('numbness', 'numbness-sudden'),
       numbDown('left'),
-      numbDown('right')
+      numbDown('right'),
+      LIMB_GONE_WEAK
     ),
     why: 'A stroke needs ruling out at once, even if the signs have passed.',
     steps: [NOTE_TIME],

@@ -51,6 +51,15 @@ const SPREADS = painTest(
   () => 'it travels beyond your chest'
 );
 const NEW_CHEST_PAIN = all(at('chest'), ACTIVE);
+const AROUND_LUNGS = zone(
+  'ribs, shoulder blade, or upper or middle back',
+  'ribs',
+  'shoulder-blade',
+  'upper-back',
+  'mid-back'
+);
+const NEW_PAIN_ON_BREATHING = all(at(AROUND_LUNGS), FRESH, worseWith('deep-breath'));
+const CLOT_PRONE_WEEKS = any('recent-surgery', 'pregnant', 'recent-birth');
 
 export const HEART_RULES = [
   emergency('chest-pressure', {
@@ -64,7 +73,8 @@ export const HEART_RULES = [
     when: all(
       'sweaty-or-sick',
       any(
-        at('chest', REFERRED),
+        at('chest'),
+        all(at(REFERRED), any(ACTIVE, aged(40), HEART_RISK)),
         all(at('neck'), ACTIVE, any(aged(40), HEART_RISK)),
         all(at('abdomen', 'mid-back'), ACTIVE, HEART_RISK),
         all(at('ribs'), onSide('left', 'both'), ACTIVE, HEART_RISK),
@@ -103,16 +113,22 @@ export const HEART_RULES = [
     ...HEART,
   }),
   emergency('lung-clot-signs', {
-    when: all(
-      NEW_CHEST_PAIN,
-      any(anotherPain(CLOT_SIGNS), all(CLOT_RISK, worseWith('deep-breath')))
+    when: any(
+      all(
+        NEW_CHEST_PAIN,
+        any(anotherPain(CLOT_SIGNS), all(CLOT_RISK, worseWith('deep-breath')))
+      ),
+      all(NEW_PAIN_ON_BREATHING, CLOT_PRONE_WEEKS)
     ),
     why: 'A blood clot in the lung needs ruling out at once.',
     steps: ['Sit upright and stay still while you wait.'],
     ...CLOT,
   }),
   emergency('leg-clot-with-rib-pain', {
-    when: all(CLOT_SIGNS, anotherPain(at('ribs', 'upper-back'), FRESH)),
+    when: all(
+      CLOT_SIGNS,
+      anotherPain(any(all(at('ribs', 'upper-back'), FRESH), NEW_PAIN_ON_BREATHING))
+    ),
     why: 'A clot that has moved from the leg to the lung needs ruling out at once.',
     steps: ['Sit upright and stay still while you wait.'],
     ...CLOT,
@@ -138,7 +154,7 @@ export const HEART_RULES = [
   today('new-chest-pain-at-risk', {
     when: any(
       all(NEW_CHEST_PAIN, any(HEART_RISK, CLOT_RISK, 'fever', all(DEEP, aged(45)))),
-      all(at('ribs'), FRESH, CLOT_RISK, worseWith('deep-breath'))
+      all(NEW_PAIN_ON_BREATHING, CLOT_RISK)
     ),
     why: 'Your heart and lungs should be checked before this is put down to a muscle.',
     steps: [
@@ -154,12 +170,7 @@ export const HEART_RULES = [
     ...CLOT,
   }),
   today('new-calf-pain-at-risk', {
-    when: all(
-      at('calf', 'knee-back'),
-      ONE_SIDE,
-      ACTIVE,
-      any('recent-surgery', 'pregnant', 'recent-birth')
-    ),
+    when: all(at('calf', 'knee-back'), ONE_SIDE, ACTIVE, CLOT_PRONE_WEEKS),
     why: 'Clots are more likely at this time, and they do not always cause swelling.',
     steps: ['Do not massage, stretch or exercise the leg.', CLOT_WARNING],
     ...CLOT,

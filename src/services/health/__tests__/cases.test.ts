@@ -4,11 +4,19 @@ import { assessCase } from '../../../../scripts/assessCases';
 import emergency from './cases/emergency.json';
 import more from './cases/more.json';
 import ordinary from './cases/ordinary.json';
+import presentations from './cases/presentations.json';
 import thisWeek from './cases/this-week.json';
 import today from './cases/today.json';
 
-// Model-labelled from the guidelines, before the rules were run on them.
-const CASES = [...emergency, ...today, ...thisWeek, ...ordinary, ...more];
+// Model-labelled. A `firstLabel` was changed after the rules were run on its case.
+const CASES = [
+  ...emergency,
+  ...today,
+  ...thisWeek,
+  ...ordinary,
+  ...more,
+  ...presentations,
+];
 
 test.each(CASES)('$name is $expected', (given) => {
   expect(assessCase(given)).toMatchObject({
