@@ -51,7 +51,7 @@ export const NOTE_TERMS: (SearchNote & { terms: string })[] = [
     terms:
       'kidney, bladder, urine, liver, gallbladder, gall bladder, gallstone, appendix, appendicitis, bowel, lung, heartburn, indigestion, ulcer, hernia, anus, rectum, piles, haemorrhoids, hemorrhoids',
     title: 'This is one for a doctor',
-    body: 'These exercises are for muscles and joints, and will not help pain from inside the body. See a doctor, and do so today if the pain is strong or you have a fever.',
+    body: 'These exercises are for muscles and joints, and will not help pain from inside the body. See a doctor, and do so today if the pain is strong or you have a fever. If you only mean the place, search for "flank" or "belly".',
   },
   {
     terms: 'rash, shingles, blister, eczema, wound, toenail, fingernail',

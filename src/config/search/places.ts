@@ -71,7 +71,8 @@ export const PLACE_TERMS: PlaceTerms[] = [
 
   at(['chest'], 'chest, pecs, pectoral, costochondritis, chest wall, thorax'),
   at(['chest'], 'breastbone, breast bone, sternum', 'centre'),
-  at(['ribs'], 'ribs, ribcage, rib cage, flank, intercostal, side stitch, stitch, obliques, waist, loin, lower ribs, back ribs, under breast'),
+  at(['ribs'], 'ribs, ribcage, rib cage, flank, intercostal, side stitch, stitch, obliques, loin, lower ribs, back ribs, under breast'),
+  at(['ribs', 'lower-back', 'mid-back'], 'waist'),
   at(['abdomen'], 'belly, tummy, stomach, abdomen, abdominal, abs, gut, stomachache, bellyache, tummyache, midriff, lower belly, upper belly'),
   at(['abdomen'], 'navel, belly button, solar plexus', 'centre'),
   at(['chest', 'ribs', 'abdomen'], 'torso, trunk'),

@@ -33,6 +33,7 @@ export const SYNONYMS: Record<string, string> = {
   tooth: 'teeth',
   knee: 'nee kne',
   neck: 'nek',
+  blade: 'blaid blad',
   wrist: 'rist',
   thumb: 'thum',
   heel: 'heal',
@@ -84,6 +85,8 @@ export const IDIOMS: [RegExp, string][] = [
   [/\bback (pain|ache|hurts|is)\b/g, 'backache'],
   [/\bbottom of\b/g, 'lower'],
   [/\bit band\b/g, 'itband'],
+  [/\bknee cap/g, 'kneecap'],
+  [/\b(?:lift|rais)\w* (?:my |the )?(left |right )?arm(s?)\b/g, '$1shoulder$2'],
   [/\ball over( my body)?$/g, 'allover'],
   [/\b(cant|cannot) breathe?\b/g, 'breathless'],
 ];

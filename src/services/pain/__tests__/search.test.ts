@@ -38,12 +38,17 @@ describe('searching for a place', () => {
     ['my left side', 'ribs left'],
     ['my side', 'ribs'],
     ['it hurts when I chew', 'jaw'],
+    ['behind the knee cap', 'knee-front'],
+    ['trapped nerve in neck', 'neck'],
+    ['cramp in my legs at night', 'calf both'],
+    ["can't lift my left arm", 'shoulder left'],
   ])('reads "%s"', (query, best) => {
     expect(found(query)[0]).toBe(best);
   });
 
   it.each([
     ['sholder', 'shoulder'],
+    ['sholder blaid', 'shoulder-blade'],
     ['lwoer back', 'lower-back'],
     ['lowerback', 'lower-back'],
     ['rigth ankel', 'ankle right'],

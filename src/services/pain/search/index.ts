@@ -99,6 +99,12 @@ export function searchPlaces(query: string): {
     ({ regionCode, side }) =>
       side || !all.some((other) => other.regionCode === regionCode && other.side)
   );
+  // "A trapped nerve in my neck": a place that several of the words point to is the likeliest.
+  const support = ({ regionCode }: PlaceMatch) =>
+    mentions
+      .map(({ term }) => term.place?.regions.indexOf(regionCode) ?? -1)
+      .reduce((sum, rank) => (rank < 0 ? sum : sum + 1 / (rank + 1)), 0);
+  fullest.sort((a, b) => support(b) - support(a));
   const note = NOTE_TERMS.find((row) => mentions.some(({ term }) => term.note === row));
   return {
     matches: fullest.slice(0, MAX_MATCHES),
