@@ -43,7 +43,7 @@ export const rulesPage = () =>
         String(RULES.filter(({ urgency }) => urgency === level).length),
       ])
     ),
-    'Rules that ask for the same visit share one card, at the highest level among them. Rules marked † are hidden beside anything urgent. Beside an emergency, every rule that can wait is hidden.',
+    'Rules that ask for the same visit share one card, at the highest level among them. Rules marked † are hidden beside anything urgent. So is a routine visit to a doctor or dentist about a pain that the urgent visit covers. Beside an emergency, every rule that can wait is hidden.',
     '## How to read a condition',
     'A rule is tried on each pain in turn, or once when no pain is marked. Places in square brackets, types, scores, durations and signs all describe that one pain. Signs about the person, such as `breathless`, count for every pain. A bare id means a yes. A rule with no ICD-10 code or link takes those of the region that hurts.',
     table(

@@ -13,13 +13,17 @@ export interface SignGroup {
   key: string;
   lead: string;
   signs: SignNode[];
+  /** Given a line of their own first, when the list has room. */
+  apart?: SignId[];
+  /** The label when there are too many signs to name. */
+  summary?: string;
 }
 
 const plain = (...signs: SignId[]) => signs.map((sign) => ({ sign }));
 const mayBeOld = (sign: SignId): SignNode => ({ sign, followUps: plain('new-or-worse') });
 
-// Six groups each, so no list can outgrow six items. Earlier groups are spelt out first
-// when a list has room.
+// Six groups each, so no list can outgrow six items. When a list has room, `apart` signs get
+// their own line, then earlier groups are spelt out.
 
 export const PAIN_GROUPS: SignGroup[] = [
   {
@@ -73,6 +77,8 @@ export const PERSON_GROUPS: SignGroup[] = [
   {
     key: 'nerves',
     lead: '',
+    apart: ['saddle-numbness', 'stroke-signs'],
+    summary: 'New weakness or numbness, or new trouble with my legs or speech',
     signs: plain(
       'limb-weakness',
       'unsteady',

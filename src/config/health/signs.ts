@@ -78,15 +78,15 @@ const sign = (
 export const SIGNS: Record<SignId, Sign> = {
   'after-injury': sign('It followed a fall, blow, twist or other injury', 'an injury', 'Onset after injury', 'it followed an injury', anywhere),
   deformed: sign('It looks bent or out of place', 'looks out of place', 'Deformity', 'the area looks bent or out of place', anywhere),
-  'cannot-use': sign('I cannot move it, or put any weight on it', 'cannot be used at all', 'Unable to move or bear weight', 'you cannot move the area or put weight on it', anywhere),
+  'cannot-use': sign('I cannot move it, or put any weight on it', 'will not move', 'Unable to move or bear weight', 'you cannot move the area or put weight on it', anywhere),
   snap: sign('I heard or felt a snap, pop or crack', 'a snap', 'Snap or crack at injury', 'you heard or felt a snap', anywhere),
   'blackout-or-vomiting': sign('I blacked out, or have been sick since', 'a blackout', 'Loss of consciousness or vomiting after injury', 'you blacked out or have been sick since', anywhere),
   'hard-impact': sign('It was a fast crash, a dive or a fall from over a metre', 'a hard impact', 'Dangerous mechanism of injury', 'the injury was a fast crash or a fall from a height', within(HEAD_AND_NECK, BACK, TRUNK)),
   'bone-tender': sign('One spot on the bone is very sore to press', 'a sore bone', 'Focal bony tenderness', 'one spot on the bone is very sore to press', within(KNEE, FOOT, HAND)),
 
-  'sudden-severe': sign('In the last two weeks it struck out of the blue, and was agony within a minute', 'struck as sudden agony', 'Abrupt, severe onset', 'it struck suddenly and was severe at once', within(HEAD_AND_NECK, BACK, TRUNK, FLANK_ZONE, SHOULDER)),
+  'sudden-severe': sign('It struck out of the blue as sudden agony, in the last two weeks', 'came on as sudden agony', 'Abrupt, severe onset', 'it struck suddenly and was severe at once', within(HEAD_AND_NECK, BACK, TRUNK, FLANK_ZONE, SHOULDER)),
   'on-exertion': sign('Hurrying or climbing brings it on, even if I keep this part still', 'comes on when I hurry', 'Exertional pain', 'hurrying or climbing brings it on', within(HEART_ZONE, HEAD_AND_NECK)),
-  'waves-to-groin': sign('It comes in strong waves, from my side towards my groin', 'comes in waves to my groin', 'Colicky loin-to-groin pain', 'it comes in waves towards your groin', within(FLANK_ZONE)),
+  'waves-to-groin': sign('It comes in strong waves, from my side towards my groin', 'moves in waves to my groin', 'Colicky loin-to-groin pain', 'it comes in waves towards your groin', within(FLANK_ZONE)),
   'walking-cramp': sign('It starts after the same distance on each walk, and stops when I rest', 'starts at the same point in a walk', 'Claudication', 'it starts after the same distance on each walk', within(WALKING_MUSCLES)),
   'getting-worse': sign('It is clearly getting worse', 'is getting worse', 'Progressive pain', 'it is getting worse', anywhere),
 
@@ -98,28 +98,28 @@ export const SIGNS: Record<SignId, Sign> = {
   wound: sign('There is a wound or sore that leaks or will not heal', 'an open sore', 'Leaking or non-healing wound', 'there is a wound that leaks or will not heal', (pain, answers) => answers['recent-surgery'] === true || (answers.diabetes === true && within(FOOT)(pain, answers))),
 
   'locks-or-gives-way': sign('It locks or gives way', 'locks or gives way', 'Locking or giving way', 'the joint locks or gives way', within(LIMB)),
-  'morning-stiffness': sign('It is stiff for over 30 minutes each morning', 'is stiff for over 30 minutes each morning', 'Morning stiffness over 30 minutes', 'the area is stiff for over 30 minutes each morning', within(LIMB, SPINE_OR_BUTTOCK)),
-  'jaw-locked': sign('My jaw is stuck open or shut', 'has left my jaw stuck', 'Locked jaw', 'your jaw is stuck open or shut', within(HEAD_AND_NECK)),
+  'morning-stiffness': sign('It is stiff for over 30 minutes each morning', 'is stiff for a long time each morning', 'Morning stiffness over 30 minutes', 'the area is stiff for over 30 minutes each morning', within(LIMB, SPINE_OR_BUTTOCK)),
+  'jaw-locked': sign('My jaw is stuck open or shut', 'locks my jaw', 'Locked jaw', 'your jaw is stuck open or shut', within(HEAD_AND_NECK)),
   'new-or-worse': sign('This is new, or clearly worse, in the last two weeks', 'new or worse', 'New or worse within two weeks', 'this is new or clearly worse in the last two weeks', (pain) => pain.durationWeeks > NEW_WEEKS),
 
-  'faint-or-confused': sign('I have fainted, feel about to, or am newly confused', 'fainting, confusion', 'Syncope, presyncope or new confusion', 'you feel faint or confused', anywhere),
-  breathless: sign('I am newly short of breath, or coughing blood', 'new breathlessness', 'New dyspnoea or haemoptysis', 'you are newly short of breath or coughing blood', anywhere),
-  'chest-pressure': sign('My chest feels tight, heavy or crushed', 'a tight or heavy chest', 'Chest pressure', 'your chest feels tight, heavy or crushed', within(HEART_ZONE, BACK, VEIN_ZONE)),
-  'sweaty-or-sick': sign('I am in a cold sweat, or feel or have been sick', 'a cold sweat or sickness', 'Sweating, nausea or vomiting', 'you are in a cold sweat or feel sick', within(HEART_ZONE, FLANK_ZONE, BACK, HEAD_AND_NECK)),
+  'faint-or-confused': sign('I feel faint or newly confused, or I have just fainted', 'fainting, new confusion', 'Syncope, presyncope or new confusion', 'you feel faint or confused', anywhere),
+  breathless: sign('I am newly short of breath, or coughing blood', 'new shortness of breath', 'New dyspnoea or haemoptysis', 'you are newly short of breath or coughing blood', anywhere),
+  'chest-pressure': sign('My chest feels tight, heavy or crushed', 'a tight, heavy chest', 'Chest pressure', 'your chest feels tight, heavy or crushed', within(HEART_ZONE, BACK, VEIN_ZONE)),
+  'sweaty-or-sick': sign('I am in a cold sweat, or feel like vomiting', 'a cold sweat or feeling sick', 'Sweating, nausea or vomiting', 'you are in a cold sweat or feel sick', within(HEART_ZONE, FLANK_ZONE, BACK, HEAD_AND_NECK)),
 
-  'stroke-signs': sign('Sudden face droop, slurred speech, trouble swallowing or weakness on one side', 'a drooping face or slurred speech', 'Facial droop, dysarthria, dysphagia or hemiparesis', 'you have a drooping face, slurred speech, trouble swallowing or a weak side', either(nerves, within(HEART_ZONE))),
+  'stroke-signs': sign('Suddenly my face droops, one side is weak, or it is hard to speak or swallow', 'slurred speech', 'Facial droop, dysarthria, dysphagia or hemiparesis', 'you have a drooping face, slurred speech, trouble swallowing or a weak side', either(nerves, within(HEART_ZONE))),
   'limb-weakness': sign('An arm, hand, leg or foot is newly weak, or getting weaker', 'new weakness', 'New or progressive limb weakness', 'a limb is newly weak or getting weaker', nerves),
   unsteady: sign('I am newly unsteady on my feet, or my hands have become clumsy', 'new unsteadiness', 'New gait disturbance or clumsiness', 'you are newly unsteady or clumsy', nerves),
-  'saddle-numbness': sign('New numbness between my legs or around my bottom, or during sex', 'numbness between my legs', 'Saddle anaesthesia or sexual dysfunction', 'you are numb between your legs or around your bottom', either(lowNerves, (pain) => pain.regionCode === 'groin')),
-  'both-legs': sign('New shooting pain, tingling or weakness down both legs', 'new trouble down both legs', 'New bilateral leg symptoms', 'you have new pain, tingling or weakness down both legs', lowNerves),
+  'saddle-numbness': sign('I am newly numb between my legs, around my bottom or during sex', 'numbness between my legs', 'Saddle anaesthesia or sexual dysfunction', 'you are numb between your legs or around your bottom', either(lowNerves, (pain) => pain.regionCode === 'groin')),
+  'both-legs': sign('New shooting pain, tingling or weakness down both legs', 'new pain or tingling down both legs', 'New bilateral leg symptoms', 'you have new pain, tingling or weakness down both legs', lowNerves),
 
   'vision-change': sign('My sight is newly blurred, double or partly gone', 'a change in my sight', 'New visual disturbance', 'your sight has changed', temples),
   'sight-loss': sign('I have lost some sight, or have a red, painful eye or a drooping eyelid', 'loss of sight', 'Visual loss, red eye or ptosis', 'you have lost some sight, or have a red eye or a drooping eyelid', temples),
-  'stiff-neck-or-light': sign('I feel ill, and cannot bend my neck forward or bear bright light', 'feeling ill with a rigid neck or dislike of light', 'Neck rigidity or photophobia', 'you feel ill and cannot bend your neck or bear bright light', within(HEAD_AND_NECK)),
+  'stiff-neck-or-light': sign('I feel ill, and cannot bend my neck forward or bear bright light', 'a rigid neck or light hurting my eyes', 'Neck rigidity or photophobia', 'you feel ill and cannot bend your neck or bear bright light', within(HEAD_AND_NECK)),
   'tender-scalp': sign('My temples or scalp are newly sore to touch', 'a sore scalp', 'Scalp tenderness', 'your temples or scalp are sore to touch', temples),
 
   'urine-pain-or-blood': sign('It hurts to pee, or there is blood in my pee', 'pain or blood when I pee', 'Dysuria or haematuria', 'you have pain or blood when you pee', within(FLANK_ZONE)),
-  'belly-pulse': sign('I can feel a strong pulse or throbbing lump in my belly', 'a pulse in my belly', 'Abdominal pulsation', 'you can feel a strong pulse in your belly', (pain, answers) => within(FLANK_ZONE)(pain, answers) && (answers.age ?? 0) >= 55),
+  'belly-pulse': sign('I can feel a strong pulse or throbbing lump in my belly', 'throbbing in my belly', 'Abdominal pulsation', 'you can feel a strong pulse in your belly', (pain, answers) => within(FLANK_ZONE)(pain, answers) && (answers.age ?? 0) >= 55),
 
   'bleeding-or-fluid': sign('I am bleeding, or leaking fluid, from my vagina', 'bleeding, leaking fluid', 'Vaginal bleeding or fluid loss in pregnancy', 'you are bleeding or leaking fluid', pregnant),
   'heavy-bleeding': sign('I am bleeding heavily, enough to soak a pad in an hour', 'heavy bleeding', 'Heavy vaginal bleeding', 'you are bleeding heavily', aroundBirth),

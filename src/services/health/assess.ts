@@ -1,4 +1,5 @@
 import { SHARED_VISIT_TITLES } from '@/config/health/urgency';
+import { placeKey } from '@/services/pain/places';
 import type { Assessment, Finding, HealthInput, Measure } from '@/types/health';
 import { unique } from '@/utils/collections';
 
@@ -34,7 +35,11 @@ function toMeasure(findings: [Finding, ...Finding[]]): Measure {
     title: (shared && SHARED_VISIT_TITLES[visit]) || lead.title,
     reason: reasonFrom(
       findings.flatMap(({ clues }) => clues),
-      unique(leading.map(({ why }) => why))
+      // Someone who must call now needs one reason, not a list of what it might be.
+      unique(leading.map(({ why }) => why)).slice(
+        0,
+        urgency === 'emergency' ? 1 : undefined
+      )
     ),
     steps: sharedSteps(leading),
     guideline: unique(leading.flatMap(({ guideline }) => guideline.split('; '))).join(
@@ -44,6 +49,18 @@ function toMeasure(findings: [Finding, ...Finding[]]): Measure {
     link: leading.find(({ link }) => link)?.link,
     findings,
   };
+}
+
+/** "Book a dentist" would only confuse someone who is to be seen today about that jaw. */
+function coveredByUrgentVisit({ visit, places }: Finding, findings: readonly Finding[]) {
+  const examined = findings
+    .filter((finding) => finding.visit === 'urgent-care')
+    .flatMap((finding) => finding.places.map(placeKey));
+  return (
+    (visit === 'doctor' || visit === 'dentist') &&
+    places.length > 0 &&
+    places.every((place) => examined.includes(placeKey(place)))
+  );
 }
 
 /**
@@ -57,6 +74,7 @@ export function toAssessment(findings: readonly Finding[]): Assessment {
     .filter((finding) =>
       urgency === 'emergency' ? blocks(finding.urgency) : !(blocked && finding.reassuring)
     )
+    .filter((finding) => !coveredByUrgentVisit(finding, findings))
     .sort((a, b) => compareUrgency(a.urgency, b.urgency));
 
   const cards = new Map<string, [Finding, ...Finding[]]>();

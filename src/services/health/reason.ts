@@ -5,11 +5,9 @@ import type { Clue } from '@/types/health';
 import type { Evidence } from '@/types/healthRule';
 import type { Pain } from '@/types/pain';
 import { unique } from '@/utils/collections';
-import { listOf, uncapitalise } from '@/utils/text';
+import { capitalise, listOf, uncapitalise } from '@/utils/text';
 
 import { isPersonSign } from './signLists';
-
-const CLAUSES_IN_SENTENCE = 3;
 
 const painPhrase = (pain: Pain) =>
   `${pain.painType === 'dull' ? 'a ' : ''}${uncapitalise(
@@ -27,34 +25,42 @@ export function clueOf(evidence: Evidence): Clue {
   return { ...(pain && { pain: painPhrase(pain) }), ...(said && { said }) };
 }
 
-/** "that a, that b and that c", in runs short enough to read. */
-function clauseRuns(clues: readonly Clue[]) {
-  const clauses = unique(clues.flatMap(({ said }) => said ?? []));
-  const runs = [];
-  while (clauses.length > 0) {
-    const run = listOf(
-      clauses.splice(0, CLAUSES_IN_SENTENCE).map((said) => `that ${said}`)
-    );
-    runs.push(run.replace(/(the area.*?)the area/, '$1it'));
-  }
-  return runs;
+const inPairs = <T>(items: T[]) =>
+  items.flatMap((_, index) => (index % 2 === 0 ? [items.slice(index, index + 2)] : []));
+
+const saidOf = (clues: readonly Clue[], pain?: string) =>
+  unique(clues.flatMap((clue) => (clue.pain === pain && clue.said) || []));
+
+/** "It followed an injury, and it scores 8 out of 10." The pain comes before how long it has lasted. */
+function aboutPain(clauses: string[]) {
+  const aboutYou = (said: string) => Number(said.startsWith('you '));
+  return inPairs([...clauses].sort((a, b) => aboutYou(a) - aboutYou(b))).map(
+    (pair) =>
+      `${capitalise(pair.join(', and ').replace(/(the area.*)the area/, '$1it'))}.`
+  );
 }
 
-/** What the person told us, pain by pain and then about themselves, followed by `whys`. */
+/**
+ * What the person told us, in short sentences: pain by pain, then about themselves, then `whys`.
+ * Pains of which the same was said are named together.
+ */
 export function reasonFrom(clues: readonly Clue[], whys: readonly string[]) {
-  const about = (pain?: string) => clauseRuns(clues.filter((clue) => clue.pain === pain));
-  const told = [
-    ...unique(clues.flatMap(({ pain }) => pain ?? [])).flatMap((pain) => {
-      const [first, ...rest] = about(pain);
-      return [
-        first ? `marked ${pain}, and said ${first}` : `marked ${pain}`,
-        ...rest.map((run) => `said ${run}`),
-      ];
-    }),
-    ...about(undefined).map((run) => `said ${run}`),
-  ];
+  const alike = new Map<string, string[]>();
+  for (const pain of unique(clues.flatMap((clue) => clue.pain ?? []))) {
+    const details = aboutPain(saidOf(clues, pain)).join(' ');
+    alike.set(details, [...(alike.get(details) ?? []), pain]);
+  }
+  const also = (index: number) => (index > 0 ? 'also ' : '');
   return [
-    ...told.map((part, index) => `You ${index % 2 === 1 ? 'also ' : ''}${part}.`),
+    ...[...alike].flatMap(([details, pains], index) => [
+      `You ${also(index)}marked ${listOf(pains)}.`,
+      details,
+    ]),
+    ...inPairs(saidOf(clues)).map(
+      (pair, index) => `You ${also(index % 2)}said that ${pair.join(', and that ')}.`
+    ),
     ...whys,
-  ].join(' ');
+  ]
+    .filter(Boolean)
+    .join(' ');
 }

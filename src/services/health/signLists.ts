@@ -16,6 +16,7 @@ import { capitalise, listOf } from '@/utils/text';
 export const placeOf = ({ regionCode, side }: Place): Place => ({ regionCode, side });
 
 const MAX_ITEMS = 6;
+const MAX_NAMED = 3;
 const PERSON_SIGNS = new Set<SignId>(PERSON_SIGN_IDS);
 
 export const isPersonSign = (sign: SignId) => PERSON_SIGNS.has(sign);
@@ -35,23 +36,38 @@ const itemsOf = (nodes: SignNode[], keep: Filter): (SignItem & { sign: SignId })
     followUps: itemsOf(followUps, keep),
   }));
 
-/** One item for each group, spelling groups out sign by sign while `limit` leaves room. */
+function groupItem(
+  { key, lead, summary }: SignGroup,
+  items: ReturnType<typeof itemsOf>
+): SignItem {
+  const shorts = items.map(({ sign }) => SIGNS[sign].short);
+  // A comma keeps the last part apart from an "or" inside the others.
+  const named = shorts.some((short) => short.includes(' or '))
+    ? listOf(shorts, ', or').replace(' ,', ',')
+    : listOf(shorts, 'or');
+  const label = (items.length > MAX_NAMED && summary) || capitalise(lead + named);
+  return { key, label, followUps: items };
+}
+
+/** One item for each group, giving signs a line of their own while `limit` leaves room. */
 function groupedItems(groups: SignGroup[], keep: Filter, limit: number): SignItem[] {
   const filled = groups
-    .map((group) => ({ ...group, items: itemsOf(group.signs, keep) }))
+    .map((group) => ({ group, items: itemsOf(group.signs, keep) }))
     .filter(({ items }) => items.length > 0);
   let room = Math.max(0, limit - filled.length);
-  return filled.flatMap(({ key, lead, items }): SignItem[] => {
-    if (items.length - 1 <= room) {
-      room -= items.length - 1;
-      return items;
+  const parted = filled.map(({ group, items }) => {
+    const apart = items
+      .filter(({ sign }) => group.apart?.includes(sign))
+      .slice(0, Math.min(room, items.length - 1));
+    room -= apart.length;
+    return { group, apart, rest: items.filter((item) => !apart.includes(item)) };
+  });
+  return parted.flatMap(({ group, apart, rest }) => {
+    if (rest.length - 1 > room) {
+      return [groupItem(group, rest), ...apart];
     }
-    const shorts = items.map(({ sign }) => SIGNS[sign].short);
-    // A comma keeps the last part apart from an "or" inside the others.
-    const label = shorts.some((short) => short.includes(' or '))
-      ? listOf(shorts, ', or').replace(' ,', ',')
-      : listOf(shorts, 'or');
-    return [{ key, label: capitalise(lead + label), followUps: items }];
+    room -= rest.length - 1;
+    return [...rest, ...apart];
   });
 }
 

@@ -10,7 +10,7 @@ const LIE_STILL = 'Lie still, and do not eat or drink.';
 const MIDWIFE =
   'Ring your midwife or maternity unit first, if you have one. They answer day and night.';
 const WARNING =
-  'Call the emergency number if you feel faint or confused, or the pain becomes severe.';
+  'Call the emergency number if you feel faint or confused, or the pain gets much worse.';
 
 const SHOULDER_TIP = zone('shoulder tip', 'shoulder', 'shoulder-top');
 const AROUND_BIRTH = any('pregnant', 'recent-birth');
@@ -27,7 +27,7 @@ export const BELLY_RULES = [
         )
       )
     ),
-    why: 'With pain this sudden, bleeding or a problem with a main artery needs ruling out at once.',
+    why: 'Pain this sudden and strong can come from inside the body, so it needs checking at once.',
     steps: [LIE_STILL, 'Say that the pain was sudden and severe.'],
     guideline: ANEURYSM,
   }),
@@ -38,7 +38,7 @@ export const BELLY_RULES = [
       scoreFrom(7),
       any(all(aged(55), 'belly-pulse'), all(aged(60), 'sweaty-or-sick'))
     ),
-    why: 'The main artery in your belly needs checking at once.',
+    why: 'At your age, pain like this can come from inside the belly, so it needs checking at once.',
     steps: [LIE_STILL],
     guideline: ANEURYSM,
   }),
@@ -54,7 +54,7 @@ export const BELLY_RULES = [
       ),
       all(at(FLANK_ZONE), 'waves-to-groin', 'fever')
     ),
-    why: 'A blockage or a serious infection needs ruling out at once.',
+    why: 'Pain like this can need hospital treatment, so it should be checked at once.',
     steps: [LIE_STILL],
     guideline: GENERAL_PRACTICE,
   }),
@@ -131,7 +131,7 @@ export const BELLY_RULES = [
   }),
   today('waves-to-groin', {
     when: all(at(FLANK_ZONE), 'waves-to-groin'),
-    why: 'Pain in waves needs checking for a kidney stone.',
+    why: 'When pain comes in waves, a doctor should check for a kidney stone.',
     steps: [
       'Be ready to give a pee sample.',
       'Call the emergency number if you get a fever, feel faint or cannot pee.',

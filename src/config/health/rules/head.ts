@@ -66,7 +66,7 @@ export const HEAD_RULES = [
       numbDown('right'),
       LIMB_GONE_WEAK
     ),
-    why: 'A stroke needs ruling out at once, even if the signs have passed.',
+    why: 'These can be signs of a stroke. Quick treatment helps most, so call even if they have passed.',
     steps: [NOTE_TIME],
     guideline: 'NHS advice on stroke',
     icdCode: 'R29.8',
@@ -76,7 +76,7 @@ export const HEAD_RULES = [
       all(at(HEAD_AND_NECK), 'sudden-severe'),
       all(at(HEAD), scoreFrom(9), weeks(0, 0))
     ),
-    why: 'With pain this sudden or strong, a bleed or a torn artery needs ruling out at once.',
+    why: 'Head or neck pain this sudden or strong needs checking in hospital at once.',
     steps: [NOTE_TIME, NOT_ALONE],
     ...HEADACHE,
   }),
@@ -89,7 +89,7 @@ export const HEAD_RULES = [
       all('fever', at(HEAD, NECK), 'rash'),
       all('fever', at(HEAD), anotherPain(at('neck'), feels('stiff'), FRESH))
     ),
-    why: 'An infection around the brain needs ruling out at once.',
+    why: 'Together, these can be signs of an infection that needs treating at once.',
     steps: ['Ask: “Could this be meningitis?” Do not wait for a rash.', NOT_ALONE],
     ...HEADACHE,
   }),
@@ -119,7 +119,7 @@ export const HEAD_RULES = [
         )
       )
     ),
-    why: 'Bleeding inside the head needs ruling out at once.',
+    why: 'In your case, a blow to the head needs checking in hospital at once, even if you feel well.',
     steps: [
       'Say when you hit your head, and name any blood thinner that you take.',
       NOT_ALONE,
@@ -155,20 +155,20 @@ export const HEAD_RULES = [
   }),
   emergency('neck-artery-signs', {
     when: all(at(NECK, 'head-back'), FRESH, 'vision-change'),
-    why: 'A torn artery in the neck needs ruling out at once.',
+    why: 'With a change in sight, the blood vessels in your neck need checking at once.',
     steps: ['Keep your neck still. Do not let anyone click or stretch it.'],
     guideline: GENERAL_PRACTICE,
   }),
   emergency('swollen-throat-with-fever', {
     when: all(at('neck-front', 'jaw'), 'swollen', 'fever'),
-    why: 'An infection here can narrow your airway, so it needs checking at once.',
+    why: 'Swelling here can make it hard to breathe, so it needs checking at once.',
     steps: ['Stay sitting upright.'],
     guideline: GENERAL_PRACTICE,
   }),
 
   today('temple-artery-signs', {
     when: TEMPLE_ARTERY,
-    why: 'An inflamed artery in the temple needs ruling out, because quick treatment protects your sight.',
+    why: 'A doctor should check the blood vessels in your temples. Quick treatment protects your sight.',
     steps: [
       'Ask: “Could this be giant cell arteritis?” A blood test helps to tell.',
       'Call the emergency number if your sight changes at all.',

@@ -82,7 +82,7 @@ export const HEART_RULES = [
         all(at(HEART_ZONE), 'on-exertion')
       )
     ),
-    why: 'Heart trouble can feel like this, even with no chest pain, so it needs ruling out at once.',
+    why: 'Heart trouble can feel like this, wherever it hurts, so it needs checking at once.',
     steps: [REST, 'Say where it hurts, and that you are sweating or feel sick.'],
     ...HEART,
   }),
@@ -120,7 +120,7 @@ export const HEART_RULES = [
       ),
       all(NEW_PAIN_ON_BREATHING, CLOT_PRONE_WEEKS)
     ),
-    why: 'A blood clot in the lung needs ruling out at once.',
+    why: 'Your lungs need checking for a blood clot at once.',
     steps: ['Sit upright and stay still while you wait.'],
     ...CLOT,
   }),
@@ -129,7 +129,7 @@ export const HEART_RULES = [
       CLOT_SIGNS,
       anotherPain(any(all(at('ribs', 'upper-back'), FRESH), NEW_PAIN_ON_BREATHING))
     ),
-    why: 'A clot that has moved from the leg to the lung needs ruling out at once.',
+    why: 'With these two pains together, your lungs need checking for a blood clot at once.',
     steps: ['Sit upright and stay still while you wait.'],
     ...CLOT,
   }),
@@ -165,13 +165,13 @@ export const HEART_RULES = [
   }),
   today('leg-clot-signs', {
     when: CLOT_SIGNS,
-    why: 'With one swollen or warm leg, a blood clot needs ruling out.',
+    why: 'One swollen or warm leg should be checked for a blood clot.',
     steps: ['Do not massage, stretch or exercise the leg.', CLOT_WARNING],
     ...CLOT,
   }),
   today('new-calf-pain-at-risk', {
     when: all(at('calf', 'knee-back'), ONE_SIDE, ACTIVE, CLOT_PRONE_WEEKS),
-    why: 'Clots are more likely at this time, and they do not always cause swelling.',
+    why: 'Blood clots are more likely at this time, so the leg should be checked even if it looks normal.',
     steps: ['Do not massage, stretch or exercise the leg.', CLOT_WARNING],
     ...CLOT,
   }),

@@ -18,7 +18,7 @@ const UNDER_A_YEAR = weeks(0, 51);
 export const JOINT_RULES = [
   emergency('hot-joint-with-fever', {
     when: all('fever', at(JOINT), any('hot-or-red', 'swollen', 'cannot-use')),
-    why: 'An infection in the joint needs ruling out at once, because it can do harm within hours.',
+    why: 'The joint needs checking for infection at once. Quick treatment protects it.',
     steps: ['Say that you have a painful joint and a fever. Keep weight off it.'],
     ...INFECTION,
   }),
@@ -30,7 +30,7 @@ export const JOINT_RULES = [
   }),
   emergency('spreading-infection-signs', {
     when: all('fever', 'hot-or-red', any(scoreFrom(8), 'weak-immunity')),
-    why: 'A deep or fast-spreading infection needs ruling out at once.',
+    why: 'This can be an infection that needs treating at once.',
     steps: ['Draw round the red area with a pen, and note the time.'],
     guideline: GENERAL_PRACTICE,
   }),
@@ -121,9 +121,9 @@ export const JOINT_RULES = [
       weeks(1),
       any(UNDER_A_YEAR, 'getting-worse')
     ),
-    why: 'This pattern should be checked for inflammation, which responds well to treatment.',
+    why: 'Stiffness like this can come from inflammation, which responds well to treatment.',
     steps: [
-      'Ask about blood tests for inflammation (ESR and CRP).',
+      'Ask about blood tests for inflammation.',
       'Get help the same day for a new headache, a sore scalp or any change in sight.',
     ],
     guideline: 'NHS advice on polymyalgia rheumatica',

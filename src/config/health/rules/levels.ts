@@ -27,7 +27,7 @@ const urgent =
 
 export const emergency = urgent(
   'emergency',
-  'Call your emergency number now. Do not drive yourself.'
+  'Ask for an ambulance. Do not drive yourself.'
 );
 export const today = urgent(
   'today',

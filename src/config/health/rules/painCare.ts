@@ -83,7 +83,7 @@ export const PAIN_CARE_RULES = [
     steps: [
       'Carry on with your usual day as far as you can, with short walks.',
       'Use a warm pack to ease stiffness.',
-      'Call the emergency number if you go numb between your legs, both legs weaken, or you cannot pee.',
+      'It is rare, but call the emergency number if you go numb between your legs, both legs weaken, or you cannot pee.',
     ],
     guideline: 'NICE NG59',
   }),
@@ -97,7 +97,7 @@ export const PAIN_CARE_RULES = [
     steps: [
       'Change position often, and take short walks.',
       'Ease off any movement that sends the pain further down.',
-      'Call the emergency number if it goes down both legs, you go numb between them, or you cannot pee.',
+      'It is rare, but call the emergency number if it goes down both legs, you go numb between them, or you cannot pee.',
     ],
     guideline: 'NICE NG59',
     link: LINKS.sciatica,
@@ -108,7 +108,7 @@ export const PAIN_CARE_RULES = [
     why: 'A sore neck usually loosens with warmth and easy movement.',
     steps: [
       'Turn and tilt your head slowly a few times each hour.',
-      'Sleep on one low, firm pillow, and do not wear a collar.',
+      'Sleep on one low, firm pillow, and do not wear a neck brace.',
       'Get help the same day if an arm gets weak or you become unsteady.',
     ],
     guideline: 'NHS advice on neck pain',
@@ -203,8 +203,8 @@ export const PAIN_CARE_RULES = [
       not(all(NERVE_LIKE, weeks(6))),
       not(all(RECENT, any('osteoporosis', 'steroids')))
     ),
-    title: 'Do not wait for a scan to start moving',
-    why: 'With no warning signs, a scan rarely changes the treatment. Most people with no pain show wear on scans too.',
+    title: 'You can start moving without a scan',
+    why: 'With no warning signs, a scan rarely changes the treatment. Wear shows on most scans, even in people with no pain.',
     steps: [
       'Judge your progress by what you can do, not by a picture.',
       'Ask again if the pain changes, or a new sign appears.',
@@ -220,7 +220,7 @@ export const PAIN_CARE_RULES = [
       NOTHING_UNUSUAL,
       not(any('swollen', 'locks-or-gives-way', 'cannot-use', NERVE_LIKE))
     ),
-    title: 'Do not wait for an X-ray to start moving',
+    title: 'You can start moving without an X-ray',
     why: 'With this pattern an X-ray rarely changes the treatment, and exercise is the first choice.',
     steps: [
       'Expect some aching at first. It eases as the muscles get stronger.',

@@ -11,7 +11,7 @@ export const PHYSIOTHERAPY_RULES = [
   physiotherapist('physiotherapist', {
     when: LASTING,
     title: 'See a physiotherapist',
-    why: 'Pain that lasts over 12 weeks does best with a physiotherapist’s examination and a plan made for you.',
+    why: 'When pain lasts over 12 weeks, a physiotherapist can examine you and make a plan for you.',
     steps: [
       'Book a physiotherapist. In many places you need no letter from a doctor.',
       REPORT,

@@ -35,7 +35,8 @@ const CAUDA_EQUINA = {
 const BACK_PAIN = 'NHS advice on back pain';
 const FRACTURE = 'Henschke and others (2009), on signs of spinal fracture';
 const NERVE_ROOT = 'NHS spinal service referral advice';
-const ASK = 'Use the words “cauda equina”, and say when each change began.';
+const ASK =
+  'Say when each change began. Ask about “cauda equina” (KAW-da ee-KWY-na), the name for squeezed nerves in the lower back.';
 const KEEP_STILL = 'Keep your neck and back as still as you can until help comes.';
 const WARNING =
   'Call the emergency number if your legs weaken, you go numb between them, or you cannot pee.';
@@ -61,7 +62,7 @@ export const SPINE_RULES = [
       'bladder-change',
       any('bladder-back-pain', at(NECK, BACK_DOWN), CORD_SIGNS)
     ),
-    why: 'Pressure on the nerves in the spine needs ruling out at once, because early care protects them.',
+    why: 'The nerves in your spine need checking at once. Early care protects them.',
     steps: [ASK],
     ...CAUDA_EQUINA,
   }),
@@ -85,9 +86,9 @@ export const SPINE_RULES = [
   }),
   emergency('cancer-with-cord-signs', {
     when: all('cancer', at(SPINE), CORD_SIGNS),
-    why: 'Pressure on the spinal cord needs ruling out at once.',
+    why: 'After cancer, these signs mean that the nerves in your spine need checking at once.',
     steps: [
-      'Say that you have had cancer, and now have spinal pain with nerve signs.',
+      'Say that you have had cancer, where it hurts, and if you are weak, numb or unsteady.',
       'Lie flat while you wait, if you can.',
     ],
     guideline: 'NICE NG234',
@@ -95,7 +96,9 @@ export const SPINE_RULES = [
   emergency('fever-with-cord-signs', {
     when: all(FEVER_WITH_SPINE, CORD_SIGNS),
     why: 'An infection pressing on the nerves needs ruling out at once.',
-    steps: ['Say that you have a fever, spinal pain and nerve signs.'],
+    steps: [
+      'Say that you have a fever, where it hurts, and if you are weak, numb or unsteady.',
+    ],
     guideline: 'Yusuf and others (2019), on spinal infection',
   }),
   emergency('neck-injury-at-risk', {
@@ -173,7 +176,7 @@ export const SPINE_RULES = [
         all(UNDER_3_MONTHS, any(at('upper-back', 'mid-back'), scoreFrom(7)))
       )
     ),
-    why: 'After cancer, spinal pain like this should be checked within a day.',
+    why: 'After cancer, back or neck pain like this should be checked within a day.',
     steps: [
       'Ring your cancer team too, if you have one. Ask whether you need a scan.',
       WARNING,
@@ -186,7 +189,7 @@ export const SPINE_RULES = [
       all('weight-loss', any('weight-loss-spine', at(SPINE))),
       all(at(BACK), 'lump', any(NEW, UNDER_3_MONTHS))
     ),
-    why: 'With this sign, spinal pain should be examined by a doctor.',
+    why: 'With this sign, back or neck pain should be examined by a doctor.',
     steps: ['Ask whether you need blood tests or a scan.', WARNING],
     guideline: BACK_PAIN,
     link: LINKS.back,
@@ -199,15 +202,16 @@ export const SPINE_RULES = [
   }),
   today('sudden-back-pain-with-fragile-bones', {
     when: all(at(BACK), any('osteoporosis', 'steroids'), weeks(0, 1), scoreFrom(7)),
-    why: 'A thin bone in the spine can crack with no fall, so this needs checking.',
+    why: 'A thin bone in the spine can crack without a fall, so this needs checking.',
     steps: ['Ask whether you need an X-ray. Do not lift or bend until then.'],
     guideline: FRACTURE,
   }),
   today('limb-weakness', {
     when: all('limb-weakness', NERVE_PAIN, any(not(SETTLED_HAND), 'getting-worse')),
-    why: 'A nerve that is losing strength should be tested without delay.',
+    why: 'New weakness can mean that a nerve is under pressure, so your strength should be tested.',
     steps: [
       'Tell them what you can no longer do, such as grip or lift your foot.',
+      'Call the emergency number if the weakness came on all at once, or your face droops.',
       WARNING,
     ],
     guideline: NERVE_ROOT,
@@ -239,7 +243,7 @@ export const SPINE_RULES = [
 
   thisWeek('new-spinal-pain-after-cancer', {
     when: all('cancer', at(SPINE), UNDER_3_MONTHS),
-    why: 'After cancer, new spinal pain is always worth checking.',
+    why: 'After cancer, new back or neck pain is always worth checking.',
     steps: ['Tell them which cancer you had, and when.', WARNING],
     guideline: 'NICE NG234',
   }),
@@ -262,7 +266,7 @@ export const SPINE_RULES = [
         )
       )
     ),
-    why: 'A thin bone in the spine can crack with no fall, so new pain should be examined.',
+    why: 'A thin bone in the spine can crack without a fall, so new pain should be examined.',
     steps: [
       'Ask whether you need an X-ray. Avoid heavy lifting and deep bending until then.',
     ],

@@ -192,11 +192,11 @@ export const VISIT_RULES = [
   }),
   doctor('lump-or-swelling', {
     when: any('lump', all('swollen', at(LIMB), weeks(2))),
-    title: 'Show your doctor the lump or swelling',
-    why: 'A lump or a swelling that stays is worth having looked at.',
+    title: 'Show your doctor the swelling',
+    why: 'Any swelling that stays is worth having looked at.',
     steps: [
-      'Take a photo of it, so that you can show any change.',
-      'Get help the same day if it turns hot or red.',
+      'Take a photo of the swelling, so that you can show any change.',
+      'Get help the same day if the area turns hot or red.',
     ],
     guideline: GENERAL_PRACTICE,
   }),
@@ -238,7 +238,7 @@ export const VISIT_RULES = [
     why: 'Pain in many places is best helped by one plan that covers movement, sleep and mood.',
     steps: [
       'List every place that hurts, and how you sleep and feel.',
-      'Ask about blood tests and a pain management programme.',
+      'Ask about a pain management programme.',
     ],
     guideline: 'American College of Rheumatology criteria for widespread pain (2016)',
     icdCode: 'R52.2',
@@ -256,7 +256,7 @@ export const VISIT_RULES = [
   doctor('bone-health', {
     when: any('steroids', all('falls', aged(65), not('osteoporosis'))),
     title: 'Ask for a bone health check',
-    why: 'Thin bones give no warning, and they can be treated.',
+    why: 'A simple check shows how strong your bones are, and thin bones can be treated.',
     steps: [
       'Ask about your risk of a broken bone, and whether you need a bone density scan.',
       'Ask whether you need vitamin D.',
@@ -276,7 +276,7 @@ export const VISIT_RULES = [
   doctor('plan-after-surgery', {
     when: 'recent-surgery',
     title: 'Check these exercises with your hospital team',
-    why: 'Their plan comes before ours while you heal.',
+    why: 'While you heal, your hospital team’s plan comes before ours.',
     steps: [
       'Show your programme to the team that treated you, and ask what to avoid.',
       'Get help the same day for a swollen calf, a fever or a leaking wound.',

@@ -7,7 +7,7 @@ import {
   stepsFor,
   withAnswers,
 } from '../questionnaire';
-import { bringsNewSigns } from '../signLists';
+import { bringsNewSigns, signLists } from '../signLists';
 import { pain } from './people';
 
 const finding = (code, answers, ...pains) =>
@@ -21,8 +21,8 @@ const calf = pain({
 test('a reason is made from what the person said', () => {
   expect(finding('leg-clot-signs', { 'recent-surgery': true }, calf)).toMatchObject({
     reason:
-      'You marked a dull ache in your right calf, and said that the area is hot or red, that it is swollen and that you have had it for about 1 week. ' +
-      'You also said that you recently had an operation or a hospital stay. With one swollen or warm leg, a blood clot needs ruling out.',
+      'You marked a dull ache in your right calf. The area is hot or red, and it is swollen. You have had it for about 1 week. ' +
+      'You said that you recently had an operation or a hospital stay. One swollen or warm leg should be checked for a blood clot.',
     answers: ['recent-surgery'],
     signs: [
       { sign: 'hot-or-red', regionCode: 'calf', side: 'right' },
@@ -39,6 +39,22 @@ test('rules that ask for one visit share a card, and an emergency stands alone',
   expect(measures.map(({ title }) => title)).toEqual(['Call the emergency number now']);
   expect(measures[0].reason).toMatch(/fever/);
   expect(measures[0].steps.join(' ')).not.toMatch(/Ring your doctor/);
+});
+
+test('a routine visit is not offered for a pain that an urgent visit will examine', () => {
+  const jaw = pain({ regionCode: 'jaw', triggers: ['chewing'] });
+  const visits = (...pains) =>
+    assess({ answers: { age: 79 }, pains }).measures.flatMap(({ visit }) => visit ?? []);
+  expect(visits(jaw)).toEqual(['dentist']);
+  expect(visits(jaw, pain({ regionCode: 'forehead' }))).toEqual(['urgent-care']);
+  expect(visits(jaw, calf)).toEqual(['urgent-care', 'dentist']);
+});
+
+test('with back pain, numbness between the legs and stroke signs each have their own line', () => {
+  const [, aboutPerson] = signLists(pain(), { age: 75 });
+  expect(aboutPerson.items.map(({ sign }) => sign)).toEqual(
+    expect.arrayContaining(['saddle-numbness', 'stroke-signs'])
+  );
 });
 
 test('reassurance returns once the urgent findings are cleared', () => {
