@@ -119,7 +119,7 @@ export const BELLY_RULES = [
   }),
   today('pregnancy-headache', {
     when: all(AROUND_BIRTH, at(HEAD), any(ACTIVE, scoreFrom(7))),
-    why: 'At this time, a new or bad headache calls for a blood pressure check.',
+    why: 'In or just after pregnancy, a new or bad headache calls for a blood pressure check.',
     steps: [MIDWIFE, 'Call the emergency number if your sight changes.'],
     guideline: MATERNITY,
   }),

@@ -171,7 +171,7 @@ export const HEART_RULES = [
   }),
   today('new-calf-pain-at-risk', {
     when: all(at('calf', 'knee-back'), ONE_SIDE, ACTIVE, CLOT_PRONE_WEEKS),
-    why: 'Blood clots are more likely at this time, so the leg should be checked even if it looks normal.',
+    why: 'After a hospital stay and around pregnancy, a sore calf is checked for a blood clot even if it looks normal.',
     steps: ['Do not massage, stretch or exercise the leg.', CLOT_WARNING],
     ...CLOT,
   }),

@@ -30,7 +30,7 @@ export const MIND_RULES = [
     steps: [
       'Ring your doctor or a crisis line today. In England, ring 111 and choose option 2.',
       HELPLINE,
-      'Tell someone whom you trust.',
+      'Tell someone you trust.',
       'Call your emergency number if you feel that you cannot stay safe.',
     ],
     ...CRISIS,

@@ -221,7 +221,7 @@ export const PAIN_CARE_RULES = [
       not(any('swollen', 'locks-or-gives-way', 'cannot-use', NERVE_LIKE))
     ),
     title: 'You can start moving without an X-ray',
-    why: 'With this pattern an X-ray rarely changes the treatment, and exercise is the first choice.',
+    why: 'For joint pain like this, an X-ray rarely changes the treatment, and exercise is the first choice.',
     steps: [
       'Expect some aching at first. It eases as the muscles get stronger.',
       'Ask again if the joint swells, locks or quickly gets worse.',

@@ -62,7 +62,7 @@ export const VISIT_RULES = [
   doctor('inflammatory-back-pattern', {
     when: all(YOUNG_LASTING_BACK, atLeast(4, ...INFLAMED_BACK_FEATURES)),
     title: 'Ask your doctor about a joint specialist',
-    why: 'This pattern can come from inflammation in the spine, which has its own treatment.',
+    why: 'Back pain like this can come from inflammation in the spine, which has its own treatment.',
     steps: [
       'Ask whether you should see a joint specialist (rheumatologist).',
       'Say how old you were when the back pain began.',
@@ -183,7 +183,7 @@ export const VISIT_RULES = [
       all(at(JOINT), LASTING, scoreFrom(7))
     ),
     title: 'Ask whether a scan or X-ray would help',
-    why: 'Here a picture might change your treatment. A clinician decides after examining you.',
+    why: 'A scan or X-ray might change your treatment. A clinician decides after examining you.',
     steps: [
       'Ask: “Would an X-ray or a scan change what we do?”',
       'Tell them what you can no longer do.',
