@@ -1,0 +1,91 @@
+// What a release leaves on a device, kept in fixtures/<version>/ for all later ones to open.
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { resumeSession } from '../src/store/session';
+import { updateUser } from '../src/store/slices/account';
+import { draftChanged } from '../src/store/slices/drafts';
+import {
+  acceptDraft,
+  prepareDraft,
+  regenerateDraft,
+} from '../src/store/slices/generation';
+import { saveAnswers } from '../src/store/slices/health';
+import { savePainEntry } from '../src/store/slices/pain';
+import { hapticsSwitched } from '../src/store/slices/preferences';
+import { saveCauseAnswers } from '../src/store/slices/prevention';
+import { device, setClock, signedInStore } from './app';
+import { JOURNEY } from './faults';
+import { aPain } from './pain';
+import { playSession } from './programme';
+
+const fileOf = (version, name) => path.join(__dirname, 'fixtures', version, name);
+const accountFile = (credentials) =>
+  `account-${JSON.parse(credentials).authSubject}.sqlite`;
+
+const RECORDED_AT = '2026-03-10T10:00:00Z';
+
+const FULL_PAIN = aPain({
+  regionCode: 'knee-front',
+  side: 'right',
+  painType: 'sharp',
+  intensity: 3,
+  durationWeeks: 17,
+  durationDays: 2,
+  triggers: ['stairs', 'Kneeling in the garden'],
+  qualities: ['throbbing'],
+  travelsTo: [{ regionCode: 'calf', side: 'right' }],
+  timesOfDay: ['morning'],
+  easedBy: ['rest'],
+  note: 'Zażółć "gęślą"',
+});
+
+/** Makes an account with every kind of record, through the app's own thunks. */
+async function recordRelease(version) {
+  setClock(RECORDED_AT);
+  await signedInStore();
+  const { store, close } = await resumeSession();
+  for (const [, run] of JOURNEY) {
+    await run(store);
+  }
+  await store.dispatch(savePainEntry([aPain({ intensity: 2 }), FULL_PAIN]));
+  await store.dispatch(prepareDraft());
+  await store.dispatch(acceptDraft());
+  await playSession(store, (index) => index < 3 && 'completed');
+  await store.dispatch(regenerateDraft());
+  await store.dispatch(updateUser({ phase: 'prevention' }));
+  await store.dispatch(saveCauseAnswers({ work: ['sitting'] }));
+  await store.dispatch(saveAnswers({ 'weight-loss': true }));
+  store.dispatch(hapticsSwitched(false));
+  const values = { regionCode: 'wrist', side: 'left', painType: 'dull', triggers: [] };
+  store.dispatch(
+    draftChanged({ name: 'pain', value: { values, step: 'intensity', view: 'front' } })
+  );
+  await close();
+
+  const secrets = Object.fromEntries(device.keychain);
+  secrets.credentials = JSON.stringify({
+    ...JSON.parse(secrets.credentials),
+    token: 'expired',
+  });
+  const write = (name, data) => fs.writeFileSync(fileOf(version, name), data);
+  fs.mkdirSync(fileOf(version, ''), { recursive: true });
+  write('secrets.json', `${JSON.stringify(secrets, null, 2)}\n`);
+  write('account.sqlite', device.disk.get(accountFile(secrets.credentials)));
+  write('install.sqlite', device.disk.get('install.sqlite'));
+}
+
+/** Puts a release's files on the device. Gives the database's name, and the secrets. */
+function installRelease(version) {
+  const read = (name) => fs.readFileSync(fileOf(version, name));
+  const secrets = JSON.parse(read('secrets.json'));
+  const file = accountFile(secrets.credentials);
+  device.keychain = new Map(Object.entries(secrets));
+  device.disk = new Map([
+    [file, new Uint8Array(read('account.sqlite'))],
+    ['install.sqlite', new Uint8Array(read('install.sqlite'))],
+  ]);
+  return { file, secrets };
+}
+
+export { FULL_PAIN, installRelease, RECORDED_AT, recordRelease };
