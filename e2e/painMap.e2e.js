@@ -261,3 +261,18 @@ test.each(LOOKS)(
     expect(faults).toEqual([]);
   }
 );
+
+test("the browser's Back steps through the sheet and the screens", async () => {
+  const page = await openMap();
+  await tapBody(page, 'hip', 'left');
+  await tap(page, /^Dull/);
+  await see(page, 'How strong is it?');
+  for (const text of ['What does it feel like?', 'Tap where it hurts']) {
+    await page.goBack();
+    await see(page, text);
+  }
+  await control(page, 'Describe your pain', 'dialog').waitFor({ state: 'detached' });
+  await page.goBack();
+  await see(page, 'No programme yet');
+  expect(await control(page, 'Analyse').count()).toBe(0);
+});

@@ -1,4 +1,9 @@
-import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
+import {
+  createStaticNavigation,
+  DefaultTheme,
+  useNavigationContainerRef,
+  type ParamListBase,
+} from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
@@ -7,6 +12,7 @@ import { APP_NAME } from '@/constants/messages';
 import { useAppSelector } from '@/hooks/store';
 import { useHealthWatch } from '@/hooks/useHealthWatch';
 import { SessionContext } from '@/hooks/useSession';
+import { followSystemBack } from '@/platform/systemBack';
 import { deleteAllData, type Session } from '@/store/session';
 import { refreshCatalogue } from '@/store/slices/catalogue';
 import { selectQuestionnaireDone } from '@/store/slices/health';
@@ -26,8 +32,12 @@ function Routes() {
     useAppSelector(selectQuestionnaireDone) ? 'Tabs' : 'Questionnaire'
   );
 
+  const navigation = useNavigationContainerRef<ParamListBase>();
+  useEffect(() => followSystemBack(navigation), [navigation]);
+
   return (
     <Navigation
+      ref={navigation}
       initialState={{ routes: [{ name: first }] }}
       documentTitle={DOCUMENT_TITLE}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
