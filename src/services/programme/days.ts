@@ -38,12 +38,17 @@ export function streakDayFor(days: readonly StreakDay[], today: LocalDay): Strea
   return { ...today, streak: Math.max(longest(before) + 1, longest(known)) };
 }
 
-/** Only a later date starts the count again, so setting the clock back does not. */
+/** Setting the clock back a little does not start the count again. Mending one that ran far ahead does. */
 export const regenerationsOn = (
   used: Regenerations | null,
   today: string
 ): Regenerations =>
-  used && used.count > 0 && used.date >= today ? used : { date: today, count: 0 };
+  used &&
+  used.count > 0 &&
+  used.date >= today &&
+  moment(used.date).diff(today, 'days') <= 7
+    ? used
+    : { date: today, count: 0 };
 
 export const regenerationsLeft = (used: Regenerations | null, today: string) =>
   Math.max(0, REGENERATIONS_A_DAY - regenerationsOn(used, today).count);

@@ -20,7 +20,7 @@ const PLACE_IN_BLOCK: Record<Position, number> = {
   kneeling: 3,
 };
 
-export const onFloor = (exercise: Exercise) => exercise.tags.includes('floor');
+const onFloor = (exercise: Exercise) => exercise.tags.includes('floor');
 
 const byEffort = (a: Exercise, b: Exercise) => EFFORT[a.kind] - EFFORT[b.kind];
 

@@ -47,4 +47,5 @@ test('regenerations come back the next day, and not by setting the clock back', 
   expect(regenerationsLeft(used, '2027-01-06')).toBe(0);
   expect(regenerationsLeft(used, '2027-01-05')).toBe(0);
   expect(regenerationsLeft(used, '2027-01-07')).toBe(3);
+  expect(regenerationsLeft(used, '2026-01-06')).toBe(3);
 });
