@@ -105,7 +105,7 @@ export const answersSchema = z
 export const answerIdSchema = answersSchema.keyof();
 
 /** Signs about one pain. */
-export const PAIN_SIGN_IDS = [
+const PAIN_SIGN_IDS = [
   'after-injury',
   'deformed',
   'cannot-use',

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { PAIN_TYPES, painTypeSchema, placeSchema } from './region';
 
 export const MAX_PAINS = 3;
-export const MAX_NOTE_LENGTH = 4000;
+const MAX_NOTE_LENGTH = 4000;
 export const MAX_TRIGGER_LENGTH = 80;
 
 export const painScoreSchema = z.number().int().min(0).max(10);

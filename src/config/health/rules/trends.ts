@@ -52,7 +52,7 @@ const trend = (
 });
 
 /** No rule looks further back than this. */
-export const FEEDBACK_DAYS = 56;
+const FEEDBACK_DAYS = 56;
 
 export const RISING = trend(
   'scores after exercise up 2+ over 1 to 8 weeks',
