@@ -19,6 +19,16 @@ const breakCalls = (pattern, fault) => {
     pattern.test(request.url) ? fault(request, response) : pass();
 };
 
+async function makeAndStartProgramme() {
+  launch();
+  await press('Pain Map');
+  await press('Analyse');
+  await screen.findByText(/^Chosen by|this device chose/);
+  await press('Accept');
+  await press('Start session');
+  await press('Skip');
+}
+
 test.each(['/config', '/local/id-token', '/auth/google'])(
   'sign-in offers to try again, whatever goes wrong with %s',
   async (route) => {
@@ -43,13 +53,7 @@ test.each(FAULTS)(
     await storeWithPain();
     const credentials = device.keychain.get('credentials');
     breakCalls(/./, fault);
-    launch();
-    await press('Pain Map');
-    await press('Analyse');
-    await screen.findByText(/^Chosen by|this device chose/);
-    await press('Accept');
-    await press('Start session');
-    await press('Skip');
+    await makeAndStartProgramme();
     await screen.findByText('Exercise 2 of 8');
     expect((await reopened()).programme.active.source).toBe('fallback');
     expect(device.keychain.get('credentials')).toBe(credentials);
@@ -64,13 +68,7 @@ test.each([
   async (_, fault, calls) => {
     await storeWithPain();
     breakCalls(calls, fault);
-    launch();
-    await press('Pain Map');
-    await press('Analyse');
-    await screen.findByText(/^Chosen by|this device chose/);
-    await press('Accept');
-    await press('Start session');
-    await press('Skip');
+    await makeAndStartProgramme();
     expect(await screen.findByText('Exercise 2 of 8')).toBeOnTheScreen();
   }
 );
