@@ -131,6 +131,8 @@ test('fingers swipe, pinch and drift; a mouse hovers; none of it redraws the are
       touchPoints: [],
     });
   }
+  // A new screen ignores the pointer for a moment; a trial click waits that out.
+  await page.getByTestId('body-map').click({ trial: true });
   const knee = await onScreen(page, 'front', [47, 617]);
   await page.mouse.move(knee.x, knee.y);
   await see(page, 'Your left kneecap');
