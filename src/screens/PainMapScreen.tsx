@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { Button, Inline, Notice, Pill, Screen, Text } from '@/components/common';
+import { Inline, Notice, Pill, Screen, Text } from '@/components/common';
 import { AnalyseButton } from '@/components/pain/AnalyseButton';
 import { MapCard } from '@/components/pain/MapCard';
 import { PainChips } from '@/components/pain/PainChips';
@@ -65,10 +65,10 @@ export function PainMapScreen({
           <Notice tint={message?.action ? 'neutral' : 'caution'} action={message?.action}>
             {message?.text}
           </Notice>
-          <AnalyseButton ready={pains.length > 0} />
-          {route.params?.firstRun && !entry && (
-            <Button variant="link" label="Later" onPress={navigation.goBack} />
-          )}
+          <AnalyseButton
+            ready={pains.length > 0}
+            onLater={route.params?.firstRun && !entry ? navigation.goBack : undefined}
+          />
         </>
       }
     >

@@ -5,6 +5,7 @@ import { Button, Card, CheckRow, Notice, Screen, Stack, Text } from '@/component
 import { AppMark } from '@/components/common/AppMark';
 import { APP_NAME, MESSAGES } from '@/constants/messages';
 import { useAction } from '@/hooks/useAction';
+import { useLayoutRoom } from '@/hooks/useLayoutRoom';
 import { useLoad } from '@/hooks/useLoad';
 import { fetchServerConfig } from '@/platform/backend';
 import { signIn } from '@/store/session';
@@ -14,6 +15,7 @@ export function WelcomeScreen({ onSignedIn }: { onSignedIn(): void }) {
   const [agreed, setAgreed] = useState(false);
   const [reminded, setReminded] = useState(false);
   const { run, busy, error } = useAction(MESSAGES.signInFailed);
+  const { short } = useLayoutRoom();
   const config = useLoad(fetchServerConfig).data;
 
   function proceed() {
@@ -42,13 +44,16 @@ export function WelcomeScreen({ onSignedIn }: { onSignedIn(): void }) {
       }
     >
       <Stack gap="s" style={styles.brand}>
-        <AppMark />
+        {/* On a small screen, the box to tick must still be in view. */}
+        <AppMark size={short ? 48 : undefined} />
         <Text variant="choice" heading={1} centred>
           {APP_NAME}
         </Text>
-        <Text variant="large" centred>
-          Show where it hurts. Learn what to do next.
-        </Text>
+        {!short && (
+          <Text variant="large" centred>
+            Show where it hurts. Learn what to do next.
+          </Text>
+        )}
       </Stack>
       <Card
         strip={{

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useLayoutRoom } from '@/hooks/useLayoutRoom';
 import { RADIUS, SPACE } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -18,6 +19,7 @@ interface Props {
 
 export function Pill({ label, onPress, role = 'button', selected = false, icon }: Props) {
   const { ground, ink } = useChipColours(selected);
+  const { narrow } = useLayoutRoom();
   const shown = selected && role === 'checkbox' ? 'check' : icon;
   return (
     <Touchable
@@ -26,7 +28,7 @@ export function Pill({ label, onPress, role = 'button', selected = false, icon }
       aria-checked={role === 'button' ? undefined : selected}
       haptic="light"
       onPress={onPress}
-      style={[styles.pill, { backgroundColor: ground }]}
+      style={[styles.pill, narrow && styles.narrow, { backgroundColor: ground }]}
     >
       {shown && <Icon name={shown} colour={ink} size={20} />}
       <Text variant="strong" colour={ink} style={styles.label}>
@@ -47,5 +49,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.choice,
   },
+  narrow: { paddingHorizontal: SPACE.m },
   label: { flexShrink: 1 },
 });

@@ -106,7 +106,7 @@ const useStyles = makeStyles((colours) => ({
   footer: {
     gap: SPACE.s,
     paddingHorizontal: SPACE.gutter,
-    paddingTop: SPACE.xs,
+    paddingTop: SPACE.s,
     paddingBottom: SPACE.l,
   },
 }));

@@ -15,23 +15,25 @@ import { PainFigure } from './PainFigure';
 import { PainWords } from './PainWords';
 
 const CROP = { width: 132, height: 190 };
+const NARROW_CROP = { width: 100, height: 150 };
 
 /** What Analyse found: the pains on the figure, and how they may be linked. */
 export function Findings() {
   const entry = useAppSelector(selectLatestEntry);
   const catalogue = useCatalogue();
   const colours = useColours();
-  const { largeText } = useLayoutRoom();
+  const { largeText, narrow } = useLayoutRoom();
   const [full, setFull] = useState(false);
   if (!entry) {
     return null;
   }
   const pains = painsAsOf(entry, new Date());
   const links = catalogue && detectLinks(pains, catalogue.links);
+  const crop = narrow ? NARROW_CROP : CROP;
   const cropped =
     !full &&
     !largeText &&
-    drawCropped(pains, links ?? [], colours, CROP.width, CROP.height);
+    drawCropped(pains, links ?? [], colours, crop.width, crop.height);
   const words = <PainWords pains={pains} full={full} />;
 
   return (
@@ -39,7 +41,7 @@ export function Findings() {
       <Card>
         {cropped ? (
           <Inline gap="m">
-            <DrawingView drawing={cropped} style={CROP} />
+            <DrawingView drawing={cropped} style={crop} />
             <Fill>{words}</Fill>
           </Inline>
         ) : (
