@@ -54,7 +54,7 @@ function BackInRelief() {
   return (
     <>
       <Notice tint="info">
-        Your pain went up, so you are back in relief. Prevention opens again once it has
+        Your pain went up, so we are back to easing it. Prevention opens again once it has
         eased.
       </Notice>
       <PreventionGate />

@@ -9,6 +9,7 @@ import { Findings } from '@/components/pain/Findings';
 import { CareNotes } from '@/components/programme/CareNotes';
 import { DraftSummary } from '@/components/programme/DraftSummary';
 import { ExerciseCard } from '@/components/programme/ExerciseCard';
+import { KeepProgramme } from '@/components/programme/KeepProgramme';
 import { Planning } from '@/components/programme/Planning';
 import { useDraftProgramme } from '@/components/programme/useDraftProgramme';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
@@ -98,6 +99,7 @@ export function PreviewScreen() {
           <Stack style={styles.spaced}>
             <Findings />
             <TopMeasure />
+            {needsUnlock && <KeepProgramme />}
             <Notice>
               {blocked &&
                 'We will choose your exercises once you have had medical advice.'}

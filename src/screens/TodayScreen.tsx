@@ -6,7 +6,7 @@ import { Card, EmptyState, IconButton, Notice, Screen } from '@/components/commo
 import { TopMeasure } from '@/components/health/TopMeasure';
 import { CareNotes } from '@/components/programme/CareNotes';
 import { HealthRows } from '@/components/programme/HealthRows';
-import { News } from '@/components/programme/News';
+import { MapNews } from '@/components/programme/MapNews';
 import { SessionList } from '@/components/programme/SessionList';
 import { Shortcuts } from '@/components/programme/Shortcuts';
 import { StartButton } from '@/components/programme/StartButton';
@@ -68,7 +68,7 @@ export function TodayScreen() {
       scrollKey={feedback?.id}
     >
       {short && tiles}
-      {blocked ? <TopMeasure /> : <News />}
+      {blocked ? <TopMeasure /> : <MapNews />}
       <Notice action={mapPain}>
         {isUpkeep &&
           feedback &&

@@ -4,19 +4,35 @@ import { useState } from 'react';
 import { Button, Dialog, Group, Notice, Row } from '@/components/common';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useAction } from '@/hooks/useAction';
+import { useAppStore } from '@/hooks/useAppStore';
 import { causeKey, causesOf, distinctCauses } from '@/services/health/record/causes';
 import { placeKey, placePhrase } from '@/services/pain/places';
-import { correctPain, correctSigns, selectSignedPains } from '@/store/slices/health';
+import {
+  correctPain,
+  correctSigns,
+  selectFlags,
+  selectSignedPains,
+} from '@/store/slices/health';
 import type { PlacedSign } from '@/types/health';
 import type { Flag } from '@/types/healthRecord';
 import type { Place } from '@/types/region';
+import { PlainError } from '@/utils/errors';
 
 import { causeWords } from './causeWords';
+
+/** The places whose pain raised a flag by itself, with no answer or sign. */
+const placesBehind = (flags: Flag[]) =>
+  new Map(
+    flags
+      .filter(({ finding }) => causesOf(finding).length === 0)
+      .flatMap(({ finding }) => finding.places.map((place) => [placeKey(place), place]))
+  );
 
 /** Leads to each answer, sign or pain that a flag rests on, so that a mistake can be put right. */
 export function WrongAnswer({ flags }: { flags: Flag[] }) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const mapped = useAppSelector(selectSignedPains).map(placeKey);
   const [open, setOpen] = useState(false);
   const [doubted, setDoubted] = useState<PlacedSign | Place>();
@@ -31,21 +47,30 @@ export function WrongAnswer({ flags }: { flags: Flag[] }) {
       />
     );
   }
-  const findings = flags.map(({ finding }) => finding);
   const causes = distinctCauses(
-    findings.flatMap(({ answers, signs }) => [
+    flags.flatMap(({ finding: { answers, signs } }) => [
       ...answers.map((answer) => ({ answer })),
       ...signs,
     ])
   );
-  const places = new Map(
-    findings
-      .filter((finding) => causesOf(finding).length === 0)
-      .flatMap((finding) => finding.places.map((place) => [placeKey(place), place]))
-  );
+  const places = placesBehind(flags);
   const close = () => setDoubted(undefined);
   const stillMapped =
     doubted && !('sign' in doubted) && mapped.includes(placeKey(doubted));
+
+  async function correct(wrong: PlacedSign | Place) {
+    if ('sign' in wrong) {
+      await dispatch(correctSigns([wrong]));
+    } else {
+      await dispatch(correctPain(wrong));
+      if (placesBehind(selectFlags(store.getState())).has(placeKey(wrong))) {
+        throw new PlainError(
+          'As it is marked on the map, this pain still needs checking.'
+        );
+      }
+    }
+    close();
+  }
 
   return (
     <>
@@ -83,13 +108,7 @@ export function WrongAnswer({ flags }: { flags: Flag[] }) {
           <Button
             label="Yes, it was a mistake"
             busy={busy}
-            onPress={() =>
-              run(() =>
-                dispatch(
-                  'sign' in doubted ? correctSigns([doubted]) : correctPain(doubted)
-                ).then(close)
-              )
-            }
+            onPress={() => run(() => correct(doubted))}
           />
           {stillMapped && (
             <Button

@@ -114,7 +114,7 @@ test('is told of a return to relief, and can still look at the chains', async ()
   const store = await inPrevention();
   await store.dispatch(savePainEntry([painIn('lower-back', { intensity: 4 })]));
   await openTab();
-  await screen.findByText(/you are back in relief/);
+  await screen.findByText(/we are back to easing it/);
   expect(screen.queryByLabelText(/^Muscle chains/)).toBeNull();
   await press('Show my muscle chains');
   expect(await diagramOf('Back chain')).toBeTruthy();

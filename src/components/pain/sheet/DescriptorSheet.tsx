@@ -47,7 +47,11 @@ export function DescriptorSheet({ start, pains, onDraft, onClose }: Props) {
     pains,
     editing,
     onSaved: onClose,
-    onLocked: () => move({ step: 'locked' }),
+    onLocked() {
+      move({ step: 'locked' });
+      // A flag opens the doctor screen at once, which closes the sheet before its next effect.
+      onDraft({ ...position, step: 'locked', values });
+    },
   });
   const pain = painSchema.safeParse(values).data;
   const place = shownPlace(values);

@@ -16,7 +16,7 @@ interface Props extends StepProps {
 }
 
 export function TriggersStep({
-  values: { regionCode, triggers },
+  values: { regionCode, triggers, painType, travelsTo },
   change,
   go,
   typed,
@@ -24,6 +24,7 @@ export function TriggersStep({
 }: Props) {
   const own = triggerFromWords(typed ?? '');
   const tooLong = own.length > MAX_TRIGGER_LENGTH;
+  const mustTravel = painType === 'radiating' && !travelsTo?.length;
 
   function addOwn() {
     if (!tooLong) {
@@ -39,6 +40,14 @@ export function TriggersStep({
     <SheetPage
       footer={
         <>
+          {mustTravel && (
+            <Button
+              variant="link"
+              icon="map-marker-multiple-outline"
+              label="Show where it travels"
+              onPress={() => leave('travel')}
+            />
+          )}
           <Button
             variant="link"
             icon="playlist-plus"
