@@ -65,7 +65,7 @@ export function TodayScreen() {
       }
       banner={!short && tiles}
       footer={canStart && <StartButton session={session} />}
-      scrollKey={feedback?.id}
+      scrollKey={`${feedback?.id} ${blocked} ${programme?.id}`}
     >
       {short && tiles}
       {blocked ? <TopMeasure /> : <MapNews />}

@@ -10,10 +10,17 @@ import { PlaceChooser } from '../sheet/PlaceChooser';
 import { useSheetForm } from '../sheet/useSheetForm';
 
 function FirstStep({ start, onDraft }) {
-  const { values, position, change } = useSheetForm(start, onDraft);
+  const { values, position, change, move } = useSheetForm(start, onDraft);
   return (
     <TypeStep values={values} change={change} go={() => {}}>
-      <PlaceChooser values={values} view={position.view} onMove={change} />
+      <PlaceChooser
+        values={values}
+        view={position.view}
+        onMove={(place, framing) => {
+          change(place);
+          move(framing);
+        }}
+      />
     </TypeStep>
   );
 }
