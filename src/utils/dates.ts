@@ -12,3 +12,8 @@ export const dayAndTime = (time: string) =>
       ])
     ),
   });
+
+const DAY_MS = 86_400_000;
+
+export const daysSince = (time: string, now: Date) =>
+  (now.getTime() - Date.parse(time)) / DAY_MS;

@@ -1,11 +1,12 @@
 import { catalogueSchema, type Catalogue } from '@/types/catalogue';
+import { unique } from '@/utils/collections';
 
 import { exerciseById } from './lookup';
 import { movementNumberOf } from './numbering';
 
 export function repeatsIn<T>(items: readonly T[]) {
   const seen = new Set<T>();
-  return [...new Set(items.filter((item) => seen.has(item) || !seen.add(item)))];
+  return unique(items.filter((item) => seen.has(item) || !seen.add(item)));
 }
 
 /** What the app relies on in any catalogue, beyond its shape. */

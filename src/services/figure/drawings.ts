@@ -2,6 +2,7 @@ import type { Colours } from '@/constants/colours';
 import type { Box, Drawing, Point, Shape } from '@/types/drawing';
 import type { BodyView } from '@/types/figure';
 import type { Place } from '@/types/region';
+import { clamp } from '@/utils/collections';
 
 import { areasOf, bestView, FIGURE_BOX, showsOn, sideAt, VIEWS } from './areas';
 import { boundsOf, boxAround, centreOf } from './geometry';
@@ -135,11 +136,7 @@ export function drawCropped(
   const [x, y] = centreOf(bounds);
   const reach = Math.min(HEIGHT, height * unit) / 2;
   return {
-    box: boxAround(
-      [x, Math.min(HEIGHT - reach, Math.max(reach, y))],
-      width * unit,
-      height * unit
-    ),
+    box: boxAround([x, clamp(y, reach, HEIGHT - reach)], width * unit, height * unit),
     shapes: [
       bodyShape(view, colours),
       ...painShapes(view, marks, colours, unit),

@@ -10,8 +10,8 @@ import type { AnswerId, AnswerValue, Answers } from '@/types/health';
 import type { Pain } from '@/types/pain';
 import type { Step } from '@/types/question';
 import { keysOf } from '@/utils/collections';
+import { daysSince } from '@/utils/dates';
 
-const DAY_MS = 86_400_000;
 const ANSWER_IDS = keysOf(QUESTIONS);
 
 /** The follow-ups that this answer has opened, in the order to ask them. */
@@ -71,7 +71,7 @@ export const expiredAnswers = (
       answers[id] === true &&
       days !== undefined &&
       given !== undefined &&
-      now.getTime() - Date.parse(given) >= days * DAY_MS
+      daysSince(given, now) >= days
     );
   });
 

@@ -1,7 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { readProgrammeState } from '@/platform/database/tables/programme';
-import { daysSince } from '@/services/health/record/record';
 import type { LevelChange } from '@/services/programme/intensity';
 import { highestIntensity } from '@/services/programme/needs';
 import type { Swap } from '@/services/programme/review';
@@ -13,6 +12,7 @@ import type {
   SessionFeedback,
   StreakDay,
 } from '@/types/programme';
+import { daysSince } from '@/utils/dates';
 
 import type { AppThunk, RootState } from '../types';
 

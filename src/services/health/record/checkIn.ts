@@ -9,13 +9,14 @@ import {
 import type { HealthRecord } from '@/types/healthRecord';
 import type { Pain } from '@/types/pain';
 import type { SignItem } from '@/types/question';
+import { daysSince } from '@/utils/dates';
 
 import { expiredAnswers, followUpsOf } from '../questionnaire';
 import { checkInLists, isPersonSign } from '../signLists';
 import { answered } from './answers';
 import { causeKey, clearedAround, uncleared } from './causes';
 import { CLEARANCE_DAYS } from './flags';
-import { daysSince, notedAt, type Present } from './record';
+import { notedAt, type Present } from './record';
 import { noted } from './signs';
 
 const CHECK_IN_DAYS = 7;

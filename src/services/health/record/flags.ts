@@ -1,11 +1,12 @@
 import type { Finding } from '@/types/health';
 import type { Flag, HealthRecord } from '@/types/healthRecord';
 import { keysOf } from '@/utils/collections';
+import { daysSince } from '@/utils/dates';
 
 import { findingsFor } from '../assess';
 import { blocks, compareUrgency } from '../urgency';
 import { causeKey, isCleared, keysToClear, RULE_KEY, uncleared } from './causes';
-import { daysSince, inputOf, type Present } from './record';
+import { inputOf, type Present } from './record';
 
 /** After this long, reporting the same thing again is a new report. */
 export const CLEARANCE_DAYS = 28;

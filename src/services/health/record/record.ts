@@ -12,8 +12,7 @@ import {
 import type { Pain, PainEntry } from '@/types/pain';
 import type { Place } from '@/types/region';
 import { PlainError } from '@/utils/errors';
-
-const DAY_MS = 86_400_000;
+import { daysSince } from '@/utils/dates';
 
 /** What the record is read beside. */
 export interface Present {
@@ -49,9 +48,6 @@ export function parseRecord(stored: string | null): HealthRecord {
   }
   return healthRecordSchema.parse(data);
 }
-
-export const daysSince = (time: string, now: Date) =>
-  (now.getTime() - Date.parse(time)) / DAY_MS;
 
 export const notedAt = (record: HealthRecord, place: Place) =>
   record.signs.find((noted) => samePlace(noted, place));

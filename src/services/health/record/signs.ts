@@ -4,13 +4,14 @@ import type { HealthRecord } from '@/types/healthRecord';
 import type { Pain } from '@/types/pain';
 import type { Place } from '@/types/region';
 import { unique } from '@/utils/collections';
+import { daysSince } from '@/utils/dates';
 
 import { findingsFor } from '../assess';
 import { isPersonSign, placeOf, signLists, signsIn } from '../signLists';
 import { blocks, compareUrgency, highestUrgency } from '../urgency';
 import { causeKey, clearedAround, uncleared } from './causes';
 import { CLEARANCE_DAYS, unclearedFindings, withCorrectedFlags } from './flags';
-import { daysSince, inputOf, notedAt, type Present } from './record';
+import { inputOf, notedAt, type Present } from './record';
 
 const MAX_PLACES = 12;
 
