@@ -141,16 +141,16 @@ test('fingers swipe, pinch and drift; a mouse hovers; none of it redraws the are
   await control(page, 'Your left kneecap', 'heading').waitFor();
   await tap(page, 'Close');
 
-  await page.getByTestId('body-map').evaluate((map) => {
+  const bodies = page.getByTestId('body-map').locator('svg > g');
+  expect(await bodies.count()).toBe(2);
+  await bodies.evaluateAll((all) => {
     window.redrawn = 0;
     const observer = new MutationObserver(
       (changes) => (window.redrawn += changes.length)
     );
-    map
-      .querySelectorAll('svg > g')
-      .forEach((areas) =>
-        observer.observe(areas, { subtree: true, childList: true, attributes: true })
-      );
+    all.forEach((areas) =>
+      observer.observe(areas, { subtree: true, childList: true, attributes: true })
+    );
   });
   const whole = await frontBox(page);
   await touch([

@@ -1,5 +1,7 @@
 const { execFileSync } = require('node:child_process');
 
+const { PAIN_COLOURS } = require('../src/constants/colours.ts');
+
 // Both libraries need ES modules, which Jest cannot load, so they run in plain Node.
 const run = (script, input) =>
   execFileSync(process.execPath, ['--input-type=module', '-e', script], {
@@ -21,20 +23,41 @@ const writePdf = (definition) => run(WRITER, JSON.stringify(definition));
 
 const READER = `
   import { buffer } from 'node:stream/consumers';
-  import { getDocumentProxy } from 'unpdf';
-  // Node 20 has no name for it.
+  import { getDocumentProxy, getResolvedPDFJS } from 'unpdf';
+  // Node 20 has neither.
+  ArrayBuffer.prototype.transferToFixedLength ??= function (length) { return this.slice(0, length); };
   globalThis.Iterator ??= { prototype: Object.getPrototypeOf(Object.getPrototypeOf([].values())) };
   const pdf = await getDocumentProxy(new Uint8Array(await buffer(process.stdin)), { verbosity: 0 });
+  const { OPS, Util } = await getResolvedPDFJS();
+  function outlinedPaths({ fnArray, argsArray }) {
+    const paths = [];
+    const saved = [];
+    let pen = { matrix: [1, 0, 0, 1, 0, 0] };
+    fnArray.forEach((step, at) => {
+      const args = argsArray[at];
+      if (step === OPS.save) saved.push(pen);
+      if (step === OPS.restore) pen = saved.pop();
+      if (step === OPS.transform) pen = { ...pen, matrix: Util.transform(pen.matrix, args) };
+      if (step === OPS.setFillRGBColor) pen = { ...pen, fill: args[0] };
+      if (step === OPS.constructPath && args[0] === OPS.fillStroke) {
+        const [left, , right] = args[2];
+        paths.push({ fill: pen.fill, x: pen.matrix[0] * (left + right) / 2 + pen.matrix[4] });
+      }
+    });
+    return paths;
+  }
   const pages = [];
   for (let number = 1; number <= pdf.numPages; number++) {
     const page = await pdf.getPage(number);
-    pages.push({ size: page.view.slice(2), items: (await page.getTextContent()).items });
+    const { items } = await page.getTextContent();
+    pages.push({ size: page.view.slice(2), items, outlined: outlinedPaths(await page.getOperatorList()) });
   }
   console.log(JSON.stringify(pages));`;
 
-/** Each page's size, its text on one line, and its pieces of text with their centres. */
+/** Each page's size, its text on one line, and the centres of its pieces of text and outlined shapes. */
 function readPdf(bytes) {
-  const pages = JSON.parse(run(READER, bytes)).map(({ size, items }) => ({
+  const pages = JSON.parse(run(READER, bytes)).map(({ size, items, outlined }) => ({
+    outlined,
     size: size.map(Math.round),
     text: items
       .map(({ str, hasEOL }) => (hasEOL ? `${str} ` : str))
@@ -49,9 +72,11 @@ function readPdf(bytes) {
 }
 
 /** On which side of the page's front and back figures a score is drawn. */
-function sidesOfScore({ pieces }, score) {
+function sidesOfScore({ pieces, outlined }, score) {
   const at = (text) => pieces.filter((piece) => piece.text === text).map(({ x }) => x);
-  const [onFront, onBack] = at(String(score));
+  const [onFront, onBack] = outlined
+    .filter(({ fill }) => fill === PAIN_COLOURS[score].toLowerCase())
+    .map(({ x }) => x);
   const side = (x, view) => (x < at(view)[0] ? 'left of the page' : 'right of the page');
   expect([onFront, onBack]).not.toContain(undefined);
   return { front: side(onFront, 'Front'), back: side(onBack, 'Back') };

@@ -1,12 +1,9 @@
 import {
-  createContext,
   memo,
-  useContext,
   useEffect,
   useLayoutEffect,
   useRef,
   useState,
-  type ReactNode,
   type RefObject,
 } from 'react';
 import { StyleSheet, View, type PointerEvent } from 'react-native';
@@ -27,7 +24,8 @@ import { MOTION_MS, SPACE } from '@/theme';
 import type { BodyView } from '@/types/figure';
 import type { Place } from '@/types/region';
 
-import { FigureFace, MarksContext } from './FigureFace';
+import { FigureFace } from './FigureFace';
+import { MarksContext } from './Marks';
 import { SideLabels } from './SideLabels';
 import { TurningFigure } from './TurningFigure';
 import { useCamera } from './useCamera';
@@ -40,31 +38,18 @@ interface Props {
   marks: readonly Mark[];
   onTurn(view: BodyView): void;
   onPick: OnPick;
-  /** Stands in the free corner beside the feet. */
-  corner?: ReactNode;
   testID?: string;
 }
 
-const CornerContext = createContext<ReactNode>(null);
-const Corner = () => useContext(CornerContext);
-
 /** The avatar: tap to pick a site, swipe to turn, pinch and drag to look closer. */
-export function BodyMap({
-  view,
-  marks,
-  corner,
-  testID = 'body-map',
-  ...handlers
-}: Props) {
+export function BodyMap({ view, marks, testID = 'body-map', ...handlers }: Props) {
   const latest = useRef(handlers);
   useLayoutEffect(() => {
     latest.current = handlers;
   });
   return (
     <MarksContext value={marks}>
-      <CornerContext value={corner}>
-        <Stage view={view} handlers={latest} testID={testID} />
-      </CornerContext>
+      <Stage view={view} handlers={latest} testID={testID} />
     </MarksContext>
   );
 }
@@ -134,10 +119,10 @@ const Stage = memo(({ view, handlers, testID }: StageProps) => {
   );
 
   return (
-    <View style={styles.frame}>
+    <View testID={testID} style={styles.frame}>
+      <TurningFigure view={view} front={face('front')} back={face('back')} />
       <GestureDetector gesture={gesture} touchAction={zoom > 1 ? 'none' : 'pan-y'}>
         <View
-          testID={testID}
           accessible
           role="img"
           aria-label={`The body from the ${view}. Search also lists every place.`}
@@ -149,14 +134,9 @@ const Stage = memo(({ view, handlers, testID }: StageProps) => {
           }) => width * height > 0 && setFrame({ width, height })}
           onPointerMove={hover}
           onPointerLeave={() => setHovered(undefined)}
-        >
-          <TurningFigure view={view} front={face('front')} back={face('back')} />
-        </View>
+        />
       </GestureDetector>
       <SideLabels view={view} />
-      <View style={styles.corner}>
-        <Corner />
-      </View>
       <Stack gap="xs" style={styles.controls}>
         <IconButton
           small
@@ -186,7 +166,6 @@ const Stage = memo(({ view, handlers, testID }: StageProps) => {
 const styles = StyleSheet.create({
   frame: { flexGrow: 1, minHeight: 340, overflow: 'hidden' },
   controls: { position: 'absolute', right: SPACE.s, bottom: SPACE.s },
-  corner: { position: 'absolute', left: SPACE.s, bottom: SPACE.s, maxWidth: '33%' },
   hover: {
     position: 'absolute',
     alignSelf: 'center',

@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { DrawingView } from '@/components/common';
 import { areasOf } from '@/services/figure/areas';
 import { closeUpBox } from '@/services/figure/drawings';
-import { bodyShape, fillShapes } from '@/services/figure/shapes';
+import { bodyShape, fillShape } from '@/services/figure/shapes';
 import { makeStyles, RADIUS, useColours } from '@/theme';
 import type { Point, Shape } from '@/types/drawing';
 import type { BodyView } from '@/types/figure';
@@ -42,7 +42,7 @@ export function CloseUp({ view, framed, place, point, size, onPick }: Props) {
     : [];
   const shapes = [
     bodyShape(view, colours),
-    ...fillShapes(view, place ?? framed, colours.brand, place ? 1 : 0.4),
+    fillShape(view, place ?? framed, colours.brand, place ? 1 : 0.4),
     ...dots.map(
       ([cx, cy]): Shape => ({
         kind: 'circle',

@@ -42,10 +42,10 @@ export function TurningFigure({
 
   return (
     <>
-      <Animated.View style={face(['0deg', '180deg'], [1, 1, 0, 0])}>
+      <Animated.View aria-hidden style={face(['0deg', '180deg'], [1, 1, 0, 0])}>
         {front}
       </Animated.View>
-      <Animated.View style={face(['-180deg', '0deg'], [0, 0, 1, 1])}>
+      <Animated.View aria-hidden style={face(['-180deg', '0deg'], [0, 0, 1, 1])}>
         {back}
       </Animated.View>
     </>

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 
 import type { Drawing, Shape } from '@/types/drawing';
@@ -8,14 +9,10 @@ const FONT = Platform.select({
   web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Arial, sans-serif',
 });
 
-function element(shape: Shape) {
+function element({ shape }: { shape: Shape }) {
   switch (shape.kind) {
     case 'group':
-      return (
-        <G transform={`translate(${shape.dx} 0)`}>
-          <Shapes shapes={shape.shapes} />
-        </G>
-      );
+      return <G transform={`translate(${shape.dx} 0)`}>{drawShapes(shape.shapes)}</G>;
     case 'text': {
       const { kind, text, ...props } = shape;
       return (
@@ -36,10 +33,39 @@ function element(shape: Shape) {
 }
 
 // A shape with the same values as before is not drawn again, nor a group with the same list.
-const OneShape = memo(element);
+const OneShape = memo(element, (was, now) => shallowEqual(was.shape, now.shape));
 
-export const Shapes = ({ shapes }: Pick<Drawing, 'shapes'>) =>
-  shapes.map((shape, index) => <OneShape key={index} {...shape} />);
+export const drawShapes = (shapes: readonly Shape[]) =>
+  shapes.map((shape, index) => <OneShape key={index} shape={shape} />);
+
+interface CanvasProps {
+  drawing: Drawing;
+  /** For shapes that name none. */
+  strokeWidth?: number;
+  /** More shapes on top, which can change without the rest being drawn again. */
+  children?: ReactNode;
+}
+
+/** Fills its parent. */
+export const Canvas = ({
+  drawing: { box, shapes },
+  strokeWidth,
+  children,
+}: CanvasProps) => (
+  <Svg
+    width="100%"
+    height="100%"
+    viewBox={box.join(' ')}
+    fill="none"
+    strokeWidth={strokeWidth}
+    strokeLinecap="round"
+    strokeLinejoin="round"
+    style={StyleSheet.absoluteFill}
+  >
+    {drawShapes(shapes)}
+    {children}
+  </Svg>
+);
 
 interface Props {
   drawing: Drawing;
@@ -47,29 +73,18 @@ interface Props {
   label?: string;
   /** By default it fills the width and keeps its proportions. */
   style?: StyleProp<ViewStyle>;
-  /** More `Shapes` on top, which can change without the rest being drawn again. */
-  children?: ReactNode;
 }
 
-export function DrawingView({ drawing: { box, shapes }, label, style, children }: Props) {
+export function DrawingView({ drawing, label, style }: Props) {
+  const [, , width, height] = drawing.box;
   return (
     <View
       {...(label
         ? { accessible: true, role: 'img', 'aria-label': label }
         : { 'aria-hidden': true })}
-      style={[styles.picture, style ?? { aspectRatio: box[2] / box[3] }]}
+      style={[styles.picture, style ?? { aspectRatio: width / height }]}
     >
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox={box.join(' ')}
-        style={StyleSheet.absoluteFill}
-      >
-        <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-          <Shapes shapes={shapes} />
-          {children}
-        </G>
-      </Svg>
+      <Canvas drawing={drawing} />
     </View>
   );
 }

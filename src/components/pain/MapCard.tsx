@@ -41,14 +41,8 @@ export function MapCard({ pains, view, onTurn, onPick, onSearch }: Props) {
         <ViewPills view={view} onTurn={onTurn} />
         <Pill icon="magnify" label="Search" onPress={onSearch} />
       </Inline>
-      <BodyMap
-        view={view}
-        marks={pains}
-        onTurn={onTurn}
-        onPick={onPick}
-        corner={!largeText && corner}
-      />
-      {largeText && <View style={styles.below}>{corner}</View>}
+      <BodyMap view={view} marks={pains} onTurn={onTurn} onPick={onPick} />
+      <View style={largeText ? styles.below : styles.corner}>{corner}</View>
     </Card>
   );
 }
@@ -60,6 +54,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.s,
     paddingTop: SPACE.s,
   },
+  // The figure leaves this corner free, beside the feet.
+  corner: { position: 'absolute', left: SPACE.s, bottom: SPACE.s, maxWidth: '33%' },
   below: { alignItems: 'center', padding: SPACE.s },
   count: { padding: SPACE.xs, fontWeight: '600' },
 });

@@ -1,7 +1,7 @@
 import figure from '@/config/body-figure.json';
 import type { Box, Point } from '@/types/drawing';
 import type { BodyView } from '@/types/figure';
-import { regionCodeSchema, type Place } from '@/types/region';
+import { regionCodeSchema, type Place, type RegionCode } from '@/types/region';
 
 import { samePlace, sitesOf } from '../pain/places';
 import { boundsOf } from './geometry';
@@ -44,7 +44,7 @@ function readAreas(view: BodyView) {
           },
           points,
           bounds: boundsOf(points),
-          anchor: [anchorX * sign, anchorY],
+          anchor: [mirrored ? anchorX * sign : 0, anchorY],
           path: `M${points.map(([x, y]) => `${x} ${y}`).join('L')}Z`,
         };
       });
@@ -56,11 +56,21 @@ const read: Partial<Record<BodyView, Area[]>> = {};
 
 export const areasOn = (view: BodyView) => (read[view] ??= readAreas(view));
 
+type BySide = Partial<Record<Place['side'], readonly Area[]>>;
+const found: Record<BodyView, Partial<Record<RegionCode, BySide>>> = {
+  front: {},
+  back: {},
+};
+
 /** None when the place is on the other view, and two for both sides. */
 export const areasOf = (view: BodyView, place: Place) =>
-  sitesOf(place).flatMap((site) =>
+  ((found[view][place.regionCode] ??= {})[place.side] ??= sitesOf(place).flatMap((site) =>
     areasOn(view).filter((area) => samePlace(area.site, site))
-  );
+  ));
+
+/** Empty when the place is on the other view. */
+export const pathOf = (view: BodyView, place: Place) =>
+  areasOf(view, place).reduce((joined, { path }) => joined + path, '');
 
 export const showsOn = (view: BodyView, place: Place) => areasOf(view, place).length > 0;
 

@@ -5,8 +5,9 @@ import type { Place } from '@/types/region';
 import { clamp } from '@/utils/collections';
 
 import { areasOf, bestView, FIGURE_BOX, showsOn, sideAt, VIEWS } from './areas';
+import { badgeShapes } from './badges';
 import { boundsOf, boxAround, centreOf } from './geometry';
-import { arcShape, bodyShape, painShapes, scoreShapes, type Mark } from './shapes';
+import { arcShape, bodyShape, painShapes, type Mark } from './shapes';
 
 const [LEFT, TOP, WIDTH, HEIGHT] = FIGURE_BOX;
 
@@ -76,20 +77,6 @@ function linkShape(
   return pair ? [arcShape(pair.a.at, pair.b.at, colour, unit, pair.a.index * WIDTH)] : [];
 }
 
-const scoresOver = (
-  views: readonly BodyView[],
-  marks: readonly Mark[],
-  colours: Colours,
-  unit: number
-) =>
-  views.map(
-    (view, index): Shape => ({
-      kind: 'group',
-      dx: index * WIDTH,
-      shapes: scoreShapes(view, marks, colours, unit),
-    })
-  );
-
 /** A whole entry, for showing `width` points wide. */
 export function drawPainMap(
   marks: readonly Mark[],
@@ -108,7 +95,13 @@ export function drawPainMap(
     shapes: [
       ...shapes,
       ...links.flatMap((link) => linkShape(link, VIEWS, colours.text, unit)),
-      ...scoresOver(VIEWS, marks, colours, unit),
+      ...VIEWS.map(
+        (view, index): Shape => ({
+          kind: 'group',
+          dx: index * WIDTH,
+          shapes: badgeShapes(view, marks, unit),
+        })
+      ),
     ],
   };
 }
@@ -141,7 +134,7 @@ export function drawCropped(
       bodyShape(view, colours),
       ...painShapes(view, marks, colours, unit),
       ...links.flatMap((link) => linkShape(link, [view], colours.text, unit)),
-      ...scoreShapes(view, marks, colours, unit),
+      ...badgeShapes(view, marks, unit),
     ],
   };
 }

@@ -1,10 +1,10 @@
 import figure from '@/config/body-figure.json';
-import { inkOnPain, PAIN_COLOURS, type Colours } from '@/constants/colours';
+import { PAIN_COLOURS, type Colours } from '@/constants/colours';
 import type { Point, Shape } from '@/types/drawing';
 import type { BodyView } from '@/types/figure';
 import type { Place } from '@/types/region';
 
-import { areasOf, areasOn } from './areas';
+import { areasOf, areasOn, pathOf, showsOn } from './areas';
 
 export type Mark = Place & { intensity: number; travelsTo?: Place[] };
 
@@ -37,15 +37,17 @@ export function bodyShape(view: BodyView, colours: Colours) {
   });
 }
 
-export const fillShapes = (
+export const fillShape = (
   view: BodyView,
   place: Place,
   fill: string | undefined,
-  opacity = 1
-) =>
-  areasOf(view, place).map(
-    ({ path }): Shape => ({ kind: 'path', d: path, fill, opacity })
-  );
+  opacity?: number
+): Shape => ({
+  kind: 'path',
+  d: pathOf(view, place),
+  fill,
+  opacity,
+});
 
 /** A dotted arc that bows away from the midline at `midX`. */
 export function arcShape(
@@ -69,61 +71,37 @@ export function arcShape(
   };
 }
 
-/** The painful areas in their colours, and paler the areas that each pain travels to. */
-export function painShapes(
+/** The areas that each pain travels to, paler, and a dotted line to each. */
+export function travelShapes(
   view: BodyView,
   marks: readonly Mark[],
   colours: Colours,
   unit: number
 ) {
-  const paths = marks.flatMap(({ travelsTo = [], ...mark }) =>
-    travelsTo
-      .flatMap((place) => areasOf(view, place))
-      .flatMap((to) => {
-        const sources = areasOf(view, mark);
-        const from =
-          sources.find((area) => area.site.side === to.site.side) ?? sources[0];
-        return from
-          ? [arcShape(from.anchor, to.anchor, colours.secondary, unit * 0.8)]
-          : [];
-      })
-  );
-  return [
-    ...marks.flatMap(({ intensity, travelsTo = [] }) =>
-      travelsTo.flatMap((place) => fillShapes(view, place, PAIN_COLOURS[intensity], 0.45))
-    ),
-    ...marks.flatMap((mark) => fillShapes(view, mark, PAIN_COLOURS[mark.intensity])),
-    ...paths,
-  ];
+  const shapes: Shape[] = [];
+  for (const mark of marks) {
+    for (const place of mark.travelsTo ?? []) {
+      const sources = areasOf(view, mark);
+      for (const to of areasOf(view, place)) {
+        shapes.unshift(fillShape(view, to.site, PAIN_COLOURS[mark.intensity], 0.45));
+        const from = sources.find(({ site }) => site.side === to.site.side) ?? sources[0];
+        if (from) {
+          shapes.push(arcShape(from.anchor, to.anchor, colours.secondary, unit * 0.8));
+        }
+      }
+    }
+  }
+  return shapes;
 }
 
-/** Each pain's number. `unit` is the figure's units for one screen point. */
-export const scoreShapes = (
+export const painShapes = (
   view: BodyView,
   marks: readonly Mark[],
   colours: Colours,
   unit: number
-) =>
-  marks.flatMap((mark) =>
-    areasOf(view, mark).flatMap(({ anchor: [x, y] }): Shape[] => [
-      {
-        kind: 'circle',
-        cx: x,
-        cy: y,
-        r: 10.5 * unit,
-        fill: PAIN_COLOURS[mark.intensity],
-        stroke: colours.card,
-        strokeWidth: 1.5 * unit,
-      },
-      {
-        kind: 'text',
-        text: String(mark.intensity),
-        x,
-        y: y + 5 * unit,
-        fill: inkOnPain(mark.intensity),
-        fontSize: 14 * unit,
-        fontWeight: 'bold',
-        textAnchor: 'middle',
-      },
-    ])
-  );
+) => [
+  ...marks
+    .filter((mark) => showsOn(view, mark))
+    .map((mark) => fillShape(view, mark, PAIN_COLOURS[mark.intensity])),
+  ...travelShapes(view, marks, colours, unit),
+];

@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 
 import figure from '@/config/body-figure.json';
-import { COLOURS } from '@/constants/colours';
+import { COLOURS, PAIN_COLOURS } from '@/constants/colours';
 import { drawingToSvg } from '@/utils/markup';
 
 import { aPain } from '../../../../test/pain';
-import { placeKey, PLACES } from '../../pain/places';
+import { overlaps, placeKey, PLACES } from '../../pain/places';
 import { areasOf, areasOn, VIEWS } from '../areas';
+import { badgePaths } from '../badges';
 import { panned, toFigure, visibleBox, WHOLE_BODY, zoomed } from '../camera';
 import { drawCropped, drawPainMap } from '../drawings';
 import { distanceToPolygon } from '../geometry';
@@ -89,9 +90,53 @@ test('every place can be drawn, with its number and a link to any other', () => 
         drawCropped(pains, links, COLOURS.dark, 132, 190),
       ].filter(Boolean)) {
         const svg = drawingToSvg(drawing, 320);
-        expect(svg).toMatch(/stroke-dasharray.*>7<\/text>/);
-        expect(svg).not.toMatch(/NaN|Infinity|undefined/);
+        expect(svg).toMatch(
+          new RegExp(`stroke-dasharray.*d="M[^"]+" fill="${PAIN_COLOURS[7]}" stroke=`)
+        );
+        expect(svg).not.toMatch(/NaN|Infinity|undefined|d=""/);
       }
     })
   );
+});
+
+test('no number covers another, leaves the picture or crosses to the other side', () => {
+  const neighbours = fc
+    .nat(PLACES.length - 3)
+    .chain((first) =>
+      fc.shuffledSubarray(PLACES.slice(first, first + 12), { minLength: 3, maxLength: 3 })
+    )
+    .filter(([a, b, c]) => !overlaps(a, b) && !overlaps(a, c) && !overlaps(b, c));
+  // From the closest zoom to both views on the smallest phone.
+  const anyUnit = fc.double({ min: 0.4, max: 3.6, noNaN: true });
+  fc.assert(
+    fc.property(fc.constantFrom(...VIEWS), neighbours, anyUnit, (view, places, unit) => {
+      const marks = places.map((place) => ({ ...place, intensity: 10 }));
+      const centres = [
+        ...badgePaths(view, marks, unit)
+          .join('')
+          .matchAll(/M(\S+) (\d+)/g),
+      ].map(([, x, y]) => [Number(x), Number(y)]);
+      expect(centres.map(([x]) => Math.sign(x))).toEqual(
+        marks
+          .flatMap((mark) => areasOf(view, mark))
+          .map(({ anchor }) => Math.sign(anchor[0]))
+      );
+      centres.forEach(([x, y], at) => {
+        expect(Math.min(y, 225 - Math.abs(x))).toBeGreaterThan(10 * unit);
+        for (const [otherX, otherY] of centres.slice(at + 1)) {
+          expect(Math.hypot(x - otherX, y - otherY)).toBeGreaterThan(18 * unit);
+        }
+      });
+    }),
+    { numRuns: 500 }
+  );
+});
+
+test('each score has a numeral of its own', () => {
+  const knee = { regionCode: 'knee-front', side: 'left' };
+  const drawn = PAIN_COLOURS.flatMap((_, intensity) =>
+    badgePaths('front', [{ ...knee, intensity }], 1.6)
+  );
+  expect(new Set(drawn).size).toBe(11);
+  expect(drawn.join('')).not.toMatch(/undefined|NaN/);
 });
