@@ -21,6 +21,7 @@ import { MAX_ZOOM, visibleBox } from '@/services/figure/camera';
 import type { Mark } from '@/services/figure/shapes';
 import { placeTitle } from '@/services/pain/places';
 import { MOTION_MS, SPACE } from '@/theme';
+import type { Point } from '@/types/drawing';
 import type { BodyView } from '@/types/figure';
 import type { Place } from '@/types/region';
 
@@ -42,33 +43,34 @@ interface Props {
 }
 
 /** The avatar: tap to pick a site, swipe to turn, pinch and drag to look closer. */
-export function BodyMap({ view, marks, testID = 'body-map', ...handlers }: Props) {
-  const latest = useRef(handlers);
+export function BodyMap(props: Props) {
+  const { view, marks, testID = 'body-map' } = props;
+  const latest = useRef(props);
   useLayoutEffect(() => {
-    latest.current = handlers;
+    latest.current = props;
   });
   return (
     <MarksContext value={marks}>
-      <Stage view={view} handlers={latest} testID={testID} />
+      <Stage view={view} latest={latest} testID={testID} />
     </MarksContext>
   );
 }
 
 interface StageProps {
   view: BodyView;
-  handlers: RefObject<Pick<Props, 'onTurn' | 'onPick'>>;
+  latest: RefObject<Props>;
   testID: string;
 }
 
 // Its gestures and buttons cost more than a mark does, so a new mark changes none of its props.
-const Stage = memo(({ view, handlers, testID }: StageProps) => {
+const Stage = memo(({ view, latest, testID }: StageProps) => {
   const [frame, setFrame] = useState({ width: 350, height: 560 });
   const [hovered, setHovered] = useState<Place>();
   const [tapped, setTapped] = useState<Place>();
   const { cameras, zoomBy, panBy } = useCamera(view, frame);
   const { zoom } = cameras[view];
   const box = visibleBox(cameras[view], frame);
-  const turn = () => handlers.current.onTurn(otherView(view));
+  const turn = () => latest.current.onTurn(otherView(view));
 
   // A tapped area stays lit while whatever it opens slides in.
   useEffect(() => {
@@ -76,10 +78,11 @@ const Stage = memo(({ view, handlers, testID }: StageProps) => {
     return () => clearTimeout(timer);
   }, [tapped]);
 
-  const tap = useFigureTap(`${testID}-tap`, view, box, frame, (area, point) => {
+  const pick = (touch: Point) => pickAt(view, box, frame, touch, latest.current.marks);
+  const tap = useFigureTap(`${testID}-tap`, pick, (area, point) => {
     setHovered(undefined);
     setTapped(area.site);
-    handlers.current.onPick(area, point);
+    latest.current.onPick(area, point);
   });
   const pinch = usePinchGesture({
     testID: `${testID}-pinch`,
@@ -102,7 +105,7 @@ const Stage = memo(({ view, handlers, testID }: StageProps) => {
 
   function hover({ nativeEvent: { pointerType, offsetX, offsetY } }: PointerEvent) {
     if (pointerType === 'mouse') {
-      setHovered(pickAt(view, box, frame, [offsetX, offsetY]).area?.site);
+      setHovered(pick([offsetX, offsetY]).area?.site);
     }
   }
 

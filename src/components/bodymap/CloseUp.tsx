@@ -10,7 +10,7 @@ import type { Point, Shape } from '@/types/drawing';
 import type { BodyView } from '@/types/figure';
 import type { Place } from '@/types/region';
 
-import { useFigureTap, type OnPick } from './useFigureTap';
+import { pickAt, useFigureTap, type OnPick } from './useFigureTap';
 
 interface Props {
   view: BodyView;
@@ -30,9 +30,7 @@ export function CloseUp({ view, framed, place, point, size, onPick }: Props) {
   const unit = box[2] / size;
   const tap = useFigureTap(
     'close-up-tap',
-    view,
-    box,
-    { width: size, height: size },
+    (touch) => pickAt(view, box, { width: size, height: size }, touch),
     onPick
   );
   const dots = point

@@ -3,7 +3,9 @@ import { useTapGesture } from 'react-native-gesture-handler';
 import { useHaptics } from '@/hooks/useHaptics';
 import { toFigure, type Size } from '@/services/figure/camera';
 import type { Area } from '@/services/figure/areas';
+import { badgeAt } from '@/services/figure/badges';
 import { areaAt } from '@/services/figure/hitTest';
+import type { Mark } from '@/services/figure/shapes';
 import type { Box, Point } from '@/types/drawing';
 import type { BodyView } from '@/types/figure';
 
@@ -13,17 +15,25 @@ const TAP_REACH = 44;
 
 export type OnPick = (area: Area, point: Point) => void;
 
-export function pickAt(view: BodyView, box: Box, frame: Size, touch: Point) {
+export function pickAt(
+  view: BodyView,
+  box: Box,
+  frame: Size,
+  touch: Point,
+  marks: readonly Mark[] = []
+) {
   const point = toFigure(touch, box, frame);
-  return { point, area: areaAt(view, point, (TAP_REACH * box[2]) / frame.width) };
+  const unit = box[2] / frame.width;
+  return {
+    point,
+    area: badgeAt(view, marks, unit, point) ?? areaAt(view, point, TAP_REACH * unit),
+  };
 }
 
 /** One tap over the whole picture, patient with a slow or unsteady hand. */
 export function useFigureTap(
   testID: string,
-  view: BodyView,
-  box: Box,
-  frame: Size,
+  pick: (touch: Point) => ReturnType<typeof pickAt>,
   onPick: OnPick
 ) {
   const playHaptic = useHaptics();
@@ -32,7 +42,7 @@ export function useFigureTap(
     maxDuration: 3000,
     maxDistance: TAP_DRIFT,
     onActivate({ x, y }) {
-      const { area, point } = pickAt(view, box, frame, [x, y]);
+      const { area, point } = pick([x, y]);
       if (area) {
         playHaptic('medium');
         onPick(area, point);

@@ -2,7 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { trigger } from 'react-native-haptic-feedback';
 
+import { toFigure, visibleBox, WHOLE_BODY } from '@/services/figure/camera';
 import { closeUpBox } from '@/services/figure/drawings';
+import { areaAt } from '@/services/figure/hitTest';
 import { resumeSession } from '@/store/session';
 import { fetchPainEntries } from '@/store/slices/pain';
 
@@ -72,6 +74,23 @@ test('a tap in the close-up moves the mark to a neighbour', async () => {
 
   expect(screen.getByText('Inner side of your left knee')).toBeOnTheScreen();
   expect(screen.queryByRole('radio', { name: 'Middle' })).toBeNull();
+});
+
+test('a tap on a number opens its pain, even where the disc lies over a neighbour', async () => {
+  const knee = { regionCode: 'knee-inner', side: 'left' };
+  const frame = { width: 350, height: 560 };
+  const box = visibleBox(WHOLE_BODY, frame);
+  const { x, y } = anchorIn('front', knee, box, frame.width);
+  const rim = { x: x + 9, y };
+  expect(areaAt('front', toFigure([rim.x, rim.y], box, frame), 1).site).not.toEqual(knee);
+  await openMap();
+  await markPain('knee-inner', 'left');
+
+  await tapAt('body-map-tap', rim);
+
+  expect(
+    screen.getByText('Dull ache in the inner side of your left knee')
+  ).toBeOnTheScreen();
 });
 
 test('a swipe turns the body, and a mark on the hidden side is pointed out', async () => {

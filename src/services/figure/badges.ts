@@ -11,6 +11,7 @@ import { spreadOut } from './spread';
 // Sizes are in screen points.
 const RADIUS = 10;
 export const BADGE_PEN = 1.8;
+const WIDTH = 2 * RADIUS + BADGE_PEN;
 
 /** The pen strokes of 0 to 10, each from the badge's centre. */
 const NUMERALS = [
@@ -42,19 +43,36 @@ function buildOutlines(unit: number) {
 
 let sized = { unit: NaN, outlines: [''] };
 
-/** The path of each mark's badges. `unit` is the figure's units for one screen point. */
-export function badgePaths(view: BodyView, marks: readonly Mark[], unit: number) {
-  if (sized.unit !== unit) {
-    sized = { unit, outlines: buildOutlines(unit) };
-  }
+// Neighbours make room for each other, so that no number is covered.
+function centresOf(view: BodyView, marks: readonly Mark[], unit: number) {
   const anchors: Point[] = [];
   for (const mark of marks) {
     for (const { anchor } of areasOf(view, mark)) {
       anchors.push(anchor);
     }
   }
-  // Neighbours make room for each other, so that no number is covered.
-  const centres = spreadOut(anchors, (2 * RADIUS + BADGE_PEN) * unit);
+  return spreadOut(anchors, WIDTH * unit);
+}
+
+/** The marked area whose badge is under the point. A badge often lies over other areas. */
+export function badgeAt(
+  view: BodyView,
+  marks: readonly Mark[],
+  unit: number,
+  [x, y]: Point
+) {
+  const index = centresOf(view, marks, unit).findIndex(
+    (centre) => Math.hypot(x - centre[0], y - centre[1]) <= (WIDTH / 2) * unit
+  );
+  return marks.flatMap((mark) => areasOf(view, mark))[index];
+}
+
+/** The path of each mark's badges. `unit` is the figure's units for one screen point. */
+export function badgePaths(view: BodyView, marks: readonly Mark[], unit: number) {
+  if (sized.unit !== unit) {
+    sized = { unit, outlines: buildOutlines(unit) };
+  }
+  const centres = centresOf(view, marks, unit);
   return marks.map((mark) => {
     let path = '';
     for (const centre of centres.splice(0, areasOf(view, mark).length)) {
