@@ -6,6 +6,8 @@ export const MESSAGES = {
   regionLimit: 'Maximum three regions; remove one first',
   saveFailed:
     'That could not be saved. What you entered is still here. Check that your device has free space, then try again.',
+  draftsUnsaved:
+    'Your latest changes will be lost if the app closes. Check that your device has free space.',
   readFailed: 'Your data could not be read just now. Nothing was deleted.',
   newerData:
     'Your data was saved by a newer version of the app. Update the app to open it. Nothing was deleted.',

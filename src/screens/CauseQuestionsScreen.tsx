@@ -7,6 +7,7 @@ import { useCauseDraft } from '@/components/prevention/useCauseDraft';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useAction } from '@/hooks/useAction';
 import { questionsFor } from '@/services/prevention/answers';
+import { selectDraftsError } from '@/store/slices/account';
 import { selectBlocked, selectExcludedTags } from '@/store/slices/health';
 import { saveCauseAnswers } from '@/store/slices/prevention';
 import type { CauseAnswers } from '@/types/prevention';
@@ -23,7 +24,9 @@ export function CauseQuestionsScreen() {
   );
   const [draft, setDraft] = useCauseDraft();
   const [saved, setSaved] = useState(false);
-  const { run, error } = useAction();
+  const draftsError = useAppSelector(selectDraftsError);
+  const { run, error: saveError } = useAction();
+  const error = saveError ?? draftsError;
 
   const answers = draft?.answers ?? NO_ANSWERS;
   // A new health answer can take checks away from under a draft.

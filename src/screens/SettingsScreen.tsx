@@ -9,7 +9,7 @@ import { useAction } from '@/hooks/useAction';
 import { useLoad } from '@/hooks/useLoad';
 import { useSession } from '@/hooks/useSession';
 import { useStorePurchase } from '@/hooks/useStorePurchase';
-import { selectUnlocked } from '@/store/slices/account';
+import { selectDraftsError, selectUnlocked } from '@/store/slices/account';
 import { fetchCatalogueMeta } from '@/store/slices/catalogue';
 import { hapticsSwitched } from '@/store/slices/preferences';
 
@@ -19,6 +19,7 @@ export function SettingsScreen() {
   const { signOut, deleteAllData } = useSession();
   const unlocked = useAppSelector(selectUnlocked);
   const haptics = useAppSelector((state) => state.preferences.haptics);
+  const draftsError = useAppSelector(selectDraftsError);
   const catalogue = useLoad(
     useCallback(() => dispatch(fetchCatalogueMeta()), [dispatch])
   );
@@ -46,6 +47,7 @@ export function SettingsScreen() {
           onPress={() => dispatch(hapticsSwitched(!haptics))}
         />
       </Group>
+      <Notice tint="danger">{draftsError}</Notice>
       <Group title="Your version">
         {unlocked ? (
           <Row

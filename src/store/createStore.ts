@@ -2,6 +2,7 @@ import { configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 
 import { rootReducer } from './reducer';
+import { draftsWritten } from './slices/account';
 import type { Extra } from './types';
 
 /** Preferences and drafts are kept by redux-persist. Thunks save everything else. */
@@ -10,9 +11,11 @@ export async function createStore(extra: Extra) {
   const stored = await extra.secrets.get('drafts');
   const storage = {
     getItem: async () => stored,
-    // A draft is never shown as saved, and the next change writes all of it again.
-    setItem: (_: string, value: string) =>
-      extra.secrets.set('drafts', value).catch(() => undefined),
+    // After a failure, the next change writes all of it again.
+    async setItem(_: string, value: string): Promise<void> {
+      const [{ status }] = await Promise.allSettled([extra.secrets.set('drafts', value)]);
+      store.dispatch(draftsWritten({ failed: status === 'rejected' }));
+    },
     removeItem: () => extra.secrets.remove('drafts'),
   };
   const store = configureStore({

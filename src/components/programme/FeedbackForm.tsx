@@ -16,6 +16,7 @@ import {
 } from '@/components/common';
 import { useAppSelector } from '@/hooks/store';
 import { useDraft } from '@/hooks/useDraft';
+import { selectDraftsError } from '@/store/slices/account';
 import { selectSessionExercises } from '@/store/slices/session';
 import {
   feedbackAnswersSchema,
@@ -55,6 +56,7 @@ interface Props {
 export function FeedbackForm({ session, busy, error, onSubmit }: Props) {
   const navigation = useNavigation();
   const exercises = useAppSelector(selectSessionExercises);
+  const draftsError = useAppSelector(selectDraftsError);
   const [stored, setDraft] = useDraft('feedback', draftSchema);
   const [step, setStep] = useState<Step>(0);
   const draft = stored?.sessionId === session.id ? stored : { sessionId: session.id };
@@ -76,7 +78,7 @@ export function FeedbackForm({ session, busy, error, onSubmit }: Props) {
         painNow !== undefined &&
         effort && (
           <>
-            <Notice tint="danger">{error}</Notice>
+            <Notice tint="danger">{error ?? draftsError}</Notice>
             <Button
               label={hurtExerciseIds.length > 0 ? 'Save' : 'Nothing hurt, save'}
               busy={busy}

@@ -9,6 +9,7 @@ import { resumeSession } from '@/store/session';
 import { fetchPainEntries } from '@/store/slices/pain';
 
 import { device, press, relaunch, setClock } from '../../../test/app';
+import { failWrites } from '../../../test/faults';
 import {
   anchorIn,
   denySigns,
@@ -170,6 +171,18 @@ test('an unfinished pain survives the app being killed', async () => {
   expect((await stored())[0].entries).toMatchObject([
     { regionCode: 'hip', painType: 'stiff', intensity: 6, durationWeeks: 52 },
   ]);
+});
+
+test('an unfinished pain that cannot be written says so, and can still be saved', async () => {
+  await openMap();
+  failWrites((name) => name.endsWith('drafts'));
+  await tapBody('calf', 'left');
+  await describePain();
+  expect(await screen.findByText(/will be lost if the app closes/)).toBeOnTheScreen();
+
+  await press('Nothing special');
+  await denySigns();
+  expect(chips()).toEqual(['Left calf · 5']);
 });
 
 test('a failed save says so, and keeps what was entered', async () => {

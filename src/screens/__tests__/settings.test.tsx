@@ -13,6 +13,7 @@ import {
   settle,
   signedInStore,
 } from '../../../test/app';
+import { failWrites, mendWrites } from '../../../test/faults';
 import { answerQuestionnaire } from '../../../test/health';
 import { aPain } from '../../../test/pain';
 import { giveFeedback, playSession, storeWithProgramme } from '../../../test/programme';
@@ -165,6 +166,20 @@ test('the haptics switch is obeyed, and kept', async () => {
   await press('Pain Map');
   await press('Front', 'radio');
   expect(trigger).not.toHaveBeenCalled();
+});
+
+test('a setting that cannot be written says so, until a write works', async () => {
+  await withData();
+  launch();
+  await press('Settings');
+  failWrites();
+  await press('Vibrate on taps', 'switch');
+  expect(await screen.findByText(/will be lost if the app closes/)).toBeOnTheScreen();
+
+  mendWrites();
+  await press('Vibrate on taps', 'switch');
+  await settle();
+  expect(screen.queryByText(/will be lost/)).toBeNull();
 });
 
 test('a store that refuses leaves the free version, and says so', async () => {

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { MESSAGES } from '@/constants/messages';
 import { putUser, readUser } from '@/platform/database/tables/user';
 import type { Statement } from '@/platform/database/types';
 import { noRoom } from '@/platform/failures';
@@ -13,9 +14,16 @@ interface AccountState {
   tokenRefused: boolean;
   /** How many open screens and saves must not be interrupted by a return to Welcome. */
   holds: number;
+  /** The last write of the drafts and preferences failed. */
+  draftsUnsaved: boolean;
 }
 
-const initialState: AccountState = { user: null, tokenRefused: false, holds: 0 };
+const initialState: AccountState = {
+  user: null,
+  tokenRefused: false,
+  holds: 0,
+  draftsUnsaved: false,
+};
 
 const slice = createSlice({
   name: 'account',
@@ -30,12 +38,15 @@ const slice = createSlice({
     holdsChanged(state, { payload }: PayloadAction<1 | -1>) {
       state.holds += payload;
     },
+    draftsWritten(state, { payload }: PayloadAction<{ failed: boolean }>) {
+      state.draftsUnsaved = payload.failed;
+    },
   },
 });
 
 export const accountReducer = slice.reducer;
 const { userSaved } = slice.actions;
-export const { tokenRefused, holdsChanged } = slice.actions;
+export const { tokenRefused, holdsChanged, draftsWritten } = slice.actions;
 
 export function selectUser({ account }: RootState) {
   if (!account.user) {
@@ -47,6 +58,8 @@ export const selectUnlocked = (state: RootState) => selectUser(state).unlocked;
 export const selectPhase = (state: RootState) => selectUser(state).phase;
 export const selectMustSignOut = ({ account }: RootState) =>
   account.tokenRefused && account.holds === 0;
+export const selectDraftsError = ({ account }: RootState) =>
+  account.draftsUnsaved ? MESSAGES.draftsUnsaved : undefined;
 
 export const loadUser =
   (): AppThunk =>

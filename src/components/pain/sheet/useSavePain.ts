@@ -4,7 +4,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useAction } from '@/hooks/useAction';
 import { useHaptics } from '@/hooks/useHaptics';
 import { displacedBy, needsUnlock, withPain } from '@/services/pain/entry';
-import { selectUnlocked } from '@/store/slices/account';
+import { selectDraftsError, selectUnlocked } from '@/store/slices/account';
 import { recordSigns } from '@/store/slices/health';
 import { saveMap, takeCheckIn } from '@/store/slices/painMap';
 import type { SignId } from '@/types/health';
@@ -23,6 +23,7 @@ export function useSavePain({ pains, editing, onSaved, onLocked }: Options) {
   const navigation = useNavigation();
   const playHaptic = useHaptics();
   const unlocked = useAppSelector(selectUnlocked);
+  const draftsError = useAppSelector(selectDraftsError);
   const { run, error } = useAction();
 
   const othersThan = (pain: Pain) => {
@@ -40,7 +41,7 @@ export function useSavePain({ pains, editing, onSaved, onLocked }: Options) {
   }
 
   return {
-    error,
+    error: error ?? draftsError,
     unlocked,
     othersThan,
     saveAs: (next: Pain[]) => run(() => save(next)),
