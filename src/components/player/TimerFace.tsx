@@ -14,7 +14,14 @@ import type { Timer } from './useTimer';
 function faceOf(exercise: Exercise, { status, phase, secondsLeft }: Timer) {
   if (!phase) return { action: 'Well done', detail: 'Tap Next when you are ready' };
   if (status === 'ready') {
-    return { ...openingCue(exercise), action: 'Ready?', detail: doseText(exercise) };
+    const { number, unit } = openingCue(exercise);
+    const dose = doseText(exercise);
+    return {
+      number,
+      unit,
+      action: 'Ready?',
+      detail: dose === `${number} ${unit}` ? '' : dose,
+    };
   }
   const cue = cueOf(exercise, phase, secondsLeft);
   return status === 'paused' ? { ...cue, action: 'Paused' } : cue;

@@ -130,6 +130,18 @@ test('with reduced motion the picture stays still until asked', async () => {
   AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(false);
 });
 
+test('before the start, a plain count is said once', async () => {
+  await openPlayer({
+    kind: 'mobility',
+    sets: 1,
+    reps: 8,
+    holdSec: undefined,
+    eachSide: false,
+  });
+  expect(await timerShows('8 times')).toBeOnTheScreen();
+  expect(screen.queryByText('8 times')).toBeNull();
+});
+
 test('leaving the app 10 seconds into a hold pauses it there', async () => {
   await openPlayer(LONG_STRETCH);
   await press('Start');
