@@ -58,13 +58,15 @@ export async function describePain({
   await press(duration);
 }
 
+const DENIAL = /^(None of these|No)$/;
+
 export async function denySigns() {
   do {
-    await press('None of these');
+    await press(DENIAL);
     await settle();
   } while (
     screen.queryAllByLabelText('Describe your pain').length > 0 &&
-    screen.queryByText('None of these')
+    screen.queryByText(DENIAL)
   );
 }
 

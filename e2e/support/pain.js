@@ -54,7 +54,7 @@ async function describePain(
 
 async function denySigns(page) {
   const none = control(page, 'Describe your pain', 'dialog').getByRole('button', {
-    name: 'None of these',
+    name: /^(None of these|No)$/,
   });
   do {
     await none.click();

@@ -71,6 +71,7 @@ export function PainSigns({ pain, otherPains, onDone }: Props) {
   if (!list) {
     return null;
   }
+  const denial = list.items.length === 1 ? 'No' : 'None of these';
   return (
     <SheetPage key={index}>
       <Prompt question={list.title} variant="section" />
@@ -85,7 +86,7 @@ export function PainSigns({ pain, otherPains, onDone }: Props) {
       {/* Not a footer: nobody should deny what they have not scrolled past. */}
       <Notice tint="danger">{error}</Notice>
       <Button
-        label={anyTicked(list.items, list.about, ticks) ? 'Continue' : 'None of these'}
+        label={anyTicked(list.items, list.about, ticks) ? 'Continue' : denial}
         busy={busy}
         onPress={() => run(advance)}
       />

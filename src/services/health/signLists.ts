@@ -78,12 +78,12 @@ const painList = (pain: Pain, answers: Answers, limit: number): SignList => ({
   items: groupedItems(PAIN_GROUPS, (node) => offered(node, pain, answers), limit),
 });
 
-const personList = (pain: Pain, keep: Filter, limit: number): SignList => ({
-  about: 'person',
-  title: 'Do you have any of these as well?',
-  place: placeOf(pain),
-  items: groupedItems(PERSON_GROUPS, keep, limit),
-});
+function personList(pain: Pain, keep: Filter, limit: number): SignList {
+  const items = groupedItems(PERSON_GROUPS, keep, limit);
+  const title =
+    items.length === 1 ? 'Is this true as well?' : 'Do you have any of these as well?';
+  return { about: 'person', title, place: placeOf(pain), items };
+}
 
 const offeredForAny =
   (pains: readonly Pain[], answers: Answers): Filter =>

@@ -36,6 +36,14 @@ it('does not ask about the person again for a second pain', async () => {
   expect(onDone).toHaveBeenCalledWith([], false);
 });
 
+it('words a list of one sign as one question', async () => {
+  const { onDone } = await open(painIn('calf'), [painIn('foot')]);
+  await press('None of these');
+  await screen.findByText('Is this true as well?');
+  await press('No');
+  expect(onDone).toHaveBeenCalledWith([], false);
+});
+
 it('ends at once on an emergency, and never takes a ticked group as a no', async () => {
   const { onDone } = await open(painIn('head-back', { durationWeeks: 0 }));
   await press(/sudden agony/, 'checkbox');
