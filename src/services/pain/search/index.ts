@@ -22,8 +22,9 @@ function begunTerms(words: Word[]): Mention[] {
   const { terms, termWords, joining } = lexicon();
   const begun = words.filter(({ text }) => termWords.has(text) && !joining.has(text));
   const rest = words.filter((word) => !begun.includes(word));
+  const firstWords = new Set(begun.map(({ text }) => text));
   return terms
-    .filter((term) => term.place && begun.some(({ text }) => term.words[0] === text))
+    .filter((term) => term.place && firstWords.has(term.words[0] ?? ''))
     .slice(0, MAX_MATCHES)
     .flatMap((term) =>
       mentionsIn([...rest, ...term.words.map((text) => ({ text, pair: false }))])
@@ -100,11 +101,15 @@ export function searchPlaces(query: string): {
       side || !all.some((other) => other.regionCode === regionCode && other.side)
   );
   // "A trapped nerve in my neck": a place that several of the words point to is the likeliest.
-  const support = ({ regionCode }: PlaceMatch) =>
-    mentions
-      .map(({ term }) => term.place?.regions.indexOf(regionCode) ?? -1)
-      .reduce((sum, rank) => (rank < 0 ? sum : sum + 1 / (rank + 1)), 0);
-  fullest.sort((a, b) => support(b) - support(a));
+  const support = new Map<RegionCode, number>();
+  for (const { term } of mentions) {
+    term.place?.regions.forEach((code, rank) =>
+      support.set(code, (support.get(code) ?? 0) + 1 / (rank + 1))
+    );
+  }
+  fullest.sort(
+    (a, b) => (support.get(b.regionCode) ?? 0) - (support.get(a.regionCode) ?? 0)
+  );
   const note = NOTE_TERMS.find((row) => mentions.some(({ term }) => term.note === row));
   return {
     matches: fullest.slice(0, MAX_MATCHES),

@@ -1,4 +1,4 @@
-import MiniSearch from 'minisearch';
+import SearchableMap from 'minisearch/SearchableMap';
 
 import { NOTE_TERMS } from '@/config/search/notes';
 import { CONDITION_TERMS, PLACE_TERMS, type PlaceTerms } from '@/config/search/places';
@@ -20,10 +20,12 @@ export interface Term {
   note?: (typeof NOTE_TERMS)[number];
 }
 
-export const wordsIn = (text: string) => text.split(/\s+/).filter(Boolean);
+export const wordsIn = (text: string): string[] => text.match(/\S+/g) ?? [];
 
 export const singular = (word: string) =>
-  word.length > 3 && /[^siu]s$/.test(word) ? word.slice(0, -1) : word;
+  word.length > 3 && word.endsWith('s') && !'siu'.includes(word.charAt(word.length - 2))
+    ? word.slice(0, -1)
+    : word;
 
 /** "Back of knee" and "knee, at the back" are one term. */
 export const termKey = (words: string[]) => [...words].sort().join(' ');
@@ -43,12 +45,15 @@ function buildLexicon() {
   const joining = new Set(wordsIn(JOINING_WORDS));
 
   const termsIn = (list: string, meaning: Omit<Term, 'words'>): Term[] =>
-    list.split(',').map((term) => ({
-      ...meaning,
-      words: wordsIn(term.replace(/'s/g, ''))
-        .filter((word) => !small.has(word))
-        .map((word) => synonyms.get(word) ?? singular(word)),
-    }));
+    list
+      .replace(/'s/g, '')
+      .split(',')
+      .map((term) => ({
+        ...meaning,
+        words: wordsIn(term)
+          .filter((word) => !small.has(word))
+          .map((word) => synonyms.get(word) ?? singular(word)),
+      }));
   const terms = [
     ...PLACE_TERMS.flatMap((place) => termsIn(place.terms, { place })),
     ...CONDITION_TERMS.flatMap((place) => termsIn(place.terms, { place, vague: true })),
@@ -62,8 +67,12 @@ function buildLexicon() {
     ...sides.keys(),
     ...types.keys(),
   ]);
-  const index = new MiniSearch<{ id: number; word: string }>({ fields: ['word'] });
-  index.addAll(spellings.map((word, id) => ({ id, word })));
+  // A slip seldom changes the first letter, so a look-up walks only that letter's words.
+  const byInitial = new Map<string, SearchableMap<number>>();
+  spellings.forEach((word, rank) => {
+    const index = byInitial.get(word.charAt(0)) ?? new SearchableMap<number>();
+    byInitial.set(word.charAt(0), index.set(word, rank));
+  });
 
   return {
     terms,
@@ -82,7 +91,7 @@ function buildLexicon() {
     sides,
     types,
     termWords,
-    index,
+    byInitial,
   };
 }
 

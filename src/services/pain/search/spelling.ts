@@ -43,6 +43,8 @@ const exactly = (typed: string) =>
 export const isUnknown = (typed: string) =>
   !lexicon().small.has(typed) && exactly(typed).length === 0;
 
+const indexFor = (word: string) => lexicon().byInitial.get(word.charAt(0));
+
 const lettersOf = (word: string) => [...word].sort().join('');
 
 /**
@@ -54,14 +56,11 @@ function corrected(typed: string, lastResort: boolean) {
   if (word.length < 3 || word.length > 24) {
     return [];
   }
-  const search = (fuzzy: number) =>
-    lexicon()
-      .index.search(word, { fuzzy })
-      .sort((a, b) => a.id - b.id)
-      .flatMap((hit) => hit.terms)
-      .filter((other) => other[0] === word[0] && other.length > 2);
-  const near = search(1);
-  const far = word.length > 3 ? search(2) : [];
+  const hits = [...(indexFor(word)?.fuzzyGet(word, word.length > 3 ? 2 : 1) ?? [])]
+    .filter(([other]) => other.length > 2)
+    .sort(([, [a]], [, [b]]) => a - b);
+  const near = hits.filter(([, [, edits]]) => edits < 2).map(([other]) => other);
+  const far = hits.map(([other]) => other);
   const spelling =
     far.find((other) => lettersOf(other) === lettersOf(word)) ??
     near.find((other) => word.length > 3 && other.length > word.length) ??
@@ -85,9 +84,7 @@ export function knownWords(typed: string[]): Word[] {
 
 /** What a half-typed word may become, commonest first. */
 export const completions = (start: string) =>
-  lexicon()
-    .index.search(start, { prefix: true })
-    .sort((a, b) => a.id - b.id)
-    .flatMap((hit) => hit.terms)
+  [...(indexFor(start)?.atPrefix(start) ?? [])]
+    .sort((a, b) => a[1] - b[1])
     .slice(0, MAX_COMPLETIONS)
-    .flatMap((spelling) => asWords(spelling, false));
+    .flatMap(([spelling]) => asWords(spelling, false));
