@@ -1,8 +1,8 @@
 import type { PainType, Side } from '@/types/region';
 
 export const SIDE_WORDS: Record<Side, string> = {
-  left: 'left l lt lh lhs lft',
-  right: 'right r rt rh rhs rite rght',
+  left: 'left l lt lh lhs lft lef lefy lefr',
+  right: 'right r rt rh rhs rite rght righy righr',
   both: 'both bilateral each either across',
   centre: 'middle',
 };
@@ -37,6 +37,7 @@ export const SYNONYMS: Record<string, string> = {
   wrist: 'rist',
   thumb: 'thum',
   heel: 'heal',
+  sole: 'soul',
   waist: 'waste',
   thigh: 'thy',
   knuckle: 'nuckle',
@@ -53,21 +54,24 @@ export const JOINING_WORDS =
   'and or but also plus with when while after if then to into down from since because';
 
 /** Never read as a slip for a body word, though many are one letter from one. */
-export const SMALL_WORDS = `a about ache ached aches again all along always am an are area around as at bad
-  badly band be been bend bending bit broke by can cant could day days did do does doing dont
-  during even ever feel feeling feels felt fell for get gets getting go goes going got had
-  hard has have having he hear heard heat heavy help her here him his hit hold hurt
-  hurting hurts i im in is it its ive just keep keeps kneel kneeling knelt last least lift
-  lifting like long lot lying me might month months more morning most move moving much muscle
-  my near need never next night now of off often on one only other our out over pain painful
-  pains part play playing problem pulled quite reach reaching really region run running
-  same she should sides sleep so some sometimes sore spin stairs stand standing start started
-  step steps still swollen than that the their there these they thing think this those
-  though time tired today too trouble turn turning twisted two up very walk walking was way
-  we week weeks were what where which will work worse worst would year years you your`;
+export const SMALL_WORDS = `a about ache ached aches again all along always am an are area
+  around as at bad badly band be been bend bending bit bowl bowls broke by can cant cheese
+  could crashing day days did do does doing dont during even ever fact feel feeling feels
+  fell felt for get gets getting glad go goes going got had hard has have having he hear
+  heard heat heavy help her here him his hit hold hurt hurting hurts i im in is it its ive
+  just keen keep keeps kneel kneeling knelt last least lift lifting like live lives long lot
+  lying me might month months more morning most move moving much muscle my near need never
+  next night now of off often on one only other our out over pain painful pains part play
+  playing problem public pulled quite reach reaching really region run running same seating
+  she should sides singing single sleep so some sometimes sore spin stairs stand standing
+  start started step steps still strike stubbing swearing swollen than that the their there
+  these they thing think this those though time tired today too trouble turn turning twisted
+  two up very walk walking was way we week weeks were what where which will work worse worst
+  would year years you your`;
 
 /** Phrases whose words would mislead one by one. They are rewritten in this order. */
 export const IDIOMS: [RegExp, string][] = [
+  [/\b(left|right|both)(?!er|over|ful|eous)(?=[a-z]{3})/g, '$1 '],
   [/\bpins (and |n )?ne\w*/g, 'tingling'],
   [/\bon fire\b/g, 'burning'],
   [/\b(left (and |or )?right|right (and |or )?left|l (and )?r)\b/g, 'both'],

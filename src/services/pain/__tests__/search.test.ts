@@ -53,7 +53,11 @@ describe('searching for a place', () => {
     ['lowerback', 'lower-back'],
     ['rigth ankel', 'ankle right'],
     ['acheles tendon', 'achilles'],
+    ['akilles tendon', 'achilles'],
     ['heal pain', 'heel'],
+    ['soul of my foot', 'heel'],
+    ['calve muscle', 'calf'],
+    ['leftknee', 'knee-front left'],
     ['kn', 'knee-front'],
     ['should', 'shoulder'],
     ['shoulder bl', 'shoulder-blade'],
@@ -79,6 +83,8 @@ describe('searching for a place', () => {
 
   it('does not take everyday words for slips', () => {
     expect(found('a hard time with my neck when I lift')).toEqual(['neck']);
+    expect(found('my hip is acting up')).toEqual(['hip']);
+    expect(found('wrist hurts swinging a club')).toEqual(['wrist']);
     expect(found('hip replacement')).toEqual(['hip']);
     expect(searchPlaces('xyzzy')).toEqual({ matches: [] });
   });

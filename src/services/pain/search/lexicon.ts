@@ -91,6 +91,7 @@ function buildLexicon() {
     sides,
     types,
     termWords,
+    placeWords: new Set(terms.flatMap((term) => (term.place ? term.words : []))),
     byInitial,
   };
 }
@@ -99,3 +100,6 @@ let built: ReturnType<typeof buildLexicon> | undefined;
 
 /** Built on first use, so that start-up does not pay for it. */
 export const lexicon = () => (built ??= buildLexicon());
+
+/** The known words that begin as this one does, each with its rank. */
+export const indexFor = (word: string) => lexicon().byInitial.get(word.charAt(0));

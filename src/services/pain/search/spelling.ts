@@ -1,6 +1,8 @@
 import { IDIOMS } from '@/config/search/words';
+import { unique } from '@/utils/collections';
 
-import { lexicon, singular, wordsIn } from './lexicon';
+import { indexFor, lexicon, singular, wordsIn } from './lexicon';
+import { meantBy } from './slips';
 
 export interface Word {
   text: string;
@@ -9,7 +11,7 @@ export interface Word {
 }
 
 const MAX_CHARACTERS = 2000;
-const MAX_CORRECTIONS = 6;
+const MAX_CORRECTIONS = 8;
 const MAX_COMPLETIONS = 24;
 
 /** Plain lower-case words, with "and" for the punctuation that parts phrases. */
@@ -32,7 +34,7 @@ function asWords(spelling: string, plural: boolean): Word[] {
   const parts = known.has(spelling) ? [spelling] : compounds.get(spelling) ?? [];
   return parts.map((part) => {
     const text = synonyms.get(part) ?? part;
-    const many = plural || part === 'feet' || part === 'calve';
+    const many = plural || part === 'feet';
     return { text, pair: many && paired.has(text) };
   });
 }
@@ -43,43 +45,24 @@ const exactly = (typed: string) =>
 export const isUnknown = (typed: string) =>
   !lexicon().small.has(typed) && exactly(typed).length === 0;
 
-const indexFor = (word: string) => lexicon().byInitial.get(word.charAt(0));
-
-const lettersOf = (word: string) => [...word].sort().join('');
-
-/**
- * One changed letter turns many short words into others ("hard", "hand"), so that counts as a
- * slip only when nothing else was understood.
- */
-function corrected(typed: string, lastResort: boolean) {
+function corrected(typed: string, placeNamed: boolean) {
   const word = singular(typed);
-  if (word.length < 3 || word.length > 24) {
-    return [];
-  }
-  const hits = [...(indexFor(word)?.fuzzyGet(word, word.length > 3 ? 2 : 1) ?? [])]
-    .filter(([other]) => other.length > 2)
-    .sort(([, [a]], [, [b]]) => a - b);
-  const near = hits.filter(([, [, edits]]) => edits < 2).map(([other]) => other);
-  const far = hits.map(([other]) => other);
-  const spelling =
-    far.find((other) => lettersOf(other) === lettersOf(word)) ??
-    near.find((other) => word.length > 3 && other.length > word.length) ??
-    near.find((other) => other === word.replace(/(.)\1/, '$1')) ??
-    (word.length > 5 || lastResort ? near[0] : undefined) ??
-    (word.length > 7 || (word.length > 5 && lastResort) ? far[0] : undefined);
+  const spelling = meantBy(word, !placeNamed);
   return spelling ? asWords(spelling, word !== typed) : [];
 }
 
 /** The words that the search knows, with slips put right and the rest left out. */
 export function knownWords(typed: string[]): Word[] {
   const { termsByKey } = lexicon();
-  const lastResort = !typed
-    .flatMap(exactly)
+  const distinct = unique(typed);
+  const readings = new Map(distinct.map((word) => [word, exactly(word)]));
+  const placeNamed = [...readings.values()]
+    .flat()
     .some(({ text }) => termsByKey.has(text) && !termsByKey.get(text)?.vague);
-  const doubtful = new Set(typed.filter(isUnknown).slice(0, MAX_CORRECTIONS));
-  return typed.flatMap((word) =>
-    doubtful.delete(word) ? corrected(word, lastResort) : exactly(word)
-  );
+  for (const word of distinct.filter(isUnknown).slice(0, MAX_CORRECTIONS)) {
+    readings.set(word, corrected(word, placeNamed));
+  }
+  return typed.flatMap((word) => readings.get(word) ?? []);
 }
 
 /** What a half-typed word may become, commonest first. */
