@@ -63,34 +63,20 @@ export const SMALL_WORDS = `a about ache ached aches again all along always am a
   lying me might month months more morning most move moving much muscle my near need never
   next night now of off often on one only other our out over pain painful pains part play
   playing problem public pulled quite reach reaching really region run running same seating
-  she should sides singing single sleep so some sometimes sore spin stairs stand standing
-  start started step steps still strike stubbing swearing swollen than that the their there
-  these they thing think this those though time tired today too trouble turn turning twisted
-  two up very walk walking was way we week weeks were what where which will work worse worst
-  would year years you your`;
+  sensation she should sides singing single sleep so some sometimes sore spin stairs stand
+  standing start started step steps still strike stubbing swearing swollen than that the
+  their there these they thing think this those though time tired today too trouble turn
+  turning twisted two up very walk walking was way we week weeks were what where which will
+  work worse worst would year years you your`;
 
-/** Phrases whose words would mislead one by one. They are rewritten in this order. */
-export const IDIOMS: [RegExp, string][] = [
-  [/\b(left|right|both)(?!er|over|ful|eous)(?=[a-z]{3})/g, '$1 '],
-  [/\bpins (and |n )?ne\w*/g, 'tingling'],
-  [/\bon fire\b/g, 'burning'],
-  [/\b(left (and |or )?right|right (and |or )?left|l (and )?r)\b/g, 'both'],
-  [/\bright (now|away|here|there|after|through|down|up|across)\b/g, ''],
-  [/\bright (?=(in|on|at|between|under|behind|above|below) (the|my)\b)/g, ''],
-  [
-    /\b(all right|not right|left (me|it)|(left|right) handed|each (day|time|\w+ing|night))\b/g,
-    '',
-  ],
-  [/\b(not|no|isnt|never) (the |my |a |in |on |really )*\w+/g, ''],
-  [/\b(come|comes|came|coming|is|its|while|weeks|months|years) back\b(?! of)/g, ''],
-  [/\b(left|right) hand side\b/g, '$1'],
-  [/^(?:pain |in |on |my |the )*(left |right )?side( pain| hurts)? ?$/, '$1flank'],
-  [/\b(left|right) side\b/g, '$1'],
-  [/\bback (pain|ache|hurts|is)\b/g, 'backache'],
-  [/\bbottom of\b/g, 'lower'],
-  [/\bit band\b/g, 'itband'],
-  [/\bknee cap/g, 'kneecap'],
-  [/\b(?:lift|rais)\w* (?:my |the )?(left |right )?arm(s?)\b/g, '$1shoulder$2'],
-  [/\ball over( my body)?$/g, 'allover'],
-  [/\b(cant|cannot) breathe?\b/g, 'breathless'],
-];
+/** The neighbours that tell a word's sense. */
+export const CUES = {
+  beforeSide: 'the my his her on in mostly mainly only just its not',
+  afterSide: 'side sides sided one of',
+  pain: 'pain pains painful ache aches hurt hurts sore swollen bad is only too worse not',
+  /** "Right behind my knee" says how exactly, not which. */
+  position: 'behind under underneath below beneath above between inside',
+  /** Types that are also things to do or wear: "pulling weeds", "tight shoes". */
+  activity: 'pulling pull cutting spreading travel travelling traveling tight',
+  beforeActivity: 'i when while after from since',
+};

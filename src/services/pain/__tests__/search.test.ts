@@ -102,6 +102,43 @@ describe('searching for a place', () => {
     });
   });
 
+  it.each([
+    ['my shoulder doesn’t feel right', 'shoulder'],
+    ["Right, it's my hip", 'hip'],
+    ['the right exercises for my hip', 'hip'],
+    ['right behind knee', 'knee-back'],
+    ['gardening has left my back stiff', 'lower-back stiff'],
+    ['neck hurts when I turn to the left', 'neck'],
+    ['hip hurts when I lie on my left side', 'hip'],
+    ['both sharp and burning in my left heel', 'heel left sharp'],
+    ['both my wrist and my hip', 'wrist'],
+    ['one of my hips', 'hip'],
+    ['neck pain in the middle of the night', 'neck'],
+    ['hurt my back pulling weeds', 'lower-back'],
+    ['hip bur', 'hip'],
+  ])('takes no side or type from a word in another sense: "%s"', (query, best) => {
+    expect(found(query)[0]).toBe(best);
+  });
+
+  it.each([
+    ['my left artificial hip', 'hip left'],
+    ['hip pain right', 'hip right'],
+    ['hip, mostly the right one', 'hip right'],
+    ['turning left ankle hurts', 'ankle left'],
+    ['slept on my right shoulder', 'shoulder right'],
+    ['across my lower back', 'lower-back both'],
+    ['a pulling sensation in my calf', 'calf pulling'],
+    ["it's back pain", 'lower-back'],
+  ])('keeps the same words where they are meant: "%s"', (query, best) => {
+    expect(found(query)[0]).toBe(best);
+  });
+
+  it('does not take a direction for the back', () => {
+    expect(found('wrist hurts when I lean back')).toEqual(['wrist']);
+    expect(found('behind my breastbone')).toEqual(['chest centre']);
+    expect(found('my knee, at the back')).toEqual(['knee-back']);
+  });
+
   it('finds each of more than 300 lay terms', () => {
     const terms = PLACE_TERMS.flatMap((row) =>
       row.terms.split(', ').map((term) => ({ term, regionCode: row.regions[0] }))

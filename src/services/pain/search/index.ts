@@ -4,7 +4,15 @@ import type { PainType, RegionCode, Side } from '@/types/region';
 import { sidesOf } from '../places';
 import { lexicon } from './lexicon';
 import { mentionsIn, type Mention } from './mentions';
-import { completions, isUnknown, knownWords, typedWords, type Word } from './spelling';
+import { meaningful } from './senses';
+import {
+  completions,
+  isUnknown,
+  plainWord,
+  spelledWords,
+  typedWords,
+  type Word,
+} from './spelling';
 
 export interface PlaceMatch {
   regionCode: RegionCode;
@@ -26,24 +34,21 @@ function begunTerms(words: Word[]): Mention[] {
   return terms
     .filter((term) => term.place && firstWords.has(term.words[0] ?? ''))
     .slice(0, MAX_MATCHES)
-    .flatMap((term) =>
-      mentionsIn([...rest, ...term.words.map((text) => ({ text, pair: false }))])
-    );
+    .flatMap((term) => mentionsIn([...rest, ...term.words.map(plainWord)]));
 }
 
 /** Readings of a half-typed last word. Those that finish a longer term come first. */
-function completed(earlier: string[], start: string): Mention[] {
-  const { termWords } = lexicon();
+function completed(earlier: Word[], start: string): Mention[] {
   const lastLength = (reading: Mention[]) =>
     reading[reading.length - 1]?.term.words.length ?? 0;
-  // A letter or two is too little to state a side or a type.
-  const endings = completions(start).filter(
-    ({ text }) => start.length > 2 || termWords.has(text)
-  );
-  if (endings.length === 0) {
+  const endings = completions(start);
+  if (!endings[0]) {
     return [];
   }
-  const before = knownWords(earlier);
+  // Every ending is a term's word, so one of them settles the sense of the words before.
+  const before = meaningful([...earlier, endings[0]]).filter(
+    (word) => word !== endings[0]
+  );
   const readings = endings
     .map((word) => mentionsIn([...before, word]))
     .sort((a, b) => lastLength(b) - lastLength(a))
@@ -55,7 +60,8 @@ function completed(earlier: string[], start: string): Mention[] {
 
 function readQuery(query: string): Mention[] {
   const typed = typedWords(query);
-  const words = knownWords(typed).slice(0, MAX_WORDS);
+  const spelled = spelledWords(typed);
+  const words = meaningful(spelled.flat()).slice(0, MAX_WORDS);
   const whole = mentionsIn(words);
   const last = typed[typed.length - 1];
   const stillTyping =
@@ -63,7 +69,7 @@ function readQuery(query: string): Mention[] {
     /[a-z]$/i.test(query) &&
     words.length <= MAX_WORDS_TO_COMPLETE &&
     (whole.length === 0 || isUnknown(last));
-  const guesses = stillTyping ? completed(typed.slice(0, -1), last) : [];
+  const guesses = stillTyping ? completed(spelled.slice(0, -1).flat(), last) : [];
   if (guesses.length > 0) {
     return [...guesses, ...whole.filter(({ term }) => term.note)];
   }

@@ -3,6 +3,7 @@ import SearchableMap from 'minisearch/SearchableMap';
 import { NOTE_TERMS } from '@/config/search/notes';
 import { CONDITION_TERMS, PLACE_TERMS, type PlaceTerms } from '@/config/search/places';
 import {
+  CUES,
   JOINING_WORDS,
   PAIRED_WORDS,
   SIDE_WORDS,
@@ -85,13 +86,18 @@ function buildLexicon() {
     ),
     known: new Set([...spellings, ...joining]),
     paired: new Set(wordsIn(PAIRED_WORDS)),
+    cues: new Map(keysOf(CUES).map((cue) => [cue, new Set(wordsIn(CUES[cue]))])),
     small,
     joining,
     synonyms,
     sides,
     types,
     termWords,
-    placeWords: new Set(terms.flatMap((term) => (term.place ? term.words : []))),
+    placeWords: new Set(
+      terms
+        .flatMap((term) => (term.place ? term.words : []))
+        .filter((word) => !joining.has(word))
+    ),
     byInitial,
   };
 }
@@ -103,3 +109,6 @@ export const lexicon = () => (built ??= buildLexicon());
 
 /** The known words that begin as this one does, each with its rank. */
 export const indexFor = (word: string) => lexicon().byInitial.get(word.charAt(0));
+
+export const isCue = (cue: keyof typeof CUES, word: string) =>
+  lexicon().cues.get(cue)?.has(word) === true;

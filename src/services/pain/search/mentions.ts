@@ -1,6 +1,6 @@
 import type { PainType, Side } from '@/types/region';
 
-import { lexicon, termKey, type Term } from './lexicon';
+import { isCue, lexicon, termKey, type Term } from './lexicon';
 import type { Word } from './spelling';
 
 /** A term in the query, with what was said about it. */
@@ -21,10 +21,15 @@ function findTerms(words: Placed[]) {
   const usable = words.filter(({ text }) => termWords.has(text) || joining.has(text));
   const found: Found[] = [];
   for (let start = 0; start < usable.length; start++) {
-    for (let length = LONGEST_TERM; length > 0; length--) {
+    for (
+      let length = Math.min(LONGEST_TERM, usable.length - start);
+      length > 0;
+      length--
+    ) {
       const parts = usable.slice(start, start + length);
       const term = termsByKey.get(termKey(parts.map(({ text }) => text)));
-      if (term) {
+      // "Behind" narrows a place, but is not the back.
+      if (term && (parts.length > 1 || !isCue('position', parts[0]?.spelling ?? ''))) {
         found.push({ term, parts });
         start += parts.length - 1;
         break;

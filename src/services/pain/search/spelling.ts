@@ -1,11 +1,13 @@
-import { IDIOMS } from '@/config/search/words';
+import { IDIOMS } from '@/config/search/idioms';
 import { unique } from '@/utils/collections';
 
 import { indexFor, lexicon, singular, wordsIn } from './lexicon';
 import { meantBy } from './slips';
 
 export interface Word {
+  /** As the terms say it: "back" for "behind". */
   text: string;
+  spelling: string;
   /** The plural of a paired part: "knees". */
   pair: boolean;
 }
@@ -29,13 +31,15 @@ export function typedWords(query: string) {
   );
 }
 
+export const plainWord = (text: string): Word => ({ text, spelling: text, pair: false });
+
 function asWords(spelling: string, plural: boolean): Word[] {
   const { known, compounds, synonyms, paired } = lexicon();
   const parts = known.has(spelling) ? [spelling] : compounds.get(spelling) ?? [];
   return parts.map((part) => {
     const text = synonyms.get(part) ?? part;
     const many = plural || part === 'feet';
-    return { text, pair: many && paired.has(text) };
+    return { text, spelling: part, pair: many && paired.has(text) };
   });
 }
 
@@ -51,8 +55,8 @@ function corrected(typed: string, placeNamed: boolean) {
   return spelling ? asWords(spelling, word !== typed) : [];
 }
 
-/** The words that the search knows, with slips put right and the rest left out. */
-export function knownWords(typed: string[]): Word[] {
+/** Each typed word as the search knows it, with slips put right. "Lowerback" gives two. */
+export function spelledWords(typed: string[]): Word[][] {
   const { termsByKey } = lexicon();
   const distinct = unique(typed);
   const readings = new Map(distinct.map((word) => [word, exactly(word)]));
@@ -62,12 +66,16 @@ export function knownWords(typed: string[]): Word[] {
   for (const word of distinct.filter(isUnknown).slice(0, MAX_CORRECTIONS)) {
     readings.set(word, corrected(word, placeNamed));
   }
-  return typed.flatMap((word) => readings.get(word) ?? []);
+  return typed.map((word) => {
+    const reading = readings.get(word);
+    return reading?.length ? reading : [plainWord(word)];
+  });
 }
 
-/** What a half-typed word may become, commonest first. */
+/** What a half-typed word may become, commonest first. Half a word states no side or type. */
 export const completions = (start: string) =>
   [...(indexFor(start)?.atPrefix(start) ?? [])]
     .sort((a, b) => a[1] - b[1])
-    .slice(0, MAX_COMPLETIONS)
-    .flatMap(([spelling]) => asWords(spelling, false));
+    .flatMap(([spelling]) => asWords(spelling, false))
+    .filter(({ text }) => lexicon().termWords.has(text))
+    .slice(0, MAX_COMPLETIONS);

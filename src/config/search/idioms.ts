@@ -1,0 +1,39 @@
+/**
+ * Phrases whose words would mislead one by one. They are rewritten in this order, in lower-case
+ * text that has no apostrophes and has "and" for its punctuation.
+ */
+// prettier-ignore
+export const IDIOMS: [RegExp, string][] = [
+  [/\bpins (and |n )?ne\w*/g, 'tingling'],
+  [/\bon fire\b/g, 'burning'],
+
+  // Side words that name no side, or not that of the pain.
+  [/\b(left|right|both)(?!er|over|ful|eous)(?=[a-z]{3})/g, '$1 '],
+  [/\b(left|right) hand side\b/g, '$1 side'],
+  [/\b(left (and |or )?right|right (and |or )?left|l (and )?r)\b/g, 'both'],
+  [/\b(?:turn|look|lean|twist|bend|tilt)(?:ing)? (?:my head |it |(my \w+ ))?(?:to )?(?:the |my )?(?:left|right|both)(?= *$| (?:and|but|it|my|i|ways|hurts)\b)/g, '$1'],
+  [/\b(lie|lying|lay|laying|sleep|sleeping|slept|roll) on(to)? (my |the )?(left|right|either)( side\b|(?= *$| (and|my)\b))/g, ''],
+  [/^right (?=and (its|it|my|i|so|well|the)\b)|\bright (?=(now|way|across)\b)/g, ''],
+  [/\b(hurts?|aches?|pain|is) right (?=(after|when|down|from|into|to)\b)/g, '$1 '],
+  [/\bboth (?=(my |the )?(?!feet)\w+[^s ] and \w)/g, ''],
+  [/\b(both|across) (my|the)\b/g, '$1'],
+  [/\bone of (?:my|the) (\w+)s\b/g, '$1'],
+  [/\bmiddle (aged|of (the )?(night|day))\b/g, ''],
+  [/^(?:pain |in |on |my |the )*(left |right )?side( pain| hurts)? ?$/, '$1flank'],
+  [/\b(not|no|isnt|never) (the |my |a |in |on |really )*\w+/g, ''],
+
+  // Body words that name no place, or another one.
+  [/\b(come|comes|came|coming|go|goes|going|went|get|got|(lean|bend|sit|reach|step)\w*|lie|lying|while|days|weeks|months|years) back\b(?! (of|pain|ache))/g, ''],
+  [/\bback (pain|ache|hurts|is)\b/g, 'backache'],
+  [/\b(is|its) back\b(?! of)|\bback (and forth|to work)\b|\bbehind my back\b/g, ''],
+  [/\b(my (?:head|arms?|shoulders?|legs?)) back\b/g, '$1'],
+  [/\b(and )?(at|round|around) the back\b(?! of)/g, 'behind'],
+  [/\b(im|am|been|being) on my feet\b|\bon my feet all\b/g, ''],
+  [/\bbottom of\b/g, 'lower'],
+  [/\bit band\b/g, 'itband'],
+  [/\bknee cap/g, 'kneecap'],
+  [/\b(?:lift|rais)\w* (?:my |the )?(left |right )?arm(s?)\b/g, '$1shoulder$2'],
+  [/\ball over( my body)?$/g, 'allover'],
+  [/\blong periods?\b|\bperiods? of\b/g, ''],
+  [/\b(cant|cannot) breathe?\b/g, 'breathless'],
+];
