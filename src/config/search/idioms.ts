@@ -7,6 +7,12 @@ export const IDIOMS: [RegExp, string][] = [
   [/\bpins (and |n )?ne\w*/g, 'tingling'],
   [/\bon fire\b/g, 'burning'],
 
+  // Words taken back, and denials that are none.
+  [/\b(?:left|right) ((?:\w+ ){0,3}?)(?:sorry|i meant?|oops|no) (?:(?:and|wait|sorry|i meant?|the|my) )*(left|right)\b(?! \w+ pain)/g, '$1$2'],
+  [/\b((is|are|feels?) (fine|ok|okay|alright|all right)|(doesnt|dont|does not) hurt(?! [io]n))\b/g, 'fine'],
+  [/\b(rather than|instead of)\b/g, 'not'],
+  [/\bhope (its|it is|this is|it) (not|isnt)\b|\bno (?=(my|the)\b)/g, ''],
+
   // Side words that name no side, or not that of the pain.
   [/\b(left|right|both)(?!er|over|ful|eous)(?=[a-z]{3})/g, '$1 '],
   [/\b(left|right) hand side\b/g, '$1 side'],
@@ -20,7 +26,6 @@ export const IDIOMS: [RegExp, string][] = [
   [/\bone of (?:my|the) (\w+)s\b/g, '$1'],
   [/\bmiddle (aged|of (the )?(night|day))\b/g, ''],
   [/^(?:pain |in |on |my |the )*(left |right )?side( pain| hurts)? ?$/, '$1flank'],
-  [/\b(not|no|isnt|never) (the |my |a |in |on |really )*\w+/g, ''],
 
   // Body words that name no place, or another one.
   [/\b(come|comes|came|coming|go|goes|going|went|get|got|(lean|bend|sit|reach|step)\w*|lie|lying|while|days|weeks|months|years) back\b(?! (of|pain|ache))/g, ''],

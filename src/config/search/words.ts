@@ -54,20 +54,20 @@ export const JOINING_WORDS =
   'and or but also plus with when while after if then to into down from since because';
 
 /** Never read as a slip for a body word, though many are one letter from one. */
-export const SMALL_WORDS = `a about ache ached aches again all along always am an are area
-  around as at bad badly band be been bend bending bit bowl bowls broke by can cant cheese
-  could crashing day days did do does doing dont during even ever fact feel feeling feels
-  fell felt for get gets getting glad go goes going got had hard has have having he hear
-  heard heat heavy help her here him his hit hold hurt hurting hurts i im in is it its ive
-  just keen keep keeps kneel kneeling knelt last least lift lifting like live lives long lot
-  lying me might month months more morning most move moving much muscle my near need never
-  next night now of off often on one only other our out over pain painful pains part play
-  playing problem public pulled quite reach reaching really region run running same seating
-  sensation she should sides singing single sleep so some sometimes sore spin stairs stand
-  standing start started step steps still strike stubbing swearing swollen than that the
-  their there these they thing think this those though time tired today too trouble turn
-  turning twisted two up very walk walking was way we week weeks were what where which will
-  work worse worst would year years you your`;
+export const SMALL_WORDS = `a about ache ached aches again all along always am an any are
+  area around as at bad badly band be been bend bending bit bowl bowls broke by can cant
+  cheese could crashing day days did do does doing dont during even ever fact feel feeling
+  feels fell felt fine for get gets getting glad go goes going got had hard has have having
+  he hear heard heat heavy help her here him his hit hold hurt hurting hurts i im in is it
+  its ive just keen keep keeps kneel kneeling knelt last least lift lifting like live lives
+  long lot lying me might month months more morning most move moving much muscle my near
+  need never next night no not now of off often on one only other our out over pain painful
+  pains part play playing problem public pulled quite reach reaching really region run
+  running same seating sensation she should sides singing single sleep so some sometimes
+  sore spin stairs stand standing start started step steps still strike stubbing swearing
+  swollen than that the their there these they thing think this those though time tired
+  today too trouble turn turning twisted two up very walk walking was way we week weeks were
+  what where which will work worse worst would year years you your`;
 
 /** The neighbours that tell a word's sense. */
 export const CUES = {
@@ -79,4 +79,8 @@ export const CUES = {
   /** Types that are also things to do or wear: "pulling weeds", "tight shoes". */
   activity: 'pulling pull cutting spreading travel travelling traveling tight',
   beforeActivity: 'i when while after from since',
+  withinTerm: 'of my the his her a in on at part area',
+  denies: 'not no never without isnt arent dont doesnt neither nor',
+  withinDenial: 'the my a any in on really so much very have get feel hurt pain',
+  afterFine: 'and but its it the my just only',
 };

@@ -77,9 +77,42 @@ describe('searching for a place', () => {
     expect(found('arthritis in my thumb')).toEqual(['thumb']);
   });
 
-  it('keeps each side with its own place', () => {
-    expect(found('left hip right wrist')).toEqual(['hip left', 'wrist right']);
+  it('keeps each side with its own place, however the two are joined', () => {
+    fc.assert(
+      fc.property(
+        fc.shuffledSubarray(['hip', 'wrist', 'ankle', 'neck', 'calf'], {
+          minLength: 2,
+          maxLength: 2,
+        }),
+        fc.shuffledSubarray(['left', 'right'], { minLength: 2 }),
+        fc.constantFrom(
+          'SIDE PLACE',
+          'my SIDE PLACE hurts',
+          'PLACE SIDE',
+          'PLACE on the SIDE',
+          'PLACE, the SIDE one'
+        ),
+        fc.constantFrom(' ', ', ', ' and ', '. Also '),
+        (places, sides, wording, joiner) => {
+          const say = (form: string) =>
+            places.map((place, nth) =>
+              form.replace('PLACE', place).replace('SIDE', `${sides[nth]}`)
+            );
+          fc.pre(joiner !== ' ' || !wording.includes(','));
+          expect(found(say(wording).join(joiner))).toEqual(say('PLACE SIDE'));
+        }
+      )
+    );
+    expect(found('neck, and my hip, the left one')).toEqual(['neck', 'hip left']);
+    expect(found('my left arthritic hip')).toEqual(['hip left']);
   });
+
+  it.each(['hurt my back now my hip aches', 'my back my hip'])(
+    'does not join the two places in "%s" into a third',
+    (query) => {
+      expect(found(query).slice(0, 2)).toEqual(['lower-back', 'hip']);
+    }
+  );
 
   it('does not take everyday words for slips', () => {
     expect(found('a hard time with my neck when I lift')).toEqual(['neck']);
@@ -137,6 +170,24 @@ describe('searching for a place', () => {
     expect(found('wrist hurts when I lean back')).toEqual(['wrist']);
     expect(found('behind my breastbone')).toEqual(['chest centre']);
     expect(found('my knee, at the back')).toEqual(['knee-back']);
+  });
+
+  it.each([
+    ['not the left, the right hip', 'hip right'],
+    ['not my left hip, the right one', 'hip right'],
+    ["not my lower back it's my hip", 'hip'],
+    ['left hip not the neck', 'hip left'],
+    ['not the inside of my knee, the outside', 'knee-outer'],
+    ['left hip is fine but the right one hurts', 'hip right'],
+    ['my hip is fine but aches at night', 'hip'],
+    ['left, sorry I mean right ankle', 'ankle right'],
+    ['neck pain without numbness or tingling', 'neck'],
+    ['hip doesn’t burn it’s just stiff', 'hip stiff'],
+    ['no pain in my neck, only the wrist', 'wrist'],
+    ['not sure, my left hip', 'hip left'],
+    ['never had neck pain like it', 'neck'],
+  ])('leaves out just what is denied in "%s"', (query, only) => {
+    expect(found(query)).toEqual([only]);
   });
 
   it('finds each of more than 300 lay terms', () => {

@@ -27,8 +27,8 @@ const MAX_MATCHES = 12;
 
 /** Terms that the words only begin: "tennis", "lower". */
 function begunTerms(words: Word[]): Mention[] {
-  const { terms, termWords, joining } = lexicon();
-  const begun = words.filter(({ text }) => termWords.has(text) && !joining.has(text));
+  const { terms, placeWords } = lexicon();
+  const begun = words.filter(({ text, denied }) => placeWords.has(text) && !denied);
   const rest = words.filter((word) => !begun.includes(word));
   const firstWords = new Set(begun.map(({ text }) => text));
   return terms
@@ -46,16 +46,18 @@ function completed(earlier: Word[], start: string): Mention[] {
     return [];
   }
   // Every ending is a term's word, so one of them settles the sense of the words before.
-  const before = meaningful([...earlier, endings[0]]).filter(
-    (word) => word !== endings[0]
-  );
+  const before = meaningful([...earlier, endings[0]]);
+  const last =
+    before[before.length - 1]?.text === endings[0].text ? before.pop() : undefined;
   const readings = endings
-    .map((word) => mentionsIn([...before, word]))
+    .map((word) => mentionsIn([...before, { ...last, ...word }]))
     .sort((a, b) => lastLength(b) - lastLength(a))
     .flat()
     // A note speaks of doctors, so it waits until its word is nearly whole.
     .filter(({ term }) => !term.note || (start.length > 3 && endings.length === 1));
-  return readings.length > 0 ? readings : begunTerms([...before, ...endings]);
+  return readings.length > 0 || last?.denied
+    ? readings
+    : begunTerms([...before, ...endings]);
 }
 
 function readQuery(query: string): Mention[] {

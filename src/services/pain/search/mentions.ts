@@ -10,68 +10,121 @@ export interface Mention {
   painType?: PainType;
 }
 
-type Placed = Word & { at: number; phrase: number };
-type Found = Mention & { parts: Placed[] };
+interface Placed {
+  word: Word;
+  at: number;
+  phrase: number;
+}
+
+type Found = Mention & { parts: Placed[]; first: Placed; last: Placed; denied?: boolean };
 
 const LONGEST_TERM = 4;
 
-/** Takes the longest term at each point. Sides and types may stand inside one: "lower left back". */
+/** The longest term that these words begin. */
+function leadingTerm(words: Placed[]): Found | undefined {
+  const { termsByKey } = lexicon();
+  const gap = words.findIndex(({ word }, at) => at > 0 && word.apart);
+  for (let length = gap < 0 ? words.length : gap; length > 0; length--) {
+    const parts = words.slice(0, length);
+    const term = termsByKey.get(termKey(parts.map(({ word }) => word.text)));
+    const [first, last] = term ? [parts[0], parts[length - 1]] : [];
+    // "Behind" narrows a place, but is not the back.
+    if (
+      term &&
+      first &&
+      last &&
+      (length > 1 || !isCue('position', first.word.spelling))
+    ) {
+      return { term, parts, first, last, denied: first.word.denied };
+    }
+  }
+  return undefined;
+}
+
+/** Sides and types may stand inside a term: "lower left back". */
 function findTerms(words: Placed[]) {
-  const { termsByKey, termWords, joining } = lexicon();
-  const usable = words.filter(({ text }) => termWords.has(text) || joining.has(text));
+  const { termWords, joining } = lexicon();
+  const usable = words.filter(
+    ({ word }) => termWords.has(word.text) || joining.has(word.text)
+  );
   const found: Found[] = [];
   for (let start = 0; start < usable.length; start++) {
-    for (
-      let length = Math.min(LONGEST_TERM, usable.length - start);
-      length > 0;
-      length--
-    ) {
-      const parts = usable.slice(start, start + length);
-      const term = termsByKey.get(termKey(parts.map(({ text }) => text)));
-      // "Behind" narrows a place, but is not the back.
-      if (term && (parts.length > 1 || !isCue('position', parts[0]?.spelling ?? ''))) {
-        found.push({ term, parts });
-        start += parts.length - 1;
-        break;
-      }
+    const mention = leadingTerm(usable.slice(start, start + LONGEST_TERM));
+    if (mention) {
+      found.push(mention);
+      start += mention.parts.length - 1;
     }
   }
   return found;
 }
 
-/** The place that a word describes: the next in its phrase, else the last. With none there, all. */
-function describedBy(word: Placed, found: Found[]) {
-  const near = found.filter(({ parts }) =>
-    parts.some(({ phrase }) => phrase === word.phrase)
+/** Whether a phrase puts each side after its place: "hip on the left knee on the right". */
+function sidesFollow(phrase: number, words: Placed[], places: Found[]) {
+  const { sides } = lexicon();
+  const stated = words.filter(
+    (other) => other.phrase === phrase && sides.has(other.word.text)
   );
-  const owner =
-    near.find(({ parts }) => parts.some(({ at }) => at > word.at)) ?? near.pop();
-  return owner ? [owner] : found;
+  return (
+    stated.length === places.length &&
+    places.every(({ last }, nth) => last.at < (stated[nth]?.at ?? 0))
+  );
+}
+
+/** The place that a word describes: the next in its phrase, else the one before, else the first. */
+function describedBy({ at, phrase, word }: Placed, words: Placed[], places: Found[]) {
+  const near = places.filter(
+    ({ first, last }) => first.phrase <= phrase && phrase <= last.phrase
+  );
+  const looksBack =
+    near.length > 1 && lexicon().sides.has(word.text) && sidesFollow(phrase, words, near);
+  const earlier = places.filter(({ last }) => last.at < at);
+  return (
+    (looksBack ? undefined : near.find(({ last, denied }) => last.at > at && !denied)) ??
+    earlier.filter(({ denied }) => !denied).pop() ??
+    earlier.pop() ??
+    places[0]
+  );
+}
+
+function addTo(mention: Found, { text }: Word) {
+  const { termsByKey, sides, types } = lexicon();
+  // "My knee hurts after a walk, on the inside", or "not my inner knee, the outer".
+  const named = mention.denied ? [mention.last.word.text] : mention.term.words;
+  const narrower = termsByKey.get(termKey([...named, text]));
+  mention.term = narrower ?? mention.term;
+  mention.side ??= narrower ? undefined : sides.get(text);
+  mention.painType ??= types.get(text);
+  // "Not my left knee, the right one" denies only the side.
+  mention.denied &&= !narrower && !mention.side;
 }
 
 export function mentionsIn(words: Word[]): Mention[] {
-  const { termsByKey, joining, sides, types } = lexicon();
+  const { joining } = lexicon();
   let phrase = 0;
   const placed = words.map((word, at) => {
     phrase += joining.has(word.text) ? 1 : 0;
-    return { ...word, at, phrase };
+    return { word, at, phrase };
   });
   const found = findTerms(placed);
   const used = new Set(found.flatMap(({ parts }) => parts));
+  const exact = found.filter(({ term }) => !term.vague);
 
-  for (const word of placed.filter((other) => !used.has(other))) {
-    for (const mention of joining.has(word.text) ? [] : describedBy(word, found)) {
-      // "My knee hurts after a walk, on the inside."
-      const narrower = termsByKey.get(termKey([...mention.term.words, word.text]));
-      mention.term = narrower ?? mention.term;
-      mention.side ??= narrower ? undefined : sides.get(word.text);
-      mention.painType ??= types.get(word.text);
+  for (const other of placed) {
+    if (!used.has(other) && !other.word.denied && !joining.has(other.word.text)) {
+      const mention = describedBy(other, placed, exact.length > 0 ? exact : found);
+      if (mention) {
+        addTo(mention, other.word);
+      }
     }
   }
-  return found.map(({ term, parts, side, painType }) => ({
-    term,
-    painType,
-    side:
-      side ?? term.place?.side ?? (parts.some(({ pair }) => pair) ? 'both' : undefined),
-  }));
+  return found
+    .filter(({ denied }) => !denied)
+    .map(({ term, parts, side, painType }) => ({
+      term,
+      painType,
+      side:
+        side ??
+        term.place?.side ??
+        (parts.some(({ word }) => word.pair) ? 'both' : undefined),
+    }));
 }

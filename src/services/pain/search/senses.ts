@@ -1,3 +1,4 @@
+import { deniedPositions } from './denials';
 import { isCue, lexicon } from './lexicon';
 import { isUnknown, type Word } from './spelling';
 
@@ -39,9 +40,20 @@ function namesActivity(words: Word[], at: number) {
 /** The words that the search knows, where they are used in the sense that it knows. */
 export function meaningful(words: Word[]) {
   const { known, sides } = lexicon();
-  return words.filter(
-    ({ text }, at) =>
+  const denied = deniedPositions(words);
+  const kept: Word[] = [];
+  let apart = false;
+  words.forEach(({ text, spelling, pair }, at) => {
+    if (
       known.has(text) &&
       (sides.has(text) ? namesSide(words, at) : !namesActivity(words, at))
-  );
+    ) {
+      kept.push({ text, spelling, pair, apart, denied: denied.has(at) });
+      // Dictation has no commas, and "my back my hip" is not the back of the hip.
+      apart = spelling === 'back' && textAt(words, at + 1) === 'my';
+    } else {
+      apart ||= !isCue('withinTerm', text);
+    }
+  });
+  return kept;
 }

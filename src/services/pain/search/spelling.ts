@@ -10,6 +10,9 @@ export interface Word {
   spelling: string;
   /** The plural of a paired part: "knees". */
   pair: boolean;
+  denied?: boolean;
+  /** Other words stand between this and the one before, so the two make no term. */
+  apart?: boolean;
 }
 
 const MAX_CHARACTERS = 2000;
