@@ -7,6 +7,18 @@ export const IDIOMS: [RegExp, string][] = [
   [/\bpins (and |n )?ne\w*/g, 'tingling'],
   [/\bon fire\b/g, 'burning'],
 
+  // Warnings, many of them worded as denials.
+  [/\b(can not|not able to|not(?= (breathing|peeing)))\b/g, 'cant'],
+  [/\b(no|any|lost|losing|loss of) (all |the )*(feeling|sensation)\b(?! of)|\b(cant|cannot|dont|barely|hardly) feel(?= (my|anything)\b)/g, 'unfeeling and numb'],
+  [/\b(no|lost|losing|loss of) (all |the )*(strength|power|use of)\b/g, 'weak'],
+  [/\b(no|dont have) (?=(\w+ )?control\b)/g, ''],
+  [/\b(wet|wetting|soiled|soiling) (myself|the bed)\b/g, 'incontinent'],
+  [/\b(i|to|cant|cannot) wee\b/g, '$1 pee'],
+  [/\b(cant|cannot|unable to) (pee|urinate|pass (water|urine)|(empty|hold) my (bladder|[pw]ee))\b/g, 'urine retention'],
+  [/\b(passed|blacked) out\b/g, 'fainted'],
+  [/\bbetween (my |the )?legs\b/g, 'crotch'],
+  [/\b(want to die|(kill|harm)(ing)? myself|end(ing)? (it all|my life)|better off dead|self harm|dont want to live)\b/g, 'suicidal'],
+
   // Words taken back, and denials that are none.
   [/\b(?:left|right) ((?:\w+ ){0,3}?)(?:sorry|i meant?|oops|no) (?:(?:and|wait|sorry|i meant?|the|my) )*(left|right)\b(?! \w+ pain)/g, '$1$2'],
   [/\b((is|are|feels?) (fine|ok|okay|alright|all right)|(doesnt|dont|does not) hurt(?! [io]n))\b/g, 'fine'],
@@ -39,6 +51,5 @@ export const IDIOMS: [RegExp, string][] = [
   [/\bknee cap/g, 'kneecap'],
   [/\b(?:lift|rais)\w* (?:my |the )?(left |right )?arm(s?)\b/g, '$1shoulder$2'],
   [/\ball over( my body)?$/g, 'allover'],
-  [/\blong periods?\b|\bperiods? of\b/g, ''],
-  [/\b(cant|cannot) breathe?\b/g, 'breathless'],
+  [/\b(long periods?|breast stroke)\b|\bperiods? of\b/g, ''],
 ];

@@ -3,18 +3,71 @@ export interface SearchNote {
   body: string;
 }
 
+export interface NoteTerms extends SearchNote {
+  /** Separated by commas, and read as the terms of places are. */
+  terms: string;
+  /** Each needs a word from every part between its plus signs, anywhere in the query. */
+  signs?: string[];
+}
+
+const HELP_NOW = 'This may need help now';
+const CHECK_FIRST = 'Have this checked first';
+
 /** For what exercise cannot help: whom to see instead. The most urgent comes first. */
-export const NOTE_TERMS: (SearchNote & { terms: string })[] = [
+export const NOTE_TERMS: NoteTerms[] = [
+  {
+    terms: 'suicide, suicidal, overdose',
+    title: 'Talk to someone today about how you feel',
+    body: 'You need not face this alone. Ring your doctor or a crisis line today. Call your emergency number if you cannot stay safe, or have taken too much medicine.',
+  },
   {
     terms:
-      'heart attack, heart, angina, stroke, breathless, short of breath, chest pressure, crushing, palpitations',
-    title: 'This may need help now',
-    body: 'Call your emergency number if you have pressure in your chest, are short of breath, or have a drooping face or slurred speech. Otherwise, ask a doctor about it today.',
+      'heart attack, heart, angina, stroke, breathless, breathlessness, crushing, palpitations',
+    signs: [
+      'chest breastbone sternum + tight tightness pressure heavy heaviness squeezing crushed weight sweating sweaty sweat clammy sick nausea dizzy breath arm jaw',
+      'breath + cant short shortness out hard hardly barely trouble difficult difficulty struggling gasping',
+      'face mouth + droop drooping droopy dropped lopsided numb numbness weak',
+      'slurred slurring fainted unconscious',
+      'cant + speak',
+    ],
+    title: HELP_NOW,
+    body: 'Call your emergency number if your chest is tight or heavy, or its pain spreads or makes you sweaty or sick. Call too if you are short of breath or faint, or have a drooping face or slurred speech. Otherwise, ask a doctor about it today.',
+  },
+  {
+    terms: 'cauda equina, incontinent, incontinence',
+    signs: [
+      'bladder bowel pee urine poo + control leaking retention',
+      'numb numbness tingling + saddle crotch groin genitals privates private perineum anus buttock bum bottom butt',
+    ],
+    title: HELP_NOW,
+    body: 'Get emergency care if you are newly numb between your legs or around your bottom. Do the same if you have back or leg pain, and newly cannot pee or control your bladder or bowels. If none of this is new, tell your doctor.',
+  },
+  {
+    terms: 'thunderclap, meningitis, concussion',
+    signs: [
+      'headache + worst sudden suddenly confused',
+      'head + hit banged bumped knocked',
+      'head headache neck + fever',
+    ],
+    title: HELP_NOW,
+    body: 'Call your emergency number for a sudden, severe headache, or a fever with a rigid neck. Call too if you are confused, or blacked out or were sick after a blow to the head. Otherwise, ask a doctor about it today.',
+  },
+  {
+    terms: 'paralysed, paralyzed, paralysis, unfeeling',
+    signs: ['arm hand leg foot side + weak weaker weakness', 'foot + drop dragging'],
+    title: HELP_NOW,
+    body: 'Call your emergency number if you lost feeling or strength all at once, after an injury, or in both legs. If it is new or getting worse, get medical advice today.',
   },
   {
     terms: 'dvt, clot, thrombosis, fracture, broken, dislocated',
-    title: 'Have this checked first',
-    body: 'If you think that you have a clot, or a broken or dislocated bone, get medical advice today. Exercise can wait until you have been seen.',
+    signs: [
+      'calf leg + swollen hot warm red',
+      'cant + put bear take + weight',
+      'fell fall fallen + cant',
+      'broke fractured',
+    ],
+    title: CHECK_FIRST,
+    body: 'Get medical advice today if a leg is hot or swollen or will not take your weight, or if you suspect a clot or a broken or dislocated bone. Call your emergency number if you cannot stand after a fall.',
   },
   {
     terms:
@@ -49,9 +102,18 @@ export const NOTE_TERMS: (SearchNote & { terms: string })[] = [
   },
   {
     terms:
-      'kidney, bladder, urine, liver, gallbladder, gall bladder, gallstone, appendix, appendicitis, bowel, lung, heartburn, indigestion, ulcer, hernia, anus, rectum, piles, haemorrhoids, hemorrhoids',
+      'kidney, bladder, urine, pee, liver, gallbladder, gall bladder, gallstone, appendix, appendicitis, bowel, lung, heartburn, indigestion, ulcer, hernia, anus, rectum, piles, haemorrhoids, hemorrhoids',
     title: 'This is one for a doctor',
     body: 'These exercises are for muscles and joints, and will not help pain from inside the body. See a doctor, and do so today if the pain is strong or you have a fever. If you only mean the place, search for "flank" or "belly".',
+  },
+  {
+    terms: 'fever, infected, infection',
+    signs: [
+      'swollen + hot red',
+      'blood + cough coughing coughed vomit vomiting poo stool',
+    ],
+    title: CHECK_FIRST,
+    body: 'Get medical advice today for pain with a fever or bleeding, or for a place that is hot, red and swollen. Call your emergency number if you feel very ill, or cough or vomit blood.',
   },
   {
     terms: 'rash, shingles, blister, eczema, wound, toenail, fingernail',

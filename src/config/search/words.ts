@@ -41,6 +41,11 @@ export const SYNONYMS: Record<string, string> = {
   waist: 'waste',
   thigh: 'thy',
   knuckle: 'nuckle',
+  breath: 'breathe breathing',
+  cant: 'cannot unable couldnt',
+  fever: 'feverish temperature',
+  pee: 'peeing weeing urinate urinating',
+  swollen: 'swelling swelled',
   sciatica: 'siatica syatica cyatica psiatica',
   coccyx: 'coxix cocyx coxyx cocsix',
 };

@@ -190,6 +190,43 @@ describe('searching for a place', () => {
     expect(found(query)).toEqual([only]);
   });
 
+  it.each([
+    ['my chest feels heavy and I am sweating', /chest is tight/],
+    ['hard to breathe', /short of breath/],
+    ['her face is drooping', /drooping face/],
+    ['no feeling in my left leg', /lost feeling/],
+    ['I can’t feel my feet', /lost feeling/],
+    ['no strength in my arm', /lost feeling or strength/],
+    ['numb between my legs', /newly numb/],
+    ['back pain and no bladder control', /control your bladder/],
+    ["back pain, can't pee", /cannot pee/],
+    ['worst headache of my life', /severe headache/],
+    ['calf is swolen', /clot/],
+    ["I hope it's not a clot", /clot/],
+    ['knee is hot and swollen', /hot, red and swollen/],
+    ['burning when I wee', /inside the body/],
+    ['I want to die', /crisis line/],
+  ])('warns about "%s"', (query, advice) => {
+    expect(searchPlaces(query).note?.body).toMatch(advice);
+  });
+
+  it.each([
+    'sore chest, no pressure or breathlessness',
+    'stiff neck without a fever',
+    "can't feel any pain in my hip today",
+    'a wee ache in my back',
+    'swollen ankle',
+    "sore hip and can't lose weight",
+    'numb fingers',
+    'back hurts after long periods of sitting',
+  ])('does not warn about "%s"', (query) => {
+    expect(searchPlaces(query).note).toBeUndefined();
+  });
+
+  it('still offers the place beside a warning', () => {
+    expect(found('no feeling in my left thumb')).toEqual(['thumb left tingling']);
+  });
+
   it('finds each of more than 300 lay terms', () => {
     const terms = PLACE_TERMS.flatMap((row) =>
       row.terms.split(', ').map((term) => ({ term, regionCode: row.regions[0] }))

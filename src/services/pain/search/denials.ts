@@ -40,5 +40,7 @@ function calledFine(words: Word[]) {
   return denied;
 }
 
-export const deniedPositions = (words: Word[]) =>
-  new Set([...afterDenial(words), ...calledFine(words)]);
+export function withDenials(words: Word[]): Word[] {
+  const denied = new Set([...afterDenial(words), ...calledFine(words)]);
+  return words.map((word, at) => (denied.has(at) ? { ...word, denied: true } : word));
+}

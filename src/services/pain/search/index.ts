@@ -2,6 +2,7 @@ import { NOTE_TERMS, type SearchNote } from '@/config/search/notes';
 import type { PainType, RegionCode, Side } from '@/types/region';
 
 import { sidesOf } from '../places';
+import { withDenials } from './denials';
 import { lexicon } from './lexicon';
 import { mentionsIn, type Mention } from './mentions';
 import { meaningful } from './senses';
@@ -13,6 +14,7 @@ import {
   typedWords,
   type Word,
 } from './spelling';
+import { warningsIn } from './warnings';
 
 export interface PlaceMatch {
   regionCode: RegionCode;
@@ -20,7 +22,6 @@ export interface PlaceMatch {
   painType?: PainType;
 }
 
-const MAX_WORDS = 80;
 /** Past this, the query is a story and its last word is hardly the point. */
 const MAX_WORDS_TO_COMPLETE = 8;
 const MAX_MATCHES = 12;
@@ -46,7 +47,7 @@ function completed(earlier: Word[], start: string): Mention[] {
     return [];
   }
   // Every ending is a term's word, so one of them settles the sense of the words before.
-  const before = meaningful([...earlier, endings[0]]);
+  const before = meaningful(withDenials([...earlier, endings[0]]));
   const last =
     before[before.length - 1]?.text === endings[0].text ? before.pop() : undefined;
   const readings = endings
@@ -60,10 +61,11 @@ function completed(earlier: Word[], start: string): Mention[] {
     : begunTerms([...before, ...endings]);
 }
 
-function readQuery(query: string): Mention[] {
+function readQuery(query: string) {
   const typed = typedWords(query);
   const spelled = spelledWords(typed);
-  const words = meaningful(spelled.flat()).slice(0, MAX_WORDS);
+  const said = withDenials(spelled.flat());
+  const words = meaningful(said);
   const whole = mentionsIn(words);
   const last = typed[typed.length - 1];
   const stillTyping =
@@ -72,10 +74,11 @@ function readQuery(query: string): Mention[] {
     words.length <= MAX_WORDS_TO_COMPLETE &&
     (whole.length === 0 || isUnknown(last));
   const guesses = stillTyping ? completed(spelled.slice(0, -1).flat(), last) : [];
-  if (guesses.length > 0) {
-    return [...guesses, ...whole.filter(({ term }) => term.note)];
-  }
-  return whole.length > 0 ? whole : begunTerms(words);
+  const found = guesses.length > 0 ? guesses : whole;
+  return {
+    mentions: found.length > 0 ? found : begunTerms(words),
+    notes: [...warningsIn(said), ...[...whole, ...guesses].map(({ term }) => term.note)],
+  };
 }
 
 /**
@@ -86,7 +89,7 @@ export function searchPlaces(query: string): {
   matches: PlaceMatch[];
   note?: SearchNote;
 } {
-  const mentions = readQuery(query);
+  const { mentions, notes } = readQuery(query);
   const named = mentions.filter(({ term }) => !term.vague);
   const matches = new Map<string, PlaceMatch>();
   for (const { term, side, painType } of named.length > 0 ? named : mentions) {
@@ -118,7 +121,7 @@ export function searchPlaces(query: string): {
   fullest.sort(
     (a, b) => (support.get(b.regionCode) ?? 0) - (support.get(a.regionCode) ?? 0)
   );
-  const note = NOTE_TERMS.find((row) => mentions.some(({ term }) => term.note === row));
+  const note = NOTE_TERMS.find((row) => notes.includes(row));
   return {
     matches: fullest.slice(0, MAX_MATCHES),
     ...(note && { note: { title: note.title, body: note.body } }),

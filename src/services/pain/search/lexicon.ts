@@ -1,6 +1,6 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
-import { NOTE_TERMS } from '@/config/search/notes';
+import { NOTE_TERMS, type NoteTerms } from '@/config/search/notes';
 import { CONDITION_TERMS, PLACE_TERMS, type PlaceTerms } from '@/config/search/places';
 import {
   CUES,
@@ -18,7 +18,7 @@ export interface Term {
   place?: PlaceTerms;
   /** Counts only when no place is named. */
   vague?: boolean;
-  note?: (typeof NOTE_TERMS)[number];
+  note?: NoteTerms;
 }
 
 export const wordsIn = (text: string): string[] => text.match(/\S+/g) ?? [];
@@ -45,6 +45,7 @@ function buildLexicon() {
   const types = byWord(TYPE_WORDS);
   const joining = new Set(wordsIn(JOINING_WORDS));
 
+  const usual = (word: string) => synonyms.get(word) ?? singular(word);
   const termsIn = (list: string, meaning: Omit<Term, 'words'>): Term[] =>
     list
       .replace(/'s/g, '')
@@ -53,7 +54,7 @@ function buildLexicon() {
         ...meaning,
         words: wordsIn(term)
           .filter((word) => !small.has(word))
-          .map((word) => synonyms.get(word) ?? singular(word)),
+          .map(usual),
       }));
   const terms = [
     ...PLACE_TERMS.flatMap((place) => termsIn(place.terms, { place })),
@@ -62,11 +63,18 @@ function buildLexicon() {
   ];
 
   const termWords = new Set(terms.flatMap((term) => term.words));
+  const signs = NOTE_TERMS.flatMap((note) =>
+    (note.signs ?? []).map((sign) => ({
+      note,
+      parts: sign.split('+').map((part) => wordsIn(part).map(usual)),
+    }))
+  );
   const spellings = unique([
     ...termWords,
     ...synonyms.keys(),
     ...sides.keys(),
     ...types.keys(),
+    ...signs.flatMap(({ parts }) => parts.flat()),
   ]);
   // A slip seldom changes the first letter, so a look-up walks only that letter's words.
   const byInitial = new Map<string, SearchableMap<number>>();
@@ -77,6 +85,7 @@ function buildLexicon() {
 
   return {
     terms,
+    signs,
     termsByKey: new Map(terms.map((term) => [termKey(term.words), term])),
     /** "lowerback", typed without its space. */
     compounds: new Map(

@@ -1,6 +1,7 @@
-import { deniedPositions } from './denials';
 import { isCue, lexicon } from './lexicon';
 import { isUnknown, type Word } from './spelling';
+
+const MAX_WORDS = 80;
 
 /** The query's ends part phrases, as "and" does. */
 const textAt = (words: Word[], at: number) => words[at]?.text ?? 'and';
@@ -37,23 +38,30 @@ function namesActivity(words: Word[], at: number) {
   );
 }
 
-/** The words that the search knows, where they are used in the sense that it knows. */
+function tellsOfPain(words: Word[], at: number) {
+  const { sides, types, termWords, joining } = lexicon();
+  const text = textAt(words, at);
+  if (sides.has(text)) {
+    return namesSide(words, at);
+  }
+  return types.has(text)
+    ? !namesActivity(words, at)
+    : termWords.has(text) || joining.has(text);
+}
+
+/** The first words that say where or how it hurts, and those that join them. */
 export function meaningful(words: Word[]) {
-  const { known, sides } = lexicon();
-  const denied = deniedPositions(words);
   const kept: Word[] = [];
   let apart = false;
-  words.forEach(({ text, spelling, pair }, at) => {
-    if (
-      known.has(text) &&
-      (sides.has(text) ? namesSide(words, at) : !namesActivity(words, at))
-    ) {
-      kept.push({ text, spelling, pair, apart, denied: denied.has(at) });
+  words.some(({ text, spelling, pair, denied }, at) => {
+    if (tellsOfPain(words, at)) {
+      kept.push({ text, spelling, pair, denied, apart });
       // Dictation has no commas, and "my back my hip" is not the back of the hip.
       apart = spelling === 'back' && textAt(words, at + 1) === 'my';
     } else {
       apart ||= !isCue('withinTerm', text);
     }
+    return kept.length === MAX_WORDS;
   });
   return kept;
 }
