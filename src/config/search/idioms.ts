@@ -32,7 +32,7 @@ export const IDIOMS: [RegExp, string][] = [
   [/\b(?:turn|look|lean|twist|bend|tilt)(?:ing)? (?:my head |it |(my \w+ ))?(?:to )?(?:the |my )?(?:left|right|both)(?= *$| (?:and|but|it|my|i|ways|hurts)\b)/g, '$1'],
   [/\b(lie|lying|lay|laying|sleep|sleeping|slept|roll) on(to)? (my |the )?(left|right|either)( side\b|(?= *$| (and|my)\b))/g, ''],
   [/^right (?=and (its|it|my|i|so|well|the)\b)|\bright (?=(now|way|across)\b)/g, ''],
-  [/\b(hurts?|aches?|pain|is) right (?=(after|when|down|from|into|to)\b)/g, '$1 '],
+  [/(^|\b(?:and|hurts?|aches?|pain|is) )right (?=(after|when|down|from|into|to)\b)/g, '$1 '],
   [/\bboth (?=(my |the )?(?!feet)\w+[^s ] and \w)/g, ''],
   [/\b(both|across) (my|the)\b/g, '$1'],
   [/\bone of (?:my|the) (\w+)s\b/g, '$1'],

@@ -1,3 +1,4 @@
+import type { BodyArea } from '@/config/regions';
 import type { RegionCode, Side } from '@/types/region';
 
 export interface PlaceTerms {
@@ -7,6 +8,8 @@ export interface PlaceTerms {
   terms: string;
   /** Only where the words themselves name a side. */
   side?: Side;
+  /** For a whole limb, the areas that it holds. */
+  limb?: BodyArea[];
 }
 
 const at = (regions: RegionCode[], terms: string, side?: Side): PlaceTerms => ({
@@ -39,8 +42,8 @@ export const PLACE_TERMS: PlaceTerms[] = [
   at(ELBOW, 'elbow, back of elbow, olecranon, epicondylitis'),
   at(['ankle'], 'ankle, ankle bone, inner ankle, outer ankle, front of ankle, malleolus, peroneal, talus, tarsal tunnel'),
   at(['wrist'], 'wrist, back of wrist, carpal, ganglion, scaphoid, tfcc'),
-  at(['upper-arm', 'forearm', ...ELBOW], 'arm, upper limb'),
-  at([...THIGH, 'calf', 'shin'], 'leg, lower limb'),
+  { ...at(['upper-arm', 'forearm', ...ELBOW], 'arm, upper limb'), limb: ['arm', 'hand'] },
+  { ...at([...THIGH, 'calf', 'shin'], 'leg, lower limb'), limb: ['hip', 'knee', 'foot'] },
 
   at(['head-top'], 'top of head, crown, vertex, top of skull'),
   at(['forehead'], 'forehead, temple, brow, eyebrow, front of head, frontal, temporal, side of head, above eye, back of eye'),

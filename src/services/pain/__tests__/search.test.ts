@@ -107,7 +107,7 @@ describe('searching for a place', () => {
     expect(found('my left arthritic hip')).toEqual(['hip left']);
   });
 
-  it.each(['hurt my back now my hip aches', 'my back my hip'])(
+  it.each(['hurt my back now my hip aches', 'my back my hip', 'back bad hip too'])(
     'does not join the two places in "%s" into a third',
     (query) => {
       expect(found(query).slice(0, 2)).toEqual(['lower-back', 'hip']);
@@ -225,6 +225,16 @@ describe('searching for a place', () => {
 
   it('still offers the place beside a warning', () => {
     expect(found('no feeling in my left thumb')).toEqual(['thumb left tingling']);
+  });
+
+  it.each([
+    ['the ankle of my left leg', 'ankle left'],
+    ['left leg behind the knee', 'knee-back left'],
+    ['left wrist right arm', 'wrist left'],
+    ['lower back left leg', 'lower-back'],
+    ['right down my leg', 'thigh-front'],
+  ])('gives the side of a limb only to a part of it: "%s"', (query, best) => {
+    expect(found(query)[0]).toBe(best);
   });
 
   it('finds each of more than 300 lay terms', () => {

@@ -1,3 +1,4 @@
+import { REGIONS } from '@/config/regions';
 import type { PainType, Side } from '@/types/region';
 
 import { isCue, lexicon, termKey, type Term } from './lexicon';
@@ -98,6 +99,22 @@ function addTo(mention: Found, { text }: Word) {
   mention.denied &&= !narrower && !mention.side;
 }
 
+/** In "the knee of my left leg", the leg is there only to say which knee. */
+function partOf({ term, side, first }: Found, found: Found[]) {
+  const limb = term.place?.limb;
+  return (
+    limb &&
+    found.find(
+      (part) =>
+        part.first.phrase === first.phrase &&
+        part.term !== term &&
+        !part.denied &&
+        (part.side ?? side) === side &&
+        part.term.place?.regions.every((code) => limb.includes(REGIONS[code].area))
+    )
+  );
+}
+
 export function mentionsIn(words: Word[]): Mention[] {
   const { joining } = lexicon();
   let phrase = 0;
@@ -117,14 +134,21 @@ export function mentionsIn(words: Word[]): Mention[] {
       }
     }
   }
-  return found
-    .filter(({ denied }) => !denied)
-    .map(({ term, parts, side, painType }) => ({
-      term,
-      painType,
-      side:
-        side ??
-        term.place?.side ??
-        (parts.some(({ word }) => word.pair) ? 'both' : undefined),
-    }));
+  const stated = new Set(found.filter(({ denied }) => !denied));
+  for (const mention of stated) {
+    const part = mention.side && partOf(mention, exact);
+    if (part) {
+      part.side = mention.side;
+      part.painType ??= mention.painType;
+      stated.delete(mention);
+    }
+  }
+  return [...stated].map(({ term, parts, side, painType }) => ({
+    term,
+    painType,
+    side:
+      side ??
+      term.place?.side ??
+      (parts.some(({ word }) => word.pair) ? 'both' : undefined),
+  }));
 }

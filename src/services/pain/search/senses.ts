@@ -51,13 +51,19 @@ function tellsOfPain(words: Word[], at: number) {
 
 /** The first words that say where or how it hurts, and those that join them. */
 export function meaningful(words: Word[]) {
+  const { termWords } = lexicon();
   const kept: Word[] = [];
   let apart = false;
   words.some(({ text, spelling, pair, denied }, at) => {
     if (tellsOfPain(words, at)) {
+      const next = textAt(words, at + 1);
+      // In "my leg behind the knee", "behind" belongs to what follows.
+      apart ||= isCue('position', spelling) && /^(my|the)$/.test(next);
       kept.push({ text, spelling, pair, denied, apart });
+      // A side or type does not close a gap.
+      apart &&= !termWords.has(text);
       // Dictation has no commas, and "my back my hip" is not the back of the hip.
-      apart = spelling === 'back' && textAt(words, at + 1) === 'my';
+      apart ||= spelling === 'back' && next !== 'of' && !termWords.has(next);
     } else {
       apart ||= !isCue('withinTerm', text);
     }
