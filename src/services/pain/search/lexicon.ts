@@ -29,7 +29,8 @@ export const singular = (word: string) =>
     : word;
 
 /** "Back of knee" and "knee, at the back" are one term. */
-export const termKey = (words: string[]) => [...words].sort().join(' ');
+export const termKey = (words: string[]) =>
+  (words.length > 1 ? [...words].sort() : words).join(' ');
 
 const byWord = <K extends string>(table: Record<K, string>) =>
   new Map(
@@ -76,12 +77,6 @@ function buildLexicon() {
     ...types.keys(),
     ...signs.flatMap(({ parts }) => parts.flat()),
   ]);
-  // A slip seldom changes the first letter, so a look-up walks only that letter's words.
-  const byInitial = new Map<string, SearchableMap<number>>();
-  spellings.forEach((word, rank) => {
-    const index = byInitial.get(word.charAt(0)) ?? new SearchableMap<number>();
-    byInitial.set(word.charAt(0), index.set(word, rank));
-  });
 
   return {
     terms,
@@ -107,7 +102,7 @@ function buildLexicon() {
         .flatMap((term) => (term.place ? term.words : []))
         .filter((word) => !joining.has(word))
     ),
-    byInitial,
+    spellings,
   };
 }
 
@@ -116,8 +111,24 @@ let built: ReturnType<typeof buildLexicon> | undefined;
 /** Built on first use, so that start-up does not pay for it. */
 export const lexicon = () => (built ??= buildLexicon());
 
-/** The known words that begin as this one does, each with its rank. */
-export const indexFor = (word: string) => lexicon().byInitial.get(word.charAt(0));
+const indexes = new Map<string, SearchableMap<number>>();
+
+/**
+ * The known words with this one's first letter, which a slip seldom changes, each with its rank.
+ * A letter is indexed when it is first needed, so that no one frame pays for them all.
+ */
+export function indexFor(word: string): SearchableMap<number> {
+  const initial = word.charAt(0);
+  const index =
+    indexes.get(initial) ??
+    SearchableMap.from(
+      lexicon()
+        .spellings.filter((other) => other[0] === initial)
+        .map((other, rank): [string, number] => [other, rank])
+    );
+  indexes.set(initial, index);
+  return index;
+}
 
 export const isCue = (cue: keyof typeof CUES, word: string) =>
   lexicon().cues.get(cue)?.has(word) === true;

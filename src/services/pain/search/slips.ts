@@ -33,7 +33,7 @@ export function meantBy(word: string, bold: boolean) {
   if (word.length < 3 || word.length > 24) {
     return undefined;
   }
-  const hits = [...(indexFor(word)?.fuzzyGet(word, word.length > 3 ? 2 : 1) ?? [])]
+  const hits = [...indexFor(word).fuzzyGet(word, word.length > 3 ? 2 : 1)]
     .filter(([other]) => other.length > 2)
     .sort(([, [a]], [, [b]]) => a - b);
   const all = hits.map(([other]) => other);

@@ -77,7 +77,7 @@ export function spelledWords(typed: string[]): Word[][] {
 
 /** What a half-typed word may become, commonest first. Half a word states no side or type. */
 export const completions = (start: string) =>
-  [...(indexFor(start)?.atPrefix(start) ?? [])]
+  [...indexFor(start).atPrefix(start)]
     .sort((a, b) => a[1] - b[1])
     .flatMap(([spelling]) => asWords(spelling, false))
     .filter(({ text }) => lexicon().termWords.has(text))
