@@ -237,6 +237,11 @@ describe('searching for a place', () => {
     expect(found(query)[0]).toBe(best);
   });
 
+  it('keeps each type with its own place', () => {
+    expect(found('dull hip sharp wrist')).toEqual(['hip dull', 'wrist sharp']);
+    expect(found('hip dull wrist sharp')).toEqual(['hip dull', 'wrist sharp']);
+  });
+
   it('finds each of more than 300 lay terms', () => {
     const terms = PLACE_TERMS.flatMap((row) =>
       row.terms.split(', ').map((term) => ({ term, regionCode: row.regions[0] }))

@@ -59,11 +59,12 @@ function findTerms(words: Placed[]) {
   return found;
 }
 
-/** Whether a phrase puts each side after its place: "hip on the left knee on the right". */
-function sidesFollow(phrase: number, words: Placed[], places: Found[]) {
-  const { sides } = lexicon();
+/** Whether a phrase puts each side, or each type, after its place: "hip left knee right". */
+function followsItsPlace({ word, phrase }: Placed, words: Placed[], places: Found[]) {
+  const { sides, types } = lexicon();
+  const kind = [sides, types].find((table) => table.has(word.text));
   const stated = words.filter(
-    (other) => other.phrase === phrase && sides.has(other.word.text)
+    (other) => other.phrase === phrase && kind?.has(other.word.text)
   );
   return (
     stated.length === places.length &&
@@ -72,12 +73,12 @@ function sidesFollow(phrase: number, words: Placed[], places: Found[]) {
 }
 
 /** The place that a word describes: the next in its phrase, else the one before, else the first. */
-function describedBy({ at, phrase, word }: Placed, words: Placed[], places: Found[]) {
+function describedBy(word: Placed, words: Placed[], places: Found[]) {
+  const { at, phrase } = word;
   const near = places.filter(
     ({ first, last }) => first.phrase <= phrase && phrase <= last.phrase
   );
-  const looksBack =
-    near.length > 1 && lexicon().sides.has(word.text) && sidesFollow(phrase, words, near);
+  const looksBack = near.length > 1 && followsItsPlace(word, words, near);
   const earlier = places.filter(({ last }) => last.at < at);
   return (
     (looksBack ? undefined : near.find(({ last, denied }) => last.at > at && !denied)) ??
