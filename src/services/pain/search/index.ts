@@ -4,7 +4,7 @@ import type { PainType, RegionCode, Side } from '@/types/region';
 import { sidesOf } from '../places';
 import { withDenials } from './denials';
 import { lexicon } from './lexicon';
-import { mentionsIn, type Mention } from './mentions';
+import { mentionsIn } from './mentions';
 import { meaningful } from './senses';
 import {
   completions,
@@ -14,6 +14,7 @@ import {
   typedWords,
   type Word,
 } from './spelling';
+import type { Mention } from './terms';
 import { warningsIn } from './warnings';
 
 export interface PlaceMatch {
