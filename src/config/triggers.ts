@@ -1,4 +1,6 @@
-import type { BodyArea } from './regions';
+import type { RegionCode } from '@/types/region';
+
+import { REGIONS, type BodyArea } from './regions';
 
 /** Ids are stored on people's phones. Each label follows "Worse with". */
 export const TRIGGERS = {
@@ -35,8 +37,8 @@ export const TRIGGERS = {
 
 export type TriggerId = keyof typeof TRIGGERS;
 
-export const AREA_TRIGGERS: Record<BodyArea, TriggerId[]> = {
-  head: ['stress', 'screen', 'turning-head', 'chewing', 'yawning', 'coughing'],
+const AREA_TRIGGERS: Record<BodyArea, TriggerId[]> = {
+  head: ['stress', 'screen', 'turning-head', 'bending', 'chewing', 'coughing'],
   neck: ['turning-head', 'looking-up', 'screen', 'driving', 'lying', 'stress'],
   shoulder: ['reaching', 'lifting', 'lying', 'dressing', 'screen', 'sport'],
   arm: ['gripping', 'lifting', 'typing', 'reaching', 'leaning', 'sport'],
@@ -47,3 +49,23 @@ export const AREA_TRIGGERS: Record<BodyArea, TriggerId[]> = {
   knee: ['stairs', 'kneeling', 'walking', 'getting-up', 'running', 'twisting'],
   foot: ['walking', 'first-steps', 'standing', 'running', 'stairs', 'uneven-ground'],
 };
+
+/** Regions that are strained in other ways than the rest of their area. */
+// prettier-ignore
+const REGION_TRIGGERS: Partial<Record<RegionCode, TriggerId[]>> = {
+  jaw: ['chewing', 'yawning', 'stress', 'lying', 'cold'],
+  'shoulder-top': ['screen', 'turning-head', 'lifting', 'reaching', 'driving', 'stress', 'sport'],
+  'shoulder-blade': ['reaching', 'lifting', 'screen', 'turning-head', 'deep-breath', 'lying', 'sport'],
+  'upper-arm': ['reaching', 'lifting', 'lying', 'dressing', 'typing', 'sport'],
+  abdomen: ['twisting', 'bending', 'getting-up', 'coughing', 'lifting', 'sport'],
+  'upper-back': ['sitting', 'screen', 'reaching', 'lifting', 'twisting', 'deep-breath', 'coughing'],
+  'mid-back': ['sitting', 'standing', 'bending', 'lifting', 'twisting', 'deep-breath', 'coughing'],
+  sacrum: ['sitting', 'standing', 'getting-up', 'stairs', 'walking', 'bending', 'lifting'],
+  tailbone: ['sitting', 'getting-up', 'driving', 'bending', 'lying'],
+  'thigh-front': ['stairs', 'walking', 'standing', 'getting-up', 'kneeling', 'running', 'sport'],
+  'thigh-back': ['sitting', 'bending', 'walking', 'stairs', 'running', 'sport'],
+};
+
+/** What the sheet offers. It must hold every trigger that a warning rule reads there. */
+export const triggersFor = (regionCode: RegionCode) =>
+  REGION_TRIGGERS[regionCode] ?? AREA_TRIGGERS[REGIONS[regionCode].area];

@@ -1,6 +1,5 @@
 import { Button, Pill, Inline, Prompt, SheetPage, TextField } from '@/components/common';
-import { REGIONS } from '@/config/regions';
-import { AREA_TRIGGERS } from '@/config/triggers';
+import { triggersFor } from '@/config/triggers';
 import { triggerFromWords, triggerLabel } from '@/services/pain/words';
 import { MAX_TRIGGER_LENGTH } from '@/types/pain';
 import type { SheetStep } from '@/types/painDraft';
@@ -63,7 +62,7 @@ export function TriggersStep({
     >
       <Prompt question="What makes it worse?" hint="Pick any that fit." />
       <PillChoices
-        options={unique([...AREA_TRIGGERS[REGIONS[regionCode].area], ...triggers])}
+        options={unique([...triggersFor(regionCode), ...triggers])}
         chosen={triggers}
         labelOf={triggerLabel}
         onChange={(chosen) => change({ triggers: chosen })}

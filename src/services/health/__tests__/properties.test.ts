@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { RULES } from '@/config/health/rules';
+import { TRIGGERS, triggersFor } from '@/config/triggers';
 import { allDescriptors } from '@/services/pain/descriptors';
 import { PLACES } from '@/services/pain/places';
 import { RED_FLAG_IDS, findingSchema } from '@/types/health';
@@ -35,6 +36,36 @@ test('adding a yes or a sign never lowers the urgency', () => {
     ),
     RUNS
   );
+});
+
+test('the sheet offers every trigger that could send someone to be seen', () => {
+  const visits = (answers, pains) =>
+    findingsFor({ answers, pains })
+      .filter(({ urgency }) => urgency !== 'self-care')
+      .map(({ code }) => code);
+  const swollenCalf = pain({ regionCode: 'calf', side: 'right', signs: ['swollen'] });
+  const people = [
+    [{ age: 70, smoker: true }, [pain({ regionCode: 'forehead', side: 'right' })]],
+    [{ age: 40, 'recent-surgery': true }, []],
+    [{ age: 40 }, [swollenCalf]],
+  ];
+  const unreachable = PLACES.flatMap(({ regionCode, side }) =>
+    people.flatMap(([answers, others]) =>
+      [0, 9].flatMap((durationWeeks) => {
+        const [offered, all] = [triggersFor(regionCode), Object.keys(TRIGGERS)].map(
+          (triggers) =>
+            visits(answers, [
+              pain({ regionCode, side, durationWeeks, triggers }),
+              ...others,
+            ])
+        );
+        return all
+          .filter((code) => !offered.includes(code))
+          .map((code) => `${regionCode}: ${code}`);
+      })
+    )
+  );
+  expect(new Set(unreachable)).toEqual(new Set());
 });
 
 test('the order of the pains does not matter', () => {
