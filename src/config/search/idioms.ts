@@ -7,6 +7,12 @@ export const IDIOMS: [RegExp, string][] = [
   [/\bpins (and |n )?ne\w*/g, 'tingling'],
   [/\bon fire\b/g, 'burning'],
 
+  // What dictation hears.
+  [/\bmy write\b/g, 'my right'],
+  [/\b(my|left|right) soldier/g, '$1 shoulder'],
+  [/\bfour arm/g, 'forearm'],
+  [/\ba kill[ie]+s\b/g, 'achilles'],
+
   // Warnings, many of them worded as denials.
   [/\b(can not|not able to|not(?= (breathing|peeing)))\b/g, 'cant'],
   [/\b(no|any|lost|losing|loss of) (all |the )*(feeling|sensation)\b(?! of)|\b(cant|cannot|dont|barely|hardly) feel(?= (my|anything)\b)/g, 'unfeeling and numb'],
@@ -28,7 +34,8 @@ export const IDIOMS: [RegExp, string][] = [
   // Side words that name no side, or not that of the pain.
   [/\b(left|right|both)(?!er|over|ful|eous)(?=[a-z]{3})/g, '$1 '],
   [/\b(left|right) hand side\b/g, '$1 side'],
-  [/\b(left (and |or )?right|right (and |or )?left|l (and )?r)\b/g, 'both'],
+  [/\b(left (and |or )?right|right (and |or )?left|l (and )?r|b l)\b/g, 'both'],
+  [/\bturn(ing)? (my |the )?head\b/g, 'headturn turn'],
   [/\b(?:turn|look|lean|twist|bend|tilt)(?:ing)? (?:my head |it |(my \w+ ))?(?:to )?(?:the |my )?(?:left|right|both)(?= *$| (?:and|but|it|my|i|ways|hurts)\b)/g, '$1'],
   [/\b(lie|lying|lay|laying|sleep|sleeping|slept|roll) on(to)? (my |the )?(left|right|either)( side\b|(?= *$| (and|my)\b))/g, ''],
   [/^right (?=and (its|it|my|i|so|well|the)\b)|\bright (?=(now|way|across)\b)/g, ''],
@@ -47,6 +54,9 @@ export const IDIOMS: [RegExp, string][] = [
   [/\b(and )?(at|round|around) the back\b(?! of)/g, 'behind'],
   [/\b(im|am|been|being) on my feet\b|\bon my feet all\b/g, ''],
   [/\bbottom of\b/g, 'lower'],
+  [/\b(inner|outer|medial|lateral|front|top|under|back(?= side of)) side\b/g, '$1'],
+  [/\bhalf ?way (down|up) (my|the) (?=back|spine)/g, 'middle '],
+  [/\bcrook (?!of)/g, ''],
   [/\bit band\b/g, 'itband'],
   [/\bknee cap/g, 'kneecap'],
   [/\b(?:lift|rais)\w* (?:my |the )?(left |right )?arm(s?)\b/g, '$1shoulder$2'],

@@ -32,7 +32,8 @@ export const SYNONYMS: Record<string, string> = {
   calf: 'calves',
   tooth: 'teeth',
   knee: 'nee kne',
-  neck: 'nek',
+  neck: 'nek kneck',
+  tail: 'tale',
   blade: 'blaid blad',
   wrist: 'rist',
   thumb: 'thum',
@@ -87,5 +88,5 @@ export const CUES = {
   withinTerm: 'of my the his her a in on at part area',
   denies: 'not no never without isnt arent dont doesnt neither nor',
   withinDenial: 'the my a any in on really so much very have get feel hurt pain',
-  afterFine: 'and but its it the my just only',
+  afterFine: 'and but now its it the my just only',
 };

@@ -42,6 +42,12 @@ describe('searching for a place', () => {
     ['trapped nerve in neck', 'neck'],
     ['cramp in my legs at night', 'calf both'],
     ["can't lift my left arm", 'shoulder left'],
+    ["can't turn my head to the left", 'neck'],
+    ['B/L knee OA', 'knee-front both'],
+    ['crook knee', 'knee-front'],
+    ['back side of head', 'head-back'],
+    ['between wrist and elbow', 'forearm'],
+    ['halfway down my back on the right', 'mid-back right'],
   ])('reads "%s"', (query, best) => {
     expect(found(query)[0]).toBe(best);
   });
@@ -58,6 +64,9 @@ describe('searching for a place', () => {
     ['soul of my foot', 'heel'],
     ['calve muscle', 'calf'],
     ['leftknee', 'knee-front left'],
+    ['my write soldier', 'shoulder right'],
+    ['my left four arm', 'forearm left'],
+    ['tale bone', 'tailbone'],
     ['kn', 'knee-front'],
     ['should', 'shoulder'],
     ['shoulder bl', 'shoulder-blade'],
@@ -180,6 +189,7 @@ describe('searching for a place', () => {
     ['not the inside of my knee, the outside', 'knee-outer'],
     ['left hip is fine but the right one hurts', 'hip right'],
     ['my hip is fine but aches at night', 'hip'],
+    ["my hip is all right now it's the left wrist", 'wrist left'],
     ['left, sorry I mean right ankle', 'ankle right'],
     ['neck pain without numbness or tingling', 'neck'],
     ['hip doesn’t burn it’s just stiff', 'hip stiff'],
@@ -266,6 +276,18 @@ describe('searching for a place', () => {
           place.side !== 'centre' &&
           !found(placeLabel(place)).includes(`${place.regionCode} ${place.side}`)
       )
+    ).toEqual([]);
+  });
+
+  it('puts each place first for the words that the sheet says it in', () => {
+    expect(
+      PLACES.map((place) => [place, REGIONS[place.regionCode].phrases[place.side]])
+        .filter(
+          ([{ regionCode }, phrase]) =>
+            searchPlaces(phrase.replace('your', 'my')).matches[0]?.regionCode !==
+            regionCode
+        )
+        .map(([, phrase]) => `${phrase}: ${found(phrase.replace('your', 'my'))}`)
     ).toEqual([]);
   });
 
