@@ -16,6 +16,11 @@ const CHECK_FIRST = 'Have this checked first';
 /** For what exercise cannot help: whom to see instead. The most urgent comes first. */
 export const NOTE_TERMS: NoteTerms[] = [
   {
+    terms: 'overdosed',
+    title: HELP_NOW,
+    body: 'Call your emergency number or a poisons line now if you have taken too much medicine, even if you feel well.',
+  },
+  {
     terms: 'suicide, suicidal, overdose',
     title: 'Talk to someone today about how you feel',
     body: 'You need not face this alone. Ring your doctor or a crisis line today. Call your emergency number if you cannot stay safe, or have taken too much medicine.',
@@ -24,7 +29,8 @@ export const NOTE_TERMS: NoteTerms[] = [
     terms:
       'heart attack, heart, angina, stroke, breathless, breathlessness, crushing, palpitations',
     signs: [
-      'chest breastbone sternum + tight tightness pressure heavy heaviness squeezing crushed weight sweating sweaty sweat clammy sick nausea dizzy breath arm jaw',
+      'chest breastbone sternum + tight tightness pressure heavy heaviness squeezing crushed weight elephant sweating sweaty sweat clammy sick nausea dizzy breath arm jaw',
+      'jaw arm + clammy sweaty',
       'breath + cant short shortness out hard hardly barely trouble difficult difficulty struggling gasping',
       'face mouth + droop drooping droopy dropped lopsided numb numbness weak',
       'slurred slurring fainted unconscious',
@@ -32,6 +38,16 @@ export const NOTE_TERMS: NoteTerms[] = [
     ],
     title: HELP_NOW,
     body: 'Call your emergency number if your chest is tight or heavy, or its pain spreads or makes you sweaty or sick. Call too if you are short of breath or faint, or have a drooping face or slurred speech. Otherwise, ask a doctor about it today.',
+  },
+  {
+    terms: 'aneurysm, aorta, haemorrhage, hemorrhage',
+    signs: [
+      'tearing ripping pulsing pulsating + chest back backache blade belly tummy stomach abdomen',
+      'blood + cough coughing coughed vomit vomiting vomited',
+      'poo poop stool + black tarry',
+    ],
+    title: HELP_NOW,
+    body: 'Call your emergency number for a sudden, tearing pain in your chest, back or belly, or pain with a pulsing lump in your belly. Call too if you cough or vomit blood, or your poo is black and sticky.',
   },
   {
     terms: 'cauda equina, incontinent, incontinence',
@@ -59,6 +75,21 @@ export const NOTE_TERMS: NoteTerms[] = [
     body: 'Call your emergency number if you lost feeling or strength all at once, after an injury, or in both legs. If it is new or getting worse, get medical advice today.',
   },
   {
+    terms: 'arteritis',
+    signs: ['temple head headache jaw scalp + blurry blurred vision eyesight sight'],
+    title: HELP_NOW,
+    body: 'Get emergency care if your sight has changed along with pain in your head, temple or jaw. If your sight is as usual, ask a doctor about it today.',
+  },
+  {
+    terms: 'gangrene, compound fracture',
+    signs: [
+      'arm hand leg foot + cold + blue pale white purple',
+      'bone + sticking poking + out through',
+    ],
+    title: HELP_NOW,
+    body: 'Call your emergency number if an arm, leg, hand or foot has suddenly turned cold and pale or blue. Call too if a bone shows through the skin after an injury. If none of this is new, tell your doctor.',
+  },
+  {
     terms: 'dvt, clot, thrombosis, fracture, broken, dislocated',
     signs: [
       'calf leg + swollen hot warm red',
@@ -68,6 +99,11 @@ export const NOTE_TERMS: NoteTerms[] = [
     ],
     title: CHECK_FIRST,
     body: 'Get medical advice today if a leg is hot or swollen or will not take your weight, or if you suspect a clot or a broken or dislocated bone. Call your emergency number if you cannot stand after a fall.',
+  },
+  {
+    terms: 'weightloss, cancer, tumour, tumor',
+    title: CHECK_FIRST,
+    body: 'Ask a doctor about new pain before you exercise if you have had cancer, or are losing weight without trying. Ring today if the pain is in your back or neck.',
   },
   {
     terms:
@@ -110,10 +146,11 @@ export const NOTE_TERMS: NoteTerms[] = [
     terms: 'fever, infected, infection',
     signs: [
       'swollen + hot red',
-      'blood + cough coughing coughed vomit vomiting poo stool',
+      'shivers shivery shivering chills + hot red swollen',
+      'blood + poo poop stool',
     ],
     title: CHECK_FIRST,
-    body: 'Get medical advice today for pain with a fever or bleeding, or for a place that is hot, red and swollen. Call your emergency number if you feel very ill, or cough or vomit blood.',
+    body: 'Get medical advice today for pain with a fever or bleeding, or for a place that is hot, red and swollen. Call your emergency number if you feel very ill.',
   },
   {
     terms: 'rash, shingles, blister, eczema, wound, toenail, fingernail',

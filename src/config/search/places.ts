@@ -31,11 +31,11 @@ const KNEE: RegionCode[] = ['knee-front', 'knee-inner', 'knee-outer', 'knee-back
 // prettier-ignore
 export const PLACE_TERMS: PlaceTerms[] = [
   at(BACK, 'back, backache, spine, spinal, backbone, vertebra, scoliosis, paraspinal, erector spinae'),
-  at(['lower-back'], 'lower back, lower backache, lumbar, lumbago, small of back, lower spine, lumbar spine, lbp, l1, l2, l3, l4, l5, quadratus lumborum, ql, spondylolisthesis, belt line, above buttock, above bum'),
-  at(KNEE, 'knee, knee joint, gonarthrosis, acl, cruciate'),
+  at(['lower-back'], 'lower back, lower backache, lumbar, lumbago, small of back, lumbar spine, lbp, l1, l2, l3, l4, l5, quadratus lumborum, ql, spondylolisthesis, belt line, above buttock, above bum'),
+  at(KNEE, 'knee, knee joint, gonarthrosis, acl, cruciate, tkr'),
   at(['neck'], 'neck, neckache, back of neck, nape, cervical, cervical spine, cervicalgia, whiplash, crick, wry neck, torticollis, text neck, tech neck, lower neck, upper neck, top of neck, top of spine, c3, c4, c5, c6, c7'),
   at(['shoulder', 'shoulder-top', 'shoulder-blade'], 'shoulder'),
-  at(['hip'], "hip, hip joint, hip bone, outer hip, outer thigh, trochanter, trochanteric, coxarthrosis, iliac crest, snapping hip, tfl"),
+  at(['hip'], "hip, hip joint, hip bone, outer hip, outer thigh, trochanter, trochanteric, coxarthrosis, iliac crest, snapping hip, tfl, gtps"),
   at(HEAD, 'head, headache, migraine, skull, scalp, tension headache, cranium'),
   at(['foot', 'heel'], 'foot'),
   at(['hand', 'thumb'], 'hand'),
@@ -50,7 +50,7 @@ export const PLACE_TERMS: PlaceTerms[] = [
   at(['head-back'], 'back of head, back of headache, lower skull, back of skull, occiput, occipital, suboccipital'),
   at(['head-back', 'neck'], 'cervicogenic, cervicogenic headache'),
   at(['head-back', 'jaw'], 'back of ear'),
-  at(['jaw'], 'jaw, jawbone, jawline, jaw joint, face, facial, cheek, cheekbone, chin, tmj, tmd, temporomandibular, mandible, masseter, bruxism, teeth grinding, teeth clenching, front of ear'),
+  at(['jaw'], 'jaw, jawbone, jawline, jaw joint, face, facial, cheek, cheekbone, chin, tmj, tmd, temporomandibular, mandible, masseter, bruxism, teeth grinding, grind teeth, teeth clenching, clench teeth, front of ear'),
   at(['neck-front'], "front of neck, adam's apple, under chin, sternocleidomastoid, scm, scalene"),
 
   at(['shoulder-top'], 'top of shoulder, upper shoulder, trapezius, traps, upper traps, between neck and shoulder, neck meets shoulder, levator scapulae, coat hanger'),
@@ -86,6 +86,7 @@ export const PLACE_TERMS: PlaceTerms[] = [
   at(['mid-back'], 'middle back, middle backache, middle spine, bra line, bra strap, lats, latissimus, thoracolumbar'),
   at(['lower-back', 'neck'], 'disc, disk, slipped disc, herniated disc, bulging disc, prolapsed disc, facet, stenosis, spondylosis, trapped nerve, pinched nerve, radiculopathy'),
   at(['lower-back', 'buttock', 'thigh-back', 'calf'], 'sciatica, sciatic, sciatic nerve'),
+  at(['lower-back', 'sacrum', 'tailbone'], 'lower spine'),
   at(['sacrum', 'lower-back'], 'lumbosacral, s1, spondylitis, ankylosing spondylitis'),
   at(['sacrum'], 'sacrum, sacral, sacroiliac, si joint, sij, sacroiliitis, back of pelvis'),
   at(['sacrum', 'groin', 'hip'], 'pelvis, pelvic, pelvic girdle, pgp'),
@@ -113,7 +114,7 @@ export const PLACE_TERMS: PlaceTerms[] = [
 
   at(['calf', 'shin'], 'lower leg, between knee and ankle'),
   at(['shin'], 'shin, shinbone, shin splints, tibia, tibialis, front of lower leg'),
-  at(['calf'], 'calf, back of lower leg, back of calf, gastrocnemius, soleus, charley horse, tennis leg'),
+  at(['calf'], 'calf, back of lower leg, back of calf, gastrocnemius, gastroc, soleus, charley horse, tennis leg'),
   at(['achilles'], "achilles, achilles heel, back of ankle, heel cord, above heel, haglund"),
   at(['achilles', 'heel'], 'back of heel'),
   at(['heel'], "heel, sole, arch, sole of foot, arch of foot, heel of foot, plantar, plantar fasciitis, fasciitis, heel spur, lower foot, under foot, calcaneus, fallen arches, policeman's heel"),

@@ -3,7 +3,7 @@ import type { PainType, Side } from '@/types/region';
 export const SIDE_WORDS: Record<Side, string> = {
   left: 'left l lt lh lhs lft lef lefy lefr',
   right: 'right r rt rh rhs rite rght righy righr',
-  both: 'both bilateral each either across',
+  both: 'both bilateral bilat each either across',
   centre: 'middle',
 };
 
@@ -75,11 +75,20 @@ export const SMALL_WORDS = `a about ache ached aches again all along always am a
   today too trouble turn turning twisted two up very walk walking was way we week weeks were
   what where which will work worse worst would year years you your`;
 
+/** Things and doings that people mention, and that are no slip for a body word either. */
+export const EVERYDAY_WORDS = `angle bag ballet banister basket bed bent bin book boot bottle
+  bruise bump bus call car carpet cat check click cloth clothe cook crack cricket crouch
+  crouching crunch crutch desk dog eat falling first food fork grab ground gym handle health
+  injection jar lavatory lay losing lounge lunge medical name nap new noise note overdo
+  overdone overuse peeling person pill read rest riding rowing rub sandal sat shopping skating
+  skin slipper slipping stepped stepping stretch stroll strong summer table tablet tender
+  toilet tore trip tripped waking wearing weeding wedding weeping winter write`;
+
 /** The neighbours that tell a word's sense. */
 export const CUES = {
   beforeSide: 'the my his her on in mostly mainly only just its not',
   afterSide: 'side sides sided one of',
-  pain: 'pain pains painful ache aches hurt hurts sore swollen bad is only too worse not',
+  pain: 'pain pains painful ache aches hurt hurts sore swollen bad is only too worse not tear injury strain replacement oa',
   /** "Right behind my knee" says how exactly, not which. */
   position: 'behind under underneath below beneath above between inside',
   /** Types that are also things to do or wear: "pulling weeds", "tight shoes". */

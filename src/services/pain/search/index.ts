@@ -8,7 +8,7 @@ import { mentionsIn } from './mentions';
 import { meaningful } from './senses';
 import {
   completions,
-  isUnknown,
+  mayBeSlip,
   plainWord,
   spelledWords,
   typedWords,
@@ -73,7 +73,7 @@ function readQuery(query: string) {
     last !== undefined &&
     /[a-z]$/i.test(query) &&
     words.length <= MAX_WORDS_TO_COMPLETE &&
-    (whole.length === 0 || isUnknown(last));
+    (whole.length === 0 || mayBeSlip(last));
   const guesses = stillTyping ? completed(spelled.slice(0, -1).flat(), last) : [];
   const found = guesses.length > 0 ? guesses : whole;
   return {

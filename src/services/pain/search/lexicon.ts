@@ -4,6 +4,7 @@ import { NOTE_TERMS, type NoteTerms } from '@/config/search/notes';
 import { CONDITION_TERMS, PLACE_TERMS, type PlaceTerms } from '@/config/search/places';
 import {
   CUES,
+  EVERYDAY_WORDS,
   JOINING_WORDS,
   PAIRED_WORDS,
   SIDE_WORDS,
@@ -89,6 +90,7 @@ function buildLexicon() {
         .map(({ words }) => [words.join(''), words])
     ),
     known: new Set([...spellings, ...joining]),
+    everyday: new Set(wordsIn(EVERYDAY_WORDS)),
     paired: new Set(wordsIn(PAIRED_WORDS)),
     cues: new Map(keysOf(CUES).map((cue) => [cue, new Set(wordsIn(CUES[cue]))])),
     small,

@@ -38,10 +38,9 @@ export function meantBy(word: string, bold: boolean) {
     .sort(([, [a]], [, [b]]) => a - b);
   const all = hits.map(([other]) => other);
   const near = hits.filter(([, [, edits]]) => edits < 2).map(([other]) => other);
-  const { placeWords, termWords, synonyms } = lexicon();
-  // A loose guess may offer a place to choose. It never states a side or a type.
-  const guessable = (other: string) =>
-    (bold ? termWords : placeWords).has(synonyms.get(other) ?? other);
+  const { placeWords, synonyms } = lexicon();
+  // A loose guess may offer a place to choose. It gives no side, type or note.
+  const guessable = (other: string) => placeWords.has(synonyms.get(other) ?? other);
   const far = word.length > 5 ? all.filter(guessable) : [];
   return (
     all.find(

@@ -52,6 +52,9 @@ const exactly = (typed: string) =>
 export const isUnknown = (typed: string) =>
   !lexicon().small.has(typed) && exactly(typed).length === 0;
 
+export const mayBeSlip = (typed: string) =>
+  isUnknown(typed) && !lexicon().everyday.has(singular(typed));
+
 function corrected(typed: string, placeNamed: boolean) {
   const word = singular(typed);
   const spelling = meantBy(word, !placeNamed);
@@ -66,7 +69,7 @@ export function spelledWords(typed: string[]): Word[][] {
   const placeNamed = [...readings.values()]
     .flat()
     .some(({ text }) => termsByKey.has(text) && !termsByKey.get(text)?.vague);
-  for (const word of distinct.filter(isUnknown).slice(0, MAX_CORRECTIONS)) {
+  for (const word of distinct.filter(mayBeSlip).slice(0, MAX_CORRECTIONS)) {
     readings.set(word, corrected(word, placeNamed));
   }
   return typed.map((word) => {
