@@ -1,6 +1,5 @@
 const path = require('node:path');
 
-const { EsbuildPlugin } = require('esbuild-loader');
 const HtmlWebpackPlugin = require('html-webpack-plugin');
 const webpack = require('webpack');
 
@@ -61,7 +60,6 @@ module.exports = {
       contextRegExp: /moment$/,
     }),
   ],
-  optimization: { minimizer: [new EsbuildPlugin({ target: 'es2022' })] },
   // Libraries try these optional packages and carry on without them.
   ignoreWarnings: [/Can't resolve '.*(reanimated|worklets|expo|vector-icons)/],
   performance: false,
