@@ -13,18 +13,21 @@ const RADIUS = 10;
 export const BADGE_PEN = 1.8;
 const WIDTH = 2 * RADIUS + BADGE_PEN;
 
-/** The pen strokes of 0 to 10, each from the badge's centre. */
+/**
+ * The pen strokes of 0 to 10, each from the badge's centre. They all turn clockwise, as the disc
+ * does: one that turned the other way would cut a hole in the fill.
+ */
 const NUMERALS = [
   'm-3 -1.5c0 -4.7 6 -4.7 6 0v3c0 4.7 -6 4.7 -6 0z',
   'm-2.2 -3l2.9 -2v10',
-  'm-2.9 -2.6c0.4 -3.2 5.8 -3.3 5.7 0.3c0 2 -3.4 4.4 -5.7 7.3h6',
+  'm-2.9 -2.6c0.4 -3.2 5.8 -3.3 5.7 0.3c0 2 -3.4 4.4 -5.7 7.3m0 0h6',
   'm-2.8 -3.2c0.9 -2.7 5.5 -2.3 5.4 0.7c0 1.6 -1.5 2.4 -3.1 2.4c1.9 0 3.4 0.8 3.4 2.5c0 3.2 -5 3.4 -5.9 0.7',
-  'm1.6 5v-10l-5.2 7.2h6.9',
-  'm2.5 -5h-4.7l-0.5 4.6c2 -1.6 5.7 -1.1 5.7 2.1c0 3.7 -5 4.2 -5.9 1.5',
-  'm1.8 -5c-3.4 0 -4.8 2.4 -4.8 6.6c0 4.6 6 4.4 6 0.2c0 -3.9 -5.2 -3.8 -6 -0.6',
+  'm3.3 2.2h-6.9l5.2 -7.2m0 0v10',
+  'm2.5 -5h-4.7m0 0l-0.5 4.6m0 0c2 -1.6 5.7 -1.1 5.7 2.1c0 3.7 -5 4.2 -5.9 1.5',
+  'm-3 1.2c0.8 -3.2 6 -3.3 6 0.6c0 4.2 -6 4.4 -6 -0.2c0 -4.2 1.4 -6.6 4.8 -6.6',
   'm-3 -5h6l-4.2 10',
-  'm0 -0.2c-3.6 0 -3.6 -4.8 0 -4.8s3.6 4.8 0 4.8c-4 0 -4 5.2 0 5.2s4 -5.2 0 -5.2',
-  'm-1.8 5c3.4 0 4.8 -2.4 4.8 -6.6c0 -4.6 -6 -4.4 -6 -0.2c0 3.9 5.2 3.8 6 0.6',
+  'm0 -0.2c-3.6 0 -3.6 -4.8 0 -4.8s3.6 4.8 0 4.8c4 0 4 5.2 0 5.2s-4 -5.2 0 -5.2',
+  'm3 -1.2c-0.8 3.2 -6 3.3 -6 -0.6c0 -4.2 6 -4.4 6 0.2c0 4.2 -1.4 6.6 -4.8 6.6',
   'm-6.4 -3.3l2.4 -1.7v10m4.2 -6.7c0 -4.4 5.6 -4.4 5.6 0v3.4c0 4.4 -5.6 4.4 -5.6 0z',
 ];
 
@@ -32,9 +35,8 @@ const tenths = (size: number) => Math.round(size * 10) / 10;
 
 function buildOutlines(unit: number) {
   const r = tenths(RADIUS * unit);
-  const ring = `a${r} ${r} 0 0 0 ${2 * r} 0 ${r} ${r} 0 0 0 ${-2 * r} 0`;
-  // Twice round, so that a numeral's loops cut no hole in the fill, whichever way they turn.
-  const disc = `m${-r} 0${ring}${ring}m${r} 0`;
+  const ring = `a${r} ${r} 0 0 1 ${2 * r} 0 ${r} ${r} 0 0 1 ${-2 * r} 0`;
+  const disc = `m${-r} 0${ring}m${r} 0`;
   return NUMERALS.map(
     (numeral) =>
       disc + numeral.replace(/[\d.]+/g, (size) => String(tenths(Number(size) * unit)))
