@@ -4,7 +4,7 @@ import type { BodyView } from '@/types/figure';
 import { regionCodeSchema, type Place, type RegionCode } from '@/types/region';
 
 import { samePlace, sitesOf } from '../pain/places';
-import { boundsOf } from './geometry';
+import { boundsOf, clockwise, distanceToEdge } from './geometry';
 
 export const VIEWS: readonly BodyView[] = ['front', 'back'];
 
@@ -18,6 +18,8 @@ export interface Area {
   bounds: Box;
   /** The point deepest inside it. */
   anchor: Point;
+  /** From the anchor to the nearest edge. */
+  room: number;
   path: string;
 }
 
@@ -36,7 +38,8 @@ function readAreas(view: BodyView) {
         .split('L')
         .map((corner) => corner.split(' ').map(Number));
       return (mirrored ? [1, -1] : [1]).map((sign): Area => {
-        const points = corners.map(([x = 0, y = 0]): Point => [x * sign, y]);
+        const points = clockwise(corners.map(([x = 0, y = 0]): Point => [x * sign, y]));
+        const anchor: Point = [mirrored ? anchorX * sign : 0, anchorY];
         return {
           site: {
             regionCode: regionCodeSchema.parse(region),
@@ -44,7 +47,8 @@ function readAreas(view: BodyView) {
           },
           points,
           bounds: boundsOf(points),
-          anchor: [mirrored ? anchorX * sign : 0, anchorY],
+          anchor,
+          room: -distanceToEdge(anchor, points),
           path: `M${points.map(([x, y]) => `${x} ${y}`).join('L')}Z`,
         };
       });

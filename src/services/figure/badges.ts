@@ -1,21 +1,21 @@
-// A pain's number in a disc. It is one path, since laying out text costs more than the rest of a mark.
+// A pain's number. It is a path, since laying out text costs more than the rest of a mark.
 import { inkOnPain, PAIN_COLOURS } from '@/constants/colours';
 import type { Point, Shape } from '@/types/drawing';
 import type { BodyView } from '@/types/figure';
 
-import { areasOf, showsOn } from './areas';
-
+import { areasOf } from './areas';
 import type { Mark } from './shapes';
 import { spreadOut } from './spread';
 
 // Sizes are in screen points.
 const RADIUS = 10;
+const DIGIT_ROOM = 8.4;
 export const BADGE_PEN = 1.8;
 const WIDTH = 2 * RADIUS + BADGE_PEN;
 
 /**
- * The pen strokes of 0 to 10, each from the badge's centre. They all turn clockwise, as the disc
- * does: one that turned the other way would cut a hole in the fill.
+ * The pen strokes of 0 to 10, each from its centre. They all turn clockwise, as areas and discs
+ * do: one that turned the other way would cut a hole in the fill.
  */
 const NUMERALS = [
   'm-3 -1.5c0 -4.7 6 -4.7 6 0v3c0 4.7 -6 4.7 -6 0z',
@@ -35,67 +35,84 @@ const tenths = (size: number) => Math.round(size * 10) / 10;
 
 function buildOutlines(unit: number) {
   const r = tenths(RADIUS * unit);
-  const ring = `a${r} ${r} 0 0 1 ${2 * r} 0 ${r} ${r} 0 0 1 ${-2 * r} 0`;
-  const disc = `m${-r} 0${ring}m${r} 0`;
-  return NUMERALS.map(
-    (numeral) =>
-      disc + numeral.replace(/[\d.]+/g, (size) => String(tenths(Number(size) * unit)))
-  );
+  return {
+    unit,
+    disc: `m${-r} 0a${r} ${r} 0 0 1 ${2 * r} 0 ${r} ${r} 0 0 1 ${-2 * r} 0m${r} 0`,
+    numerals: NUMERALS.map((numeral) =>
+      numeral.replace(/[\d.]+/g, (size) => String(tenths(Number(size) * unit)))
+    ),
+  };
 }
 
-let sized = { unit: NaN, outlines: [''] };
+let sized: ReturnType<typeof buildOutlines> | undefined;
+
+function numberPath(centre: Point, score: number, inDisc: boolean, unit: number) {
+  if (sized?.unit !== unit) {
+    sized = buildOutlines(unit);
+  }
+  const start = `M${Math.round(centre[0])} ${Math.round(centre[1])}`;
+  return start + (inDisc ? sized.disc : '') + sized.numerals[score];
+}
 
 // Neighbours make room for each other, so that no number is covered.
-function centresOf(view: BodyView, marks: readonly Mark[], unit: number) {
+function placeNumbers(view: BodyView, marks: readonly Mark[], unit: number) {
   const anchors: Point[] = [];
   for (const mark of marks) {
     for (const { anchor } of areasOf(view, mark)) {
       anchors.push(anchor);
     }
   }
-  return spreadOut(anchors, WIDTH * unit);
+  const centres = spreadOut(anchors, WIDTH * unit);
+  let next = 0;
+  return marks.map((mark) =>
+    areasOf(view, mark).map((area) => {
+      const { anchor, room } = area;
+      const centre = centres[next++] ?? anchor;
+      const moved = Math.abs(centre[0] - anchor[0]) + Math.abs(centre[1] - anchor[1]);
+      const needed = (mark.intensity < 10 ? DIGIT_ROOM : RADIUS) * unit;
+      return { area, centre, score: mark.intensity, inDisc: room - moved < needed };
+    })
+  );
 }
 
-/** The marked area whose badge is under the point. A badge often lies over other areas. */
-export function badgeAt(
+/** The marked area whose disc is under the point. A disc often lies over other areas. */
+export const badgeAt = (
   view: BodyView,
   marks: readonly Mark[],
   unit: number,
   [x, y]: Point
-) {
-  const index = centresOf(view, marks, unit).findIndex(
-    (centre) => Math.hypot(x - centre[0], y - centre[1]) <= (WIDTH / 2) * unit
-  );
-  return marks.flatMap((mark) => areasOf(view, mark))[index];
-}
+) =>
+  placeNumbers(view, marks, unit)
+    .flat()
+    .find(
+      ({ inDisc, centre }) =>
+        inDisc && Math.hypot(x - centre[0], y - centre[1]) <= (WIDTH / 2) * unit
+    )?.area;
 
-/** The path of each mark's badges. `unit` is the figure's units for one screen point. */
-export function badgePaths(view: BodyView, marks: readonly Mark[], unit: number) {
-  if (sized.unit !== unit) {
-    sized = { unit, outlines: buildOutlines(unit) };
-  }
-  const centres = centresOf(view, marks, unit);
-  return marks.map((mark) => {
-    let path = '';
-    for (const centre of centres.splice(0, areasOf(view, mark).length)) {
-      path += `M${Math.round(centre[0])} ${Math.round(centre[1])}${
-        sized.outlines[mark.intensity]
-      }`;
+/**
+ * Each mark's areas with the numbers that fit in them, and discs for those that do not.
+ * `unit` is the figure's units for one screen point.
+ */
+export const markPaths = (view: BodyView, marks: readonly Mark[], unit: number) =>
+  placeNumbers(view, marks, unit).map((numbers) => {
+    const paths = { areas: '', discs: '' };
+    for (const { area, centre, score, inDisc } of numbers) {
+      paths.areas += area.path;
+      paths[inDisc ? 'discs' : 'areas'] += numberPath(centre, score, inDisc, unit);
     }
-    return path;
+    return paths;
   });
-}
 
-export function badgeShapes(view: BodyView, marks: readonly Mark[], unit: number) {
-  const shown = marks.filter((mark) => showsOn(view, mark));
-  const paths = badgePaths(view, shown, unit);
-  return shown.map(
-    ({ intensity }, index): Shape => ({
-      kind: 'path',
-      d: paths[index] ?? '',
-      fill: PAIN_COLOURS[intensity],
-      stroke: inkOnPain(intensity),
-      strokeWidth: BADGE_PEN * unit,
-    })
-  );
-}
+/** For small pictures, where every number needs its disc. */
+export const badgeShapes = (view: BodyView, marks: readonly Mark[], unit: number) =>
+  placeNumbers(view, marks, unit)
+    .flat()
+    .map(
+      ({ centre, score }): Shape => ({
+        kind: 'path',
+        d: numberPath(centre, score, true, unit),
+        fill: PAIN_COLOURS[score],
+        stroke: inkOnPain(score),
+        strokeWidth: BADGE_PEN * unit,
+      })
+    );

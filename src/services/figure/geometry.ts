@@ -25,8 +25,17 @@ export const distanceToBox = ([x, y]: Point, [left, top, width, height]: Box) =>
     Math.max(top - y, 0, y - top - height)
   );
 
-/** Zero inside the polygon. */
-export function distanceToPolygon([x, y]: Point, corners: readonly Point[]) {
+/** The same polygon, turning clockwise on the screen. */
+export function clockwise(corners: Point[]) {
+  const turn = corners.reduce((sum, [x, y], at) => {
+    const [nextX, nextY] = corners[(at + 1) % corners.length] ?? [x, y];
+    return sum + x * nextY - nextX * y;
+  }, 0);
+  return turn > 0 ? corners : [...corners].reverse();
+}
+
+/** Negative inside the polygon. */
+export function distanceToEdge([x, y]: Point, corners: readonly Point[]) {
   let from = corners[corners.length - 1] ?? [0, 0];
   let inside = false;
   let nearestSquared = Infinity;
@@ -44,5 +53,9 @@ export function distanceToPolygon([x, y]: Point, corners: readonly Point[]) {
     nearestSquared = squared < nearestSquared ? squared : nearestSquared;
     from = to;
   }
-  return inside ? 0 : Math.sqrt(nearestSquared);
+  return (inside ? -1 : 1) * Math.sqrt(nearestSquared);
 }
+
+/** Zero inside the polygon. */
+export const distanceToPolygon = (point: Point, corners: readonly Point[]) =>
+  Math.max(0, distanceToEdge(point, corners));

@@ -7,7 +7,7 @@ import { drawingToSvg } from '@/utils/markup';
 import { aPain } from '../../../../test/pain';
 import { overlaps, placeKey, PLACES } from '../../pain/places';
 import { areasOf, areasOn, VIEWS } from '../areas';
-import { badgePaths } from '../badges';
+import { badgeAt, badgeShapes, markPaths } from '../badges';
 import { panned, toFigure, visibleBox, WHOLE_BODY, zoomed } from '../camera';
 import { drawCropped, drawPainMap } from '../drawings';
 import { distanceToPolygon } from '../geometry';
@@ -111,11 +111,12 @@ test('no number covers another, leaves the picture or crosses to the other side'
   fc.assert(
     fc.property(fc.constantFrom(...VIEWS), neighbours, anyUnit, (view, places, unit) => {
       const marks = places.map((place) => ({ ...place, intensity: 10 }));
-      const centres = [
-        ...badgePaths(view, marks, unit)
-          .join('')
-          .matchAll(/M(\S+) (\d+)/g),
-      ].map(([, x, y]) => [Number(x), Number(y)]);
+      const centres = badgeShapes(view, marks, unit).map(({ d }) =>
+        d
+          .match(/M(\S+) (\d+)/)
+          .slice(1)
+          .map(Number)
+      );
       expect(centres.map(([x]) => Math.sign(x))).toEqual(
         marks
           .flatMap((mark) => areasOf(view, mark))
@@ -132,10 +133,25 @@ test('no number covers another, leaves the picture or crosses to the other side'
   );
 });
 
+test('a number has a disc only while its area is too small to hold it', () => {
+  const marks = [{ regionCode: 'knee-inner', side: 'left', intensity: 4 }];
+  const [area] = areasOf('front', marks[0]);
+  const [[whole], [close]] = [1.6, 0.4].map((unit) => markPaths('front', marks, unit));
+  expect(whole).toEqual({
+    areas: area.path,
+    discs: badgeShapes('front', marks, 1.6)[0].d,
+  });
+  expect(badgeAt('front', marks, 1.6, area.anchor)).toBe(area);
+
+  expect(close.discs).toBe('');
+  expect(close.areas).toContain(`${area.path}M${area.anchor.map(Math.round).join(' ')}m`);
+  expect(badgeAt('front', marks, 0.4, area.anchor)).toBeUndefined();
+});
+
 test('each score has a numeral of its own', () => {
   const knee = { regionCode: 'knee-front', side: 'left' };
-  const drawn = PAIN_COLOURS.flatMap((_, intensity) =>
-    badgePaths('front', [{ ...knee, intensity }], 1.6)
+  const drawn = PAIN_COLOURS.map(
+    (_, intensity) => badgeShapes('front', [{ ...knee, intensity }], 1.6)[0].d
   );
   expect(new Set(drawn).size).toBe(11);
   expect(drawn.join('')).not.toMatch(/undefined|NaN/);
