@@ -4,7 +4,7 @@ import type { BodyView } from '@/types/figure';
 import { regionCodeSchema, type Place, type RegionCode } from '@/types/region';
 
 import { samePlace, sitesOf } from '../pain/places';
-import { boundsOf, clockwise, distanceToEdge } from './geometry';
+import { boundsOf, distanceToEdge } from './geometry';
 
 export const VIEWS: readonly BodyView[] = ['front', 'back'];
 
@@ -18,8 +18,6 @@ export interface Area {
   bounds: Box;
   /** The point deepest inside it. */
   anchor: Point;
-  /** From the anchor to the nearest edge. */
-  room: number;
   path: string;
 }
 
@@ -38,8 +36,11 @@ function readAreas(view: BodyView) {
         .split('L')
         .map((corner) => corner.split(' ').map(Number));
       return (mirrored ? [1, -1] : [1]).map((sign): Area => {
-        const points = clockwise(corners.map(([x = 0, y = 0]): Point => [x * sign, y]));
-        const anchor: Point = [mirrored ? anchorX * sign : 0, anchorY];
+        const points = corners.map(([x = 0, y = 0]): Point => [x * sign, y]);
+        // Every area turns clockwise, as the numerals inside it do.
+        if (sign < 0) {
+          points.reverse();
+        }
         return {
           site: {
             regionCode: regionCodeSchema.parse(region),
@@ -47,8 +48,7 @@ function readAreas(view: BodyView) {
           },
           points,
           bounds: boundsOf(points),
-          anchor,
-          room: -distanceToEdge(anchor, points),
+          anchor: [mirrored ? anchorX * sign : 0, anchorY],
           path: `M${points.map(([x, y]) => `${x} ${y}`).join('L')}Z`,
         };
       });
@@ -60,7 +60,12 @@ const read: Partial<Record<BodyView, Area[]>> = {};
 
 export const areasOn = (view: BodyView) => (read[view] ??= readAreas(view));
 
-type BySide = Partial<Record<Place['side'], readonly Area[]>>;
+interface MeasuredArea extends Area {
+  /** From the anchor to the nearest edge. */
+  room: number;
+}
+
+type BySide = Partial<Record<Place['side'], readonly MeasuredArea[]>>;
 const found: Record<BodyView, Partial<Record<RegionCode, BySide>>> = {
   front: {},
   back: {},
@@ -69,7 +74,9 @@ const found: Record<BodyView, Partial<Record<RegionCode, BySide>>> = {
 /** None when the place is on the other view, and two for both sides. */
 export const areasOf = (view: BodyView, place: Place) =>
   ((found[view][place.regionCode] ??= {})[place.side] ??= sitesOf(place).flatMap((site) =>
-    areasOn(view).filter((area) => samePlace(area.site, site))
+    areasOn(view)
+      .filter((area) => samePlace(area.site, site))
+      .map((area) => ({ ...area, room: -distanceToEdge(area.anchor, area.points) }))
   ));
 
 /** Empty when the place is on the other view. */

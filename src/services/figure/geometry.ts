@@ -25,15 +25,6 @@ export const distanceToBox = ([x, y]: Point, [left, top, width, height]: Box) =>
     Math.max(top - y, 0, y - top - height)
   );
 
-/** The same polygon, turning clockwise on the screen. */
-export function clockwise(corners: Point[]) {
-  const turn = corners.reduce((sum, [x, y], at) => {
-    const [nextX, nextY] = corners[(at + 1) % corners.length] ?? [x, y];
-    return sum + x * nextY - nextX * y;
-  }, 0);
-  return turn > 0 ? corners : [...corners].reverse();
-}
-
 /** Negative inside the polygon. */
 export function distanceToEdge([x, y]: Point, corners: readonly Point[]) {
   let from = corners[corners.length - 1] ?? [0, 0];

@@ -148,6 +148,16 @@ test('a number has a disc only while its area is too small to hold it', () => {
   expect(badgeAt('front', marks, 0.4, area.anchor)).toBeUndefined();
 });
 
+test('every area turns clockwise, so that its number cuts no hole in it', () => {
+  const turns = VIEWS.flatMap(areasOn).map(({ points }) =>
+    points.reduce((sum, [x, y], at) => {
+      const [nextX, nextY] = points[(at + 1) % points.length];
+      return sum + x * nextY - nextX * y;
+    }, 0)
+  );
+  expect(Math.min(...turns)).toBeGreaterThan(0);
+});
+
 test('each score has a numeral of its own', () => {
   const knee = { regionCode: 'knee-front', side: 'left' };
   const drawn = PAIN_COLOURS.map(
