@@ -1,11 +1,10 @@
-import { createContext, memo, use, useRef } from 'react';
+import { createContext, memo, use, useRef, type ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 
 import { drawShapes } from '@/components/common/DrawingView';
 import { inkOnPain, PAIN_COLOURS } from '@/constants/colours';
-import { pathOf } from '@/services/figure/areas';
 import { markPaths } from '@/services/figure/badges';
-import { travelShapes, type Mark } from '@/services/figure/shapes';
+import { fillShape, travelShapes, type Mark } from '@/services/figure/shapes';
 import { useColours } from '@/theme';
 import type { BodyView } from '@/types/figure';
 import { MAX_PAINS } from '@/types/pain';
@@ -28,13 +27,13 @@ export function Marks({ view, facing, lit, unit }: MarksProps & { unit: number }
   const marks = facing ? (shown.current = use(MarksContext)) : shown.current;
   const colours = useColours();
   const paths = markPaths(view, marks, unit);
+  const drawn: ReactNode[] = drawShapes(travelShapes(view, marks, colours, unit));
   // Every slot is there from the start: filling an empty path costs less than adding one.
-  const slots = [];
   for (const layer of ['areas', 'discs'] as const) {
     for (let slot = 0; slot < MAX_PAINS; slot++) {
       const d = paths[slot]?.[layer] ?? '';
       const score = d ? marks[slot]?.intensity ?? 0 : 0;
-      slots.push(
+      drawn.push(
         <Slot
           key={layer + slot}
           d={d}
@@ -45,9 +44,7 @@ export function Marks({ view, facing, lit, unit }: MarksProps & { unit: number }
     }
   }
   if (lit) {
-    slots.push(
-      <Slot key="lit" d={pathOf(view, lit)} fill={colours.brand} opacity={0.45} />
-    );
+    drawn.push(drawShapes([fillShape(view, lit, colours.brand, 0.45)]));
   }
-  return drawShapes(travelShapes(view, marks, colours, unit)).concat(slots);
+  return drawn;
 }
