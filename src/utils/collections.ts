@@ -12,3 +12,5 @@ export const mean = (values: readonly number[]) =>
 
 export const clamp = (value: number, min: number, max: number) =>
   Math.min(max, Math.max(min, value));
+
+export const toTenths = (value: number) => Math.round(value * 10) / 10;

@@ -4,9 +4,9 @@ import { Card, Fill, Icon, Inline, ProgressBar, Stack, Text } from '@/components
 import { useAppSelector } from '@/hooks/store';
 import { useLayoutRoom } from '@/hooks/useLayoutRoom';
 import { CRITERIA, type Readiness } from '@/services/prevention/criteria';
-import { toTenths } from '@/services/progress/summary';
 import { selectUser } from '@/store/slices/account';
 import { useColours } from '@/theme';
+import { toTenths } from '@/utils/collections';
 import { countOf } from '@/utils/text';
 
 interface GoalProps {

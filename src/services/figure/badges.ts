@@ -2,6 +2,7 @@
 import { inkOnPain, PAIN_COLOURS } from '@/constants/colours';
 import type { Point, Shape } from '@/types/drawing';
 import type { BodyView } from '@/types/figure';
+import { toTenths } from '@/utils/collections';
 
 import { areasOf } from './areas';
 import type { Mark } from './shapes';
@@ -31,15 +32,13 @@ const NUMERALS = [
   'm-6.4 -3.3l2.4 -1.7v10m4.2 -6.7c0 -4.4 5.6 -4.4 5.6 0v3.4c0 4.4 -5.6 4.4 -5.6 0z',
 ];
 
-const tenths = (size: number) => Math.round(size * 10) / 10;
-
 function buildOutlines(unit: number) {
-  const r = tenths(RADIUS * unit);
+  const r = toTenths(RADIUS * unit);
   return {
     unit,
     disc: `m${-r} 0a${r} ${r} 0 0 1 ${2 * r} 0 ${r} ${r} 0 0 1 ${-2 * r} 0m${r} 0`,
     numerals: NUMERALS.map((numeral) =>
-      numeral.replace(/[\d.]+/g, (size) => String(tenths(Number(size) * unit)))
+      numeral.replace(/[\d.]+/g, (size) => String(toTenths(Number(size) * unit)))
     ),
   };
 }

@@ -1,4 +1,5 @@
 import type { ScoreKind, TrendPoint } from '@/types/trend';
+import { toTenths } from '@/utils/collections';
 import { countOf } from '@/utils/text';
 
 import { countScores, ofKind } from './trend';
@@ -6,8 +7,6 @@ import { countScores, ofKind } from './trend';
 const POINTS_FOR_A_TREND = 3;
 /** Less than this is the wobble of an ordinary day. */
 const REAL_CHANGE = 1;
-
-export const toTenths = (score: number) => Math.round(score * 10) / 10;
 
 const averageOf = (points: readonly TrendPoint[]) =>
   toTenths(
