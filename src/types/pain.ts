@@ -32,6 +32,8 @@ export const painSchema = placeSchema.extend({
   travelsTo: z.array(placeSchema).optional(),
   timesOfDay: z.array(timeOfDaySchema).optional(),
   easedBy: z.array(z.string()).optional(),
+  course: z.enum(['constant', 'comes-and-goes']).optional(),
+  began: z.enum(['suddenly', 'gradually', 'on-waking', 'after-activity']).optional(),
   note: z
     .string()
     .max(
