@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Tint } from '@/constants/colours';
 import { RADIUS, SPACE, useColours } from '@/theme';
 
+import { Announcement } from './Announcement';
 import { Icon, type IconName } from './Icon';
 import { Fill } from './layout';
 import { Text } from './Text';
@@ -35,9 +36,9 @@ export function Notice({ tint = 'caution', icon, action, children }: Props) {
   return (
     <View
       role={tint === 'danger' ? 'alert' : 'status'}
-      aria-live="polite"
       style={[styles.notice, { backgroundColor: ground }]}
     >
+      <Announcement urgent={tint === 'danger'}>{children}</Announcement>
       <Icon name={icon ?? ICONS[tint]} colour={ink} />
       <Fill style={styles.words}>
         <Text colour={ink} style={styles.message}>

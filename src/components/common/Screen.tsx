@@ -40,19 +40,21 @@ function Frame({
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const allScrolls = useLayoutRoom().largeText && scroll;
   const everyday = look === 'everyday';
+  // A turned phone has its notch or buttons at a side. The gradient still runs under them.
+  const sides = { marginLeft: insets.left, marginRight: insets.right };
 
   const top = (
     <OnGradient value={look !== 'exercising'}>
       <View>
         {everyday && <GradientFill />}
-        <View style={!allScrolls && { paddingTop: insets.top }}>
+        <View style={[sides, !allScrolls && { paddingTop: insets.top }]}>
           {title && <ScreenHeader title={title} {...header} />}
           {banner && <View style={styles.banner}>{banner}</View>}
         </View>
       </View>
     </OnGradient>
   );
-  const bottom = footer && <View style={styles.footer}>{footer}</View>;
+  const bottom = footer && <View style={[styles.footer, sides]}>{footer}</View>;
 
   return (
     <OnGradient value={look === 'guided'}>
@@ -71,13 +73,15 @@ function Frame({
             contentContainerStyle={styles.grow}
           >
             {allScrolls && top}
-            <View style={[styles.grow, styles.content, everyday && styles.belowHeader]}>
+            <View
+              style={[styles.grow, styles.content, sides, everyday && styles.belowHeader]}
+            >
               {children}
             </View>
             {allScrolls && bottom}
           </ScrollView>
         ) : (
-          <View style={styles.fill}>{children}</View>
+          <View style={[styles.fill, sides]}>{children}</View>
         )}
         {!allScrolls && bottom}
         {!aboveTabs && <View style={{ height: insets.bottom }} />}

@@ -20,7 +20,10 @@ export function TabBar({
   const { largeText } = useLayoutRoom();
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+      <View
+        role="tablist"
+        style={[styles.tabs, { marginLeft: insets.left, marginRight: insets.right }]}
+      >
         {state.routes.map(({ key, name }, index) => {
           const active = index === state.index;
           const colour = active ? brand : secondary;

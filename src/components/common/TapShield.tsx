@@ -10,5 +10,12 @@ export function TapShield() {
     const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, []);
-  return up && <View style={StyleSheet.absoluteFill} />;
+  return (
+    up && <View collapsable={false} style={[StyleSheet.absoluteFill, styles.shield]} />
+  );
 }
+
+const styles = StyleSheet.create({
+  // Android's gesture handler reaches through a view with no background, or a clear one.
+  shield: { backgroundColor: '#80808001' },
+});

@@ -4,6 +4,7 @@ import { Text as NativeText, type TextProps, type TextStyle } from 'react-native
 import { GRADIENT } from '@/constants/colours';
 import { TEXT_SCALE, TYPE, useColours } from '@/theme';
 
+import { Announcement } from './Announcement';
 import { useOnGradient } from './ground';
 
 export type TextVariant = keyof typeof TYPE;
@@ -17,6 +18,8 @@ interface Props extends TextProps {
   centred?: boolean;
   /** Makes it a heading of that level. A screen's title is level 1. */
   heading?: 1 | 2 | 3;
+  /** A screen reader says it whenever it changes, on phones too. */
+  'aria-live'?: 'polite' | 'assertive';
 }
 
 // Large type grows less, or one word would no longer fit a small phone.
@@ -45,7 +48,8 @@ export function Text({
 }: Props) {
   const colours = useColours();
   const ink = useOnGradient() ? GRADIENT.ink : colours[tone];
-  return (
+  const live = props['aria-live'];
+  const text = (
     <NativeText
       maxFontSizeMultiplier={growthOf(variant)}
       {...(heading && { role: 'heading', 'aria-level': heading })}
@@ -57,6 +61,14 @@ export function Text({
         style,
       ]}
     />
+  );
+  return live ? (
+    <>
+      {text}
+      <Announcement urgent={live === 'assertive'}>{props.children}</Announcement>
+    </>
+  ) : (
+    text
   );
 }
 

@@ -71,7 +71,7 @@ export function Loading({ label }: { label: string }) {
   return (
     <Stack role="status" style={styles.loading}>
       <ActivityIndicator aria-hidden size="large" color={ink} />
-      <Text tone="secondary" centred>
+      <Text tone="secondary" centred aria-live="polite">
         {label}
       </Text>
     </Stack>
