@@ -9,7 +9,7 @@ import { daysSince } from '@/utils/dates';
 import { findingsFor } from '../assess';
 import { isPersonSign, placeOf, signLists, signsIn } from '../signLists';
 import { blocks, compareUrgency, highestUrgency } from '../urgency';
-import { causeKey, clearedAround, uncleared } from './causes';
+import { causeKey, clearedAround, keysToClear, uncleared } from './causes';
 import { CLEARANCE_DAYS, unclearedFindings, withCorrectedFlags } from './flags';
 import { inputOf, notedAt, type Present } from './record';
 
@@ -64,15 +64,22 @@ export function described(
         (key) => !before?.signs.includes('getting-worse') || clearedFor(1)(key)
       )
     : [];
+  const age = pain.durationWeeks * 7 + (pain.durationDays ?? 0);
+  const isAnotherPain = !before || daysSince(before.notedAt, now) >= age + 1;
   const reportedAnew = signs
-    .map((sign) => causeKey({ ...placeOf(pain), sign }))
-    .filter(clearedFor(CLEARANCE_DAYS));
-  return noted(
-    uncleared(record, [...worse, ...reportedAnew]),
-    pain,
-    [...signs, ...kept],
-    now
-  );
+    .map((sign) => ({ sign, key: causeKey({ ...placeOf(pain), sign }) }))
+    .filter(
+      ({ sign, key }) =>
+        isAnotherPain || !before.signs.includes(sign) || clearedFor(CLEARANCE_DAYS)(key)
+    )
+    .map(({ key }) => key);
+  const next = noted(record, pain, [...signs, ...kept], now);
+  // No clinician has seen a pain that began after the clearance.
+  const unseen = findingsFor(inputOf(next, { pains: [pain], feedback: [], now }))
+    .filter(({ places }) => places.length > 0)
+    .flatMap(keysToClear)
+    .filter(clearedFor(age));
+  return uncleared(next, [...worse, ...reportedAnew, ...(isAnotherPain ? unseen : [])]);
 }
 
 /** The level that this pain's own signs reach, leaving aside what has been cleared. */

@@ -94,3 +94,24 @@ it('stays small over years of flags and clearances', () => {
   expect(person.record.clearances).toHaveLength(20);
   expect(JSON.stringify(person.record).length).toBeLessThan(150_000);
 });
+
+it('a new report never gets a lower urgency than it would with no history', () => {
+  const report = fc.tuple(
+    fc.constantFrom('neck', 'chest', 'lower-back', 'calf'),
+    fc.subarray(['stroke-signs', 'swollen', 'limb-weakness'], { maxLength: 1 }),
+    fc.integer({ min: 3, max: 8 }),
+    fc.integer({ min: 1, max: 30 })
+  );
+  fc.assert(
+    fc.property(fc.array(report, { maxLength: 5 }), (reports) => {
+      const person = new Person();
+      for (const [region, signs, intensity, days] of reports) {
+        const pain = painIn(region, { intensity, durationWeeks: 0, durationDays: 0 });
+        const alone = new Person().marks(pain, signs).assessment.urgency;
+        const { urgency } = person.marks(pain, signs).assessment;
+        expect(compareUrgency(urgency, alone)).toBeLessThanOrEqual(0);
+        person.isCleared('same').waits(days);
+      }
+    })
+  );
+});

@@ -230,3 +230,28 @@ it('refuses a damaged or newer record instead of starting afresh', () => {
   expect(() => parseRecord('{"version":1}')).toThrow(/flags/);
   expect(() => parseRecord('{"version":2}')).toThrow(/newer version/);
 });
+
+describe('a clearance says nothing of what comes later', () => {
+  const TODAY = { durationWeeks: 0, durationDays: 0, side: 'centre' } as const;
+
+  it('not of an emergency sign that is ticked again with a new pain', () => {
+    const person = new Person({ age: 66 }).marks(painIn('neck'), ['stroke-signs']);
+    person.isCleared('same').waits(25).marks(painIn('upper-arm'), ['stroke-signs']);
+    expect(person.assessment.urgency).toBe('emergency');
+  });
+
+  it('not of a chest pain that begins after a fever', () => {
+    const person = new Person({ age: 62, 'heart-disease': true, ...FEVER }).isCleared();
+    person.waits(5).marks(painIn('chest', { ...TODAY, intensity: 6 }));
+    expect(person.assessment.urgency).toBe('today');
+  });
+
+  it('not of a second chest pain', () => {
+    const person = new Person({ age: 58 });
+    person.marks(painIn('chest', { ...TODAY, intensity: 7 })).isCleared();
+    person
+      .waits(21)
+      .marks(painIn('chest', { ...TODAY, painType: 'radiating', intensity: 8 }));
+    expect(person.assessment.urgency).toBe('emergency');
+  });
+});
