@@ -1,22 +1,27 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { Loading, Screen } from '@/components/common';
-import { useLoad } from '@/hooks/useLoad';
+import { MESSAGES } from '@/constants/messages';
 import { WelcomeScreen } from '@/screens/WelcomeScreen';
-import { resumeSession } from '@/store/session';
+import { resumeSession, type Session } from '@/store/session';
+import { messageOf } from '@/utils/errors';
 
 import { CannotOpen } from './CannotOpen';
 import { SignedIn } from './SignedIn';
 import type { Relaunch, Step } from './types';
 
 function Launch({ first, relaunch }: { first?: Step; relaunch: Relaunch }) {
-  const open = useCallback(async () => {
-    await first?.();
-    return resumeSession();
+  const [session, setSession] = useState<Session | null>();
+  const [error, setError] = useState<string>();
+  useEffect(() => {
+    Promise.resolve(first?.())
+      .then(resumeSession)
+      .then(setSession, (cause) => setError(messageOf(cause, MESSAGES.readFailed)));
   }, [first]);
-  const { data: session, error, reload } = useLoad(open);
   if (error) {
-    return <CannotOpen message={error} onRetry={reload} relaunch={relaunch} />;
+    return (
+      <CannotOpen message={error} onRetry={() => relaunch(first)} relaunch={relaunch} />
+    );
   }
   if (session === undefined) {
     return (

@@ -7,18 +7,21 @@ import { Causes } from '@/components/prevention/Causes';
 import { ChainCard } from '@/components/prevention/ChainCard';
 import { ShareChains } from '@/components/prevention/ShareChains';
 import { PreventionGate } from '@/components/progress/PreventionGate';
-import { useFocusedLoad } from '@/components/progress/useFocusedLoad';
 import { useAppSelector } from '@/hooks/store';
+import { useInView } from '@/hooks/useInView';
 import { selectUser } from '@/store/slices/account';
-import { fetchPrevention } from '@/store/slices/prevention';
+import { preventionApi } from '@/store/slices/prevention';
 
 function Plan({ current }: { current: boolean }) {
   const navigation = useNavigation();
-  const { data, error, reload } = useFocusedLoad(fetchPrevention);
+  const { data, error, refetch } = preventionApi.usePreventionQuery(
+    undefined,
+    useInView()
+  );
   if (error) {
     return (
-      <Notice tint="danger" action={{ label: 'Try again', onPress: reload }}>
-        {error}
+      <Notice tint="danger" action={{ label: 'Try again', onPress: refetch }}>
+        {error.message}
       </Notice>
     );
   }

@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { Card, Group, Notice, Row, Screen, Text } from '@/components/common';
 import { ConfirmDelete } from '@/components/common/ConfirmDelete';
 import { MESSAGES } from '@/constants/messages';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useAction } from '@/hooks/useAction';
-import { useLoad } from '@/hooks/useLoad';
 import { useSession } from '@/hooks/useSession';
 import { useStorePurchase } from '@/hooks/useStorePurchase';
 import { selectDraftsError, selectUnlocked } from '@/store/slices/account';
-import { fetchCatalogueMeta } from '@/store/slices/catalogue';
+import { useCatalogueMetaQuery } from '@/store/slices/catalogue';
 import { hapticsSwitched } from '@/store/slices/preferences';
 
 export function SettingsScreen() {
@@ -20,9 +19,7 @@ export function SettingsScreen() {
   const unlocked = useAppSelector(selectUnlocked);
   const haptics = useAppSelector((state) => state.preferences.haptics);
   const draftsError = useAppSelector(selectDraftsError);
-  const catalogue = useLoad(
-    useCallback(() => dispatch(fetchCatalogueMeta()), [dispatch])
-  );
+  const catalogue = useCatalogueMetaQuery();
   const purchase = useStorePurchase();
   const leaving = useAction('We could not sign you out. Please try again.');
   const [deleting, setDeleting] = useState(false);
@@ -72,7 +69,7 @@ export function SettingsScreen() {
         <Row
           icon="book-open-outline"
           label="Catalogue version"
-          value={catalogue.data?.version ?? catalogue.error}
+          value={catalogue.data?.version ?? catalogue.error?.message}
         />
       </Group>
       <Notice tint="danger">{purchase.error}</Notice>

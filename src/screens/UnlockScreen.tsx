@@ -1,13 +1,11 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 
 import { Button, Group, Loading, Notice, Prompt, Row, Screen } from '@/components/common';
-import { MESSAGES } from '@/constants/messages';
-import { useAppDispatch, useAppSelector } from '@/hooks/store';
-import { useLoad } from '@/hooks/useLoad';
+import { useAppSelector } from '@/hooks/store';
 import { useStorePurchase } from '@/hooks/useStorePurchase';
 import { selectUnlocked } from '@/store/slices/account';
-import { fetchProducts } from '@/store/slices/unlock';
+import { useProductsQuery } from '@/store/slices/unlock';
 
 const REASONS = {
   region: 'Mark up to three places',
@@ -18,13 +16,9 @@ const REASONS = {
 export function UnlockScreen({
   route,
 }: StaticScreenProps<{ reason?: keyof typeof REASONS } | undefined>) {
-  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const unlocked = useAppSelector(selectUnlocked);
-  const products = useLoad(
-    useCallback(() => dispatch(fetchProducts()), [dispatch]),
-    MESSAGES.storeFailed
-  );
+  const products = useProductsQuery();
   const { buy, restore, busy, error, outcome } = useStorePurchase();
   const product = products.data?.[0];
   const reason = route.params?.reason;
@@ -37,8 +31,11 @@ export function UnlockScreen({
       title="Unlock"
       footer={
         <>
-          <Notice tint="danger" action={{ label: 'Try again', onPress: products.reload }}>
-            {products.error}
+          <Notice
+            tint="danger"
+            action={{ label: 'Try again', onPress: products.refetch }}
+          >
+            {products.isError && products.error.message}
           </Notice>
           <Notice tint="danger">{error}</Notice>
           <Notice tint="info">{outcome}</Notice>
@@ -71,7 +68,7 @@ export function UnlockScreen({
           value="Find the muscle chains to train"
         />
       </Group>
-      {!products.data && !products.error && <Loading label="Asking the store" />}
+      {products.isFetching && <Loading label="Asking the store" />}
       <Notice tint="info">
         {products.data &&
           (product

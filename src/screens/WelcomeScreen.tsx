@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Card, CheckRow, Notice, Screen, Stack, Text } from '@/components/common';
@@ -6,17 +6,19 @@ import { AppMark } from '@/components/common/AppMark';
 import { APP_NAME, MESSAGES } from '@/constants/messages';
 import { useAction } from '@/hooks/useAction';
 import { useLayoutRoom } from '@/hooks/useLayoutRoom';
-import { useLoad } from '@/hooks/useLoad';
 import { fetchServerConfig } from '@/platform/backend';
 import { signIn } from '@/store/session';
 import { SPACE } from '@/theme';
+import type { ServerConfig } from '@/types/auth';
 
 export function WelcomeScreen({ onSignedIn }: { onSignedIn(): void }) {
   const [agreed, setAgreed] = useState(false);
   const [reminded, setReminded] = useState(false);
   const { run, busy, error } = useAction(MESSAGES.signInFailed);
   const { short } = useLayoutRoom();
-  const config = useLoad(fetchServerConfig).data;
+  const [config, setConfig] = useState<ServerConfig>();
+  // Signing in asks again, and reports a failure.
+  useEffect(() => void fetchServerConfig().then(setConfig, () => undefined), []);
 
   function proceed() {
     setReminded(!agreed);

@@ -1,6 +1,9 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 
+import type { Database } from '@/platform/database/types';
+
+import { api } from './api';
 import { rootReducer } from './reducer';
 import { draftsWritten } from './slices/account';
 import type { Extra } from './types';
@@ -18,6 +21,13 @@ export async function createStore(extra: Extra) {
     },
     removeItem: () => extra.secrets.remove('drafts'),
   };
+  const db: Database = {
+    ...extra.db,
+    async write(statements) {
+      await extra.db.write(statements);
+      store.dispatch(api.util.invalidateTags(['Stored']));
+    },
+  };
   const store = configureStore({
     reducer: persistReducer(
       {
@@ -31,10 +41,12 @@ export async function createStore(extra: Extra) {
     ),
     middleware: (defaults) =>
       defaults({
-        thunk: { extraArgument: extra },
+        thunk: { extraArgument: { ...extra, db } },
         serializableCheck: false,
         immutableCheck: false,
-      }),
+      }).concat(api.middleware),
+    // The default would show a query's result a frame late.
+    enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
     // The browser extension would show health data to whoever has it installed.
     devTools: false,
   });

@@ -1,5 +1,6 @@
 import { combineReducers } from '@reduxjs/toolkit';
 
+import { api } from './api';
 import { accountReducer } from './slices/account';
 import { draftsReducer } from './slices/drafts';
 import { healthReducer } from './slices/health';
@@ -8,6 +9,7 @@ import { preferencesReducer } from './slices/preferences';
 import { programmeReducer } from './slices/programme';
 
 export const rootReducer = combineReducers({
+  [api.reducerPath]: api.reducer,
   account: accountReducer,
   drafts: draftsReducer,
   health: healthReducer,

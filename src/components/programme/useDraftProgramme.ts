@@ -1,7 +1,7 @@
-import { useCallback } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
-import { useLoad } from '@/hooks/useLoad';
+import { useAction } from '@/hooks/useAction';
 import { prepareDraft, selectFittingDraft } from '@/store/slices/generation';
 import { selectBlocked } from '@/store/slices/health';
 
@@ -10,9 +10,11 @@ export function useDraftProgramme(isWanted: boolean) {
   const dispatch = useAppDispatch();
   const draft = useAppSelector(selectFittingDraft);
   const isMissing = !useAppSelector(selectBlocked) && isWanted && !draft;
-  const { error, reload } = useLoad(
-    useCallback(async () => isMissing && dispatch(prepareDraft()), [dispatch, isMissing]),
+  const { run, error } = useAction(
     'Your programme could not be made. Your pain is saved. Check that your device has free space, then try again.'
   );
-  return { draft, error, reload };
+  const reload = () => void run(() => dispatch(prepareDraft()));
+  const prepare = useEffectEvent(reload);
+  useEffect(() => void (isMissing && prepare()), [isMissing]);
+  return { draft, error: isMissing ? error : null, reload };
 }

@@ -1,13 +1,13 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { Card, Inline, Loading, Notice, Pill, Stack, Text } from '@/components/common';
+import { useInView } from '@/hooks/useInView';
 import { inWords, summarise } from '@/services/progress/summary';
 import type { PainTrend } from '@/services/progress/trend';
-import { fetchPainTrend } from '@/store/slices/progress';
+import { usePainTrendQuery } from '@/store/slices/progress';
 
 import { PainChart } from './PainChart';
 import { TrendStrip } from './TrendStrip';
-import { useFocusedLoad } from './useFocusedLoad';
 
 const RANGES = [
   { label: '7 days', days: 7 },
@@ -39,9 +39,7 @@ function Scores(trend: PainTrend) {
 
 export function PainOverTime({ today }: { today: string }) {
   const [days, setDays] = useState<number | undefined>(30);
-  const { data, error, reload } = useFocusedLoad(
-    useCallback(() => fetchPainTrend(today, days), [today, days])
-  );
+  const { data, error, refetch } = usePainTrendQuery({ today, days }, useInView());
   return (
     <Card>
       <Stack>
@@ -59,8 +57,8 @@ export function PainOverTime({ today }: { today: string }) {
             />
           ))}
         </Inline>
-        <Notice tint="danger" action={{ label: 'Try again', onPress: reload }}>
-          {error}
+        <Notice tint="danger" action={{ label: 'Try again', onPress: refetch }}>
+          {error?.message}
         </Notice>
         {data ? <Scores {...data} /> : !error && <Loading label="Reading your scores" />}
       </Stack>

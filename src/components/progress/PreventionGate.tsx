@@ -1,16 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { Button, Card, Notice, Text } from '@/components/common';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useAction } from '@/hooks/useAction';
+import { useInView } from '@/hooks/useInView';
 import { CRITERIA } from '@/services/prevention/criteria';
 import { selectPhase, selectUnlocked } from '@/store/slices/account';
 import { selectBlocked } from '@/store/slices/health';
-import { fetchReadiness, moveToPrevention } from '@/store/slices/progress';
+import {
+  moveToPrevention,
+  selectCountedSince,
+  selectReadiness,
+  useSessionsDoneQuery,
+} from '@/store/slices/progress';
 
 import { StillNeeded } from './StillNeeded';
-import { useFocusedLoad } from './useFocusedLoad';
 
 function Invitation() {
   const dispatch = useAppDispatch();
@@ -54,8 +60,13 @@ export function PreventionGate({ children }: { children?: ReactNode }) {
   const navigation = useNavigation();
   const inRelief = useAppSelector(selectPhase) === 'relief';
   const blocked = useAppSelector(selectBlocked);
-  const { data, error, reload } = useFocusedLoad(fetchReadiness);
-  const readiness = inRelief && !blocked ? data : undefined;
+  const since = useAppSelector(selectCountedSince);
+  const { data: done, error, refetch } = useSessionsDoneQuery(since, useInView());
+  const readiness = useAppSelector(
+    (state) =>
+      inRelief && !blocked && done !== undefined ? selectReadiness(state, done) : null,
+    shallowEqual
+  );
   return (
     <>
       {readiness?.ready && <Invitation />}
@@ -64,8 +75,8 @@ export function PreventionGate({ children }: { children?: ReactNode }) {
       <Notice action={{ label: 'See why', onPress: () => navigation.navigate('Doctor') }}>
         {inRelief && blocked && 'Prevention has to wait while your exercises are paused.'}
       </Notice>
-      <Notice tint="danger" action={{ label: 'Try again', onPress: reload }}>
-        {inRelief && error}
+      <Notice tint="danger" action={{ label: 'Try again', onPress: refetch }}>
+        {inRelief && error?.message}
       </Notice>
     </>
   );

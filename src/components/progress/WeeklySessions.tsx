@@ -1,20 +1,14 @@
-import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Inline, Notice, ProgressBar, Stack, Text } from '@/components/common';
-import { fetchWeeks } from '@/store/slices/progress';
+import { useInView } from '@/hooks/useInView';
+import { useWeeksQuery } from '@/store/slices/progress';
 import { countOf } from '@/utils/text';
-
-import { useFocusedLoad } from './useFocusedLoad';
 
 const DAILY = 7;
 
 export function WeeklySessions({ today }: { today: string }) {
-  const {
-    data: weeks = [],
-    error,
-    reload,
-  } = useFocusedLoad(useCallback(() => fetchWeeks(today), [today]));
+  const { data: weeks = [], error, refetch } = useWeeksQuery(today, useInView());
   const full = Math.max(DAILY, ...weeks.map(({ sessions }) => sessions));
   return (
     <Card>
@@ -22,8 +16,8 @@ export function WeeklySessions({ today }: { today: string }) {
         <Text variant="section" heading={2}>
           Sessions per week
         </Text>
-        <Notice tint="danger" action={{ label: 'Try again', onPress: reload }}>
-          {error}
+        <Notice tint="danger" action={{ label: 'Try again', onPress: refetch }}>
+          {error?.message}
         </Notice>
         {weeks.map(({ label, sessions }) => (
           <Stack

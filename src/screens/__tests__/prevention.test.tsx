@@ -3,7 +3,7 @@ import { Share } from 'react-native';
 
 import { updateUser } from '@/store/slices/account';
 import { deletePainEntry, savePainEntry, selectLatestEntry } from '@/store/slices/pain';
-import { fetchPrevention, saveCauseAnswers } from '@/store/slices/prevention';
+import { preventionApi, saveCauseAnswers } from '@/store/slices/prevention';
 
 import { device, launch, press, relaunch } from '../../../test/app';
 import { readPdf } from '../../../test/pdf';
@@ -77,7 +77,9 @@ test('carries on with the questions after a kill and a failed save', async () =>
     await screen.findByText('You said that you run or take long walks.')
   ).toBeTruthy();
   expect(screen.getByText('Answer again')).toBeTruthy();
-  expect((await store.dispatch(fetchPrevention())).result).toMatchObject({
+  expect(
+    (await store.dispatch(preventionApi.endpoints.prevention.initiate()).unwrap()).result
+  ).toMatchObject({
     answers: { sport: ['running'], 'neck-turn': [], 'one-leg': ['limited'] },
     chainIds: ['side-line', 'front-line', 'back-diagonal'],
   });

@@ -2,11 +2,7 @@ import { buildCatalogue } from '@/services/catalogue/build';
 
 import { backend, device, signedInStore } from '../../../test/app';
 import { storeWithProgramme } from '../../../test/programme';
-import {
-  fetchCatalogue,
-  fetchCatalogueMeta,
-  refreshCatalogue,
-} from '../slices/catalogue';
+import { refreshCatalogue } from '../slices/catalogue';
 import { selectSessionExercises, startSession } from '../slices/session';
 
 const bundled = buildCatalogue();
@@ -27,9 +23,9 @@ const json = (body) => (response) => response.end(JSON.stringify(body));
 async function versions(store) {
   const again = await signedInStore();
   const found = await Promise.all([
-    store.dispatch(fetchCatalogue()),
-    again.dispatch(fetchCatalogue()),
-    again.dispatch(fetchCatalogueMeta()),
+    store.dispatch((_, __, extra) => extra.catalogue()),
+    again.dispatch((_, __, extra) => extra.catalogue()),
+    again.dispatch((_, __, extra) => extra.catalogueMeta()),
   ]);
   return [...new Set(found.map(({ version }) => version))];
 }
@@ -37,7 +33,7 @@ async function versions(store) {
 test('it starts on the bundled copy, which the backend finds current', async () => {
   const store = await signedInStore();
   await store.dispatch(refreshCatalogue());
-  expect(await store.dispatch(fetchCatalogueMeta())).toEqual({
+  expect(await store.dispatch((_, __, extra) => extra.catalogueMeta())).toEqual({
     version: bundled.version,
     downloadedAt: null,
   });

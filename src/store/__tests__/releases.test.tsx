@@ -12,7 +12,7 @@ import {
 import { resumeSession } from '../session';
 import { selectBlocked } from '../slices/health';
 import { fetchPainEntries } from '../slices/pain';
-import { fetchPrevention } from '../slices/prevention';
+import { preventionApi } from '../slices/prevention';
 import { selectCurrentExercise, selectSessionExercises } from '../slices/session';
 
 if (process.env.RECORD_RELEASE) {
@@ -87,7 +87,9 @@ describe('what 1.0.0 stored', () => {
       { entries: [{ regionCode: 'lower-back' }, FULL_PAIN] },
       { entries: [{ note: 'Worse après ski <b>&</b>' }] },
     ]);
-    const { result } = await store.dispatch(fetchPrevention());
+    const { result } = await store
+      .dispatch(preventionApi.endpoints.prevention.initiate())
+      .unwrap();
     expect(result.answers).toEqual({ work: ['sitting'] });
   });
 

@@ -9,6 +9,7 @@ import { withDescriptor } from '@/services/pain/descriptors';
 import { phaseAfterEntry } from '@/services/pain/phase';
 import type { Pain, PainEntry } from '@/types/pain';
 
+import { api, storedQuery } from '../api';
 import type { AppThunk, RootState } from '../types';
 import { changeUser } from './account';
 
@@ -59,6 +60,14 @@ export const deletePainEntry =
     await db.write([dropPainEntry(id)]);
     await dispatch(loadPain());
   };
+
+export const { usePainEntriesQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    painEntries: storedQuery(build, ({ db }, limit: number) =>
+      readPainEntries(db, limit)
+    ),
+  }),
+});
 
 export const fetchPainEntries =
   (limit: number, offset = 0): AppThunk<PainEntry[]> =>

@@ -6,27 +6,29 @@ import {
   readPainTallies,
 } from '@/platform/database/tables/prevention';
 import { planPrevention } from '@/services/prevention/plan';
-import type { CauseAnswers, PreventionPlan, PreventionResult } from '@/types/prevention';
+import type { CauseAnswers } from '@/types/prevention';
 
-import type { AppThunk } from '../types';
+import { api, storedQuery } from '../api';
+import type { AppThunk, Extra } from '../types';
 
-const planFor =
-  (answers: CauseAnswers): AppThunk<PreventionPlan> =>
-  async (_, __, { db, catalogue }) =>
-    planPrevention(answers, await readPainTallies(db), await catalogue());
+const planFor = async ({ db, catalogue }: Extra, answers: CauseAnswers) =>
+  planPrevention(answers, await readPainTallies(db), await catalogue());
 
-/** The plan is worked out afresh, so it takes in pains recorded since the last answers. */
-export const fetchPrevention =
-  (): AppThunk<{ plan: PreventionPlan; result?: PreventionResult }> =>
-  async (dispatch, _, { db }) => {
-    const result = await readLatestResult(db);
-    return { result, plan: await dispatch(planFor(result?.answers ?? {})) };
-  };
+export const preventionApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    /** The plan is worked out afresh, so it takes in pains recorded since the last answers. */
+    prevention: storedQuery(build, async (extra) => {
+      const result = await readLatestResult(extra.db);
+      return { result, plan: await planFor(extra, result?.answers ?? {}) };
+    }),
+  }),
+});
 
 export const saveCauseAnswers =
   (answers: CauseAnswers): AppThunk =>
-  async (dispatch, _, { db, userId, now }) => {
-    const { chains } = await dispatch(planFor(answers));
+  async (_, __, extra) => {
+    const { db, userId, now } = extra;
+    const { chains } = await planFor(extra, answers);
     await db.write([
       putPreventionResult({
         id: nanoid(),

@@ -1,13 +1,14 @@
-// Thunks only: the history stays in the database, and a screen reads what it shows.
+// The history stays in the database, and a screen reads what it shows.
 import { countSessionsDone, readSessionDays } from '@/platform/database/attendance';
 import { readTrend } from '@/platform/database/trend';
 import { CRITERIA, readinessOf, type Readiness } from '@/services/prevention/criteria';
 import { localDate } from '@/services/programme/days';
-import { lastDays, type PainTrend } from '@/services/progress/trend';
-import { firstWeekShown, sessionsPerWeek, type Week } from '@/services/progress/weeks';
+import { lastDays } from '@/services/progress/trend';
+import { firstWeekShown, sessionsPerWeek } from '@/services/progress/weeks';
 import { PlainError } from '@/utils/errors';
 
-import type { AppThunk } from '../types';
+import { api, storedQuery } from '../api';
+import type { AppThunk, Extra, RootState } from '../types';
 import { selectUnlocked, selectUser, updateUser } from './account';
 import { selectRecentFeedback } from './programme';
 import { refuseIfBlocked } from './programmeSteps';
@@ -15,33 +16,42 @@ import { refuseIfBlocked } from './programmeSteps';
 /** More would touch each other on a phone. */
 const POINTS_ON_SCREEN = 36;
 
-/** The last `days` up to `today`, or all of the history. */
-export const fetchPainTrend =
-  (today: string, days?: number): AppThunk<PainTrend> =>
-  async (_, __, { db }) => {
-    const asked = days ? lastDays(today, days) : undefined;
-    const points = await readTrend(db, asked?.from, POINTS_ON_SCREEN);
-    return { points, asked };
-  };
+function countSessions({ db }: Extra, reliefSince: string | null) {
+  const since = reliefSince
+    ? { time: reliefSince, date: localDate(new Date(reliefSince)) }
+    : null;
+  return countSessionsDone(db, since, CRITERIA.sessions);
+}
 
-export const fetchWeeks =
-  (today: string): AppThunk<Week[]> =>
-  async (_, __, { db }) =>
-    sessionsPerWeek(await readSessionDays(db, firstWeekShown(today)), today);
+export const { usePainTrendQuery, useWeeksQuery, useSessionsDoneQuery } =
+  api.injectEndpoints({
+    endpoints: (build) => ({
+      /** The last `days` up to `today`, or all of the history. */
+      painTrend: storedQuery(
+        build,
+        async ({ db }, { today, days }: { today: string; days?: number }) => {
+          const asked = days ? lastDays(today, days) : undefined;
+          return { asked, points: await readTrend(db, asked?.from, POINTS_ON_SCREEN) };
+        }
+      ),
+      weeks: storedQuery(build, async ({ db }, today: string) =>
+        sessionsPerWeek(await readSessionDays(db, firstWeekShown(today)), today)
+      ),
+      sessionsDone: storedQuery(build, countSessions),
+    }),
+  });
 
-export const fetchReadiness =
-  (): AppThunk<Readiness> =>
-  async (_, getState, { db }) => {
-    const { reliefSince } = selectUser(getState());
-    const since = reliefSince
-      ? { time: reliefSince, date: localDate(new Date(reliefSince)) }
-      : null;
-    return readinessOf({
-      sessionsDone: await countSessionsDone(db, since, CRITERIA.sessions),
-      feedback: selectRecentFeedback(getState()),
-      reliefSince,
-    });
-  };
+export const selectCountedSince = (state: RootState) => selectUser(state).reliefSince;
+
+export const selectReadiness = (state: RootState, sessionsDone: number) =>
+  readinessOf({
+    sessionsDone,
+    feedback: selectRecentFeedback(state),
+    reliefSince: selectCountedSince(state),
+  });
+
+export const fetchReadiness = (): AppThunk<Readiness> => async (_, getState, extra) =>
+  selectReadiness(getState(), await countSessions(extra, selectCountedSince(getState())));
 
 export const moveToPrevention = (): AppThunk => async (dispatch, getState) => {
   refuseIfBlocked(getState());

@@ -1,7 +1,9 @@
+import { MESSAGES } from '@/constants/messages';
 import type { Product, PurchaseResult } from '@/platform/billing/types';
 import { PlainError } from '@/utils/errors';
 import { withTimeout } from '@/utils/timeout';
 
+import { api } from '../api';
 import type { AppThunk } from '../types';
 import { selectUnlocked, updateUser } from './account';
 
@@ -25,10 +27,16 @@ export const refreshUnlock =
   async (dispatch, _, { billing }) =>
     dispatch(keepUnlock(await billing.isUnlocked()));
 
-export const fetchProducts =
-  (): AppThunk<Product[]> =>
-  (_, __, { billing }) =>
-    withTimeout(billing.getProducts(), STORE_TIMEOUT_MS);
+export const { useProductsQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    products: build.query<Product[], void>({
+      query: () => ({
+        read: ({ billing }) => withTimeout(billing.getProducts(), STORE_TIMEOUT_MS),
+        failure: MESSAGES.storeFailed,
+      }),
+    }),
+  }),
+});
 
 /** It has no time limit, as the person is in the store's own sheet. */
 export const purchaseUnlock =
