@@ -1,6 +1,6 @@
 import { QUESTIONS } from '@/config/health/questions';
 import { RULES, RULE_TOPICS } from '@/config/health/rules';
-import { PATTERNS } from '@/config/health/rules/patterns';
+import { NAMED_TERMS } from '@/config/health/rules/terms';
 import { SIGNS } from '@/config/health/signs';
 import { URGENCY_WORDS } from '@/config/health/urgency';
 import { blocks } from '@/services/health/urgency';
@@ -47,8 +47,8 @@ export const rulesPage = () =>
     '## How to read a condition',
     'A rule is tried on each pain in turn, or once when no pain is marked. Places in square brackets, types, scores, durations and signs all describe that one pain. Signs about the person, such as `breathless`, count for every pain. A bare id means a yes. A rule with no ICD-10 code or link takes those of the region that hurts.',
     table(
-      ['Pattern', 'Means'],
-      PATTERNS.map(({ name, text }) => [`*${name}*`, bare(text)])
+      ['Term', 'Means'],
+      NAMED_TERMS.map(({ name, text }) => [`*${name}*`, bare(text)])
     ),
     ...Object.entries(RULE_TOPICS).flatMap(([topic, rules]) => [
       `## ${topic}`,

@@ -47,7 +47,13 @@ export const DEPTH_WORDS: Record<
   },
 };
 
-export const EXTRA_QUALITIES: Quality[] = ['throbbing', 'cramping', 'shooting', 'tender'];
+export const EXTRA_QUALITIES: Quality[] = [
+  'throbbing',
+  'cramping',
+  'shooting',
+  'tender',
+  'numb',
+];
 
 /** The words for each score run from its `from` up to the next band. */
 export const INTENSITY_BANDS = [

@@ -63,6 +63,7 @@ export const answersSchema = z
     'blood-thinners': yesNo,
     quinolone: yesNo,
     'recent-surgery': yesNo,
+    'surgery-here': yesNo,
     pregnant: yesNo,
     'recent-birth': yesNo,
     falls: yesNo,
@@ -71,6 +72,25 @@ export const answersSchema = z
     activity: z.enum(['low', 'medium', 'high']),
     'job-posture': z.enum(['sitting', 'standing', 'lifting', 'mixed']),
     sleep: z.enum(['good', 'fair', 'poor']),
+
+    oestrogen: yesNo,
+    'past-clot': yesNo,
+    'long-travel': yesNo,
+    immobile: yesNo,
+    'past-smoker': yesNo,
+    'high-blood-pressure': yesNo,
+    statin: yesNo,
+    'bone-medicine': yesNo,
+    'hip-replaced': yesNo,
+    'knee-replaced': yesNo,
+    'heavy-drinking': yesNo,
+    'sickle-cell': yesNo,
+    'kidney-disease': yesNo,
+    'liver-disease': yesNo,
+    'stomach-ulcer': yesNo,
+    asthma: yesNo,
+    'nsaid-reaction': yesNo,
+    sex: z.enum(['female', 'male', 'not-said']),
 
     'other-areas': yesNo,
     'fear-of-movement': yesNo,
@@ -127,10 +147,20 @@ const PAIN_SIGN_IDS = [
   'locks-or-gives-way',
   'morning-stiffness',
   'jaw-locked',
+  'worse-over-days',
+  'unchanged-by-movement',
+  'with-meals',
+  'lost-power',
+  'more-training',
+  'hurts-each-step',
+  'agony-on-stretch',
+  'skin-broken',
+  'big-bruise',
+  'usual-attack',
   'new-or-worse',
 ] as const;
 
-/** Signs about the person: stored with one pain of an entry, and read for all of them. */
+/** Signs about the person: told with one pain or with none, and read for all of them. */
 export const PERSON_SIGN_IDS = [
   'faint-or-confused',
   'breathless',
@@ -150,6 +180,13 @@ export const PERSON_SIGN_IDS = [
   'bleeding-or-fluid',
   'heavy-bleeding',
   'contractions',
+  'dark-urine',
+  'black-stools',
+  'testicle-pain',
+  'run-down',
+  'lasting-cough',
+  'jaw-tires',
+  'hard-to-swallow',
 ] as const;
 export const signIdSchema = z.enum([...PAIN_SIGN_IDS, ...PERSON_SIGN_IDS]);
 
@@ -193,7 +230,8 @@ export const findingSchema = adviceSchema.extend({
   code: z.string(),
   /** What made it fire. */
   answers: z.array(answerIdSchema),
-  signs: z.array(placedSignSchema),
+  /** A sign about the person has no place when it was told with no pain. */
+  signs: z.array(z.union([placedSignSchema, z.object({ sign: signIdSchema })])),
   places: z.array(placeSchema),
   /** Changes with those answers, signs and places, and with nothing else. */
   fingerprint: z.string(),
@@ -212,7 +250,12 @@ export type YesNoId = {
 }[AnswerId];
 export type SignId = z.infer<typeof signIdSchema>;
 export type PlacedSign = z.infer<typeof placedSignSchema>;
-export type SignedPain = Pain & { signs: SignId[] };
+export type SignedPain = Pain & {
+  /** Among them, `new-or-worse` is short for "all of these are new". */
+  signs: SignId[];
+  /** The signs that began, or clearly worsened, in the last two weeks. */
+  newSigns?: SignId[];
+};
 export type PainFeedback = z.infer<typeof painFeedbackSchema>;
 export type Visit = z.infer<typeof visitSchema>;
 export type Clue = z.infer<typeof clueSchema>;
@@ -227,6 +270,8 @@ export interface Measure extends z.infer<typeof adviceSchema> {
 export interface HealthInput {
   answers: Answers;
   pains: readonly SignedPain[];
+  /** Signs about the person that were told with no pain. */
+  signs?: readonly SignId[];
   feedback?: readonly PainFeedback[];
 }
 

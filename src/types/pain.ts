@@ -13,6 +13,7 @@ export const qualitySchema = z.enum([
   'cramping',
   'shooting',
   'tender',
+  'numb',
   ...PAIN_TYPES,
 ]);
 export const timeOfDaySchema = z.enum(['morning', 'daytime', 'evening', 'night']);

@@ -50,7 +50,7 @@ export function WrongAnswer({ flags }: { flags: Flag[] }) {
   const causes = distinctCauses(
     flags.flatMap(({ finding: { answers, signs } }) => [
       ...answers.map((answer) => ({ answer })),
-      ...signs,
+      ...signs.filter((sign) => 'side' in sign),
     ])
   );
   const places = placesBehind(flags);

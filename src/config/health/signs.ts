@@ -1,6 +1,7 @@
 import type { Answers, SignId } from '@/types/health';
 import type { Pain } from '@/types/pain';
 
+import { isNerveLike } from './nerve';
 import {
   BACK,
   BACK_DOWN,
@@ -11,7 +12,6 @@ import {
   HEART_ZONE,
   KNEE,
   LIMB,
-  NERVE_TYPES,
   SHOULDER,
   SPINE,
   SPINE_OR_BUTTOCK,
@@ -46,7 +46,6 @@ const either =
   (pain, answers) =>
     scopes.some((scope) => scope(pain, answers));
 
-const nerveLike: Scope = (pain) => NERVE_TYPES.includes(pain.painType);
 const pregnant: Scope = (_, answers) => answers.pregnant === true;
 const aroundBirth = either(pregnant, (_, answers) => answers['recent-birth'] === true);
 const NERVE_ANSWERS = [
@@ -55,8 +54,10 @@ const NERVE_ANSWERS = [
   'fever-back-pain',
   'trauma-spine',
 ] as const;
-const nerves = either(within(HEAD_AND_NECK, SPINE_OR_BUTTOCK), nerveLike, (_, answers) =>
-  NERVE_ANSWERS.some((id) => answers[id])
+const nerves = either(
+  within(HEAD_AND_NECK, SPINE_OR_BUTTOCK),
+  isNerveLike,
+  (_, answers) => NERVE_ANSWERS.some((id) => answers[id])
 );
 const lowNerves: Scope = (pain, answers) =>
   within(SPINE)(pain, answers) ||
@@ -100,6 +101,16 @@ export const SIGNS: Record<SignId, Sign> = {
   'locks-or-gives-way': sign('It locks or gives way', 'locks or gives way', 'Locking or giving way', 'the joint locks or gives way', within(LIMB)),
   'morning-stiffness': sign('It is stiff for over 30 minutes each morning', 'is stiff for a long time each morning', 'Morning stiffness over 30 minutes', 'the area is stiff for over 30 minutes each morning', within(LIMB, SPINE_OR_BUTTOCK)),
   'jaw-locked': sign('My jaw is stuck open or shut', 'locks my jaw', 'Locked jaw', 'your jaw is stuck open or shut', within(HEAD_AND_NECK)),
+  'worse-over-days': sign('It has got worse quickly, over hours or days', 'quickly worse', 'Progression over hours or days', 'it has got worse over hours or days', anywhere),
+  'unchanged-by-movement': sign('No position, movement or pressing changes it', 'nothing changes it', 'Non-mechanical pain', 'no position, movement or pressing changes it', anywhere),
+  'with-meals': sign('It comes on after meals', 'after meals', 'Postprandial pain', 'it comes on after meals', anywhere),
+  'lost-power': sign('All at once I lost the power to push off, straighten or lift it', 'lost power', 'Abrupt loss of active movement', 'you cannot push off, straighten or lift as before', anywhere),
+  'more-training': sign('It began after more or harder training', 'more training', 'Onset after increased training load', 'it began after more training', anywhere),
+  'hurts-each-step': sign('It hurts with every step, so that I limp', 'pain with every step', 'Pain on each step', 'it hurts with every step', anywhere),
+  'agony-on-stretch': sign('It is agony when my fingers or toes are gently straightened', 'agony in moving fingers or toes', 'Severe pain on passive stretch', 'it is agony to have your fingers or toes straightened', anywhere),
+  'skin-broken': sign('The skin there was pierced in the last month, as by a cut, bite or needle', 'a cut, bite or injection', 'Recent penetrating wound or injection', 'the skin there was recently pierced', anywhere),
+  'big-bruise': sign('There is a bruise bigger than my hand', 'a big bruise', 'Extensive bruising', 'there is a big bruise', anywhere),
+  'usual-attack': sign('This is just like the migraines that I have had for years', 'my usual migraine', 'Typical of established migraine', 'it is just like your usual migraines', anywhere),
   'new-or-worse': sign('This is new, or clearly worse, in the last two weeks', 'new or worse', 'New or worse within two weeks', 'this is new or clearly worse in the last two weeks', (pain) => pain.durationWeeks > NEW_WEEKS),
 
   'faint-or-confused': sign('I feel faint or newly confused, or I have just fainted', 'fainting, new confusion', 'Syncope, presyncope or new confusion', 'you feel faint or confused', anywhere),
@@ -120,6 +131,14 @@ export const SIGNS: Record<SignId, Sign> = {
 
   'urine-pain-or-blood': sign('It hurts to pee, or there is blood in my pee', 'pain or blood when I pee', 'Dysuria or haematuria', 'you have pain or blood when you pee', within(FLANK_ZONE)),
   'belly-pulse': sign('I can feel a strong pulse or throbbing lump in my belly', 'throbbing in my belly', 'Abdominal pulsation', 'you can feel a strong pulse in your belly', (pain, answers) => within(FLANK_ZONE)(pain, answers) && (answers.age ?? 0) >= 55),
+
+  'dark-urine': sign('My pee has turned dark, like cola', 'dark pee', 'Dark urine', 'your pee has turned dark', anywhere),
+  'black-stools': sign('I have passed black, sticky poo or vomited blood', 'black poo', 'Melaena or haematemesis', 'you have passed black poo or vomited blood', anywhere),
+  'testicle-pain': sign('A testicle is newly painful or swollen', 'a sore testicle', 'Testicular pain or swelling', 'a testicle is painful or swollen', anywhere),
+  'run-down': sign('I have felt ill since it began: off my food, or drenched in sweat at night', 'ill and off my food', 'Malaise, anorexia or night sweats', 'you have felt ill since the pain began', anywhere),
+  'lasting-cough': sign('I have had a new cough or hoarse voice for three weeks or more', 'a lasting cough', 'Persistent cough or hoarseness', 'you have a lasting cough or hoarse voice', anywhere),
+  'jaw-tires': sign('My jaw aches more and more as I chew, and eases when I stop', 'a jaw that tires', 'Jaw claudication', 'your jaw aches more and more as you chew', anywhere),
+  'hard-to-swallow': sign('It has become hard to swallow', 'trouble swallowing', 'Dysphagia or odynophagia', 'it has become hard to swallow', anywhere),
 
   'bleeding-or-fluid': sign('I am bleeding, or leaking fluid, from my vagina', 'bleeding, leaking fluid', 'Vaginal bleeding or fluid loss in pregnancy', 'you are bleeding or leaking fluid', pregnant),
   'heavy-bleeding': sign('I am bleeding heavily, enough to soak a pad in an hour', 'heavy bleeding', 'Heavy vaginal bleeding', 'you are bleeding heavily', aroundBirth),

@@ -1,4 +1,4 @@
-import type { PainType, RegionCode } from '@/types/region';
+import type { RegionCode } from '@/types/region';
 
 /** Regions that signs and rules treat alike, with the name that the docs give them. */
 export interface Zone {
@@ -12,8 +12,6 @@ export const zone = (name: string, ...parts: (RegionCode | Zone)[]): Zone => ({
     parts.flatMap((part) => (typeof part === 'string' ? [part] : [...part.regions]))
   ),
 });
-
-export const NERVE_TYPES: readonly PainType[] = ['radiating', 'tingling'];
 
 export const HEAD = zone('head', 'head-top', 'forehead', 'head-back');
 export const NECK = zone('neck', 'neck', 'neck-front');

@@ -54,9 +54,9 @@ function findingOf(rule: Rule, evidence: Evidence[], answers: Answers): Finding 
     answers: unique(evidence.flatMap(({ answer }) => answer ?? [])),
     signs: uniqueBy(
       evidence.flatMap(({ sign, pain }) =>
-        sign && pain ? { sign, ...placeOf(pain) } : []
+        sign ? { sign, ...(pain && placeOf(pain)) } : []
       ),
-      (placed) => `${placed.sign}:${placeKey(placed)}`
+      ({ sign, regionCode, side }) => `${sign}:${regionCode}:${side}`
     ),
     places,
     fingerprint: fingerprintOf(evidence, answers),

@@ -25,6 +25,7 @@ export const BACKGROUND_QUESTIONS = {
   'blood-thinners': yesNo('Blood thinners', 'Anticoagulants', 'you take blood thinners', 'A knock can bleed more than usual.', { hint: 'Such as warfarin, apixaban or rivaroxaban' }),
   quinolone: yesNo('An antibiotic ending in “floxacin”, in the last 60 days', 'Fluoroquinolone within 60 days', 'you recently took a “floxacin” antibiotic', 'These antibiotics can weaken tendons for a while.', { hint: 'Such as ciprofloxacin', expiresAfterDays: 60 }),
   'recent-surgery': yesNo('An operation or hospital stay in the last 12 weeks', 'Surgery or admission within 12 weeks', 'you recently had an operation or a hospital stay', 'Clots and infections are more likely for a while afterwards.', { expiresAfterDays: 84 }),
+  'surgery-here': yesNo('Was it an operation on or near a part that hurts?', 'Surgery at the painful site', 'the operation was on or near a part that hurts', 'We spare that part while it heals.', { followUp: { of: 'recent-surgery', when: (answers) => answers['recent-surgery'] === true } }),
   pregnant: yesNo('Pregnant, or might be', 'Pregnant or possibly pregnant', 'you are or might be pregnant', 'Some pains matter more, and some positions do not suit.', { expiresAfterDays: 90 }),
   'recent-birth': yesNo('Gave birth in the last six weeks', 'Within six weeks of giving birth', 'you recently gave birth', 'Clots and high blood pressure are more likely in these weeks.', { expiresAfterDays: 42 }),
 

@@ -1,7 +1,7 @@
 import { BACK, FLANK_ZONE, HEAD, zone } from '../zones';
 import { all, anotherPain, any, at, onSide, scoreFrom, weeks } from './conditions';
 import { GENERAL_PRACTICE, emergency, thisWeek, today } from './levels';
-import { ACTIVE, FRESH, INJURED, ONE_SIDE, aged } from './patterns';
+import { ACTIVE, FRESH, INJURED, ONE_SIDE, aged } from './terms';
 
 const ANEURYSM = 'nidirect advice on aortic aneurysm';
 const KIDNEY = 'NHS advice on kidney infection';

@@ -1,3 +1,4 @@
+import { EASERS } from '@/config/painWords';
 import { TRIGGERS, type TriggerId } from '@/config/triggers';
 import {
   PERSON_SIGN_IDS,
@@ -8,9 +9,11 @@ import {
   type YesNoId,
 } from '@/types/health';
 import type { Condition, Evidence } from '@/types/healthRule';
-import type { PainType, RegionCode, Side } from '@/types/region';
+import type { Quality, TimeOfDay } from '@/types/pain';
+import type { RegionCode, Side } from '@/types/region';
 import { countOf, listOf, uncapitalise } from '@/utils/text';
 
+import { hasFeeling } from '../nerve';
 import { QUESTIONS } from '../questions';
 import { SIGNS } from '../signs';
 import { zone, type Zone } from '../zones';
@@ -61,9 +64,11 @@ function hasSign(sign: SignId): Condition {
   const carries = (pain?: SignedPain) => pain?.signs.includes(sign);
   return {
     text: `\`${sign}\``,
-    test: ({ pains }, focus) => {
+    test: ({ pains, signs }, focus) => {
       const pain = aboutPerson ? pains.find(carries) : focus;
-      return carries(pain) ? [{ sign, pain, said: SIGNS[sign].said }] : null;
+      return carries(pain) || (aboutPerson && signs?.includes(sign))
+        ? [{ sign, pain, said: SIGNS[sign].said }]
+        : null;
     },
   };
 }
@@ -147,8 +152,23 @@ export function at(...parts: (RegionCode | Zone)[]): Condition {
   return painTest(`in [${names.join('; ')}]`, (pain) => regions.has(pain.regionCode));
 }
 
-export const feels = (...types: readonly PainType[]) =>
-  painTest(types.join('/'), (pain) => types.includes(pain.painType));
+/** As the type, or as a further quality. */
+export const feels = (...feelings: readonly Quality[]) =>
+  painTest(feelings.join('/'), (pain) => feelings.some((one) => hasFeeling(pain, one)));
+
+export const worstAt = (time: TimeOfDay) =>
+  painTest(
+    `worst in the ${time}`,
+    ({ timesOfDay }) => timesOfDay?.includes(time),
+    () => `it is worst in the ${time}`
+  );
+
+export const easedBy = (easer: keyof typeof EASERS) =>
+  painTest(
+    `eased by ${easer}`,
+    (pain) => pain.easedBy?.includes(easer),
+    () => `it eases with ${uncapitalise(EASERS[easer] ?? easer)}`
+  );
 
 export const onSide = (...sides: Side[]) =>
   painTest(`side ${sides.join('/')}`, (pain) => sides.includes(pain.side));

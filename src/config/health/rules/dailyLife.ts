@@ -13,7 +13,7 @@ import {
 } from '../zones';
 import { all, answerIs, any, at, not, worseWith } from './conditions';
 import { GENERAL_PRACTICE, selfCare } from './levels';
-import { SOME_PAIN, aged, computed } from './patterns';
+import { SOME_PAIN, aged, computed } from './terms';
 
 const WHO = 'WHO guidelines on physical activity (2020)';
 const COMFORT = {

@@ -21,11 +21,11 @@ import {
   HEAD_INJURY,
   HEART_RISK,
   INJURED,
-  NEW,
+  newly,
   ONE_SIDE,
   UNDER_3_MONTHS,
   aged,
-} from './patterns';
+} from './terms';
 
 const HEADACHE = { guideline: 'NHS advice on headaches', link: LINKS.head };
 const SNNOOP = { guideline: 'SNNOOP10 list of headache red flags', link: LINKS.head };
@@ -201,7 +201,7 @@ export const HEAD_RULES = [
   today('jaw-locked-or-swollen', {
     when: any(
       all(at(HEAD_AND_NECK), 'jaw-locked'),
-      all(at(HEAD_AND_NECK), 'swollen', NEW)
+      all(at(HEAD_AND_NECK), newly('swollen'))
     ),
     why: 'A stuck jaw or a new swelling here needs a doctor or a dentist the same day.',
     steps: [

@@ -21,11 +21,11 @@ import {
   FRESH,
   HEART_RISK,
   INJURED,
-  NEW,
+  newly,
   ONE_SIDE,
   UNDER_3_MONTHS,
   aged,
-} from './patterns';
+} from './terms';
 
 const HEART = {
   guideline: 'NHS and Health NZ advice on heart attack',
@@ -134,7 +134,7 @@ export const HEART_RULES = [
     ...CLOT,
   }),
   emergency('cold-pale-limb', {
-    when: all(at(LIMB), 'cold-or-pale', any(NEW, INJURED)),
+    when: all(at(LIMB), 'cold-or-pale', any(newly('cold-or-pale'), INJURED)),
     why: 'The blood supply to the limb needs checking at once.',
     steps: ['Keep the limb still and level. Do not rub or heat it.'],
     guideline: GENERAL_PRACTICE,
@@ -180,11 +180,15 @@ export const HEART_RULES = [
       all(
         at('upper-arm', 'forearm', 'groin', 'ankle'),
         ONE_SIDE,
-        'swollen',
-        NEW,
+        newly('swollen'),
         CLOT_RISK
       ),
-      all(at(VEIN_ZONE), onSide('both'), 'swollen', NEW, any(CLOT_RISK, 'heart-disease'))
+      all(
+        at(VEIN_ZONE),
+        onSide('both'),
+        newly('swollen'),
+        any(CLOT_RISK, 'heart-disease')
+      )
     ),
     why: 'New swelling matters more with your history, so your circulation needs checking.',
     steps: [CLOT_WARNING],
@@ -203,7 +207,7 @@ export const HEART_RULES = [
   thisWeek('circulation-change', {
     when: any(
       all(at(LIMB), 'cold-or-pale', UNDER_3_MONTHS),
-      all(at(VEIN_ZONE), onSide('both'), 'swollen', any(NEW, weeks(0, 6)))
+      all(at(VEIN_ZONE), onSide('both'), 'swollen', any(newly('swollen'), weeks(0, 6)))
     ),
     why: 'A recent change like this calls for a check of your circulation.',
     steps: [CLOT_WARNING],

@@ -1,7 +1,7 @@
 import { ELBOW, FOOT, HAND, HIP, KNEE, LIMB, THIGH, zone } from '../zones';
 import { all, any, at, feels, not, onSide, scoreFrom, weeks } from './conditions';
 import { GENERAL_PRACTICE, emergency, today } from './levels';
-import { ACTIVE, FRAGILE_BONES, FRESH, INJURED, NEW, aged } from './patterns';
+import { ACTIVE, FRAGILE_BONES, INJURED, newly, aged } from './terms';
 
 const SPRAINS = 'NHS advice on sprains and strains';
 const SUPPORT = 'Keep the injured part still and supported. Do not try to straighten it.';
@@ -19,7 +19,7 @@ const NEAR_BONE = zone(
   'foot'
 );
 const AROUND_HIP = zone('hip, groin, buttock or thigh', HIP, 'buttock', THIGH);
-const JUST_INJURED = all(INJURED, any(FRESH, 'recent-trauma', 'new-or-worse'));
+const JUST_INJURED = all(INJURED, any(newly('after-injury'), 'recent-trauma'));
 
 export const INJURY_RULES = [
   emergency('injury-out-of-shape', {
@@ -56,7 +56,11 @@ export const INJURY_RULES = [
     when: all(
       at(AROUND_HIP),
       'cannot-use',
-      any(all(at(HIP), INJURED), 'recent-trauma', all(FRAGILE_BONES, any(INJURED, NEW)))
+      any(
+        all(at(HIP), INJURED),
+        'recent-trauma',
+        all(FRAGILE_BONES, any(INJURED, newly('cannot-use')))
+      )
     ),
     why: 'A broken hip needs ruling out at once.',
     steps: ['Do not try to stand or walk. Keep warm while you wait.'],
@@ -85,7 +89,7 @@ export const INJURY_RULES = [
     guideline: 'NHS advice on heel pain',
   }),
   today('cannot-use', {
-    when: any(all('cannot-use', any(INJURED, NEW)), all('snap', INJURED)),
+    when: any(all('cannot-use', any(INJURED, newly('cannot-use'))), all('snap', INJURED)),
     why: 'A broken bone or a torn tendon needs ruling out.',
     steps: [X_RAY],
     guideline: SPRAINS,
@@ -136,7 +140,10 @@ export const INJURY_RULES = [
   today('knee-locks-or-swells', {
     when: all(
       at(KNEE),
-      any(all('locks-or-gives-way', any(NEW, INJURED)), all('swollen', NEW, scoreFrom(7)))
+      any(
+        all('locks-or-gives-way', any(newly('locks-or-gives-way'), INJURED)),
+        all(newly('swollen'), scoreFrom(7))
+      )
     ),
     why: 'A knee that newly locks, gives way or swells badly should be examined.',
     steps: ['Do not force it straight, and use a rail or a stick.'],
@@ -165,7 +172,7 @@ export const INJURY_RULES = [
     guideline: 'Morales and others (2018), on fluoroquinolones and tendons',
   }),
   today('swelling-on-blood-thinners', {
-    when: all('blood-thinners', at(LIMB), 'swollen', any(NEW, INJURED)),
+    when: all('blood-thinners', at(LIMB), 'swollen', any(newly('swollen'), INJURED)),
     why: 'Bleeding into a joint or muscle needs ruling out.',
     steps: ['Tell them which blood thinner you take. Do not stop it unless they say so.'],
     guideline: GENERAL_PRACTICE,

@@ -2,7 +2,7 @@ import { LINKS } from '../links';
 import { FOOT, HAND, HIP, JOINT, LIMB, SHOULDER, zone } from '../zones';
 import { all, anotherPain, any, at, not, onSide, scoreFrom, weeks } from './conditions';
 import { GENERAL_PRACTICE, emergency, thisWeek, today } from './levels';
-import { ACTIVE, FRESH, NEW, UNDER_3_MONTHS, aged } from './patterns';
+import { ACTIVE, FRESH, newly, UNDER_3_MONTHS, aged } from './terms';
 
 const INFECTION = {
   guideline: 'NHS and NICE CKS advice on joint infection',
@@ -41,7 +41,7 @@ export const JOINT_RULES = [
       any(
         'hot-or-red',
         all('fever', any(ACTIVE, at('shoulder'))),
-        all('swollen', NEW, 'weak-immunity')
+        all(newly('swollen'), 'weak-immunity')
       )
     ),
     why: 'A joint like this needs checking for infection or gout.',
@@ -61,7 +61,7 @@ export const JOINT_RULES = [
     when: all(
       'diabetes',
       at(FOOT),
-      any('wound', 'hot-or-red', all('swollen', any(NEW, UNDER_3_MONTHS)))
+      any('wound', 'hot-or-red', all('swollen', any(newly('swollen'), UNDER_3_MONTHS)))
     ),
     why: 'With diabetes, a foot problem can get serious quickly, even if it hurts little.',
     steps: ['Keep weight off the foot, and say that you have diabetes.'],
@@ -92,7 +92,7 @@ export const JOINT_RULES = [
       at(JOINT),
       'swollen',
       weeks(3),
-      any(UNDER_A_YEAR, NEW),
+      any(UNDER_A_YEAR, newly('swollen')),
       any(
         all(
           at(SMALL_JOINTS),
@@ -132,7 +132,7 @@ export const JOINT_RULES = [
   thisWeek('new-lump', {
     when: all(
       'lump',
-      any('new-or-worse', 'getting-worse', 'cancer', all(FRESH, not(at(HAND))))
+      any('getting-worse', 'cancer', all(newly('lump'), not(all(FRESH, at(HAND)))))
     ),
     why: 'A lump that is new or growing should be examined.',
     steps: ['Measure it, or take a photo beside a coin.'],

@@ -2,7 +2,7 @@ import { LINKS } from '../links';
 import { hasHighWorry, hasLowMood } from '../questions/deeper';
 import { answerIs } from './conditions';
 import { crisis, doctor, selfCare } from './levels';
-import { computed } from './patterns';
+import { computed } from './terms';
 
 const CRISIS = {
   guideline: 'NHS advice on urgent help for mental health',

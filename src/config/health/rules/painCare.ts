@@ -35,7 +35,7 @@ import {
   RECENT,
   UNDER_3_MONTHS,
   aged,
-} from './patterns';
+} from './terms';
 import { EASING, FLARE, RISING } from './trends';
 
 const PAIN_MONITORING = 'Pain-monitoring model (Silbernagel and others, 2007)';

@@ -2,7 +2,7 @@ import { LINKS } from '../links';
 import { FOOT, HIP, LIMB, LOW_BACK, NECK, SHOULDER } from '../zones';
 import { all, any, at, not, scoreFrom, weeks } from './conditions';
 import { GENERAL_PRACTICE, physiotherapist } from './levels';
-import { INJURED, LASTING, aged } from './patterns';
+import { INJURED, LASTING, aged } from './terms';
 import { EASING, STALLED } from './trends';
 
 const REPORT = 'Take your report from this app, with the pain map and chart.';

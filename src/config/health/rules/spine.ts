@@ -21,12 +21,12 @@ import {
   INJURED,
   LASTING,
   NERVE_LIKE,
-  NEW,
+  newly,
   RECENT,
   SPINE_INJURY,
   UNDER_3_MONTHS,
   aged,
-} from './patterns';
+} from './terms';
 
 const CAUDA_EQUINA = {
   guideline: 'NHS advice on cauda equina syndrome',
@@ -187,7 +187,7 @@ export const SPINE_RULES = [
     when: any(
       all('night-pain', any('night-pain-spine', at(SPINE))),
       all('weight-loss', any('weight-loss-spine', at(SPINE))),
-      all(at(BACK), 'lump', any(NEW, UNDER_3_MONTHS))
+      all(at(BACK), 'lump', any(newly('lump'), UNDER_3_MONTHS))
     ),
     why: 'With this sign, back or neck pain should be examined by a doctor.',
     steps: ['Ask whether you need blood tests or a scan.', WARNING],

@@ -19,6 +19,7 @@ import {
   any,
   at,
   atLeast,
+  easedBy,
   feels,
   not,
   onSide,
@@ -26,9 +27,10 @@ import {
   scoreFrom,
   weeks,
   worseWith,
+  worstAt,
 } from './conditions';
 import { GENERAL_PRACTICE, dentist, doctor, pharmacist } from './levels';
-import { LASTING, NERVE_LIKE, SOME_PAIN, aged } from './patterns';
+import { LASTING, NERVE_LIKE, SOME_PAIN, aged } from './terms';
 import { RISING } from './trends';
 
 const INFLAMED_BACK_FEATURES = [
@@ -39,14 +41,7 @@ const INFLAMED_BACK_FEATURES = [
   ),
   'wakes-second-half',
   any('buttock-pain', at('buttock'), anotherPain(at('buttock'))),
-  any(
-    'eases-with-movement',
-    painTest(
-      'eased by movement',
-      ({ easedBy }) => easedBy?.includes('movement'),
-      () => 'gentle movement eases it'
-    )
-  ),
+  any('eases-with-movement', easedBy('movement')),
   'nsaid-helps',
   'inflammatory-history',
   'past-arthritis',
@@ -75,6 +70,7 @@ export const VISIT_RULES = [
       any(
         atLeast(3, ...INFLAMED_BACK_FEATURES),
         'morning-stiffness',
+        all(worstAt('morning'), easedBy('movement')),
         'inflammatory-history'
       )
     ),

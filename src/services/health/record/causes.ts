@@ -27,7 +27,7 @@ export const distinctCauses = (causes: Cause[]) => [
 /** The warnings and signs behind a finding. */
 export const causesOf = ({ answers, signs }: Finding): Cause[] => [
   ...answers.filter(isWarning).map((answer) => ({ answer })),
-  ...signs,
+  ...signs.filter((sign) => 'side' in sign),
 ];
 
 export const RULE_KEY = 'rule:';

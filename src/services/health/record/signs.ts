@@ -90,7 +90,7 @@ export function urgencyOfSigns(record: HealthRecord, report: Described, now: Dat
   );
   return highestUrgency(
     unclearedFindings(next, findings).filter(({ signs }) =>
-      signs.some((sign) => samePlace(sign, report.pain))
+      signs.some((sign) => 'side' in sign && samePlace(sign, report.pain))
     )
   );
 }

@@ -1,9 +1,10 @@
-import { RED_FLAG_IDS, type Answers, type AnswerId } from '@/types/health';
+import { RED_FLAG_IDS, type Answers, type AnswerId, type SignId } from '@/types/health';
 import type { Condition } from '@/types/healthRule';
 import type { Side } from '@/types/region';
 
-import { NEW_WEEKS } from '../signs';
-import { HEAD, LEG, NERVE_TYPES, SPINE, VEIN_ZONE } from '../zones';
+import { isNerveLike } from '../nerve';
+import { NEW_WEEKS, SIGNS } from '../signs';
+import { HEAD, LEG, SPINE, VEIN_ZONE } from '../zones';
 import {
   all,
   answerEvidence,
@@ -11,19 +12,18 @@ import {
   any,
   at,
   conditionOf,
-  feels,
   onSide,
   painTest,
   weeks,
   type Term,
 } from './conditions';
 
-/** Patterns that several rules share. The clinicians' page defines each once, by its name. */
-export const PATTERNS: { name: string; text: string }[] = [];
+/** Terms that several rules share. The clinicians' page defines each once, by its name. */
+export const NAMED_TERMS: { name: string; text: string }[] = [];
 
 function named(name: string, term: Term): Condition {
   const { text, test } = conditionOf(term);
-  PATTERNS.push({ name, text });
+  NAMED_TERMS.push({ name, text });
   return { text: `*${name}*`, test };
 }
 
@@ -46,17 +46,43 @@ export const FRESH = weeks(0, NEW_WEEKS);
 export const RECENT = weeks(0, 6);
 export const UNDER_3_MONTHS = weeks(0, 12);
 export const LASTING = weeks(13);
-export const NERVE_LIKE = feels(...NERVE_TYPES);
+export const NERVE_LIKE = named(
+  'nerve-like',
+  painTest(
+    'radiating, shooting, tingling or numb, or travels from near the spine past an elbow or knee',
+    isNerveLike
+  )
+);
 export const ONE_SIDE = onSide('left', 'right');
 
+/** `getting-worse` alone holds at either pace. */
+export const QUICKLY_WORSE = named(
+  'quickly worse',
+  any(all('getting-worse', any(FRESH, 'new-or-worse')), 'worse-over-days')
+);
 export const ACTIVE = named('active', any(FRESH, 'getting-worse'));
-/** For a sign that may have been there for years. */
-export const NEW = named('new', any(FRESH, 'new-or-worse', 'getting-worse'));
+
+const markedNew = (sign: SignId) =>
+  any(
+    painTest(
+      'marked new',
+      ({ newSigns }) => newSigns?.includes(sign),
+      () => SIGNS['new-or-worse'].said
+    ),
+    'new-or-worse'
+  );
+
+/** A sign that can be there for years, when it began or worsened in the last two weeks. */
+export const newly = (sign: SignId): Condition => ({
+  ...all(sign, any(FRESH, markedNew(sign))),
+  text: `new \`${sign}\``,
+});
 
 export const INJURED = named(
   'injured',
   any(
-    all('after-injury', any(RECENT, 'new-or-worse', 'recent-trauma')),
+    newly('after-injury'),
+    all('after-injury', any(RECENT, 'recent-trauma')),
     all('recent-trauma', RECENT)
   )
 );
@@ -88,7 +114,7 @@ export const CLOT_SIGNS = named(
   all(
     at(VEIN_ZONE),
     ONE_SIDE,
-    any('hot-or-red', all('swollen', any(UNDER_3_MONTHS, NEW, CLOT_RISK)))
+    any('hot-or-red', newly('swollen'), all('swollen', any(UNDER_3_MONTHS, CLOT_RISK)))
   )
 );
 
