@@ -13,6 +13,7 @@ const light = {
   line: '#DDE1F0',
   figure: '#CCD3F7',
   figureLine: '#7581CC',
+  travel: '#B4470B',
   tints: {
     brand: { ground: '#EDF0FD', ink: '#3450CF' },
     go: { ground: '#E8F5E9', ink: '#2A6A2D' },
@@ -40,6 +41,7 @@ const dark: Colours = {
   line: '#3A3D4D',
   figure: '#454D7D',
   figureLine: '#98A4E8',
+  travel: '#FFD9A8',
   tints: {
     brand: { ground: '#262B45', ink: '#AAB7F5' },
     go: { ground: '#1C2E1D', ink: '#7BCB7E' },

@@ -41,7 +41,8 @@ export const RootStack = createNativeStackNavigator({
     Feedback: FeedbackScreen,
     History: HistoryScreen,
     Measures: MeasuresScreen,
-    PainMap: PainMapScreen,
+    // From iOS 26 a swipe anywhere would go back. Here it turns the body.
+    PainMap: { screen: PainMapScreen, options: { fullScreenGestureEnabled: false } },
     Player: PlayerScreen,
     Preview: PreviewScreen,
     Privacy: PrivacyScreen,

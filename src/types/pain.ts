@@ -20,6 +20,8 @@ export const timeOfDaySchema = z.enum(['morning', 'daytime', 'evening', 'night']
 
 /** One pain as the person describes it. */
 export const painSchema = placeSchema.extend({
+  /** All over the joint that the region is part of: see `config/joints`. */
+  allOver: z.boolean().optional(),
   painType: painTypeSchema,
   depth: depthSchema,
   intensity: painScoreSchema,

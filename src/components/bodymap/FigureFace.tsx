@@ -1,7 +1,6 @@
 import { memo } from 'react';
 
 import { Canvas } from '@/components/common/DrawingView';
-import { BADGE_PEN } from '@/services/figure/badges';
 import { scaleOf, visibleBox, type Size } from '@/services/figure/camera';
 import { bodyShape } from '@/services/figure/shapes';
 import { useColours } from '@/theme';
@@ -24,7 +23,6 @@ export const FigureFace = memo(({ view, facing, lit, zoom, x, y, ...frame }: Pro
         box: visibleBox({ zoom, centre: [x, y] }, frame),
         shapes: [bodyShape(view, colours)],
       }}
-      strokeWidth={BADGE_PEN * unit}
     >
       <Marks view={view} facing={facing} lit={lit} unit={unit} />
     </Canvas>

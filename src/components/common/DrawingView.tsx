@@ -40,24 +40,17 @@ export const drawShapes = (shapes: readonly Shape[]) =>
 
 interface CanvasProps {
   drawing: Drawing;
-  /** For shapes that name none. */
-  strokeWidth?: number;
   /** More shapes on top, which can change without the rest being drawn again. */
   children?: ReactNode;
 }
 
 /** Fills its parent. */
-export const Canvas = ({
-  drawing: { box, shapes },
-  strokeWidth,
-  children,
-}: CanvasProps) => (
+export const Canvas = ({ drawing: { box, shapes }, children }: CanvasProps) => (
   <Svg
     width="100%"
     height="100%"
     viewBox={box.join(' ')}
     fill="none"
-    strokeWidth={strokeWidth}
     strokeLinecap="round"
     strokeLinejoin="round"
     style={StyleSheet.absoluteFill}

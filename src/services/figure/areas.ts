@@ -3,8 +3,8 @@ import type { Box, Point } from '@/types/drawing';
 import type { BodyView } from '@/types/figure';
 import { regionCodeSchema, type Place, type RegionCode } from '@/types/region';
 
-import { samePlace, sitesOf } from '../pain/places';
-import { boundsOf, distanceToEdge } from './geometry';
+import { partsOf, samePlace, sitesOf, type Extent } from '../pain/places';
+import { boundsOf } from './geometry';
 
 export const VIEWS: readonly BodyView[] = ['front', 'back'];
 
@@ -37,10 +37,6 @@ function readAreas(view: BodyView) {
         .map((corner) => corner.split(' ').map(Number));
       return (mirrored ? [1, -1] : [1]).map((sign): Area => {
         const points = corners.map(([x = 0, y = 0]): Point => [x * sign, y]);
-        // Every area turns clockwise, as the numerals inside it do.
-        if (sign < 0) {
-          points.reverse();
-        }
         return {
           site: {
             regionCode: regionCodeSchema.parse(region),
@@ -60,12 +56,7 @@ const read: Partial<Record<BodyView, Area[]>> = {};
 
 export const areasOn = (view: BodyView) => (read[view] ??= readAreas(view));
 
-interface MeasuredArea extends Area {
-  /** From the anchor to the nearest edge. */
-  room: number;
-}
-
-type BySide = Partial<Record<Place['side'], readonly MeasuredArea[]>>;
+type BySide = Partial<Record<Place['side'], readonly Area[]>>;
 const found: Record<BodyView, Partial<Record<RegionCode, BySide>>> = {
   front: {},
   back: {},
@@ -74,19 +65,20 @@ const found: Record<BodyView, Partial<Record<RegionCode, BySide>>> = {
 /** None when the place is on the other view, and two for both sides. */
 export const areasOf = (view: BodyView, place: Place) =>
   ((found[view][place.regionCode] ??= {})[place.side] ??= sitesOf(place).flatMap((site) =>
-    areasOn(view)
-      .filter((area) => samePlace(area.site, site))
-      .map((area) => ({ ...area, room: -distanceToEdge(area.anchor, area.points) }))
+    areasOn(view).filter((area) => samePlace(area.site, site))
   ));
 
-/** Empty when the place is on the other view. */
-export const pathOf = (view: BodyView, place: Place) =>
-  areasOf(view, place).reduce((joined, { path }) => joined + path, '');
+/** The areas of every part that hurts. */
+export const areasUnder = (view: BodyView, extent: Extent) =>
+  extent.allOver
+    ? partsOf(extent).flatMap((part) => areasOf(view, part))
+    : areasOf(view, extent);
 
-export const showsOn = (view: BodyView, place: Place) => areasOf(view, place).length > 0;
+export const showsOn = (view: BodyView, extent: Extent) =>
+  areasUnder(view, extent).length > 0;
 
 /** The view that shows most of the places. */
-export function bestView(places: readonly Place[], preferred: BodyView = 'front') {
+export function bestView(places: readonly Extent[], preferred: BodyView = 'front') {
   const shown = (view: BodyView) => places.filter((place) => showsOn(view, place)).length;
   return shown(otherView(preferred)) > shown(preferred)
     ? otherView(preferred)

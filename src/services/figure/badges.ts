@@ -1,23 +1,19 @@
 // A pain's number. It is a path, since laying out text costs more than the rest of a mark.
-import { inkOnPain, PAIN_COLOURS } from '@/constants/colours';
+import { COLOURS, inkOnPain, PAIN_COLOURS } from '@/constants/colours';
 import type { Point, Shape } from '@/types/drawing';
 import type { BodyView } from '@/types/figure';
 import { toTenths } from '@/utils/collections';
 
-import { areasOf } from './areas';
+import { areasUnder } from './areas';
 import type { Mark } from './shapes';
 import { spreadOut } from './spread';
 
 // Sizes are in screen points.
-const RADIUS = 10;
-const DIGIT_ROOM = 8.4;
-export const BADGE_PEN = 1.8;
-const WIDTH = 2 * RADIUS + BADGE_PEN;
+const RADIUS = 11;
+const PEN = 1.8;
+const WIDTH = 2 * RADIUS + PEN;
 
-/**
- * The pen strokes of 0 to 10, each from its centre. They all turn clockwise, as areas and discs
- * do: one that turned the other way would cut a hole in the fill.
- */
+/** The pen strokes of 0 to 10, each from its centre. */
 const NUMERALS = [
   'm-3 -1.5c0 -4.7 6 -4.7 6 0v3c0 4.7 -6 4.7 -6 0z',
   'm-2.2 -3l2.9 -2v10',
@@ -32,46 +28,22 @@ const NUMERALS = [
   'm-6.4 -3.3l2.4 -1.7v10m4.2 -6.7c0 -4.4 5.6 -4.4 5.6 0v3.4c0 4.4 -5.6 4.4 -5.6 0z',
 ];
 
-function buildOutlines(unit: number) {
-  const r = toTenths(RADIUS * unit);
-  return {
-    unit,
-    disc: `m${-r} 0a${r} ${r} 0 0 1 ${2 * r} 0 ${r} ${r} 0 0 1 ${-2 * r} 0m${r} 0`,
-    numerals: NUMERALS.map((numeral) =>
-      numeral.replace(/[\d.]+/g, (size) => String(toTenths(Number(size) * unit)))
-    ),
-  };
-}
-
-let sized: ReturnType<typeof buildOutlines> | undefined;
-
-function numberPath(centre: Point, score: number, inDisc: boolean, unit: number) {
-  if (sized?.unit !== unit) {
-    sized = buildOutlines(unit);
-  }
-  const start = `M${Math.round(centre[0])} ${Math.round(centre[1])}`;
-  return start + (inDisc ? sized.disc : '') + sized.numerals[score];
-}
-
 // Neighbours make room for each other, so that no number is covered.
 function placeNumbers(view: BodyView, marks: readonly Mark[], unit: number) {
-  const anchors: Point[] = [];
-  for (const mark of marks) {
-    for (const { anchor } of areasOf(view, mark)) {
-      anchors.push(anchor);
-    }
-  }
-  const centres = spreadOut(anchors, WIDTH * unit);
-  let next = 0;
-  return marks.map((mark) =>
-    areasOf(view, mark).map((area) => {
-      const { anchor, room } = area;
-      const centre = centres[next++] ?? anchor;
-      const moved = Math.abs(centre[0] - anchor[0]) + Math.abs(centre[1] - anchor[1]);
-      const needed = (mark.intensity < 10 ? DIGIT_ROOM : RADIUS) * unit;
-      return { area, centre, score: mark.intensity, inDisc: room - moved < needed };
-    })
+  const numbers = marks.flatMap((mark) =>
+    areasUnder(view, mark)
+      .slice(0, mark.side === 'both' ? 2 : 1)
+      .map((area) => ({ area, score: mark.intensity }))
   );
+  const centres = spreadOut(
+    numbers.map(({ area }) => area.anchor),
+    WIDTH * unit
+  );
+  return numbers.map(({ area, score }, at) => ({
+    area,
+    score,
+    centre: centres[at] ?? area.anchor,
+  }));
 }
 
 /** The marked area whose disc is under the point. A disc often lies over other areas. */
@@ -81,37 +53,33 @@ export const badgeAt = (
   unit: number,
   [x, y]: Point
 ) =>
-  placeNumbers(view, marks, unit)
-    .flat()
-    .find(
-      ({ inDisc, centre }) =>
-        inDisc && Math.hypot(x - centre[0], y - centre[1]) <= (WIDTH / 2) * unit
-    )?.area;
+  placeNumbers(view, marks, unit).find(
+    ({ centre }) => Math.hypot(x - centre[0], y - centre[1]) <= (WIDTH / 2) * unit
+  )?.area;
 
-/**
- * Each mark's areas with the numbers that fit in them, and discs for those that do not.
- * `unit` is the figure's units for one screen point.
- */
-export const markPaths = (view: BodyView, marks: readonly Mark[], unit: number) =>
-  placeNumbers(view, marks, unit).map((numbers) => {
-    const paths = { areas: '', discs: '' };
-    for (const { area, centre, score, inDisc } of numbers) {
-      paths.areas += area.path;
-      paths[inDisc ? 'discs' : 'areas'] += numberPath(centre, score, inDisc, unit);
-    }
-    return paths;
-  });
-
-/** For small pictures, where every number needs its disc. */
+/** A disc and its numeral for each mark. `unit` is the figure's units for one screen point. */
 export const badgeShapes = (view: BodyView, marks: readonly Mark[], unit: number) =>
-  placeNumbers(view, marks, unit)
-    .flat()
-    .map(
-      ({ centre, score }): Shape => ({
-        kind: 'path',
-        d: numberPath(centre, score, true, unit),
-        fill: PAIN_COLOURS[score],
-        stroke: inkOnPain(score),
-        strokeWidth: BADGE_PEN * unit,
-      })
+  placeNumbers(view, marks, unit).flatMap(({ centre, score }): Shape[] => {
+    const [cx, cy] = [Math.round(centre[0]), Math.round(centre[1])];
+    const strokes = NUMERALS[score]?.replace(/[\d.]+/g, (size) =>
+      String(toTenths(Number(size) * unit))
     );
+    const strokeWidth = PEN * unit;
+    return [
+      {
+        kind: 'circle',
+        cx,
+        cy,
+        r: RADIUS * unit,
+        fill: PAIN_COLOURS[score],
+        stroke: COLOURS.light.card,
+        strokeWidth,
+      },
+      {
+        kind: 'path',
+        d: `M${cx} ${cy}${strokes}`,
+        stroke: inkOnPain(score),
+        strokeWidth,
+      },
+    ];
+  });

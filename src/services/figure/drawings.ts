@@ -4,7 +4,15 @@ import type { BodyView } from '@/types/figure';
 import type { Place } from '@/types/region';
 import { clamp } from '@/utils/collections';
 
-import { areasOf, bestView, FIGURE_BOX, showsOn, sideAt, VIEWS } from './areas';
+import {
+  areasOf,
+  areasUnder,
+  bestView,
+  FIGURE_BOX,
+  showsOn,
+  sideAt,
+  VIEWS,
+} from './areas';
 import { badgeShapes } from './badges';
 import { boundsOf, boxAround, centreOf } from './geometry';
 import { arcShape, bodyShape, painShapes, type Mark } from './shapes';
@@ -108,7 +116,7 @@ export function drawPainMap(
 
 const boundsOfPlaces = (view: BodyView, places: readonly Place[]) =>
   boundsOf(
-    places.flatMap((place) => areasOf(view, place)).flatMap((area) => area.points)
+    places.flatMap((place) => areasUnder(view, place)).flatMap((area) => area.points)
   );
 
 /** The part of one view that holds every mark, or undefined when no one view shows them all. */

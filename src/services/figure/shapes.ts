@@ -4,9 +4,11 @@ import type { Point, Shape } from '@/types/drawing';
 import type { BodyView } from '@/types/figure';
 import type { Place } from '@/types/region';
 
-import { areasOf, areasOn, pathOf, showsOn } from './areas';
+import type { Extent } from '../pain/places';
+import { areasOn, areasUnder, showsOn } from './areas';
+import { arrowPath, travelLines } from './travel';
 
-export type Mark = Place & { intensity: number; travelsTo?: Place[] };
+export type Mark = Extent & { intensity: number; travelsTo?: Place[] };
 
 const bodies = new WeakMap<Colours, Partial<Record<BodyView, Shape>>>();
 
@@ -39,12 +41,12 @@ export function bodyShape(view: BodyView, colours: Colours) {
 
 export const fillShape = (
   view: BodyView,
-  place: Place,
+  place: Extent,
   fill: string | undefined,
   opacity?: number
 ): Shape => ({
   kind: 'path',
-  d: pathOf(view, place),
+  d: areasUnder(view, place).reduce((joined, { path }) => joined + path, ''),
   fill,
   opacity,
 });
@@ -71,37 +73,35 @@ export function arcShape(
   };
 }
 
-/** The areas that each pain travels to, paler, and a dotted line to each. */
-export function travelShapes(
+// On the card's colour, since the figure's blue would turn a pale orange to mud.
+const reachedShapes = (
   view: BodyView,
-  marks: readonly Mark[],
-  colours: Colours,
-  unit: number
-) {
-  const shapes: Shape[] = [];
-  for (const mark of marks) {
-    for (const place of mark.travelsTo ?? []) {
-      const sources = areasOf(view, mark);
-      for (const to of areasOf(view, place)) {
-        shapes.unshift(fillShape(view, to.site, PAIN_COLOURS[mark.intensity], 0.45));
-        const from = sources.find(({ site }) => site.side === to.site.side) ?? sources[0];
-        if (from) {
-          shapes.push(arcShape(from.anchor, to.anchor, colours.secondary, unit * 0.8));
-        }
-      }
-    }
-  }
-  return shapes;
-}
+  { travelsTo = [], intensity }: Mark,
+  ground: string
+) =>
+  travelsTo
+    .filter((place) => showsOn(view, place))
+    .flatMap((place) => [
+      fillShape(view, place, ground),
+      fillShape(view, place, PAIN_COLOURS[intensity], 0.4),
+    ]);
 
+/** All of each mark but its number. `unit` is the figure's units for one screen point. */
 export const painShapes = (
   view: BodyView,
   marks: readonly Mark[],
   colours: Colours,
   unit: number
-) => [
+): Shape[] => [
+  ...marks.flatMap((mark) => reachedShapes(view, mark, colours.card)),
   ...marks
     .filter((mark) => showsOn(view, mark))
     .map((mark) => fillShape(view, mark, PAIN_COLOURS[mark.intensity])),
-  ...travelShapes(view, marks, colours, unit),
+  ...marks
+    .flatMap((mark) => (mark.travelsTo ? travelLines(view, mark, mark.travelsTo) : []))
+    .map((line) => arrowPath(line, unit))
+    .filter(Boolean)
+    .map(
+      (d): Shape => ({ kind: 'path', d, stroke: colours.travel, strokeWidth: 2.5 * unit })
+    ),
 ];

@@ -1,12 +1,12 @@
 import { PAIN_TYPE_WORDS } from '@/config/painWords';
 import { REGIONS } from '@/config/regions';
 import type { Pain, PainRegion } from '@/types/pain';
-import { PAIN_TYPES, type PainType, type Place, type Side } from '@/types/region';
+import { PAIN_TYPES, type PainType, type Side } from '@/types/region';
 import { capitalise } from '@/utils/text';
 
-import { PLACES, placeKey, placePhrase } from './places';
+import { jointOf, PLACES, placeKey, placePhrase, type Extent } from './places';
 
-type Described = Place & { painType: PainType };
+type Described = Extent & { painType: PainType };
 
 export interface Descriptor extends Described {
   id: number;
@@ -32,19 +32,20 @@ export function descriptorId(pain: Described) {
   return place * PAIN_TYPES.length + PAIN_TYPES.indexOf(pain.painType) + 1;
 }
 
-export function descriptorOf({ regionCode, side, painType }: Described): Descriptor {
+export function descriptorOf(pain: Described): Descriptor {
+  const { regionCode, side, painType } = pain;
   const region = REGIONS[regionCode];
   const words = PAIN_TYPE_WORDS[painType];
   const clinicalSide = region.phrases.left ? CLINICAL_SIDES[side] : '';
+  const joint = pain.allOver && jointOf(regionCode);
+  const clinicalPlace = joint ? `diffuse ${joint.name}` : region.clinical;
   return {
     id: descriptorId({ regionCode, side, painType }),
     regionCode,
     side,
     painType,
-    label: `${words.everyday} ${placePhrase({ regionCode, side })}`,
-    clinicalLabel: capitalise(
-      `${clinicalSide}${region.clinical} pain, ${words.clinical}`
-    ),
+    label: `${words.everyday} ${placePhrase(pain)}`,
+    clinicalLabel: capitalise(`${clinicalSide}${clinicalPlace} pain, ${words.clinical}`),
     icdCode: region.icdCode,
   };
 }

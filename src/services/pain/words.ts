@@ -6,11 +6,23 @@ import {
 } from '@/config/painWords';
 import { TRIGGERS } from '@/config/triggers';
 import type { Pain } from '@/types/pain';
-import type { Place } from '@/types/region';
-import { capitalise } from '@/utils/text';
+import { unique } from '@/utils/collections';
+import { capitalise, listOf } from '@/utils/text';
 
 import { durationPhrase } from './duration';
-import { placeLabel } from './places';
+import { placeLabel, type Extent } from './places';
+
+export const COURSE_WORDS: Record<NonNullable<Pain['course']>, string> = {
+  constant: 'Constant',
+  'comes-and-goes': 'Comes and goes',
+};
+
+export const BEGAN_WORDS: Record<NonNullable<Pain['began']>, string> = {
+  suddenly: 'Suddenly',
+  gradually: 'Gradually',
+  'on-waking': 'On waking',
+  'after-activity': 'After activity',
+};
 
 const TRIGGER_LABELS = new Map<string, string>(Object.entries(TRIGGERS));
 
@@ -30,13 +42,20 @@ export const intensityLabel = (intensity: number) =>
   INTENSITY_BANDS.filter((band) => band.from <= intensity).pop()?.label ?? '';
 
 /** "Left neck · 4". */
-export const chipLabel = (pain: Place & { intensity: number }) =>
+export const chipLabel = (pain: Extent & { intensity: number }) =>
   `${placeLabel(pain)} · ${pain.intensity}`;
 
-/** "Stiff, deep, 4 of 10, for about 3 months". */
+/** "Burning and numb": the main feeling, then any others. */
+export const feelingsOf = ({
+  painType,
+  qualities = [],
+}: Pick<Pain, 'painType' | 'qualities'>) =>
+  capitalise(listOf(unique([painType, ...qualities])));
+
+/** "Stiff and dull, deep, 4 of 10, for about 3 months". */
 export const painSummary = (pain: Pain) =>
   [
-    capitalise(pain.painType),
+    feelingsOf(pain),
     DEPTH_WORDS[pain.depth].short,
     `${pain.intensity} of 10`,
     durationPhrase(pain),
@@ -48,6 +67,8 @@ export function painDetails(pain: Partial<Pain>) {
     'Worse with': pain.triggers?.map(triggerLabel),
     'Also feels': pain.qualities?.map(capitalise),
     'Travels to': pain.travelsTo?.map(placeLabel),
+    'Over time': pain.course && [COURSE_WORDS[pain.course]],
+    Began: pain.began && [BEGAN_WORDS[pain.began]],
     'Worst in': pain.timesOfDay?.map((time) => TIME_OF_DAY_WORDS[time]),
     'Eased by': pain.easedBy?.map((id) => EASERS[id] ?? id),
     Note: pain.note ? [pain.note] : [],
