@@ -1,15 +1,15 @@
 import { memo, useDeferredValue, useState } from 'react';
 
-import { Group, Notice, Row, Screen, TextField } from '@/components/common';
+import { Group, Notice, Row, Screen, Text, TextField } from '@/components/common';
 import { BODY_AREAS, REGIONS } from '@/config/regions';
 import { placeLabel } from '@/services/pain/places';
 import { searchPlaces, type PlaceMatch } from '@/services/pain/search';
+import { matchSummary } from '@/services/pain/search/summary';
 import { REGION_CODES } from '@/types/region';
 import { keysOf } from '@/utils/collections';
-import { capitalise } from '@/utils/text';
 
-const labelOf = ({ regionCode, side }: PlaceMatch) =>
-  side ? placeLabel({ regionCode, side }) : REGIONS[regionCode].name;
+const labelOf = ({ side, ...match }: PlaceMatch) =>
+  side ? placeLabel({ ...match, side }) : REGIONS[match.regionCode].name;
 
 const AllPlaces = memo(({ onPick }: Pick<Props, 'onPick'>) =>
   keysOf(BODY_AREAS).map((area) => (
@@ -30,7 +30,7 @@ interface Props {
   onBack(): void;
 }
 
-/** The way in without the figure: type a few words, or pick from the list. */
+/** The way in without the figure: type a word or a sentence, or pick from the list. */
 export function PlaceSearch({ onPick, onBack }: Props) {
   const [query, setQuery] = useState('');
   // The field shows first. The long list and the search's index follow it.
@@ -49,8 +49,14 @@ export function PlaceSearch({ onPick, onBack }: Props) {
         onChangeText={setQuery}
         onSubmitEditing={() => best && !note && matches.length === 1 && onPick(best)}
       />
-      <Notice tint="info">
-        {note && `${note.title.replace(/\.?$/, '.')} ${note.body}`}
+      {!query && (
+        <Text tone="secondary">
+          A whole sentence saves you questions: “Sharp pain in my left knee for two weeks,
+          worse on stairs, about a 5”.
+        </Text>
+      )}
+      <Notice tint={note?.urgent ? 'danger' : 'info'}>
+        {note && `${note.title}. ${note.body}`}
       </Notice>
       <Notice tint="neutral">
         {query.trim().length > 2 &&
@@ -60,11 +66,11 @@ export function PlaceSearch({ onPick, onBack }: Props) {
       </Notice>
       {best ? (
         <Group title="Places that fit">
-          {matches.map((match) => (
+          {matches.map((match, rank) => (
             <Row
-              key={labelOf(match)}
+              key={rank}
               label={labelOf(match)}
-              value={match.painType && capitalise(match.painType)}
+              value={matchSummary(match)}
               onPress={() => onPick(match)}
             />
           ))}

@@ -1,28 +1,41 @@
 export interface SearchNote {
   title: string;
   body: string;
+  /** It may need help now or today. */
+  urgent: boolean;
 }
 
-export interface NoteTerms extends SearchNote {
+export interface NoteTerms extends Omit<SearchNote, 'urgent'> {
   /** Separated by commas, and read as the terms of places are. */
   terms: string;
   /** Each needs a word from every part between its plus signs, anywhere in the query. */
   signs?: string[];
+  /** Wordings that count as they stand, though many hold a denial: "no feeling". */
+  phrases?: RegExp[];
 }
 
 const HELP_NOW = 'This may need help now';
 const CHECK_FIRST = 'Have this checked first';
+const TALK_TODAY = 'Talk to someone today about how you feel';
+export const URGENT_TITLES = [HELP_NOW, CHECK_FIRST, TALK_TODAY];
 
 /** For what exercise cannot help: whom to see instead. The most urgent comes first. */
 export const NOTE_TERMS: NoteTerms[] = [
   {
     terms: 'overdosed',
+    phrases: [
+      /(took|taken|had|swallowed) (too m(any|uch)|a (whole|bottle))( \w+){0,3}? ?(killers|pills|tablets|med(s|ic\w+)|paracetamol|tylenol|ibuprofen|aspirin|codeine|morphine|tramadol)/,
+    ],
     title: HELP_NOW,
     body: 'Call your emergency number or a poisons line now if you have taken too much medicine, even if you feel well.',
   },
   {
     terms: 'suicide, suicidal, overdose',
-    title: 'Talk to someone today about how you feel',
+    phrases: [
+      /want to die|dont want to live|better off dead|end(ing)? (it all|my life)/,
+      /(kill|harm)(ing)? myself|self harm/,
+    ],
+    title: TALK_TODAY,
     body: 'You need not face this alone. Ring your doctor or a crisis line today. Call your emergency number if you cannot stay safe, or have taken too much medicine.',
   },
   {
@@ -36,6 +49,7 @@ export const NOTE_TERMS: NoteTerms[] = [
       'slurred slurring fainted unconscious',
       'cant + speak',
     ],
+    phrases: [/not breathing/],
     title: HELP_NOW,
     body: 'Call your emergency number if your chest is tight or heavy, or its pain spreads or makes you sweaty or sick. Call too if you are short of breath or faint, or have a drooping face or slurred speech. Otherwise, ask a doctor about it today.',
   },
@@ -51,6 +65,13 @@ export const NOTE_TERMS: NoteTerms[] = [
   },
   {
     terms: 'cauda equina, incontinent, incontinence',
+    phrases: [
+      /(wet|wetting|soiled|soiling) (myself|the bed)/,
+      /(no|dont have) (any )?((bladder|bowel) control|control (\w+ ){1,2}(bladder|bowels?))/,
+      /cant ([pw]ee|urinate|pass (water|urine)|(empty|hold) my (bladder|[pw]ee))/,
+      /(havent|hasnt|not) ([pw]eed|[pw]eeing|passed (water|urine))/,
+      /(cant feel|dont feel|numb) (it |the |anything )?((toilet|loo) (paper|roll)|when i wipe)/,
+    ],
     signs: [
       'bladder bowel pee urine poo + control leaking retention',
       'numb numbness tingling + saddle crotch groin genitals privates private perineum anus buttock bum bottom butt',
@@ -69,7 +90,15 @@ export const NOTE_TERMS: NoteTerms[] = [
     body: 'Call your emergency number for a sudden, severe headache, or a fever with a rigid neck. Call too if you are confused, or blacked out or were sick after a blow to the head. Otherwise, ask a doctor about it today.',
   },
   {
-    terms: 'paralysed, paralyzed, paralysis, unfeeling',
+    terms: 'paralysed, paralyzed, paralysis',
+    phrases: [
+      /(no|any|lost|losing|loss of) (all |the )*(feeling|sensation)(?! of)/,
+      /(cant|dont|barely|hardly) feel (my|anything)/,
+      /(no|lost|losing|loss of) (all |the )*(strength|power|use of)/,
+      /(cant|barely|hardly) (move (\w+ ){0,3}(arm|hand|finger)|(move|lift|raise|wiggle) (\w+ ){0,3}(leg|foot|feet|toe))s?/,
+      /(leg|foot|feet|arm|hand)s? (\w+ )?((wont|doesnt|dont|will not|not|stopped) (move|moving|work|working)|(gone|went) (dead|limp|floppy))/,
+      /legs (\w+ )?(gave|give|giving) (way|out)/,
+    ],
     signs: ['arm hand leg foot side + weak weaker weakness', 'foot + drop dragging'],
     title: HELP_NOW,
     body: 'Call your emergency number if you lost feeling or strength all at once, after an injury, or in both legs. If it is new or getting worse, get medical advice today.',
@@ -92,7 +121,8 @@ export const NOTE_TERMS: NoteTerms[] = [
   {
     terms: 'dvt, clot, thrombosis, fracture, broken, dislocated',
     signs: [
-      'calf leg + swollen hot warm red',
+      'calf leg thigh + swollen hot warm red puffy bigger larger fatter thicker ballooned',
+      'calf leg thigh + twice double doubled + size big',
       'cant + put bear take + weight',
       'fell fall fallen + cant',
       'broke fractured',
@@ -101,7 +131,11 @@ export const NOTE_TERMS: NoteTerms[] = [
     body: 'Get medical advice today if a leg is hot or swollen or will not take your weight, or if you suspect a clot or a broken or dislocated bone. Call your emergency number if you cannot stand after a fall.',
   },
   {
-    terms: 'weightloss, cancer, tumour, tumor',
+    terms: 'cancer, tumour, tumor',
+    phrases: [
+      /(losing|lost) (\w+ ){0,3}weight (without|for no)/,
+      /(?<!(no|not|without|any|or|for) )weight loss/,
+    ],
     title: CHECK_FIRST,
     body: 'Ask a doctor about new pain before you exercise if you have had cancer, or are losing weight without trying. Ring today if the pain is in your back or neck.',
   },
@@ -139,6 +173,7 @@ export const NOTE_TERMS: NoteTerms[] = [
   {
     terms:
       'kidney, bladder, urine, pee, liver, gallbladder, gall bladder, gallstone, appendix, appendicitis, bowel, lung, heartburn, indigestion, ulcer, hernia, anus, rectum, piles, haemorrhoids, hemorrhoids',
+    phrases: [/(i|to) wee/],
     title: 'This is one for a doctor',
     body: 'These exercises are for muscles and joints, and will not help pain from inside the body. See a doctor, and do so today if the pain is strong or you have a fever. If you only mean the place, search for "flank" or "belly".',
   },
@@ -158,7 +193,8 @@ export const NOTE_TERMS: NoteTerms[] = [
     body: 'Exercise will not help sore skin or nails. Get advice today for a painful rash, or for redness that is spreading.',
   },
   {
-    terms: 'everywhere, allover, whole body, fibromyalgia, widespread',
+    terms: 'everywhere, whole body, fibromyalgia, widespread',
+    phrases: [/^(\w+ ){0,2}all over$|all over my body/],
     title: 'Start with the places that bother you most',
     body: 'Mark the worst one first. Under Measures you can then say that more places hurt, and get advice for that.',
   },

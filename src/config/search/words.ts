@@ -43,7 +43,6 @@ export const SYNONYMS: Record<string, string> = {
   thigh: 'thy',
   knuckle: 'nuckle',
   breath: 'breathe breathing',
-  cant: 'cannot unable couldnt',
   fever: 'feverish temperature',
   pee: 'peeing weeing urinate urinating',
   swollen: 'swelling swelled',
@@ -57,7 +56,7 @@ export const PAIRED_WORDS =
 
 /** These part one place from the next: "my back when I bend my knee". */
 export const JOINING_WORDS =
-  'and or but also plus with when while after if then to into down from since because';
+  ', . and or but also plus with when while after if then to into down from since because';
 
 /** Never read as a slip for a body word, though many are one letter from one. */
 export const SMALL_WORDS = `a about ache ached aches again all along always am an any are
@@ -94,8 +93,12 @@ export const CUES = {
   /** Types that are also things to do or wear: "pulling weeds", "tight shoes". */
   activity: 'pulling pull cutting spreading travel travelling traveling tight',
   beforeActivity: 'i when while after from since',
+  /** These say where on a part it hurts, and not which of a pair the part is. */
+  within: 'across middle',
+  /** These lead from a pain to where it travels. */
+  onwards: 'into down',
   withinTerm: 'of my the his her a in on at part area',
-  denies: 'not no never without isnt arent dont doesnt neither nor',
+  denies: 'not no never without isnt arent dont doesnt didnt neither nor',
   withinDenial: 'the my a any in on really so much very have get feel hurt pain',
-  afterFine: 'and but now its it the my just only',
+  afterFine: ', . and but now its it the my just only',
 };

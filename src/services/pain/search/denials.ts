@@ -12,8 +12,8 @@ function afterDenial(words: Word[]) {
     } else if (state === 'denying' && !isCue('withinDenial', text)) {
       denied.push(at);
       state = 'denied';
-      // A side takes its place with it.
-      if (sides.has(text)) {
+      // A side takes its place with it, and "spreading" its "into".
+      if (sides.has(text) || isCue('onwards', words[at + 1]?.text ?? '')) {
         denied.push(at + 1);
       }
     } else if (state === 'denied' && !isCue('withinDenial', text)) {

@@ -1,5 +1,8 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
+import { CIRCUMSTANCES, EFFECTS } from '@/config/search/circumstances';
+import { STATEMENTS } from '@/config/search/details';
+import { IDIOMS } from '@/config/search/idioms';
 import { NOTE_TERMS, type NoteTerms } from '@/config/search/notes';
 import { CONDITION_TERMS, PLACE_TERMS, type PlaceTerms } from '@/config/search/places';
 import {
@@ -14,6 +17,9 @@ import {
 } from '@/config/search/words';
 import { keysOf, unique } from '@/utils/collections';
 
+import { AMOUNTS } from './amounts';
+import { wholeWords, wordsIn } from './text';
+
 export interface Term {
   words: string[];
   place?: PlaceTerms;
@@ -21,8 +27,6 @@ export interface Term {
   vague?: boolean;
   note?: NoteTerms;
 }
-
-export const wordsIn = (text: string): string[] => text.match(/\S+/g) ?? [];
 
 export const singular = (word: string) =>
   word.length > 3 && word.endsWith('s') && !'siu'.includes(word.charAt(word.length - 2))
@@ -82,6 +86,12 @@ function buildLexicon() {
   return {
     terms,
     signs,
+    phrases: [...IDIOMS, ...STATEMENTS, ...CIRCUMSTANCES, ...EFFECTS, ...AMOUNTS].map(
+      (phrase) => ({ ...phrase, pattern: wholeWords(phrase.pattern) })
+    ),
+    warnings: NOTE_TERMS.flatMap((note) =>
+      (note.phrases ?? []).map((pattern) => ({ note, pattern: wholeWords(pattern) }))
+    ),
     termsByKey: new Map(terms.map((term) => [termKey(term.words), term])),
     /** "lowerback", typed without its space. */
     compounds: new Map(
@@ -131,6 +141,10 @@ export function indexFor(word: string): SearchableMap<number> {
   indexes.set(initial, index);
   return index;
 }
+
+/** The term that one more word makes: "knee" and "inner". */
+export const narrowed = (words: string[], word: string) =>
+  lexicon().termsByKey.get(termKey([...words, word]));
 
 export const isCue = (cue: keyof typeof CUES, word: string) =>
   lexicon().cues.get(cue)?.has(word) === true;

@@ -1,66 +1,78 @@
 import { REGIONS } from '@/config/regions';
+import type { Side } from '@/types/region';
+import type { Details } from '@/types/search';
 
-import { lexicon, termKey } from './lexicon';
+import { isCue, lexicon, narrowed, type Term } from './lexicon';
+import { describedBy } from './scope';
+import { sided } from './sides';
 import type { Word } from './spelling';
-import { findTerms, type Found, type Mention, type Placed } from './terms';
+import { findTerms, type Found, type Placed } from './terms';
+import { withTravel } from './travel';
 
-/** Whether a phrase puts each side, or each type, after its place: "hip left knee right". */
-function followsItsPlace({ word, phrase }: Placed, words: Placed[], places: Found[]) {
-  const { sides, types } = lexicon();
-  const kind = [sides, types].find((table) => table.has(word.text));
-  const stated = words.filter(
-    (other) => other.phrase === phrase && kind?.has(other.word.text)
-  );
-  return (
-    stated.length === places.length &&
-    places.every(({ last }, nth) => last.at < (stated[nth]?.at ?? 0))
-  );
+/** A place in the query, with what was said about it. */
+export interface Mention {
+  term: Term;
+  side?: Side;
+  said: Details[];
+  denied?: boolean;
+  /** The joining word that leads straight to it; "onwards" for those that mean travel. */
+  link?: string;
 }
 
-/** The place that a word describes: the next in its phrase, else the one before, else the first. */
-function describedBy(word: Placed, words: Placed[], places: Found[]) {
-  const { at, phrase } = word;
-  const near = places.filter(
-    ({ first, last }) => first.phrase <= phrase && phrase <= last.phrase
-  );
-  const looksBack = near.length > 1 && followsItsPlace(word, words, near);
-  const earlier = places.filter(({ last }) => last.at < at);
-  return (
-    (looksBack ? undefined : near.find(({ last, denied }) => last.at > at && !denied)) ??
-    earlier.filter(({ denied }) => !denied).pop() ??
-    earlier.pop() ??
-    places[0]
-  );
-}
-
-function addTo(mention: Found, { text }: Word) {
-  const { termsByKey, sides, types } = lexicon();
+function addTo(found: Found, word: Word) {
   // "My knee hurts after a walk, on the inside", or "not my inner knee, the outer".
-  const named = mention.denied ? [mention.last.word.text] : mention.term.words;
-  const narrower = termsByKey.get(termKey([...named, text]));
-  mention.term = narrower ?? mention.term;
-  mention.side ??= narrower ? undefined : sides.get(text);
-  mention.painType ??= types.get(text);
+  const term = narrowed(
+    found.denied ? [found.last.word.text] : found.term.words,
+    word.text
+  );
+  if (term) {
+    found.term = term;
+  } else {
+    found.about.push(word);
+  }
   // "Not my left knee, the right one" denies only the side.
-  mention.denied &&= !narrower && !mention.side;
+  found.denied &&= !term && !word.role;
 }
+
+const sideWordsOf = ({ about }: Found) => about.filter(({ role }) => role);
 
 /** In "the knee of my left leg", the leg is there only to say which knee. */
-function partOf({ term, side, first }: Found, found: Found[]) {
-  const limb = term.place?.limb;
-  return (
-    limb &&
-    found.find(
-      (part) =>
-        part.first.phrase === first.phrase &&
-        part.term !== term &&
-        !part.denied &&
-        (part.side ?? side) === side &&
-        part.term.place?.regions.every((code) => limb.includes(REGIONS[code].area))
-    )
+function partOf(limb: Found, places: Found[]) {
+  const areas = limb.term.place?.limb;
+  const [side] = sideWordsOf(limb);
+  return places.find(
+    (part) =>
+      areas &&
+      side &&
+      part.first.phrase === limb.first.phrase &&
+      part.term !== limb.term &&
+      !part.denied &&
+      sideWordsOf(part).every(({ text }) => text === side.text) &&
+      part.term.place?.regions.every((code) => areas.includes(REGIONS[code].area))
   );
 }
 
+function toMention(found: Found, words: Placed[]): Mention {
+  const { joining, types } = lexicon();
+  const { term, side } = sided(found.term, sideWordsOf(found));
+  const own = found.parts.map(({ word }) => word);
+  const opening = words.find(({ phrase }) => phrase === found.first.phrase)?.word;
+  const link =
+    opening && joining.has(opening.text) && !own[0]?.apart ? opening : undefined;
+  return {
+    term,
+    side: side ?? term.place?.side ?? (own.some(({ pair }) => pair) ? 'both' : undefined),
+    said: [...own, ...found.about].map(({ text, details }) => ({
+      painType: types.get(text),
+      ...details,
+    })),
+    link: link && (isCue('onwards', link.text) ? 'onwards' : link.text),
+    // "It does not go down my leg"
+    denied: found.denied || (link?.denied && isCue('onwards', link.text)),
+  };
+}
+
+/** The pains that the words name, in their order. */
 export function mentionsIn(words: Word[]): Mention[] {
   const { joining } = lexicon();
   let phrase = 0;
@@ -69,32 +81,22 @@ export function mentionsIn(words: Word[]): Mention[] {
     return { word, at, phrase };
   });
   const found = findTerms(placed);
-  const used = new Set(found.flatMap(({ parts }) => parts));
   const exact = found.filter(({ term }) => !term.vague);
+  const inTerms = new Set(found.flatMap(({ parts }) => parts));
 
   for (const other of placed) {
-    if (!used.has(other) && !other.word.denied && !joining.has(other.word.text)) {
-      const mention = describedBy(other, placed, exact.length > 0 ? exact : found);
-      if (mention) {
-        addTo(mention, other.word);
+    const { text, denied, details } = other.word;
+    if (!inTerms.has(other) && !denied && (details || !joining.has(text))) {
+      const place = describedBy(other, placed, exact.length > 0 ? exact : found);
+      if (place) {
+        addTo(place, other.word);
       }
     }
   }
-  const stated = new Set(found.filter(({ denied }) => !denied));
-  for (const mention of stated) {
-    const part = mention.side && partOf(mention, exact);
-    if (part) {
-      part.side = mention.side;
-      part.painType ??= mention.painType;
-      stated.delete(mention);
-    }
-  }
-  return [...stated].map(({ term, parts, side, painType }) => ({
-    term,
-    painType,
-    side:
-      side ??
-      term.place?.side ??
-      (parts.some(({ word }) => word.pair) ? 'both' : undefined),
-  }));
+  const wholes = found.filter((limb) => {
+    const part = partOf(limb, exact);
+    part?.about.push(...limb.about);
+    return !part;
+  });
+  return withTravel(wholes.map((place) => toMention(place, placed)));
 }

@@ -38,6 +38,16 @@ function namesActivity(words: Word[], at: number) {
   );
 }
 
+/** "My left knee", "the left side of my knee", "my knee, on the left side". */
+function roleOfSide(words: Word[], at: number): Word['role'] {
+  const [next, then] = [textAt(words, at + 1), textAt(words, at + 2)];
+  const edge = /^sides?$/.test(next);
+  if (isCue('within', textAt(words, at)) || next === 'of' || (edge && then === 'of')) {
+    return 'where';
+  }
+  return edge ? 'either' : 'which';
+}
+
 function tellsOfPain(words: Word[], at: number) {
   const { sides, types, termWords, joining } = lexicon();
   const text = textAt(words, at);
@@ -51,21 +61,29 @@ function tellsOfPain(words: Word[], at: number) {
 
 /** The first words that say where or how it hurts, and those that join them. */
 export function meaningful(words: Word[]) {
-  const { termWords } = lexicon();
+  const { termWords, sides, joining } = lexicon();
   const kept: Word[] = [];
   let apart = false;
-  words.some(({ text, spelling, pair, denied }, at) => {
+  words.some((word, at) => {
+    const { text, spelling, details } = word;
     if (tellsOfPain(words, at)) {
       const next = textAt(words, at + 1);
       // In "my leg behind the knee", "behind" belongs to what follows.
       apart ||= isCue('position', spelling) && /^(my|the)$/.test(next);
-      kept.push({ text, spelling, pair, denied, apart });
+      kept.push({
+        ...word,
+        apart,
+        ...(sides.has(text) && { role: roleOfSide(words, at) }),
+      });
       // A side or type does not close a gap.
-      apart &&= !termWords.has(text);
+      apart &&= !termWords.has(text) && !joining.has(text);
       // Dictation has no commas, and "my back my hip" is not the back of the hip.
       apart ||= spelling === 'back' && next !== 'of' && !termWords.has(next);
     } else {
       apart ||= !isCue('withinTerm', text);
+      if (details) {
+        kept.push(word);
+      }
     }
     return kept.length === MAX_WORDS;
   });

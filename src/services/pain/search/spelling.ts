@@ -1,42 +1,39 @@
-import { IDIOMS } from '@/config/search/idioms';
+import type { Details } from '@/types/search';
 import { unique } from '@/utils/collections';
 
-import { indexFor, lexicon, singular, wordsIn } from './lexicon';
+import { indexFor, lexicon, singular } from './lexicon';
+import type { Typed } from './phrases';
 import { meantBy } from './slips';
 
-export interface Word {
+interface Spelled {
   /** As the terms say it: "back" for "behind". */
   text: string;
   spelling: string;
   /** The plural of a paired part: "knees". */
   pair: boolean;
+}
+
+/** A word, with what each stage has learnt of it. */
+export interface Word extends Typed, Spelled {
+  details?: Details;
   denied?: boolean;
   /** Other words stand between this and the one before, so the two make no term. */
   apart?: boolean;
+  /** A side word says which of a pair it is, or where on the part, or might say either. */
+  role?: 'which' | 'where' | 'either';
 }
 
-const MAX_CHARACTERS = 2000;
 const MAX_CORRECTIONS = 8;
 const MAX_COMPLETIONS = 24;
 
-/** Plain lower-case words, with "and" for the punctuation that parts phrases. */
-export function typedWords(query: string) {
-  const plain = query
-    .slice(0, MAX_CHARACTERS)
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]|['’`]s\b|['’`]/g, '')
-    .replace(/\b(l|r|lt|rt)\./g, '$1 ')
-    .replace(/[,;.!?&+\n]+/g, ' and ')
-    .replace(/[^a-z0-9]+/g, ' ');
-  return wordsIn(
-    IDIOMS.reduce((text, [idiom, meaning]) => text.replace(idiom, meaning), plain)
-  );
-}
+export const plainWord = (text: string): Word => ({
+  typed: text,
+  text,
+  spelling: text,
+  pair: false,
+});
 
-export const plainWord = (text: string): Word => ({ text, spelling: text, pair: false });
-
-function asWords(spelling: string, plural: boolean): Word[] {
+function asWords(spelling: string, plural: boolean): Spelled[] {
   const { known, compounds, synonyms, paired } = lexicon();
   const parts = known.has(spelling) ? [spelling] : compounds.get(spelling) ?? [];
   return parts.map((part) => {
@@ -52,8 +49,8 @@ const exactly = (typed: string) =>
 export const isUnknown = (typed: string) =>
   !lexicon().small.has(typed) && exactly(typed).length === 0;
 
-export const mayBeSlip = (typed: string) =>
-  isUnknown(typed) && !lexicon().everyday.has(singular(typed));
+export const mayBeSlip = ({ typed, fixed }: Typed) =>
+  !fixed && isUnknown(typed) && !lexicon().everyday.has(singular(typed));
 
 function corrected(typed: string, placeNamed: boolean) {
   const word = singular(typed);
@@ -62,19 +59,23 @@ function corrected(typed: string, placeNamed: boolean) {
 }
 
 /** Each typed word as the search knows it, with slips put right. "Lowerback" gives two. */
-export function spelledWords(typed: string[]): Word[][] {
+export function spelledWords(words: Typed[]): Word[] {
   const { termsByKey } = lexicon();
-  const distinct = unique(typed);
+  const distinct = unique(words.map(({ typed }) => typed));
   const readings = new Map(distinct.map((word) => [word, exactly(word)]));
   const placeNamed = [...readings.values()]
     .flat()
     .some(({ text }) => termsByKey.has(text) && !termsByKey.get(text)?.vague);
-  for (const word of distinct.filter(mayBeSlip).slice(0, MAX_CORRECTIONS)) {
+  const slips = unique(words.filter(mayBeSlip).map(({ typed }) => typed));
+  for (const word of slips.slice(0, MAX_CORRECTIONS)) {
     readings.set(word, corrected(word, placeNamed));
   }
-  return typed.map((word) => {
-    const reading = readings.get(word);
-    return reading?.length ? reading : [plainWord(word)];
+  return words.flatMap((word) => {
+    const reading = readings.get(word.typed);
+    return (reading?.length ? reading : [plainWord(word.typed)]).map((spelled) => ({
+      ...word,
+      ...spelled,
+    }));
   });
 }
 
@@ -84,4 +85,5 @@ export const completions = (start: string) =>
     .sort((a, b) => a[1] - b[1])
     .flatMap(([spelling]) => asWords(spelling, false))
     .filter(({ text }) => lexicon().termWords.has(text))
-    .slice(0, MAX_COMPLETIONS);
+    .slice(0, MAX_COMPLETIONS)
+    .map((spelled): Word => ({ typed: start, ...spelled }));

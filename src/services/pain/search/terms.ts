@@ -1,14 +1,5 @@
-import type { PainType, Side } from '@/types/region';
-
 import { isCue, lexicon, termKey, type Term } from './lexicon';
 import type { Word } from './spelling';
-
-/** A term in the query, with what was said about it. */
-export interface Mention {
-  term: Term;
-  side?: Side;
-  painType?: PainType;
-}
 
 export interface Placed {
   word: Word;
@@ -16,12 +7,16 @@ export interface Placed {
   phrase: number;
 }
 
-export type Found = Mention & {
+/** A term in the query. */
+export interface Found {
+  term: Term;
   parts: Placed[];
   first: Placed;
   last: Placed;
   denied?: boolean;
-};
+  /** The other words that describe it. */
+  about: Word[];
+}
 
 const LONGEST_TERM = 4;
 
@@ -40,7 +35,7 @@ function leadingTerm(words: Placed[]): Found | undefined {
       last &&
       (length > 1 || !isCue('position', first.word.spelling))
     ) {
-      return { term, parts, first, last, denied: first.word.denied };
+      return { term, parts, first, last, denied: first.word.denied, about: [] };
     }
   }
   return undefined;
