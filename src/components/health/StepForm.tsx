@@ -12,10 +12,14 @@ import {
   TextField,
 } from '@/components/common';
 import { QUESTIONS } from '@/config/health/questions';
+import { UNITS } from '@/config/units';
 import { useLayoutRoom } from '@/hooks/useLayoutRoom';
+import { numberIn } from '@/services/units/quantity';
 import { answersSchema, type Answers, type AnswerValue } from '@/types/health';
 import type { Step } from '@/types/question';
 import { capitalise } from '@/utils/text';
+
+import { QuantityField } from './QuantityField';
 
 interface Props {
   step: Step;
@@ -28,8 +32,6 @@ const YES_NO = [
   { value: true, label: 'Yes', icon: 'check' },
   { value: false, label: 'No', icon: 'close' },
 ] as const;
-
-const numberFrom = (text: string) => (text.trim() ? Number(text.replace(',', '.')) : NaN);
 
 /** One screen's question, checked by the schema that the record uses. */
 export function StepForm({ step, why, answers, onAnswer }: Props) {
@@ -70,23 +72,34 @@ export function StepForm({ step, why, answers, onAnswer }: Props) {
     }
     const { id } = step;
     if (question?.kind === 'number') {
+      const units = UNITS[id];
       return (
         <>
           <Card>
             <Controller
               control={control}
               name={id}
-              render={({ field, fieldState }) => (
-                <TextField
-                  label={id === 'age' ? 'Age in years' : capitalise(question.unit)}
-                  defaultValue={answers[id]?.toString()}
-                  inputMode={id === 'weight-kg' ? 'decimal' : 'numeric'}
-                  maxLength={5}
-                  onChangeText={(text) => field.onChange(numberFrom(text))}
-                  onSubmitEditing={() => submit()}
-                  error={fieldState.error?.message}
-                />
-              )}
+              render={({ field, fieldState }) =>
+                units ? (
+                  <QuantityField
+                    units={units}
+                    value={Number(field.value)}
+                    error={fieldState.error?.message}
+                    onChange={field.onChange}
+                    onSubmit={() => submit()}
+                  />
+                ) : (
+                  <TextField
+                    label={id === 'age' ? 'Age in years' : capitalise(question.unit)}
+                    defaultValue={answers[id]?.toString()}
+                    inputMode="numeric"
+                    maxLength={12}
+                    onChangeText={(text) => field.onChange(numberIn(text))}
+                    onSubmitEditing={() => submit()}
+                    error={fieldState.error?.message}
+                  />
+                )
+              }
             />
           </Card>
           <Button label="Continue" onPress={submit} />
