@@ -97,6 +97,10 @@ export const EASERS: Record<string, string> = {
   painkillers: 'Painkillers',
   position: 'Changing position',
   massage: 'Massage',
+  sitting: 'Sitting down',
+  shaking: 'Shaking the hand',
+  'dark-room': 'A dark, quiet room',
+  'shoes-off': 'Taking shoes off',
 };
 
 export const EVIDENCE_WORDS: Record<RegionLink['evidence'], string> = {

@@ -7,8 +7,10 @@ export const keysOf = <K extends string>(table: Partial<Record<K, unknown>>) =>
 export const toggled = <T>(items: readonly T[], item: T) =>
   items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 
-export const mean = (values: readonly number[]) =>
-  values.reduce((sum, value) => sum + value, 0) / values.length;
+export const sum = (values: readonly number[]) =>
+  values.reduce((total, value) => total + value, 0);
+
+export const mean = (values: readonly number[]) => sum(values) / values.length;
 
 export const clamp = (value: number, min: number, max: number) =>
   Math.min(max, Math.max(min, value));

@@ -1,0 +1,61 @@
+import type { HealthInput } from '@/types/health';
+import { FOLLOW_UP_IDS, type FollowUpId } from '@/types/pattern';
+import type { PatternPain } from '@/types/patternMatch';
+import { keysOf, sum } from '@/utils/collections';
+
+import { applies, candidatesFor, chanceOfYes, type Candidate } from './odds';
+
+export const MAX_FOLLOW_UPS = 3;
+/** With this share, the first is no longer close to any other. */
+const CLEAR = 0.9;
+/** A question that tells less than this many bits is not worth a tap. */
+const WORTH_ASKING = 0.04;
+
+const doubt = (chance: number) =>
+  -chance * Math.log2(chance) - (1 - chance) * Math.log2(1 - chance);
+
+/** How much the answer is expected to tell about which candidate it is, in bits. */
+function worthOf(question: FollowUpId, candidates: readonly Candidate[]) {
+  const expected = (of: (chance: number) => number) =>
+    sum(candidates.map(({ id, share }) => share * of(chanceOfYes(question, id))));
+  return doubt(expected((chance) => chance)) - expected(doubt);
+}
+
+/** The question that best tells the close patterns apart, while there is one to ask. */
+export function nextFollowUp(pain: PatternPain, input: HealthInput) {
+  const asked = keysOf(pain.followUps ?? {});
+  const candidates = candidatesFor(pain, input);
+  if (
+    pain.told ||
+    asked.length >= MAX_FOLLOW_UPS ||
+    candidates.some(({ share }) => share >= CLEAR)
+  ) {
+    return undefined;
+  }
+  return FOLLOW_UP_IDS.filter((id) => !asked.includes(id) && applies(id, pain, input))
+    .map((id) => ({ id, worth: worthOf(id, candidates) }))
+    .filter(({ worth }) => worth >= WORTH_ASKING)
+    .sort((a, b) => b.worth - a.worth)[0]?.id;
+}
+
+/**
+ * The input as the app would hold it: of each pain's follow-ups, only those that it would ask.
+ * One that is asked but was not given counts as "not sure". A pain that gives none skips them.
+ */
+export function withAskedFollowUps<Input extends HealthInput>(input: Input): Input {
+  const pains = input.pains.map((given: PatternPain) => {
+    const followUps: PatternPain['followUps'] = {};
+    const pain = { ...given, followUps };
+    const seen = {
+      ...input,
+      pains: input.pains.map((one) => (one === given ? pain : one)),
+    };
+    let question = given.followUps && nextFollowUp(pain, seen);
+    while (question) {
+      followUps[question] = given.followUps?.[question] ?? null;
+      question = nextFollowUp(pain, seen);
+    }
+    return pain;
+  });
+  return { ...input, pains };
+}
