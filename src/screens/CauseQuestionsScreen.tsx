@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 
-import { Loading, Notice, ProgressDots, Screen } from '@/components/common';
+import { Button, Loading, Notice, ProgressDots, Screen } from '@/components/common';
 import { CauseStep } from '@/components/prevention/CauseStep';
 import { useCauseDraft } from '@/components/prevention/useCauseDraft';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
@@ -23,17 +23,23 @@ export function CauseQuestionsScreen() {
     useAppSelector(selectExcludedTags)
   );
   const [draft, setDraft] = useCauseDraft();
-  const [saved, setSaved] = useState(false);
+  const [leaving, setLeaving] = useState<'saved' | 'paused'>();
   const draftsError = useAppSelector(selectDraftsError);
   const { run, error: saveError } = useAction();
   const error = saveError ?? draftsError;
 
   const answers = draft?.answers ?? NO_ANSWERS;
+  // The draft keeps the furthest question, so looking back does not lose the place.
+  const reached = draft?.position ?? 0;
+  const [shown, setShown] = useState(reached);
   // A new health answer can take checks away from under a draft.
-  const position = Math.min(draft?.position ?? 0, questions.length - 1);
+  const position = Math.min(shown, questions.length - 1);
   const question = questions[position];
 
-  if (saved || !question) {
+  usePreventRemove(position > 0 && !leaving, () => setShown(position - 1));
+  useEffect(() => leaving && navigation.goBack(), [leaving, navigation]);
+
+  if (leaving === 'saved' || !question) {
     return (
       <Screen look="guided" title={TITLE} onBack={null}>
         <Loading label="Updating your muscle chains" />
@@ -45,12 +51,13 @@ export function CauseQuestionsScreen() {
 
   async function answer(values: string[]) {
     const last = position === questions.length - 1;
-    setDraft({ position: last ? position : position + 1, answers: withAnswer(values) });
+    const next = last ? position : position + 1;
+    setShown(next);
+    setDraft({ position: Math.max(reached, next), answers: withAnswer(values) });
     if (last) {
       await dispatch(saveCauseAnswers(withAnswer(values)));
-      setSaved(true);
+      setLeaving('saved');
       setDraft(undefined);
-      navigation.goBack();
     }
   }
 
@@ -59,18 +66,26 @@ export function CauseQuestionsScreen() {
       look="guided"
       title={TITLE}
       help="Your answers and your recorded pains point to possible causes, and to the muscle chains to train. They stay on this device. You can stop and carry on later."
-      onBack={
-        position > 0 ? () => setDraft({ position: position - 1, answers }) : undefined
-      }
       banner={<ProgressDots step={position + 1} total={questions.length} />}
       scrollKey={question.id}
-      footer={error && <Notice tint="danger">{error}</Notice>}
+      footer={
+        <>
+          <Notice tint="danger">{error}</Notice>
+          <Button
+            variant="link"
+            label="Close and finish later"
+            onPress={() => setLeaving('paused')}
+          />
+        </>
+      }
     >
       <CauseStep
         key={question.id}
         question={question}
         chosen={answers[question.id] ?? []}
-        onChange={(values) => setDraft({ position, answers: withAnswer(values) })}
+        onChange={(values) =>
+          setDraft({ position: reached, answers: withAnswer(values) })
+        }
         onAnswer={(values) => run(() => answer(values))}
       />
     </Screen>

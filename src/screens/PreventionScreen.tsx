@@ -46,7 +46,7 @@ function Plan({ current }: { current: boolean }) {
     <>
       {/* New answers start again from the first chain. */}
       <ChainCard key={result?.id} chains={plan.chains} />
-      <Causes causes={plan.causes} answered={result !== undefined} askable={current} />
+      <Causes causes={plan.causes} answers={result?.answers} askable={current} />
       <ShareChains plan={plan} answers={result?.answers} />
     </>
   );

@@ -1,6 +1,5 @@
 // The home screen: the day's session, and the way to everything else.
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useNavigation } from '@react-navigation/native';
 
 import { Card, EmptyState, IconButton, Notice, Screen } from '@/components/common';
 import { TopMeasure } from '@/components/health/TopMeasure';
@@ -11,39 +10,23 @@ import { SessionList } from '@/components/programme/SessionList';
 import { Shortcuts } from '@/components/programme/Shortcuts';
 import { StartButton } from '@/components/programme/StartButton';
 import { TodayTiles } from '@/components/programme/TodayTiles';
-import { useAppDispatch, useAppSelector } from '@/hooks/store';
+import { useAppSelector } from '@/hooks/store';
 import { useLayoutRoom } from '@/hooks/useLayoutRoom';
-import { useToday } from '@/hooks/useToday';
 import { painIsBack } from '@/services/programme/intensity';
-import { canResume } from '@/services/programme/session';
 import { selectPhase } from '@/store/slices/account';
 import { selectBlocked } from '@/store/slices/health';
 import {
   selectActiveProgramme,
   selectFeedbackSinceEntry,
 } from '@/store/slices/programme';
-import { reviewProgramme, selectSession } from '@/store/slices/session';
 
 export function TodayScreen() {
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
   const { narrow, short } = useLayoutRoom();
-  const { date } = useToday();
   const programme = useAppSelector(selectActiveProgramme);
   const blocked = useAppSelector(selectBlocked);
   const isUpkeep = useAppSelector(selectPhase) === 'prevention';
   const feedback = useAppSelector(selectFeedbackSinceEntry);
-  const latest = useAppSelector(selectSession);
-  const session =
-    latest && (latest.date === date || canResume(latest, date)) ? latest : null;
-
-  const mustReview = useIsFocused() && programme !== null && !blocked;
-  useEffect(() => {
-    if (mustReview) {
-      // Start reviews again, and reports a failure there.
-      dispatch(reviewProgramme()).catch(() => undefined);
-    }
-  }, [dispatch, mustReview]);
 
   const mapPain = {
     label: 'Map your pain',
@@ -64,7 +47,8 @@ export function TodayScreen() {
         />
       }
       banner={!short && tiles}
-      footer={canStart && <StartButton session={session} />}
+      footer={canStart && <StartButton />}
+      pinFooter
       scrollKey={`${feedback?.id} ${blocked} ${programme?.id}`}
     >
       {short && tiles}
@@ -90,11 +74,7 @@ export function TodayScreen() {
       {programme && !blocked && (
         <>
           <CareNotes programme={programme} />
-          <SessionList
-            exercises={programme.exercises}
-            session={session}
-            isUpkeep={isUpkeep}
-          />
+          <SessionList />
         </>
       )}
     </Screen>

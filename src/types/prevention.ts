@@ -31,6 +31,8 @@ interface CauseChoice {
   label: string;
   /** Follows "You said that". */
   said: string;
+  /** For a result that matters wherever the pain is. */
+  advice?: string;
 }
 
 export interface CauseQuestion {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { exerciseSchema, levelSchema } from './exercise';
 import { painScoreSchema } from './pain';
 import { rankRequestSchema } from './rank';
+import { stampSchema } from './time';
 
 export const MIN_EXERCISES = 6;
 export const USUAL_EXERCISES = 8;
@@ -30,15 +31,23 @@ export const programmeSchema = z.object({
 
 export const sessionSchema = z.object({
   id: z.string(),
+  /** Empty for a gentle session of someone with no programme. */
   programmeId: z.string(),
-  /** The local calendar date on which it was done. */
+  /** A gentle one is for a bad day. It takes no feedback, so it changes no level. */
+  kind: z.enum(['daily', 'gentle']).default('daily'),
+  /** The local calendar date on which it began. */
   date: z.iso.date(),
+  /** Its newest step. Release 1.0 did not keep it. */
+  playedAt: stampSchema.nullable().default(null),
   status: z.enum(['pending', 'in_progress', 'done', 'skipped']),
   exerciseIds: idsSchema,
+  /** Whole copies, as they were played. Only the newest sessions keep them. */
+  exercises: z.array(exerciseSchema).default([]),
   completedExerciseIds: idsSchema,
   skippedExerciseIds: idsSchema,
   /** Stopped with "This hurts". */
   hurtExerciseIds: idsSchema,
+  feedbackDeclined: z.coerce.boolean().default(false),
 });
 
 export const effortSchema = z.enum(['easy', 'right', 'hard']);
@@ -52,7 +61,8 @@ export const feedbackAnswersSchema = z.object({
 export const sessionFeedbackSchema = feedbackAnswersSchema.extend({
   id: z.string(),
   sessionId: z.string(),
-  createdAt: z.iso.datetime(),
+  /** When its score was true. */
+  createdAt: stampSchema,
   /** The session's local date. */
   date: z.iso.date(),
   /** The programme's start pain and level when the session was done. */

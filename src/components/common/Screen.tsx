@@ -18,6 +18,8 @@ interface Props extends Partial<HeaderProps> {
   banner?: ReactNode;
   /** The main buttons. They stay in view, unless large text needs the room. */
   footer?: ReactNode;
+  /** For a footer of one short button, which stays in view with large text too. */
+  pinFooter?: boolean;
   /** False when the child is a list that scrolls by itself. It then gets no padding. */
   scroll?: boolean;
   /** The content returns to the top when this changes, as between questions. */
@@ -30,6 +32,7 @@ function Frame({
   title,
   banner,
   footer,
+  pinFooter,
   scroll = true,
   scrollKey,
   children,
@@ -39,6 +42,7 @@ function Frame({
   const insets = useSafeAreaInsets();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const allScrolls = useLayoutRoom().largeText && scroll;
+  const footerScrolls = allScrolls && !pinFooter;
   const everyday = look === 'everyday';
   // A turned phone has its notch or buttons at a side. The gradient still runs under them.
   const sides = { marginLeft: insets.left, marginRight: insets.right };
@@ -78,12 +82,12 @@ function Frame({
             >
               {children}
             </View>
-            {allScrolls && bottom}
+            {footerScrolls && bottom}
           </ScrollView>
         ) : (
           <View style={[styles.fill, sides]}>{children}</View>
         )}
-        {!allScrolls && bottom}
+        {!footerScrolls && bottom}
         {!aboveTabs && <View style={{ height: insets.bottom }} />}
         {scrollKey !== undefined && <TapShield key={`shield-${scrollKey}`} />}
       </KeyboardAvoidingView>

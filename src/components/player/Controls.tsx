@@ -1,24 +1,39 @@
 import { StyleSheet } from 'react-native';
 
-import { Button, Inline } from '@/components/common';
+import { Button, IconButton, Inline, Stack } from '@/components/common';
+import { SIZE, SPACE } from '@/theme';
 
 import type { Timer } from './useTimer';
 
 interface Props {
   timer: Timer;
+  /** For a small or turned phone. */
+  compact: boolean;
+  /** Missing on the first exercise. */
+  onPrevious?(): void;
   onNext(): void;
   onSkip(): void;
   onHurts(): void;
+  onFinish(): void;
 }
 
-export function Controls({ timer, onNext, onSkip, onHurts }: Props) {
+export function Controls({ timer, compact, onPrevious, ...on }: Props) {
   const { status } = timer;
   const done = status === 'done';
+  const main = [styles.main, compact && styles.low];
   return (
-    <>
+    <Stack gap={compact ? 'xs' : 's'}>
       <Inline wrap>
+        {onPrevious && (
+          <IconButton
+            icon="skip-previous"
+            label="Previous"
+            small={compact}
+            onPress={onPrevious}
+          />
+        )}
         {status === 'running' ? (
-          <Button label="Pause" icon="pause" onPress={timer.pause} style={styles.main} />
+          <Button label="Pause" icon="pause" onPress={timer.pause} style={main} />
         ) : (
           !done && (
             <Button
@@ -26,7 +41,7 @@ export function Controls({ timer, onNext, onSkip, onHurts }: Props) {
               icon="play"
               tone="go"
               onPress={timer.start}
-              style={styles.main}
+              style={main}
             />
           )
         )}
@@ -34,28 +49,22 @@ export function Controls({ timer, onNext, onSkip, onHurts }: Props) {
           label="Next"
           variant={done ? 'filled' : 'outline'}
           tone={done ? 'go' : 'brand'}
-          onPress={onNext}
-          style={styles.next}
+          onPress={on.onNext}
+          style={[styles.next, compact && styles.low]}
         />
       </Inline>
       <Inline wrap style={styles.links}>
-        <Button
-          label="This hurts"
-          variant="link"
-          tone="danger"
-          icon="alert-circle-outline"
-          onPress={onHurts}
-        />
-        {!done && (
-          <Button label="Skip" variant="link" icon="skip-next" onPress={onSkip} />
-        )}
+        <Button label="This hurts" variant="link" tone="danger" onPress={on.onHurts} />
+        {!done && <Button label="Skip" variant="link" onPress={on.onSkip} />}
+        <Button label="Finish here" variant="link" onPress={on.onFinish} />
       </Inline>
-    </>
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  main: { flexGrow: 3, flexBasis: 150 },
+  main: { flexGrow: 3 },
   next: { flexGrow: 1 },
-  links: { justifyContent: 'space-around' },
+  low: { minHeight: SIZE.target, paddingHorizontal: SPACE.m },
+  links: { justifyContent: 'space-around', columnGap: SPACE.l },
 });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Button, Dialog, Notice, Screen, Text } from '@/components/common';
+import { Notice, Text } from '@/components/common';
 import { useAction } from '@/hooks/useAction';
 import { useLayoutRoom } from '@/hooks/useLayoutRoom';
 import type { Outcome } from '@/services/programme/session';
@@ -8,82 +8,88 @@ import type { Exercise } from '@/types/exercise';
 
 import { Controls } from './Controls';
 import { Demonstration } from './Demonstration';
+import { PlayerLayout } from './PlayerLayout';
 import { Steps } from './Steps';
+import { FinishDialog, HurtDialog } from './StopDialogs';
 import { TimerFace } from './TimerFace';
 import { useTimer } from './useTimer';
+
+const REMINDERS: Record<Outcome, string> = {
+  completed: 'You have done this one.',
+  skipped: 'You skipped this one.',
+  hurt: 'This one hurt. Leave it for today.',
+};
 
 interface Props {
   exercise: Exercise;
   /** "Exercise 2 of 8". */
   place: string;
+  /** How it went, when the person has come back to it. */
+  outcome?: Outcome;
   onOutcome(outcome: Outcome): Promise<unknown>;
+  onPrevious?(): void;
+  onFinish(): Promise<unknown>;
   onSomethingNew(): void;
 }
 
-export function ExercisePlayer({ exercise, place, onOutcome, onSomethingNew }: Props) {
+export function ExercisePlayer({ exercise, place, outcome, ...on }: Props) {
   const timer = useTimer(exercise);
-  const { short, largeText } = useLayoutRoom();
+  const { short, narrow } = useLayoutRoom();
   const { run, error } = useAction();
-  const [hurting, setHurting] = useState(false);
+  const [asking, setAsking] = useState<'hurt' | 'finish'>();
 
-  function end(outcome: Outcome, then?: () => void) {
+  function ask(question?: typeof asking) {
     timer.pause();
-    setHurting(false);
-    void run(() => onOutcome(outcome).then(then));
+    setAsking(question);
   }
 
-  function askAboutPain() {
-    timer.pause();
-    setHurting(true);
+  function leave(task: () => Promise<unknown>) {
+    ask();
+    void run(task);
   }
-
-  const controls = (
-    <>
-      <Notice tint="danger">{error}</Notice>
-      <Controls
-        timer={timer}
-        onNext={() => end('completed')}
-        onSkip={() => end('skipped')}
-        onHurts={askAboutPain}
-      />
-    </>
-  );
+  const end = (how: Outcome, then?: () => void) =>
+    leave(() => on.onOutcome(how).then(then));
 
   return (
-    <Screen
-      look="exercising"
-      title={place}
-      // This also keeps a double tap on Next from finishing two exercises.
-      scrollKey={exercise.id}
-      footer={!largeText && controls}
-    >
-      <Text variant={short ? 'label' : 'title'} heading={2} centred>
-        {exercise.title}
-      </Text>
-      <Demonstration exercise={exercise} mirrored={timer.phase?.side === 2} />
-      <TimerFace exercise={exercise} timer={timer} />
-      {/* With large text the footer scrolls, and would be far from the timer. */}
-      {largeText && controls}
-      <Steps exercise={exercise} />
-      {hurting && (
-        <Dialog
-          title="Stop and rest"
-          message="A mild ache or pull is fine. Sharp, rising or spreading pain is a reason to stop. We will remember that this one hurt."
-          onClose={() => setHurting(false)}
-        >
-          <Button label="Stop this exercise" tone="danger" onPress={() => end('hurt')} />
-          <Button
-            label="Something new or worse?"
-            variant="outline"
-            onPress={() => end('hurt', onSomethingNew)}
+    <PlayerLayout
+      place={place}
+      name={
+        <>
+          <Text variant={short ? 'label' : 'title'} heading={2} centred={!short}>
+            {exercise.title}
+          </Text>
+          <Notice tint={outcome === 'hurt' ? 'caution' : 'info'}>
+            {outcome && REMINDERS[outcome]}
+          </Notice>
+        </>
+      }
+      picture={<Demonstration exercise={exercise} mirrored={timer.phase?.side === 2} />}
+      timer={<TimerFace exercise={exercise} timer={timer} />}
+      steps={<Steps exercise={exercise} />}
+      controls={
+        <>
+          <Notice tint="danger">{error}</Notice>
+          <Controls
+            timer={timer}
+            compact={short || narrow}
+            onPrevious={on.onPrevious}
+            onNext={() => end('completed')}
+            onSkip={() => end('skipped')}
+            onHurts={() => ask('hurt')}
+            onFinish={() => ask('finish')}
           />
-          <Button
-            label="It is fine, go back"
-            variant="link"
-            onPress={() => setHurting(false)}
-          />
-        </Dialog>
-      )}
-    </Screen>
+          {asking === 'hurt' && (
+            <HurtDialog
+              onStop={() => end('hurt')}
+              onSomethingNew={() => end('hurt', on.onSomethingNew)}
+              onClose={() => ask()}
+            />
+          )}
+          {asking === 'finish' && (
+            <FinishDialog onStop={() => leave(on.onFinish)} onClose={() => ask()} />
+          )}
+        </>
+      }
+    />
   );
 }

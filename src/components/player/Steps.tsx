@@ -2,40 +2,43 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card, Fill, Inline, Stack, Text } from '@/components/common';
-import { AMBER } from '@/constants/colours';
+import { useLayoutRoom } from '@/hooks/useLayoutRoom';
 import type { Exercise } from '@/types/exercise';
 
 export const Steps = memo(
-  ({ exercise: { steps, feel, avoid } }: { exercise: Exercise }) => (
-    <>
-      <Stack role="list" aria-label="Steps" gap="s">
-        {steps.map((step, index) => (
-          <Inline key={step} role="listitem" accessible gap="m" style={styles.step}>
-            <Text variant="section" colour={AMBER}>
-              {index + 1}
+  ({ exercise: { steps, feel, avoid } }: { exercise: Exercise }) => {
+    const { short } = useLayoutRoom();
+    return (
+      <>
+        <Stack role="list" aria-label="Steps" gap="s">
+          {steps.map((step, index) => (
+            <Inline key={step} role="listitem" accessible gap="m" style={styles.step}>
+              <Text variant={short ? 'label' : 'section'} tone="caution">
+                {index + 1}
+              </Text>
+              <Fill>
+                <Text variant={short ? 'body' : 'large'}>{step}</Text>
+              </Fill>
+            </Inline>
+          ))}
+        </Stack>
+        <Card>
+          <Stack gap="xs">
+            <Text variant="overline" tone="go" heading={3}>
+              What to feel
             </Text>
-            <Fill>
-              <Text variant="large">{step}</Text>
-            </Fill>
-          </Inline>
-        ))}
-      </Stack>
-      <Card>
-        <Stack gap="xs">
-          <Text variant="overline" tone="go" heading={3}>
-            What to feel
-          </Text>
-          <Text>{feel}</Text>
-        </Stack>
-        <Stack gap="xs">
-          <Text variant="overline" tone="caution" heading={3}>
-            Take care
-          </Text>
-          <Text>{avoid}</Text>
-        </Stack>
-      </Card>
-    </>
-  )
+            <Text>{feel}</Text>
+          </Stack>
+          <Stack gap="xs">
+            <Text variant="overline" tone="caution" heading={3}>
+              Take care
+            </Text>
+            <Text>{avoid}</Text>
+          </Stack>
+        </Card>
+      </>
+    );
+  }
 );
 
 const styles = StyleSheet.create({ step: { alignItems: 'flex-start' } });

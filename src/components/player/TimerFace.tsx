@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, Inline, ProgressBar, Stack, Text } from '@/components/common';
 import { AMBER } from '@/constants/colours';
@@ -37,12 +36,6 @@ export function TimerFace({ exercise, timer }: { exercise: Exercise; timer: Time
   const ink = between ? AMBER : text;
   const small = narrow || short;
 
-  // iOS has no live regions.
-  useEffect(() => {
-    if (Platform.OS === 'ios')
-      AccessibilityInfo.announceForAccessibility(`${action} ${detail}`);
-  }, [action, detail]);
-
   return (
     <Stack gap="xs">
       <Inline wrap style={styles.face}>
@@ -72,12 +65,17 @@ export function TimerFace({ exercise, timer }: { exercise: Exercise; timer: Time
             size={small ? SMALL_LINE : TYPE.hero.lineHeight}
           />
         )}
-        <View aria-live="polite" style={styles.words}>
-          <Text variant={small ? 'section' : 'choice'} colour={ink} style={styles.right}>
+        <View style={styles.words}>
+          <Text
+            variant={small ? 'section' : 'choice'}
+            colour={ink}
+            aria-live="assertive"
+            style={styles.right}
+          >
             {action}
           </Text>
           {detail !== '' && (
-            <Text tone="secondary" style={styles.right}>
+            <Text tone="secondary" aria-live="polite" style={styles.right}>
               {detail}
             </Text>
           )}
@@ -88,13 +86,13 @@ export function TimerFace({ exercise, timer }: { exercise: Exercise; timer: Time
   );
 }
 
-const SMALL_LINE = 76;
+const SMALL_LINE = 52;
 
 const styles = StyleSheet.create({
   face: { justifyContent: 'space-between' },
   count: { alignItems: 'baseline' },
   digits: { fontVariant: ['tabular-nums'] },
-  smallDigits: { fontSize: 68, lineHeight: SMALL_LINE },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  smallDigits: { fontSize: 48, lineHeight: SMALL_LINE },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
   right: { textAlign: 'right' },
 });

@@ -1,24 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import { Divider } from 'react-native-paper';
 
-import { Button, Card, Stack, Text } from '@/components/common';
+import { Button, Card, Notice, Stack, Text } from '@/components/common';
 import { useAppSelector } from '@/hooks/store';
+import { checkAdvice } from '@/services/prevention/answers';
 import { selectUnlocked } from '@/store/slices/account';
-import type { PossibleCause } from '@/types/prevention';
+import type { CauseAnswers, PossibleCause } from '@/types/prevention';
 
 import { useCauseDraft } from './useCauseDraft';
 
 interface Props {
   causes: PossibleCause[];
-  answered: boolean;
+  /** Missing until the questions have been answered. */
+  answers?: CauseAnswers;
   /** False in relief, where an old result can only be read. */
   askable: boolean;
 }
 
-export function Causes({ causes, answered, askable }: Props) {
+export function Causes({ causes, answers, askable }: Props) {
   const navigation = useNavigation();
   const unlocked = useAppSelector(selectUnlocked);
   const [draft] = useCauseDraft();
+  const answered = answers !== undefined;
+  const afterChecks = checkAdvice(answers ?? {});
   const start = answered ? 'Answer again' : 'Answer the questions';
   const ask = () =>
     unlocked
@@ -40,7 +44,8 @@ export function Causes({ causes, answered, askable }: Props) {
           <Text>{advice}</Text>
         </Stack>
       ))}
-      {answered && causes.length === 0 && (
+      <Notice tint="info">{afterChecks.join('\n\n')}</Notice>
+      {answered && causes.length + afterChecks.length === 0 && (
         <Text>Nothing in your answers stands out. Pain often has no single cause.</Text>
       )}
       {!answered && (

@@ -14,31 +14,36 @@ import type { RootState } from '@/store/types';
 
 import { News } from './News';
 
-/** Whether a map made since the last session shows a clear rise, or a place that is new. */
+/** Whether the map shows a place that is new, or a clear rise since the last session. */
 function selectOutgrown(state: RootState) {
   const programme = selectActiveProgramme(state);
   const entry = selectLatestEntry(state);
-  if (!programme || !entry || selectFeedbackSinceEntry(state)) {
+  if (!programme || !entry) {
     return false;
   }
   const [last] = selectRecentFeedback(state).slice(-1);
   const before = last?.programmeId === programme.id ? last.painNow : programme.startPain;
   const treated = programme.pains.map(({ regionCode }) => regionCode);
   return (
-    painRose(highestIntensity(entry.entries), before) ||
+    (!selectFeedbackSinceEntry(state) &&
+      painRose(highestIntensity(entry.entries), before)) ||
     entry.entries.some(({ regionCode }) => !treated.includes(regionCode))
   );
 }
 
-/** The programme's news, unless a newer map has overtaken it. */
+/** The programme's news, and the offer of another once the map has moved on. */
 export function MapNews() {
   const navigation = useNavigation();
   const analyse = () => navigation.navigate('Preview');
-  return useAppSelector(selectOutgrown) ? (
-    <Notice action={{ label: 'See new exercises', onPress: analyse }}>
-      Your newest map shows more pain, or a new place. Your programme was made before it.
-    </Notice>
-  ) : (
-    <News />
+  const isOutgrown = useAppSelector(selectOutgrown);
+  const isFeedbackNewest = useAppSelector(selectFeedbackSinceEntry) !== undefined;
+  return (
+    <>
+      <News isOvertaken={isOutgrown && !isFeedbackNewest} />
+      <Notice action={{ label: 'See new exercises', onPress: analyse }}>
+        {isOutgrown &&
+          'Your newest map shows more pain, or a new place. Your programme was made before it.'}
+      </Notice>
+    </>
   );
 }

@@ -1,26 +1,35 @@
 import { Card, Notice, Text } from '@/components/common';
 import { useAppSelector } from '@/hooks/store';
-import { levelNote, levelTitle, swapNote } from '@/services/programme/explain';
+import {
+  CONCERN_NOTES,
+  levelNote,
+  levelTitle,
+  swapNote,
+} from '@/services/programme/explain';
 import { selectProgrammeNews } from '@/store/slices/programme';
 
 const WARM = { tint: 'go', icon: 'check-circle-outline', label: 'Well done' } as const;
 const CALM = { tint: 'info', icon: 'tune', label: 'Thank you for telling us' } as const;
 
-/** What has just changed in the programme, and why. */
-export function News() {
-  const { level, swaps } = useAppSelector(selectProgrammeNews);
+/** What has just changed in the programme, and why. A newer map overtakes the feedback. */
+export function News({ isOvertaken }: { isOvertaken: boolean }) {
+  const { level, concern, swaps } = useAppSelector(selectProgrammeNews);
+  const wentWell = !concern && (level?.why === 'easy' || level?.why === 'right');
   return (
     <>
-      {level && (
-        <Card
-          role="status"
-          aria-live="polite"
-          strip={level.why === 'easy' || level.why === 'right' ? WARM : CALM}
-        >
-          <Text variant="section" heading={2}>
-            {levelTitle(level)}
-          </Text>
-          <Text>{levelNote(level)}</Text>
+      {(level || concern) && !isOvertaken && (
+        <Card role="status" strip={wentWell ? WARM : CALM}>
+          {level && (
+            <Text variant="section" heading={2} aria-live="polite">
+              {levelTitle(level)}
+            </Text>
+          )}
+          {concern && (
+            <Text variant="strong" aria-live="polite">
+              {CONCERN_NOTES[concern]}
+            </Text>
+          )}
+          {level && <Text aria-live="polite">{levelNote(level)}</Text>}
         </Card>
       )}
       <Notice tint="info" icon="swap-horizontal">

@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
 
 import { Button, Notice } from '@/components/common';
-import { useAppDispatch, useAppSelector } from '@/hooks/store';
-import { useAction } from '@/hooks/useAction';
-import { selectCheckInDue } from '@/store/slices/health';
-import { selectUnratedSession } from '@/store/slices/programme';
-import { startSession } from '@/store/slices/session';
+import { useLayoutRoom } from '@/hooks/useLayoutRoom';
 import type { Session } from '@/types/programme';
+
+import { useDaySessions } from './useDaySessions';
+import { useStartSession } from './useStartSession';
 
 const LABELS: Record<Session['status'], string> = {
   pending: 'Start session',
@@ -16,38 +14,15 @@ const LABELS: Record<Session['status'], string> = {
   skipped: 'Start again',
 };
 
-/** Today's one main action. `session` is today's, once it has been started. */
-export function StartButton({ session }: { session: Session | null }) {
+/** Today's one main action. */
+export function StartButton() {
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const unrated = useAppSelector(selectUnratedSession);
-  const { run, busy, error } = useAction();
+  const { largeText } = useLayoutRoom();
+  const { shown, open, unrated, lateDay } = useDaySessions();
+  const { start, busy, error } = useStartSession(open?.kind ?? 'daily');
+  const status = open?.status ?? (shown?.kind === 'daily' ? shown.status : 'pending');
 
-  const checkingIn = useRef(false);
-  const isCheckInDue = () =>
-    dispatch((_, getState, { now }) => selectCheckInDue(getState(), now()));
-
-  const start = () =>
-    run(async () => {
-      checkingIn.current = isCheckInDue();
-      if (checkingIn.current) {
-        return navigation.navigate('CheckIn');
-      }
-      await dispatch(startSession());
-      navigation.navigate('Player');
-    });
-
-  // A check-in that found nothing leads straight on to the session that was asked for.
-  useEffect(() =>
-    navigation.addListener('focus', () => {
-      if (checkingIn.current && !isCheckInDue()) {
-        void start();
-      }
-      checkingIn.current = false;
-    })
-  );
-
-  if (unrated) {
+  if (unrated && !lateDay && !open) {
     return (
       <Button
         label="Tell us how it went"
@@ -60,9 +35,9 @@ export function StartButton({ session }: { session: Session | null }) {
     <>
       <Notice tint="danger">{error}</Notice>
       <Button
-        label={LABELS[session?.status ?? 'pending']}
-        icon="play"
-        variant={session?.status === 'done' ? 'outline' : 'filled'}
+        label={LABELS[status]}
+        icon={largeText ? undefined : 'play'}
+        variant={shown?.status === 'done' && !open ? 'outline' : 'filled'}
         busy={busy}
         onPress={start}
       />

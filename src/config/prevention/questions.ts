@@ -90,7 +90,7 @@ export const CAUSE_QUESTIONS: readonly CauseQuestion[] = [
     steps: 'Sit on a firm chair that stands against a wall. Stand up slowly, once. Use your hands if you need them.',
     choices: [
       { value: 'easy', label: 'Yes, easily', said: 'you stand up easily' },
-      { value: 'limited', label: 'It is hard, or I need my hands', said: 'standing up without your hands is hard' },
+      { value: 'limited', label: 'It is hard, or I need my hands', said: 'standing up without your hands is hard', advice: 'Standing up was hard. Practise from a firm chair a few times a day, with your hands if you need them. A physiotherapist can help you build leg strength.' },
     ],
   },
   {
@@ -99,7 +99,7 @@ export const CAUSE_QUESTIONS: readonly CauseQuestion[] = [
     steps: 'Keep one hand on a kitchen worktop. Lift one foot a little and count to ten. Then try the other.',
     choices: [
       { value: 'easy', label: 'Yes, on each leg', said: 'you are steady on one leg' },
-      { value: 'limited', label: 'I wobble, or have to hold tight', said: 'you wobble on one leg' },
+      { value: 'limited', label: 'I wobble, or have to hold tight', said: 'you wobble on one leg', advice: 'You wobbled on one leg. Practise each day with a hand on a worktop. If you have fallen or feel unsteady, ask your doctor for a falls check.' },
     ],
   },
 ];

@@ -1,6 +1,7 @@
 import { PAIN_TABLES } from './tables/pain';
 import { PREVENTION_TABLES } from './tables/prevention';
 import { PROGRAMME_TABLES } from './tables/programme';
+import { PROGRAMME_UPGRADE } from './tables/programmeUpgrade';
 import { USER_TABLES } from './tables/user';
 import { TREND_INDEXES } from './trend';
 import type { Migrations } from './types';
@@ -13,4 +14,5 @@ export const ACCOUNT_MIGRATIONS: Migrations = [
     ...PREVENTION_TABLES,
     ...TREND_INDEXES,
   ],
+  [...PROGRAMME_UPGRADE],
 ];

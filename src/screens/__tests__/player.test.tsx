@@ -245,3 +245,32 @@ test('"Something new or worse?" records the hurt and opens the check-in', async 
   await press('Resume session');
   await screen.findByRole('heading', { name: /^Exercise 2 of/ });
 });
+
+test('Previous goes back to an exercise that was skipped, and loses no tick', async () => {
+  const [first, second] = await openPlayer();
+  const at = (number) =>
+    screen.findByRole('heading', { name: new RegExp(`^Exercise ${number} of`) });
+  expect(screen.queryByRole('button', { name: 'Previous' })).toBeNull();
+  for (const [control, number] of [
+    ['Next', 2],
+    ['Skip', 3],
+    ['Previous', 2],
+    ['Previous', 1],
+    ['Skip', 2],
+  ]) {
+    await press(control);
+    await at(number);
+  }
+  expect(screen.getByText('You skipped this one.')).toBeOnTheScreen();
+  await press('Next');
+  await at(3);
+
+  await press('Finish here');
+  await press('Finish');
+  await screen.findByText('How is your pain now?');
+  expect(await storedSession()).toMatchObject({
+    status: 'done',
+    completedExerciseIds: [first.id, second.id],
+    skippedExerciseIds: [],
+  });
+});

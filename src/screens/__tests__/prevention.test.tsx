@@ -85,6 +85,17 @@ test('carries on with the questions after a kill and a failed save', async () =>
   });
 });
 
+test('closes the questions half-way, resumes there, and is advised on failed checks', async () => {
+  await inPrevention({ pains: [painIn('neck')] });
+  await openTab();
+  await pressEach('Answer the questions', NONE, NONE, 'Nothing that I know of', NONE);
+  await pressEach('Back', 'Close and finish later', 'Carry on with the questions');
+  await pressEach('On my back', SKIP, SKIP, SKIP, /^It is hard/, /^I wobble/);
+
+  expect(await screen.findByText(/Standing up was hard.*falls check/)).toBeTruthy();
+  expect(screen.queryByText(/Nothing in your answers stands out/)).toBeNull();
+});
+
 test('is not asked to stand on one leg at 85', async () => {
   await inPrevention({ answers: { age: 85 } });
   await openTab();

@@ -137,6 +137,7 @@ test('a feedback that cannot be saved says so, and keeps the answers', async () 
   await see(/could not be saved/);
   device.beforeWrite = () => {};
   await press('Save');
+  await press('None of these');
   await see('Down to level 1');
 });
 

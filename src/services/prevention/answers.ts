@@ -23,6 +23,12 @@ export const cluesIn = (answers: CauseAnswers) =>
     )
   );
 
+/** Weak legs and poor balance raise the risk of a fall, whether or not they explain a pain. */
+export const checkAdvice = (answers: CauseAnswers) =>
+  CAUSE_QUESTIONS.flatMap((question) =>
+    chosen(question, answers).flatMap(({ advice }) => advice ?? [])
+  );
+
 export const answersInWords = (answers: CauseAnswers): Fact[] =>
   CAUSE_QUESTIONS.filter(({ id }) => id in answers).map((question) => ({
     label: question.topic,

@@ -1,15 +1,19 @@
+import moment from 'moment';
+
 import { placePhrase } from '@/services/pain/places';
 import type { Exercise, ExerciseKind } from '@/types/exercise';
 import type { DetectedLink } from '@/types/link';
-import { MIN_EXERCISES, type Programme } from '@/types/programme';
+import { MIN_EXERCISES, type Programme, type Session } from '@/types/programme';
 import type { PainSummary } from '@/types/rank';
+import type { Stamp } from '@/types/time';
 import { listOf } from '@/utils/text';
 
 import { unservedPains } from './choose';
-import type { LevelChange } from './intensity';
+import type { Concern, LevelChange } from './intensity';
 import { matches, works } from './needs';
 import type { Swap } from './review';
 import { linkTreatedBy } from './score';
+import { isFresh } from './session';
 
 const PURPOSES: Record<ExerciseKind, string> = {
   breathing: 'Eases tension around',
@@ -21,7 +25,7 @@ const PURPOSES: Record<ExerciseKind, string> = {
   stretch: 'Eases tightness around',
 };
 
-const phraseOf = (pains: readonly PainSummary[]) => listOf(pains.map(placePhrase));
+export const phraseOf = (pains: readonly PainSummary[]) => listOf(pains.map(placePhrase));
 
 /** Why an exercise was picked, and whether it works a place or helps it from next door. */
 export function reasonFor(
@@ -88,14 +92,29 @@ export function levelNote({ from, to, why }: LevelChange) {
       ? 'so the next session is gentler.'
       : 'and this is our gentlest level. Make each movement smaller, or skip what is too much.';
   return {
-    'pain-rose': `Your pain is clearly higher than when you began, ${gentler}`,
+    'pain-rose': `Your pain is clearly higher than when this programme began, ${gentler}`,
     hard: `That felt too hard, ${gentler}`,
     easy:
       to > from
-        ? 'That felt easy and your pain has not risen, so the next session asks a little more.'
-        : 'That felt easy, and you are at our highest level. Keep it up.',
+        ? 'That felt easy, and your pain is no higher than when this programme began, so the next session asks a little more.'
+        : 'That felt easy, and you are at our highest level.',
     'easy-but-sore':
-      'That felt easy, but your pain is a little higher than when you began, so we will not add more yet.',
+      'That felt easy, but your pain is a little higher than when this programme began, so we will not add more yet.',
     right: 'That felt about right, so the next session is at the same level.',
   }[why];
 }
+
+const GO_GENTLY = 'Keep each movement small, and stop any that makes it worse.';
+
+export const CONCERN_NOTES: Record<Concern, string> = {
+  'very-strong':
+    'Your pain is very strong. Rest from the exercises until it eases, and get medical advice if it does not.',
+  'above-start': `Pain often flares, then settles. ${GO_GENTLY}`,
+  'above-last': `Your pain is clearly higher than last time. ${GO_GENTLY}`,
+  stopped:
+    'You were right to stop when it hurt. We replace an exercise that hurts twice.',
+};
+
+/** "Monday 4 January", for a session that is no longer the one of the moment. */
+export const lateDayOf = (session: Session, now: Stamp) =>
+  isFresh(session, now) ? undefined : moment(session.date).format('dddd D MMMM');

@@ -1,9 +1,9 @@
 import { levelSchema, type Level } from '@/types/exercise';
-import type { FeedbackAnswers } from '@/types/programme';
+import type { FeedbackAnswers, Session, SessionFeedback } from '@/types/programme';
 import { clamp } from '@/utils/collections';
 
 const CLEAR_RISE = 2;
-export const HURTS_TO_RETIRE = 2;
+const VERY_STRONG = 9;
 
 export const painRose = (painNow: number, startPain: number) =>
   painNow - startPain >= CLEAR_RISE;
@@ -37,4 +37,19 @@ export function levelAfter(
 ): LevelChange {
   const why = verdict(answers, startPain);
   return { from, to: levelSchema.parse(clamp(from + STEPS[why], 1, 5)), why };
+}
+
+export type Concern = 'very-strong' | 'above-last' | 'above-start' | 'stopped';
+
+/** Why a feedback calls for care and the check-in, whatever it does to the level. */
+export function concernOf(
+  session: Session,
+  { painNow, startPain, hurtExerciseIds }: SessionFeedback,
+  lastScore = startPain
+): Concern | undefined {
+  if (painNow >= VERY_STRONG) return 'very-strong';
+  if (painRose(painNow, startPain)) return 'above-start';
+  if (painRose(painNow, lastScore)) return 'above-last';
+  const stopped = session.hurtExerciseIds.some((id) => hurtExerciseIds.includes(id));
+  return stopped ? 'stopped' : undefined;
 }

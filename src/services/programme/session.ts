@@ -1,8 +1,8 @@
 import { movementNumberOf } from '@/services/catalogue/numbering';
 import type { Exercise } from '@/types/exercise';
-import type { Programme, Session } from '@/types/programme';
-
-import { daysBetween } from './days';
+import type { Session } from '@/types/programme';
+import type { Stamp } from '@/types/time';
+import { dayOf } from '@/utils/dates';
 
 export type Outcome = 'completed' | 'skipped' | 'hurt';
 
@@ -11,7 +11,9 @@ const LISTS = {
   skipped: 'skippedExerciseIds',
   hurt: 'hurtExerciseIds',
 } as const;
+/** Each outranks those after it, so going back over an exercise can lose nothing. */
 const OUTCOMES = ['hurt', 'completed', 'skipped'] as const;
+const ONE_SITTING_MS = 3 * 3_600_000;
 
 /** Goes by movement, so a tick stays when the level or the variation changes. */
 export const outcomeOf = (session: Session, exerciseId: number) =>
@@ -24,61 +26,98 @@ export const outcomeOf = (session: Session, exerciseId: number) =>
 export const isOpen = ({ status }: Session) =>
   status === 'pending' || status === 'in_progress';
 
-/** Something was tried, so there is something to give feedback on. */
+/** Something of the programme was tried, so there is something to give feedback on. */
 export const wasTried = (session: Session) =>
+  session.kind === 'daily' &&
   session.completedExerciseIds.length + session.hurtExerciseIds.length > 0;
+
+/** Begun today, or played a short while ago on the other side of midnight. */
+export const isFresh = ({ date, playedAt }: Session, now: Stamp) =>
+  date === dayOf(now) ||
+  (playedAt !== null &&
+    Math.abs(Date.parse(now) - Date.parse(playedAt)) < ONE_SITTING_MS);
+
+export const canResume = (session: Session, now: Stamp) =>
+  session.status === 'in_progress' && isFresh(session, now);
 
 export const closed = (session: Session): Session => ({
   ...session,
   status: session.completedExerciseIds.length > 0 ? 'done' : 'skipped',
 });
 
+export const nextExercise = (session: Session) =>
+  isOpen(session)
+    ? session.exercises.find(({ id }) => !outcomeOf(session, id))
+    : undefined;
+
 const closedIfOver = (session: Session) =>
-  session.exerciseIds.every((id) => outcomeOf(session, id)) ? closed(session) : session;
+  nextExercise(session) ? session : closed(session);
 
-/** Half a session from before yesterday is not worth finishing. */
-export const canResume = (session: Session, today: string) =>
-  isOpen(session) && daysBetween(session.date, today) <= 1;
+const listed = (exercises: Exercise[]) => ({
+  exercises,
+  exerciseIds: exercises.map(({ id }) => id),
+});
 
-const idsOf = (exercises: readonly Exercise[]) => exercises.map(({ id }) => id);
-
-export const newSession = (id: string, programme: Programme, date: string): Session => ({
-  id,
-  programmeId: programme.id,
-  date,
+export const newSession = (
+  plan: Pick<Session, 'id' | 'programmeId' | 'kind' | 'exercises'>,
+  now: Stamp
+): Session => ({
+  ...plan,
+  ...listed(plan.exercises),
+  date: dayOf(now),
+  playedAt: now,
   status: 'pending',
-  exerciseIds: idsOf(programme.exercises),
   completedExerciseIds: [],
   skippedExerciseIds: [],
   hurtExerciseIds: [],
+  feedbackDeclined: false,
 });
 
-/** Takes up an open session. One that starts over still remembers what hurt. */
-export const resumed = (session: Session, programme: Programme, today: string) =>
-  closedIfOver({
-    ...(canResume(session, today) ? session : newSession(session.id, programme, today)),
-    hurtExerciseIds: session.hurtExerciseIds,
-    exerciseIds: idsOf(programme.exercises),
-  });
+/** What was done or hurt stays as it was. The rest follows the exercises that suit now. */
+export function resumed(session: Session, current: readonly Exercise[]) {
+  const outcome = ({ id }: Exercise) => outcomeOf(session, id);
+  const behind = session.exercises
+    .filter(outcome)
+    .flatMap((old) =>
+      outcome(old) === 'skipped'
+        ? current.filter(({ movementId }) => movementId === old.movementId)
+        : old
+    );
+  const ahead = current.filter((exercise) => !outcome(exercise));
+  return closedIfOver({ ...session, ...listed([...behind, ...ahead]) });
+}
 
-/** Gives the same session back when the exercise has been dealt with, as on a double tap. */
+/** Gives the same session back when the outcome adds nothing, as on a double tap. */
 export function withOutcome(
   session: Session,
   exerciseId: number,
   outcome: Outcome,
-  today: string
+  now: Stamp
 ): Session {
+  const known = outcomeOf(session, exerciseId);
   if (
     !isOpen(session) ||
-    !session.exerciseIds.includes(exerciseId) ||
-    outcomeOf(session, exerciseId)
+    !session.exercises.some(({ id }) => id === exerciseId) ||
+    (known && OUTCOMES.indexOf(known) <= OUTCOMES.indexOf(outcome))
   ) {
     return session;
   }
+  const beginsLate = session.status === 'pending' && !isFresh(session, now);
   return closedIfOver({
     ...session,
-    date: today,
+    date: beginsLate ? dayOf(now) : session.date,
+    playedAt: now,
     status: 'in_progress',
+    skippedExerciseIds: session.skippedExerciseIds.filter((id) => id !== exerciseId),
     [LISTS[outcome]]: [...session[LISTS[outcome]], exerciseId],
   });
 }
+
+/** Of these, newest first, the one that stands for today. A second go never hides a done one. */
+export const sessionOfTheDay = (sessions: readonly Session[], now: Stamp) =>
+  sessions.find(({ date, status }) => date === dayOf(now) && status === 'done') ??
+  sessions.find(
+    (session) =>
+      canResume(session, now) ||
+      (session.date === dayOf(now) && session.status === 'skipped')
+  );

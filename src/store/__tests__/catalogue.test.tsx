@@ -41,7 +41,7 @@ test('it starts on the bundled copy, which the backend finds current', async () 
 
 test('a newer edition is kept, and reaches the active programme unbroken', async () => {
   const store = await storeWithProgramme();
-  const ids = selectSessionExercises(store.getState()).map(({ id }) => id);
+  const ids = store.getState().programme.active.exercises.map(({ id }) => id);
   serve(json(newer));
   await store.dispatch(refreshCatalogue());
   await store.dispatch(startSession());

@@ -4,7 +4,6 @@ import {
   DROP_DRAFT,
   putProgramme,
   putRegenerations,
-  putSession,
 } from '@/platform/database/tables/programme';
 import { askForRanking } from '@/platform/rank';
 import { startsAtLevelOne } from '@/services/health/exclusions';
@@ -12,7 +11,6 @@ import { chooseFrom, differingFrom } from '@/services/programme/choose';
 import { localDate, regenerationsLeft, regenerationsOn } from '@/services/programme/days';
 import { startingLevel } from '@/services/programme/mix';
 import { highestIntensity, isSuitable, summaryOf } from '@/services/programme/needs';
-import { closed, isOpen } from '@/services/programme/session';
 import { rankRequestFor, shortlistFor, type Retry } from '@/services/programme/shortlist';
 import type { Programme } from '@/types/programme';
 import { unique } from '@/utils/collections';
@@ -22,10 +20,10 @@ import type { AppThunk, RootState } from '../types';
 import { selectUnlocked } from './account';
 import { selectAnswers, selectBlocked } from './health';
 import { selectLatestEntry } from './pain';
-import { inTurn, needsOf, refuseIfBlocked, save } from './programmeSteps';
+import { closeSession, inTurn, needsOf, refuseIfBlocked, save } from './programmeSteps';
 
 /** What a programme for the newest entry starts from. */
-function basisOf(state: RootState) {
+export function basisOf(state: RootState) {
   refuseIfBlocked(state);
   const entry = selectLatestEntry(state);
   if (!entry) {
@@ -143,7 +141,7 @@ export function selectAcceptNeedsUnlock(state: RootState) {
 /** Makes the draft the one active programme. */
 export const acceptDraft = (): AppThunk =>
   inTurn(async (dispatch, getState) => {
-    const { draft, active: old, session } = getState().programme;
+    const { draft, active: old } = getState().programme;
     if (!draft) {
       return;
     }
@@ -154,14 +152,16 @@ export const acceptDraft = (): AppThunk =>
       throw new PlainError('This programme needs the full app. Unlock it first.');
     }
     const active: Programme = { ...draft, status: 'active' };
+    if (getState().programme.session?.status === 'in_progress') {
+      await dispatch(closeSession);
+    }
     await dispatch(
       save(
         [
-          ...(session && isOpen(session) ? [putSession(closed(session))] : []),
           ...(old ? [putProgramme({ ...old, status: 'archived' })] : []),
           putProgramme(active),
         ],
-        { active, draft: null, session: null, news: { swaps: [] } }
+        { active, draft: null, news: { swaps: [] } }
       )
     );
   });

@@ -1,7 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { readProgrammeState } from '@/platform/database/tables/programme';
-import type { LevelChange } from '@/services/programme/intensity';
+import type { Hurts } from '@/services/programme/hurts';
+import type { Concern, LevelChange } from '@/services/programme/intensity';
 import { highestIntensity } from '@/services/programme/needs';
 import type { Swap } from '@/services/programme/review';
 import { isOpen, wasTried } from '@/services/programme/session';
@@ -19,22 +20,24 @@ import type { AppThunk, RootState } from '../types';
 export interface ProgrammeState {
   active: Programme | null;
   draft: Programme | null;
-  /** The active programme's newest session. */
+  /** The newest session. */
   session: Session | null;
+  /** The last one before it in which something of a programme was tried. */
+  earlier: Session | null;
   /** The newest twelve weeks or so, oldest first. */
   feedback: (SessionFeedback & { programmeId: string | null })[];
-  /** How often each movement has hurt. */
-  hurts: Record<string, number>;
+  hurts: Hurts;
   streakDays: StreakDay[];
   regenerations: Regenerations | null;
   /** What has just changed in the programme, for Today to tell. It is not stored. */
-  news: { level?: LevelChange; swaps: Swap[] };
+  news: { level?: LevelChange; concern?: Concern; swaps: Swap[] };
 }
 
 const initialState: ProgrammeState = {
   active: null,
   draft: null,
   session: null,
+  earlier: null,
   feedback: [],
   hurts: {},
   streakDays: [],
@@ -61,19 +64,26 @@ export const loadProgramme =
   };
 
 export const selectActiveProgramme = (state: RootState) => state.programme.active;
+export const selectEarlierSession = (state: RootState) => state.programme.earlier;
 export const selectRecentFeedback = (state: RootState) => state.programme.feedback;
 export const selectStreakDays = (state: RootState) => state.programme.streakDays;
 export const selectRegenerations = (state: RootState) => state.programme.regenerations;
 export const selectProgrammeNews = (state: RootState) => state.programme.news;
 
-const selectLastFeedback = ({ programme: { feedback } }: RootState) =>
+export const selectLastFeedback = ({ programme: { feedback } }: RootState) =>
   feedback[feedback.length - 1];
 
-/** The session that has ended and still waits for its feedback. */
+export const selectLastTried = ({ programme: { session, earlier } }: RootState) =>
+  session && wasTried(session) ? session : earlier;
+
+/** The session that has ended and still waits for its feedback, whatever its programme. */
 export function selectUnratedSession(state: RootState) {
-  const { session } = state.programme;
-  const isRated = selectLastFeedback(state)?.sessionId === session?.id;
-  return session && !isOpen(session) && wasTried(session) && !isRated ? session : null;
+  const session = selectLastTried(state);
+  if (!session || isOpen(session) || session.exercises.length === 0) {
+    return null;
+  }
+  const isRated = selectLastFeedback(state)?.sessionId === session.id;
+  return isRated || session.feedbackDeclined ? null : session;
 }
 
 /** The newest feedback, unless a pain has been mapped since. */
@@ -87,7 +97,7 @@ export function selectFeedbackSinceEntry(state: RootState) {
   const isAhead = (time: string) => daysSince(time, new Date(state.health.time)) < -1;
   const isNewer =
     isAhead(feedback.createdAt) === isAhead(entry.createdAt)
-      ? feedback.createdAt >= entry.createdAt
+      ? Date.parse(feedback.createdAt) >= Date.parse(entry.createdAt)
       : isAhead(entry.createdAt);
   return isNewer ? feedback : undefined;
 }

@@ -1,15 +1,22 @@
 // What the generation, session and feedback thunks share.
+import {
+  keepCopiesOf,
+  putSession,
+  putStreakDay,
+} from '@/platform/database/tables/programme';
 import type { Database, Statement } from '@/platform/database/types';
-import { HURTS_TO_RETIRE } from '@/services/programme/intensity';
+import { localDay, streakDayFor } from '@/services/programme/days';
+import { retiredBy } from '@/services/programme/hurts';
 import { severeRegionsOf, type Needs } from '@/services/programme/needs';
-import type { Programme } from '@/types/programme';
+import { closed, isOpen } from '@/services/programme/session';
+import type { Programme, Session } from '@/types/programme';
 import { PlainError } from '@/utils/errors';
 import { createQueue } from '@/utils/queue';
 
 import type { AppThunk, RootState } from '../types';
 import { selectBlocked, selectExcludedTags } from './health';
 import { selectLatestEntry } from './pain';
-import { programmeSaved, type ProgrammeState } from './programme';
+import { programmeSaved, selectLastTried, type ProgrammeState } from './programme';
 
 const queues = new WeakMap<Database, ReturnType<typeof createQueue>>();
 
@@ -30,6 +37,38 @@ export const save =
     dispatch(programmeSaved(change));
   };
 
+/** Saves the newest session. Once `done`, it extends the streak in the same transaction. */
+export const saveSession =
+  (
+    session: Session,
+    more: Statement[] = [],
+    change: Partial<ProgrammeState> = {}
+  ): AppThunk =>
+  (dispatch, getState, { now }) => {
+    const before = getState().programme;
+    const statements = [putSession(session), ...more];
+    const after = { ...change, session };
+    if (session.id !== before.session?.id) {
+      after.earlier = selectLastTried(getState());
+      statements.push(keepCopiesOf(session, after.earlier));
+    }
+    if (session.status === 'done') {
+      const { date } = session;
+      const day = streakDayFor(before.streakDays, { ...localDay(now()), date });
+      after.streakDays = [day, ...before.streakDays.filter((old) => old.date !== date)];
+      statements.push(putStreakDay(day));
+    }
+    return dispatch(save(statements, after));
+  };
+
+/** Files the open session, if there is one, under the day on which it began. */
+export const closeSession: AppThunk = async (dispatch, getState) => {
+  const { session } = getState().programme;
+  if (session && isOpen(session)) {
+    await dispatch(saveSession(closed(session)));
+  }
+};
+
 export function refuseIfBlocked(state: RootState) {
   if (selectBlocked(state)) {
     throw new PlainError('Exercise is paused until you have had medical advice.');
@@ -45,7 +84,5 @@ export const needsOf = (
   level: intensityLevel,
   severeRegions: severeRegionsOf(pains, selectLatestEntry(state)?.entries),
   excludedTags: selectExcludedTags(state),
-  retiredMovements: Object.entries(hurts)
-    .filter(([, times]) => times >= HURTS_TO_RETIRE)
-    .map(([movementId]) => movementId),
+  retiredMovements: retiredBy(hurts),
 });

@@ -1,62 +1,47 @@
 import { nanoid } from '@reduxjs/toolkit';
 
-import {
-  putProgramme,
-  putSession,
-  putStreakDay,
-} from '@/platform/database/tables/programme';
-import { localDate, localDay, streakDayFor } from '@/services/programme/days';
+import { putHurts, putProgramme } from '@/platform/database/tables/programme';
+import { gentleExercises } from '@/services/programme/gentle';
+import { recounted } from '@/services/programme/hurts';
 import { reviewExercises } from '@/services/programme/review';
 import {
-  isOpen,
+  canResume,
   newSession,
-  outcomeOf,
+  nextExercise,
   resumed,
   withOutcome,
   type Outcome,
 } from '@/services/programme/session';
 import type { Exercise } from '@/types/exercise';
 import type { Programme, Session } from '@/types/programme';
+import { stampOf } from '@/utils/dates';
 import { PlainError } from '@/utils/errors';
 
 import type { AppThunk, RootState } from '../types';
-import { selectRecord } from './health';
+import { basisOf } from './generation';
+import { selectBlocked, selectRecord } from './health';
 import { programmeSaved } from './programme';
-import { inTurn, needsOf, refuseIfBlocked, save } from './programmeSteps';
+import {
+  closeSession,
+  inTurn,
+  needsOf,
+  refuseIfBlocked,
+  save,
+  saveSession,
+} from './programmeSteps';
 
 const NO_EXERCISES: Exercise[] = [];
 
 export const selectSession = (state: RootState) => state.programme.session;
 
 export const selectSessionExercises = (state: RootState) =>
-  state.programme.active?.exercises ?? NO_EXERCISES;
+  selectSession(state)?.exercises ?? NO_EXERCISES;
 
 /** The first that has not been dealt with. Undefined once the session has ended. */
 export function selectCurrentExercise(state: RootState) {
   const session = selectSession(state);
-  return session && isOpen(session)
-    ? selectSessionExercises(state).find(
-        ({ id }) => session.exerciseIds.includes(id) && !outcomeOf(session, id)
-      )
-    : undefined;
+  return session ? nextExercise(session) : undefined;
 }
-
-/** A session that has just become `done` extends the streak in the same transaction. */
-const saveSession =
-  (session: Session): AppThunk =>
-  (dispatch, getState, { now }) => {
-    if (session.status !== 'done') {
-      return dispatch(save([putSession(session)], { session }));
-    }
-    const days = getState().programme.streakDays;
-    const day = streakDayFor(days, { ...localDay(now()), date: session.date });
-    return dispatch(
-      save([putSession(session), putStreakDay(day)], {
-        session,
-        streakDays: [day, ...days],
-      })
-    );
-  };
 
 /** An operation reported since the level was last set takes it back to the start. */
 function levelNow(state: RootState, programme: Programme) {
@@ -68,11 +53,14 @@ function levelNow(state: RootState, programme: Programme) {
   return answers['recent-surgery'] && isNews ? 1 : programme.intensityLevel;
 }
 
-const review: AppThunk = async (dispatch, getState, { catalogue }) => {
+const review: AppThunk = async (dispatch, getState, { catalogue, now }) => {
+  const left = selectSession(getState());
+  if (left?.status === 'in_progress' && !canResume(left, stampOf(now()))) {
+    await dispatch(closeSession);
+  }
   const content = await catalogue();
   const { active: before, news } = getState().programme;
-  refuseIfBlocked(getState());
-  if (!before) {
+  if (!before || selectBlocked(getState())) {
     return;
   }
   const intensityLevel = levelNow(getState(), before);
@@ -91,40 +79,66 @@ const review: AppThunk = async (dispatch, getState, { catalogue }) => {
   }
 };
 
-/** Applies the newest answers, pains and catalogue to the active programme. */
+/**
+ * Files a session that was left on another day, and applies the newest answers, pains and
+ * catalogue to the active programme.
+ */
 export const reviewProgramme = (): AppThunk => inTurn(review);
 
-/** Reviews the programme, then resumes the open session or begins a new one. */
-export const startSession = (): AppThunk =>
-  inTurn(async (dispatch, getState, { now }) => {
+/**
+ * Reviews the programme, then resumes the open session or begins a new one. A `gentle` one,
+ * for a bad day, needs no programme or unlock and changes no level.
+ */
+export const startSession = (kind: Session['kind'] = 'daily'): AppThunk =>
+  inTurn(async (dispatch, getState, { catalogue, now }) => {
     const told = getState().programme.news.swaps.length;
+    const content = await catalogue();
     await dispatch(review);
-    const { active, session, news } = getState().programme;
-    if (!active?.exercises.length) {
+    const state = getState();
+    refuseIfBlocked(state);
+    const { active, session, news } = state.programme;
+    const exercises =
+      kind === 'gentle'
+        ? gentleExercises(content, needsOf(state, basisOf(state)))
+        : active?.exercises;
+    if (!exercises?.length) {
       throw new PlainError('There is no exercise to do. Map your pain to get some.');
     }
-    const today = localDate(now());
-    await dispatch(
-      saveSession(
-        session && isOpen(session)
-          ? resumed(session, active, today)
-          : newSession(nanoid(), active, today)
-      )
-    );
+    const time = stampOf(now());
+    if (session?.kind === kind && canResume(session, time)) {
+      await dispatch(saveSession(resumed(session, exercises)));
+    } else {
+      // One that was opened and never begun leaves no trace.
+      const unused = session?.status === 'pending' ? session.id : undefined;
+      if (!unused) {
+        await dispatch(closeSession);
+      }
+      const plan = { id: unused ?? nanoid(), programmeId: active?.id ?? '' };
+      await dispatch(saveSession(newSession({ ...plan, kind, exercises }, time)));
+    }
     dispatch(programmeSaved({ news: { swaps: news.swaps.slice(told) } }));
   });
 
-/** The last exercise ends the session. A second outcome for an exercise is ignored. */
-export const recordExercise = (result: {
+/** The last exercise ends the session. A hurt counts at once, whatever becomes of the feedback. */
+export const recordExercise = ({
+  exerciseId,
+  outcome,
+}: {
   exerciseId: number;
   outcome: Outcome;
 }): AppThunk =>
   inTurn(async (dispatch, getState, { now }) => {
     refuseIfBlocked(getState());
-    const before = selectSession(getState());
-    const session =
-      before && withOutcome(before, result.exerciseId, result.outcome, localDate(now()));
+    const { session: before, hurts } = getState().programme;
+    const session = before && withOutcome(before, exerciseId, outcome, stampOf(now()));
     if (session && session !== before) {
-      await dispatch(saveSession(session));
+      const sore = session.exercises.filter(({ id }) => id === exerciseId);
+      const counts = outcome === 'hurt' ? recounted(hurts, [], sore) : {};
+      await dispatch(
+        saveSession(session, putHurts(counts), { hurts: { ...hurts, ...counts } })
+      );
     }
   });
+
+/** Ends the session where it is. What was done counts. */
+export const finishSession = (): AppThunk => inTurn(closeSession);

@@ -49,7 +49,7 @@ export const PROGRAMME_TABLES = [
 ];
 
 /** About twelve weeks of daily sessions. */
-export const RECENT_FEEDBACK = 90;
+const RECENT_FEEDBACK = 90;
 const RECENT_STREAK_DAYS = 14;
 
 const idsColumn = jsonColumn(sessionSchema.shape.exerciseIds);
@@ -59,6 +59,7 @@ const programmeRow = programmeSchema.extend({
 });
 const sessionRow = sessionSchema.extend({
   exerciseIds: idsColumn,
+  exercises: programmeRow.shape.exercises,
   completedExerciseIds: idsColumn,
   skippedExerciseIds: idsColumn,
   hurtExerciseIds: idsColumn,
@@ -74,12 +75,27 @@ export const putProgramme = (programme: Programme) =>
 
 export const DROP_DRAFT: Statement = [`DELETE FROM Programme WHERE status = 'draft'`];
 
-export const putSession = (session: Session) => upsert('Session', session);
+export const putSession = (session: z.input<typeof sessionSchema>) =>
+  upsert('Session', session);
+
+/** Older sessions need only their ids, which keeps the file small. */
+export const keepCopiesOf = (newest: Session, earlier: Session | null): Statement => [
+  `UPDATE Session SET exercises = '[]' WHERE exercises != '[]' AND id NOT IN (?, ?)`,
+  [newest.id, earlier?.id ?? ''],
+];
 
 export const putFeedback = (feedback: SessionFeedback) =>
   upsert('SessionFeedback', sessionFeedbackSchema.parse(feedback));
 
-export const putHurt = (row: z.infer<typeof hurtRow>) => upsert('HurtMovement', row);
+export const dropFeedback = (sessionId: string): Statement => [
+  'DELETE FROM SessionFeedback WHERE sessionId = ?',
+  [sessionId],
+];
+
+const putHurt = (row: z.infer<typeof hurtRow>) => upsert('HurtMovement', row);
+
+export const putHurts = (counts: Record<string, number>) =>
+  Object.entries(counts).map(([id, times]) => putHurt({ id, times }));
 
 export const putStreakDay = ({ date, ...day }: StreakDay) =>
   upsert('StreakDay', { id: date, ...day });
@@ -87,14 +103,35 @@ export const putStreakDay = ({ date, ...day }: StreakDay) =>
 export const putRegenerations = (used: Regenerations) =>
   upsert('Regenerations', { id: 'latest', ...used });
 
+export const readProgramme = async (db: Database, id: string) =>
+  programmeRow.parse((await db.read('SELECT * FROM Programme WHERE id = ?', [id]))[0]);
+
+export async function readRatedSession(db: Database, feedbackId: string) {
+  const [row] = await db.read('SELECT * FROM SessionFeedback WHERE id = ?', [feedbackId]);
+  if (!row) {
+    return undefined;
+  }
+  const feedback = feedbackRow.omit({ programmeId: true }).parse(row);
+  const [session] = await db.read('SELECT * FROM Session WHERE id = ?', [
+    feedback.sessionId,
+  ]);
+  return { feedback, session: sessionRow.parse(session) };
+}
+
+const EARLIER_SESSION = `SELECT * FROM Session
+  WHERE seq < (SELECT max(seq) FROM Session) AND kind = 'daily'
+    AND (completedExerciseIds != '[]' OR hurtExerciseIds != '[]')
+  ORDER BY seq DESC LIMIT 1`;
+
 /** All that Today needs, which does not grow with the history. */
 export async function readProgrammeState(db: Database) {
   const read = async <T>(row: z.ZodType<T>, sql: string) =>
     z.array(row).parse(await db.read(sql));
-  const [programmes, sessions, feedback, hurts, streakDays, regenerations] =
+  const [programmes, sessions, earlier, feedback, hurts, streakDays, regenerations] =
     await Promise.all([
       read(programmeRow, `SELECT * FROM Programme WHERE status != 'archived'`),
       read(sessionRow, 'SELECT * FROM Session ORDER BY seq DESC LIMIT 1'),
+      read(sessionRow, EARLIER_SESSION),
       read(
         feedbackRow,
         `SELECT *, (SELECT programmeId FROM Session WHERE id = sessionId) AS programmeId
@@ -107,11 +144,11 @@ export async function readProgrammeState(db: Database) {
       ),
       read(regenerationsSchema, 'SELECT * FROM Regenerations'),
     ]);
-  const active = programmes.find(({ status }) => status === 'active') ?? null;
   return {
-    active,
+    active: programmes.find(({ status }) => status === 'active') ?? null,
     draft: programmes.find(({ status }) => status === 'draft') ?? null,
-    session: sessions.find(({ programmeId }) => programmeId === active?.id) ?? null,
+    session: sessions[0] ?? null,
+    earlier: earlier[0] ?? null,
     feedback: feedback.reverse(),
     hurts: Object.fromEntries(hurts.map(({ id, times }) => [id, times])),
     streakDays,

@@ -6,7 +6,6 @@ import { REGION_CODES } from '@/types/region';
 import { levelAfter } from '../intensity';
 import { severeRegionsOf } from '../needs';
 import { reviewExercises } from '../review';
-import { newSession, outcomeOf, resumed, withOutcome } from '../session';
 import { catalogue, fallbackFor, needsOf, pain, servesAll, unsafeIn } from './support';
 
 const movements = (exercises) => exercises.map((e) => e.movementId).sort();
@@ -106,38 +105,5 @@ describe('reviewing a programme', () => {
       'wrist',
       'hip',
     ]);
-  });
-});
-
-describe('a session', () => {
-  const DAY = '2027-01-06';
-  const programme = { id: 'p', exercises: [{ id: 2 }, { id: 12 }] };
-  const fresh = newSession('s', programme, DAY);
-  const after = (first, second) =>
-    withOutcome(withOutcome(fresh, 2, first, DAY), 12, second, '2027-01-07');
-
-  test('is done with one exercise completed, on the date when it ended', () => {
-    expect(after('completed', 'skipped')).toMatchObject({
-      status: 'done',
-      date: '2027-01-07',
-    });
-  });
-
-  test('is skipped when nothing was completed', () => {
-    expect(after('skipped', 'skipped').status).toBe('skipped');
-    expect(after('hurt', 'skipped').status).toBe('skipped');
-  });
-
-  test('takes each exercise once, and keeps its tick at another level', () => {
-    const begun = withOutcome(fresh, 2, 'completed', DAY);
-    expect(withOutcome(begun, 2, 'skipped', DAY)).toBe(begun);
-    expect(withOutcome(begun, 999, 'completed', DAY)).toBe(begun);
-    expect(outcomeOf(begun, 3)).toBe('completed');
-  });
-
-  test('resumes the next day, and starts over after that', () => {
-    const begun = withOutcome(fresh, 2, 'completed', DAY);
-    expect(resumed(begun, programme, '2027-01-07')).toEqual(begun);
-    expect(resumed(begun, programme, '2027-01-08').completedExerciseIds).toEqual([]);
   });
 });
