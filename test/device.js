@@ -7,6 +7,10 @@ const device = {
       beforeRead() {},
       beforeWrite() {},
       backendUrl: undefined,
+      google: {},
+      notifications: { scheduled: new Map() },
+      /** The file that the person picks. With none, they close the picker. */
+      picked: undefined,
     });
   },
 };

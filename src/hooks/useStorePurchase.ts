@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
 import { MESSAGES } from '@/constants/messages';
+import { selectUnlocked } from '@/store/slices/account';
 import { purchaseUnlock, restoreUnlock } from '@/store/slices/unlock';
 
-import { useAppDispatch } from './store';
+import { useAppDispatch, useAppSelector } from './store';
 import { useAction } from './useAction';
 
 const PENDING =
@@ -14,14 +15,18 @@ export function useStorePurchase() {
   const dispatch = useAppDispatch();
   const { run, busy, error } = useAction(MESSAGES.storeFailed);
   const [outcome, setOutcome] = useState<string>();
+  const unlocked = useAppSelector(selectUnlocked);
+  const [wasUnlocked, setWasUnlocked] = useState(unlocked);
   const report = (task: () => Promise<string | undefined>) =>
     run(async () => {
+      setWasUnlocked(unlocked);
       setOutcome(undefined);
       setOutcome(await task());
     });
   return {
     busy,
-    error,
+    // A slow store may still unlock the app after its error.
+    error: unlocked === wasUnlocked ? error : null,
     outcome,
     buy: (id: string) =>
       report(async () =>

@@ -1,5 +1,9 @@
-export const withTimeout = <T>(task: Promise<T>, ms: number) =>
+export const withTimeout = <T>(
+  task: Promise<T>,
+  ms: number,
+  late = new Error(`No answer in ${ms} ms`)
+) =>
   new Promise<T>((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error(`No answer in ${ms} ms`)), ms);
+    const timer = setTimeout(() => reject(late), ms);
     task.then(resolve, reject).finally(() => clearTimeout(timer));
   });

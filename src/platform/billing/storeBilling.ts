@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { PlainError } from '@/utils/errors';
+import { withTimeout } from '@/utils/timeout';
 
 import NativeStoreBilling from './NativeStoreBilling';
 import type { Billing } from './types';
@@ -13,15 +14,12 @@ const SIGN_IN_MS = 180_000;
 
 const cancellationSchema = z.object({ code: z.literal('cancelled') });
 
-function within<T>(limitMs: number, answer: Promise<T>) {
-  return new Promise<T>((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new PlainError('The store is taking too long. Try again later.')),
-      limitMs
-    );
-    answer.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
-}
+const within = <T>(ms: number, answer: Promise<T>) =>
+  withTimeout(
+    answer,
+    ms,
+    new PlainError('The store is taking too long. Try again later.')
+  );
 
 const unlessCancelled = (error: unknown) =>
   cancellationSchema.safeParse(error).success

@@ -8,7 +8,7 @@ export interface Product {
 
 export type PurchaseResult = 'unlocked' | 'pending' | 'cancelled';
 
-/** Each call rejects when the store refuses or cannot be reached. */
+/** Each call rejects when the store refuses, cannot be reached or takes too long. */
 export interface Billing {
   getProducts(): Promise<Product[]>;
   purchase(id: string): Promise<PurchaseResult>;

@@ -1,5 +1,7 @@
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
 
+import { PlainError } from '@/utils/errors';
+
 import settings from '../settings.json';
 import type { IdentityProvider } from './types';
 
@@ -13,7 +15,11 @@ export const identity: IdentityProvider = {
       webClientId: googleClientId,
       iosClientId: settings.googleIosClientId,
     });
-    await GoogleSignin.hasPlayServices();
+    await GoogleSignin.hasPlayServices().catch(() => {
+      throw new PlainError(
+        'Signing in needs Google Play services. Install or update them, then try again.'
+      );
+    });
     const response = await GoogleSignin.signIn();
     return response.type === 'success' ? response.data.idToken : null;
   },

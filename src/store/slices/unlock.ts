@@ -1,13 +1,11 @@
 import { MESSAGES } from '@/constants/messages';
 import type { Product, PurchaseResult } from '@/platform/billing/types';
 import { PlainError } from '@/utils/errors';
-import { withTimeout } from '@/utils/timeout';
 
 import { api } from '../api';
 import type { AppThunk } from '../types';
 import { selectUnlocked, updateUser } from './account';
 
-const STORE_TIMEOUT_MS = 15_000;
 const PAID_BUT_UNSAVED =
   'Your purchase went through, but it could not be saved. Free some space on this device, then choose Restore purchases. You will not pay again.';
 
@@ -31,14 +29,13 @@ export const { useProductsQuery } = api.injectEndpoints({
   endpoints: (build) => ({
     products: build.query<Product[], void>({
       query: () => ({
-        read: ({ billing }) => withTimeout(billing.getProducts(), STORE_TIMEOUT_MS),
+        read: ({ billing }) => billing.getProducts(),
         failure: MESSAGES.storeFailed,
       }),
     }),
   }),
 });
 
-/** It has no time limit, as the person is in the store's own sheet. */
 export const purchaseUnlock =
   (id: string): AppThunk<PurchaseResult> =>
   async (dispatch, _, { billing }) => {
@@ -53,8 +50,5 @@ export const purchaseUnlock =
 
 export const restoreUnlock =
   (): AppThunk<boolean> =>
-  (dispatch, _, { billing }) =>
-    withTimeout(
-      billing.restore().then((unlocked) => dispatch(keepUnlock(unlocked))),
-      STORE_TIMEOUT_MS
-    );
+  async (dispatch, _, { billing }) =>
+    dispatch(keepUnlock(await billing.restore()));
