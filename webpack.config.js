@@ -4,6 +4,7 @@ const HtmlWebpackPlugin = require('html-webpack-plugin');
 const webpack = require('webpack');
 
 const here = (file) => path.join(__dirname, file);
+const fontLoader = here('scripts/font-loader.js');
 const iconLoader = here('scripts/icon-loader.js');
 
 module.exports = {
@@ -40,11 +41,14 @@ module.exports = {
         type: 'asset/resource',
         generator: { filename: 'icons.[contenthash].woff2' },
       },
-      // The PDF's fonts travel in its chunk, so that making one fetches nothing.
       {
-        test: /Roboto-\w+\.ttf$/,
-        type: 'asset/inline',
-        generator: { dataUrl: (font) => font.toString('base64') },
+        test: /\.(ttf|woff)$/,
+        issuer: here('src/platform/pdf'),
+        oneOf: [
+          // The PDF's own font travels in its chunk, so that making one needs no network.
+          { test: /Roboto/, loader: fontLoader, options: { inline: true } },
+          { loader: fontLoader },
+        ],
       },
       { test: /\.(wasm|png)$/, type: 'asset/resource' },
     ],

@@ -1,13 +1,16 @@
 import htmlToPdfmake from 'html-to-pdfmake';
 import pdfMake from 'pdfmake';
-import bold from 'pdfmake/build/fonts/Roboto/Roboto-Medium.ttf';
-import normal from 'pdfmake/build/fonts/Roboto/Roboto-Regular.ttf';
 import type { Content, CustomTableLayout } from 'pdfmake/interfaces';
 
 import { CELL, INK, TYPE } from '@/services/report/look';
 import { A4, type PdfDocument } from '@/types/report';
 
-import { GLYPH_KEY, spellOutMissing } from './glyphs';
+import { loadFonts } from './fonts.web';
+import { columnsOf, setText } from './typed.web';
+import { fontsFor } from './typeset.web';
+
+const CODE_KEY =
+  'A code such as [U+4E2D] stands for a character with no font at hand. Most fonts arrive if the PDF is made online. The app shows the text as it was typed.';
 
 const layout = (overrides: CustomTableLayout): CustomTableLayout => ({
   hLineWidth: () => 0,
@@ -19,8 +22,6 @@ const layout = (overrides: CustomTableLayout): CustomTableLayout => ({
   ...overrides,
 });
 
-pdfMake.addVirtualFileSystem({ normal, bold });
-pdfMake.setFonts({ Roboto: { normal: 'normal', bold: 'bold' } });
 pdfMake.setUrlAccessPolicy(() => false);
 // One for each table class of the template's style sheet.
 pdfMake.setTableLayouts({
@@ -40,9 +41,7 @@ pdfMake.setTableLayouts({
 function applyClasses({ element, ret }: htmlToPdfmake.CustomTagParams) {
   if (element instanceof HTMLTableElement) {
     ret.layout = element.className;
-    ret.table.widths = [...element.querySelectorAll(':scope > colgroup > col')].map(
-      (column) => column.getAttribute('width') ?? '*'
-    );
+    ret.table.widths = columnsOf(element);
     ret.table.headerRows = element.tHead ? 1 : 0;
     ret.table.dontBreakRows = element.className === 'rows';
   }
@@ -55,16 +54,15 @@ function applyClasses({ element, ret }: htmlToPdfmake.CustomTagParams) {
   return ret;
 }
 
-export function print({ html, title, footer }: PdfDocument) {
-  let allPrinted = true;
+export async function print({ html, title, footer }: PdfDocument) {
+  const fonts = await loadFonts(html);
+  const allPrinted = !fontsFor(html, fonts).has(undefined);
   const content = htmlToPdfmake(html, {
     removeTagClasses: true,
     defaultStyles: { th: null },
-    customTag: applyClasses,
-    replaceText(text) {
-      const { printable, complete } = spellOutMissing(text);
-      allPrinted &&= complete;
-      return printable;
+    customTag(tag) {
+      setText(tag, fonts);
+      return applyClasses(tag);
     },
   }) as Content;
   return pdfMake
@@ -74,7 +72,7 @@ export function print({ html, title, footer }: PdfDocument) {
       pageSize: 'A4',
       pageMargins: A4.margin,
       defaultStyle: { fontSize: TYPE.body, color: INK.text, lineHeight: 1.1 },
-      content: [content, allPrinted ? [] : { text: GLYPH_KEY, marginTop: CELL.gap }],
+      content: [content, allPrinted ? [] : { text: CODE_KEY, marginTop: CELL.gap }],
       footer: (page, pages) => ({
         columns: [footer, { text: `Page ${page} of ${pages}`, width: 'auto' }],
         margin: [A4.margin, CELL.gap],
