@@ -1,4 +1,4 @@
-// Bundles the two servers and their video worker into dist/server, or into the folder given.
+// Bundles the servers, the clips command and their worker into dist/server, or the folder given.
 const path = require('node:path');
 
 const { buildSync } = require('esbuild');
@@ -10,6 +10,7 @@ buildSync({
   entryPoints: {
     local: 'server/local/main.ts',
     production: 'server/production/main.ts',
+    clips: 'server/video/main.ts',
     'render-worker': 'server/video/worker.ts',
   },
   outdir: process.argv[2] ?? 'dist/server',

@@ -1,5 +1,3 @@
-import path from 'node:path';
-
 import express, { type Router } from 'express';
 
 import { buildCatalogue } from '@/services/catalogue/build';
@@ -15,6 +13,7 @@ import { securityHeaders } from './http/securityHeaders';
 import { webBuild } from './http/webBuild';
 import type { Model } from './rank/model';
 import { createRankRouter } from './rank/router';
+import { clipFolder } from './video/clips';
 import { createVideoRouter } from './video/router';
 
 /** What the local and the production server both let an operator set. */
@@ -25,6 +24,8 @@ export interface Settings {
   catalogue?: Catalogue;
   /** With none, the built-in planner ranks. */
   model?: Model;
+  /** Where the operator's privacy policy is. */
+  privacyUrl?: string;
   /** Holds filmed clips, served in place of the drawn ones. */
   filmedDir?: string;
   /** While it gives false, videos answer 503. */
@@ -50,6 +51,7 @@ export function createApp(
     webDir,
     catalogue = buildCatalogue(),
     model,
+    privacyUrl,
     rateLimit = 60,
     trustedProxies = 0,
   } = settings;
@@ -57,14 +59,14 @@ export function createApp(
   const app = express().set('trust proxy', trustedProxies).use(securityHeaders(config));
 
   app.get('/health', (_request, response) => response.json({ status: 'ok' }));
-  app.get('/config', (_request, response) => response.json(config));
+  app.get('/config', (_request, response) => response.json({ ...config, privacyUrl }));
   app.use(createCatalogueRouter(catalogue));
   app.use(createRankRouter({ catalogue, sessions, rateLimit, model }));
   app.use('/auth', createAuthRouter(provider, sessions, rateLimit));
   app.use(
     createVideoRouter({
       demos: catalogue.demos,
-      cacheDir: path.join(settings.dataDir, 'videos'),
+      cacheDir: clipFolder(settings.dataDir),
       filmedDir: settings.filmedDir,
       available: settings.videoAvailable,
     })

@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
@@ -5,6 +6,12 @@ import { z } from 'zod';
 
 import type { Settings } from './app';
 import { readPublishedCatalogue } from './catalogue/published';
+import { clipFolder } from './video/clips';
+
+const address = z.url({
+  protocol: /^https?$/,
+  error: 'must be an http or https address',
+});
 
 const wholeNumber = (min: number, max: number) => {
   const error = `must be a whole number from ${min} to ${max}`;
@@ -18,9 +25,8 @@ export const environmentSchema = z.object({
   CATALOGUE_FILE: z.string().optional(),
   FILMED_DIR: z.string().optional(),
   VIDEOS: z.enum(['on', 'off'], 'must be on or off').default('on'),
-  MODEL_URL: z
-    .url({ protocol: /^https?$/, error: 'must be an http or https address' })
-    .optional(),
+  PRIVACY_URL: address.optional(),
+  MODEL_URL: address.optional(),
   MODEL_NAME: z.string().optional(),
   MODEL_API_KEY: z.string().optional(),
   RATE_LIMIT: wholeNumber(1, 1e9).optional(),
@@ -40,14 +46,28 @@ export function readEnvironment<T>(schema: z.ZodType<T>): T {
   return parsed.data;
 }
 
+/** Only a real write shows a read-only mount or a full disk. */
+function writable(dataDir: string) {
+  const probe = path.join(clipFolder(dataDir), `${process.pid}.part`);
+  try {
+    fs.mkdirSync(clipFolder(dataDir), { recursive: true, mode: 0o700 });
+    fs.writeFileSync(probe, 'probe');
+    fs.rmSync(probe, { force: true });
+    return dataDir;
+  } catch (error) {
+    throw new Error(`DATA_DIR cannot be written. ${String(error)}`);
+  }
+}
+
 export const settingsFrom = (env: z.infer<typeof environmentSchema>): Settings => ({
-  dataDir: path.resolve(env.DATA_DIR),
+  dataDir: writable(path.resolve(env.DATA_DIR)),
   // This runs from dist/server, beside dist/web.
   webDir: path.join(__dirname, '../web'),
   catalogue: env.CATALOGUE_FILE ? readPublishedCatalogue(env.CATALOGUE_FILE) : undefined,
   model: env.MODEL_URL
     ? { url: env.MODEL_URL, name: env.MODEL_NAME, apiKey: env.MODEL_API_KEY }
     : undefined,
+  privacyUrl: env.PRIVACY_URL,
   filmedDir: env.FILMED_DIR,
   videoAvailable: () => env.VIDEOS === 'on',
   rateLimit: env.RATE_LIMIT,

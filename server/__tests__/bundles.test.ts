@@ -8,6 +8,7 @@ import { buildCatalogue } from '@/services/catalogue/build';
 
 import { completion, listen, post, rankRequest, signIn, tempFolder } from './support';
 
+const [exercise] = buildCatalogue().exercises;
 const root = path.join(__dirname, '../..');
 const folder = tempFolder();
 const PRODUCTION = {
@@ -15,6 +16,7 @@ const PRODUCTION = {
   SESSION_SECRET: 'a-secret-of-at-least-32-characters',
   GOOGLE_CLIENT_ID: 'our-client',
 };
+const PRIVACY_URL = 'https://example.org/privacy';
 const children = [];
 
 function run(name, settings = {}) {
@@ -40,6 +42,12 @@ async function refusalOf(child) {
   return message;
 }
 
+function publish(changes) {
+  const file = path.join(tempFolder(), 'catalogue.json');
+  fs.writeFileSync(file, JSON.stringify({ ...buildCatalogue(), ...changes }));
+  return file;
+}
+
 beforeAll(() => {
   execFileSync(process.execPath, [path.join(root, 'scripts/build-server.js'), folder]);
 });
@@ -50,12 +58,13 @@ test('production holds no local sign-in, and lets the page reach Google', async 
   expect(/local-issuer/.test(source('local'))).toBe(true);
   expect(/local-issuer|local\/id-token/.test(source('production'))).toBe(false);
 
-  const url = await addressOf(run('production', PRODUCTION));
+  const url = await addressOf(run('production', { ...PRODUCTION, PRIVACY_URL }));
   expect((await post(`${url}/local/id-token`)).status).toBe(404);
   const config = await fetch(`${url}/config`);
   expect(await config.json()).toEqual({
     mode: 'production',
     googleClientId: 'our-client',
+    privacyUrl: PRIVACY_URL,
   });
   expect(config.headers.get('content-security-policy')).toContain('accounts.google.com');
   expect(config.headers.has('strict-transport-security')).toBe(true);
@@ -79,7 +88,7 @@ test('a busy port is an error that says what to do', async () => {
 test('a published catalogue is served, and a cut-off one stops the start', async () => {
   const CATALOGUE_FILE = path.join(folder, 'catalogue.json');
   const published = JSON.stringify({ ...buildCatalogue(), version: '900-0123abcd' });
-  fs.writeFileSync(CATALOGUE_FILE, published);
+  fs.writeFileSync(CATALOGUE_FILE, `\uFEFF${published}`);
   const url = await addressOf(run('local', { CATALOGUE_FILE }));
   expect((await (await fetch(`${url}/catalogue`)).json()).version).toBe('900-0123abcd');
 
@@ -87,6 +96,37 @@ test('a published catalogue is served, and a cut-off one stops the start', async
   expect(await refusalOf(run('local', { CATALOGUE_FILE }))).toContain(
     'CATALOGUE_FILE is not a catalogue'
   );
+});
+
+test.each([
+  ['It has no exercises', []],
+  [`The id ${exercise.id} is repeated`, [exercise, exercise]],
+  ['There is no demo "lost"', [{ ...exercise, videoId: 'lost' }]],
+])('a catalogue is refused: %s', async (fault, exercises) => {
+  const CATALOGUE_FILE = publish({ exercises });
+  expect(await refusalOf(run('local', { CATALOGUE_FILE }))).toContain(fault);
+});
+
+test('it does not start with a DATA_DIR that cannot be written', async () => {
+  const DATA_DIR = path.join(folder, 'local.js', 'data');
+  expect(await refusalOf(run('production', { ...PRODUCTION, DATA_DIR }))).toContain(
+    'DATA_DIR cannot be written'
+  );
+});
+
+test('one command renders every clip, and counts them off', async () => {
+  const { videoId } = exercise;
+  const DATA_DIR = tempFolder();
+  const CATALOGUE_FILE = publish({
+    exercises: [exercise],
+    demos: { [videoId]: buildCatalogue().demos[videoId] },
+  });
+  expect(await text(run('clips', { DATA_DIR, CATALOGUE_FILE }).stdout)).toContain(
+    `1/1 ${videoId}\nEvery clip is in`
+  );
+  expect(fs.readdirSync(path.join(DATA_DIR, 'videos'))).toEqual([
+    expect.stringMatching(/\.mp4$/),
+  ]);
 });
 
 test('the bundle renders and streams a video, unless videos are off', async () => {

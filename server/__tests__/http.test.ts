@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import zlib from 'node:zlib';
 
 import { buildCatalogue } from '@/services/catalogue/build';
 import { catalogueSchema } from '@/types/catalogue';
@@ -58,6 +59,27 @@ describe('the web build', () => {
     expect(script.headers.get('content-encoding')).toMatch(/gzip|br/);
     expect(await script.text()).toBe(SCRIPT);
   });
+
+  test('30 visitors share one compression', async () => {
+    const packed = jest.spyOn(zlib, 'gzip');
+    const webDir = tempFolder();
+    fs.writeFileSync(path.join(webDir, 'main.0123abcd.js'), SCRIPT);
+    const script = `${await startLocal({ webDir, catalogue })}/main.0123abcd.js`;
+    const visit = async () =>
+      (await fetch(script, { headers: { 'Accept-Encoding': 'gzip' } })).text();
+    expect(await Promise.all(Array.from({ length: 30 }, visit))).toEqual(
+      Array(30).fill(SCRIPT)
+    );
+    expect(packed).toHaveBeenCalledTimes(1);
+    packed.mockRestore();
+  });
+
+  test.each(['gone.0123abcd.js', '..%2Fmain.0123abcd.js'])(
+    '%s is not found',
+    async (name) => {
+      expect((await fetch(`${url}/${name}`)).status).toBe(404);
+    }
+  );
 
   test('the local page may reach no other host, and stays on http', async () => {
     const { headers } = await fetch(url);

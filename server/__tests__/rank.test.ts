@@ -93,6 +93,26 @@ describe('with a model', () => {
   });
 
   test.each([
+    ['in a code fence', 'Here it is:\n```json\nANSWER\n```\nTake care.'],
+    ['after its thinking', '<think>Perhaps {"exerciseIds": [1]}? No {</think>\nANSWER'],
+  ])('an answer %s is used', async (_name, words) => {
+    const exerciseIds = [second, first];
+    const content = words.replace('ANSWER', JSON.stringify({ exerciseIds }, null, 2));
+    const { rank } = await startWithModel((_request, response) =>
+      response.end(JSON.stringify({ choices: [{ message: { content } }] }))
+    );
+    expect((await rank()).body).toEqual({ exerciseIds, source: 'model' });
+  });
+
+  test('one that refuses a temperature is used', async () => {
+    const { rank } = await startWithModel(async (asked, response) => {
+      response.statusCode = 'temperature' in JSON.parse(await text(asked)) ? 400 : 200;
+      response.end(completion({ exerciseIds: [first] }));
+    });
+    expect((await rank()).body.source).toBe('model');
+  });
+
+  test.each([
     ['a web page', 200, '<html></html>'],
     ['prose', 200, '{"choices":[{"message":{"content":"Try yoga."}}]}'],
     ['a refusal', 200, '{"choices":[{"message":{"content":null,"refusal":"No."}}]}'],

@@ -27,7 +27,9 @@ const answerSchema = rankResponseSchema.pick({ exerciseIds: true });
 
 function idsIn(completion: unknown, shortlist: Exercise[]) {
   const content = completionSchema.parse(completion).choices[0]?.message.content ?? '';
-  const ids = unique(answerSchema.parse(JSON.parse(content)).exerciseIds)
+  // Thinking comes first and may hold drafts; a code fence or a remark may surround it.
+  const answer = content.match(/\{[^{}]*\}/g)?.at(-1) ?? '';
+  const ids = unique(answerSchema.parse(JSON.parse(answer)).exerciseIds)
     .filter((id) => shortlist.some((exercise) => exercise.id === id))
     .slice(0, MAX_EXERCISES);
   if (ids.length === 0) {

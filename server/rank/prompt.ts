@@ -12,9 +12,11 @@ Choose ${MIN_EXERCISES} to ${MAX_EXERCISES} candidates, usually ${USUAL_EXERCISE
 - Put the gentlest first, and keep all floor work together.
 Answer only with JSON: {"exerciseIds": [the ids, in the order to do them]}.`;
 
-/** An OpenAI-style chat request whose answer can only be ids from the shortlist. */
+/**
+ * An OpenAI-style chat request whose answer can only be ids from the shortlist.
+ * It sets no temperature, which reasoning models refuse.
+ */
 export const chatRequest = ({ pains, level }: RankRequest, shortlist: Exercise[]) => ({
-  temperature: 0,
   stream: false,
   messages: [
     { role: 'system', content: INSTRUCTIONS },

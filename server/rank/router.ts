@@ -8,6 +8,7 @@ import { unique } from '@/utils/collections';
 
 import { accountOf, type Sessions } from '../auth/sessions';
 import { bodyOf, jsonBody } from '../http/body';
+import { callerLeft } from '../http/callerLeft';
 import { Refusal } from '../http/errors';
 import { perMinute } from '../http/rateLimit';
 import { askModel, type Model } from './model';
@@ -35,9 +36,7 @@ export function createRankRouter({ catalogue, sessions, rateLimit, model }: Opti
         response.json({ exerciseIds: planSession(asked, catalogue), source: 'planner' });
         return;
       }
-      const caller = new AbortController();
-      response.on('close', () => caller.abort());
-      const exerciseIds = await askModel(model, asked, shortlist, caller.signal);
+      const exerciseIds = await askModel(model, asked, shortlist, callerLeft(response));
       response.json({ exerciseIds, source: 'model' });
     }
   );

@@ -1,21 +1,25 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { existsSync } from 'node:fs';
-import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { statSync } from 'node:fs';
+import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Worker } from 'node:worker_threads';
-
-import PQueue from 'p-queue';
 
 import { drawThumbnail } from '@/services/demo/draw';
 import type { Demo } from '@/types/demo';
 
-import { Refusal } from '../http/errors';
 import { FORMAT } from './format';
+import { createRenderQueue } from './queue';
 
-const AT_ONCE = 2;
-const MOST_WAITING = 16;
 const RENDER_LIMIT_MS = 60_000;
+
+export const clipFolder = (dataDir: string) => path.join(dataDir, 'videos');
+
+/** An empty file counts as none: a full disk or a broken copy leaves those. */
+export function statClip(file: string) {
+  const stats = statSync(file, { throwIfNoEntry: false });
+  return stats?.size ? stats : undefined;
+}
 
 async function render(demo: Demo): Promise<Uint8Array> {
   const worker = new Worker(path.join(__dirname, 'render-worker.js'), {
@@ -30,10 +34,22 @@ async function render(demo: Demo): Promise<Uint8Array> {
   }
 }
 
+async function save(demo: Demo, file: string) {
+  const clip = await render(demo);
+  // Nobody may read half a file, not even another copy of the server.
+  const partial = `${file}.${randomUUID()}.part`;
+  await mkdir(path.dirname(file), { recursive: true });
+  try {
+    await writeFile(partial, clip, { flush: true });
+    await rename(partial, file);
+  } finally {
+    await rm(partial, { force: true });
+  }
+}
+
 /** The rendered clips in a folder that may be emptied at any time. */
-export function createClips(folder: string) {
-  const queue = new PQueue({ concurrency: AT_ONCE });
-  const underWay = new Map<string, Promise<void>>();
+export function createClips(folder: string, atOnce = 2) {
+  const queue = createRenderQueue(atOnce);
   const versions = new WeakMap<Demo, string>();
 
   /** Changes with the poses, the format or the figure's look. */
@@ -48,32 +64,24 @@ export function createClips(folder: string) {
     return version;
   }
 
-  async function save(demo: Demo, file: string) {
-    const clip = await render(demo);
-    // Nobody may read half a file, not even another copy of the server.
-    const partial = `${file}.${randomUUID()}.part`;
-    await mkdir(folder, { recursive: true });
-    await writeFile(partial, clip);
-    await rename(partial, file);
-  }
+  const fileOf = (demo: Demo) => path.join(folder, `${versionOf(demo)}.mp4`);
 
-  /** Gives the clip's file name once it exists. Callers of one clip share one render. */
-  async function ensure(demo: Demo) {
-    const name = `${versionOf(demo)}.mp4`;
-    const file = path.join(folder, name);
-    if (!underWay.has(name) && !existsSync(file)) {
-      if (queue.size >= MOST_WAITING) {
-        throw new Refusal(503, 'Many videos are being prepared. Try again in a moment.');
-      }
-      const job = queue.add(() => save(demo, file));
-      underWay.set(
-        name,
-        job.finally(() => underWay.delete(name))
-      );
+  /** Starts on a clip that someone may soon want, if there is time to spare. */
+  function prepare(demo: Demo) {
+    const file = fileOf(demo);
+    if (!statClip(file)) {
+      queue.offer(file, () => save(demo, file));
     }
-    await underWay.get(name);
-    return name;
   }
 
-  return { versionOf, ensure };
+  /** Gives the clip's file name once it exists. */
+  async function ensure(demo: Demo, callerLeft?: AbortSignal) {
+    const file = fileOf(demo);
+    if (!statClip(file)) {
+      await queue.demand(file, () => save(demo, file), callerLeft);
+    }
+    return path.basename(file);
+  }
+
+  return { versionOf, prepare, ensure };
 }

@@ -1,12 +1,16 @@
-import { statSync } from 'node:fs';
 import path from 'node:path';
 
 import { Router } from 'express';
 
 import type { Demo } from '@/types/demo';
 
+import { callerLeft } from '../http/callerLeft';
 import { Refusal } from '../http/errors';
-import { createClips } from './clips';
+import { createClips, statClip } from './clips';
+
+// Each address names an exercise that was watched, so no device may keep it.
+const UNKEPT = { 'Cache-Control': 'no-store' };
+const KEPT_BY_CDN = { ...UNKEPT, 'CDN-Cache-Control': 'max-age=31536000, immutable' };
 
 interface Options {
   demos: Record<string, Demo>;
@@ -30,8 +34,7 @@ export function createVideoRouter({ demos, cacheDir, filmedDir, available }: Opt
       throw new Refusal(404, 'There is no video with that id.');
     }
     const name = `${videoId}.mp4`;
-    const filmed =
-      filmedDir && statSync(path.join(filmedDir, name), { throwIfNoEntry: false });
+    const filmed = filmedDir && statClip(path.join(filmedDir, name));
     return filmed
       ? {
           version: `${filmed.size}-${Math.round(filmed.mtimeMs)}`,
@@ -41,22 +44,20 @@ export function createVideoRouter({ demos, cacheDir, filmedDir, available }: Opt
       : {
           version: clips.versionOf(demo),
           root: cacheDir,
-          ready: () => clips.ensure(demo),
+          prepare: () => clips.prepare(demo),
+          ready: (left: AbortSignal) => clips.ensure(demo, left),
         };
   }
 
   return Router()
     .get('/video/:videoId', ({ params: { videoId } }, response) => {
-      const { version, ready } = clipOf(videoId);
-      // A head start. If it fails, the request for the stream tries again and reports it.
-      ready().catch(() => undefined);
-      response
-        .set('Cache-Control', 'no-cache')
-        .json({ url: `/video/${videoId}/clip.mp4?v=${version}` });
+      const { version, prepare } = clipOf(videoId);
+      prepare?.();
+      response.set(UNKEPT).json({ url: `/video/${videoId}/clip.mp4?v=${version}` });
     })
     .get('/video/:videoId/clip.mp4', async ({ params, query }, response) => {
       const { version, root, ready } = clipOf(params.videoId);
-      const lasting = query.v === version && { maxAge: '1y', immutable: true };
-      response.sendFile(await ready(), { root, ...lasting });
+      const headers = query.v === version ? KEPT_BY_CDN : UNKEPT;
+      response.sendFile(await ready(callerLeft(response)), { root, headers });
     });
 }

@@ -4,6 +4,7 @@ import { z } from 'zod';
 export const serverConfigSchema = z.object({
   mode: z.enum(['local', 'production']),
   googleClientId: z.string().min(1).optional(),
+  privacyUrl: z.url({ protocol: /^https?$/ }).optional(),
 });
 
 /** What signing in or renewing answers. */

@@ -17,16 +17,23 @@ import { useStream } from './useStream';
 
 interface Props {
   exercise: Exercise;
+  /** Its clip is asked for ahead. */
+  next?: Exercise;
   /** For the other side. */
   mirrored: boolean;
 }
 
 /** The clip, with the drawn picture in its place until it plays, or when it cannot. */
-export const Demonstration = memo(({ exercise: { videoId, title }, mirrored }: Props) => {
+export const Demonstration = memo(({ exercise, next, mirrored }: Props) => {
+  const { videoId, title } = exercise;
   const { short } = useLayoutRoom();
   const demo = useDemo(videoId);
   const online = useOnline();
-  const { url, status, ready, fail, retry } = useStream(videoId, online);
+  const { url, playing, failed, ready, fail, retry } = useStream(
+    videoId,
+    online,
+    next?.videoId
+  );
   const source = useMemo(() => ({ uri: url }), [url]);
   const reducedMotion = useReducedMotion();
   const [chosen, setChosen] = useState<boolean>();
@@ -36,7 +43,7 @@ export const Demonstration = memo(({ exercise: { videoId, title }, mirrored }: P
     <Stack gap="s">
       <Notice icon="wifi-off">{online === false && 'Video needs internet'}</Notice>
       <Notice action={{ label: 'Retry', onPress: retry }}>
-        {online && status === 'failed' && 'Video did not play'}
+        {online && failed && 'Video did not play'}
       </Notice>
       <View style={[styles.panel, short ? styles.low : styles.full]}>
         <View
@@ -63,7 +70,7 @@ export const Demonstration = memo(({ exercise: { videoId, title }, mirrored }: P
               onError={fail}
             />
           )}
-          {status !== 'playing' && demo && (
+          {!playing && demo && (
             <View testID="picture" style={[StyleSheet.absoluteFill, styles.ground]}>
               <DemoPicture demo={demo} moving={moving} />
             </View>
