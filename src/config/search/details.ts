@@ -29,6 +29,7 @@ export const STATEMENTS: Phrase[] = [
   states(/tender(ness)?|(sore|painful|sensitive) (to( the)?|when( i)?) (touch|press)(ed)?/, { qualities: ['tender'] }),
   states(/(no|any|lost|losing|loss of) (all |the )*(feeling|sensation)(?! of)|(cant|dont|barely|hardly) feel(?= (my|anything)\b)|numb(ness)?/, { qualities: ['numb'] }, 'numb'),
 
+  states(/all (over|a?round)(?= (my|the|both)\b|$| [,.])|(whole|entire)(?! (body|time|day|night|life))/, { allOver: true }, 'the'),
   states(/deep(?! (breath|squat|vein|sleep|tissue))( down| inside)?/, { depth: 'deep' }, 'deep'),
   states(/superficial|(on|near|at) the surface|(on|in|just under) the skin/, { depth: 'surface' }, 'superficial'),
 

@@ -194,7 +194,9 @@ export const NOTE_TERMS: NoteTerms[] = [
   },
   {
     terms: 'everywhere, whole body, fibromyalgia, widespread',
-    phrases: [/^(\w+ ){0,2}all over$|all over my body/],
+    phrases: [
+      /^((i|it|im|pains?|aches?|aching|hurts?|sore) )*all over$|all over my body/,
+    ],
     title: 'Start with the places that bother you most',
     body: 'Mark the worst one first. Under Measures you can then say that more places hurt, and get advice for that.',
   },

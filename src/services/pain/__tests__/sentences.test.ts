@@ -134,6 +134,15 @@ describe('a sentence', () => {
     expect(routes(query)).toEqual([route]);
   });
 
+  it.each(['all over my left knee', 'my whole left knee', 'left knee hurts all over'])(
+    'makes one pain of "%s"',
+    (query) => {
+      expect(searchPlaces(query)).toEqual({
+        matches: [{ regionCode: 'knee-front', side: 'left', allOver: true }],
+      });
+    }
+  );
+
   it('offers each limb when the words do not say which', () => {
     expect(routes('lower back pain going into my buttock')).toEqual([
       'lower-back ? > buttock left',

@@ -53,6 +53,7 @@ export function combined(all: Details[]): Details {
     durationDays: agreed(each('durationDays')),
   };
   const details: Details = {
+    allOver: agreed(each('allOver')),
     painType,
     qualities: listed([others, ...each('qualities')]),
     intensity: agreed(each('intensity')),

@@ -1,3 +1,4 @@
+import { JOINTS } from '@/config/joints';
 import type { RegionCode } from '@/types/region';
 import type { PlaceMatch } from '@/types/search';
 
@@ -52,16 +53,28 @@ function supportFrom(mentions: Mention[]) {
   return ({ regionCode }: Candidate) => support.get(regionCode) ?? 0;
 }
 
+/** "All over my knee" is one pain, which goes by the joint's first region. */
+function toMatches(
+  { regionCode, side, said }: Candidate,
+  _: number,
+  all: Candidate[]
+): PlaceMatch[] {
+  const { allOver, ...details } = combined(said);
+  const match = { regionCode, ...(side && { side }), ...details };
+  const [first] =
+    JOINTS.find(({ regions }) => regions.includes(regionCode))?.regions ?? [];
+  if (!allOver || !all.some((other) => other.regionCode === first)) {
+    return [match];
+  }
+  return first === regionCode ? [{ ...match, allOver }] : [];
+}
+
 /** Each region that was named, the likeliest first. */
 export function matchesFor(mentions: Mention[]): PlaceMatch[] {
   const named = mentions.filter(({ term }) => !term.vague);
   const support = supportFrom(mentions);
   return distinct((named.length > 0 ? named : mentions).flatMap(candidatesOf))
     .sort((a, b) => support(b) - support(a))
-    .slice(0, MAX_MATCHES)
-    .map(({ regionCode, side, said }) => ({
-      regionCode,
-      ...(side && { side }),
-      ...combined(said),
-    }));
+    .flatMap(toMatches)
+    .slice(0, MAX_MATCHES);
 }
