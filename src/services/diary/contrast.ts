@@ -9,6 +9,8 @@ export interface Observation {
 /** How fast a pain's level may drift in a day, as a share of the variance of its wobble. */
 const DRIFTS = [0.07, 0.25, 0.8, 3];
 
+const { log, sqrt } = Math;
+
 const dot = (a: number[], b: number[]) =>
   a.reduce((sum, value, at) => sum + value * (b[at] ?? 0), 0);
 
@@ -20,10 +22,10 @@ function surprises(all: readonly Observation[], drift: number) {
   all.forEach(({ day, score, marked }, at) => {
     doubt += drift * (day - (all[at - 1]?.day ?? day));
     const spread = doubt + 1;
-    const off = { mark: Number(marked) - expected.mark, score: score - expected.score };
-    found.marks.push(off.mark / Math.sqrt(spread));
-    found.scores.push(off.score / Math.sqrt(spread));
-    found.logSpread += Math.log(spread);
+    const off = { mark: (marked ? 1 : 0) - expected.mark, score: score - expected.score };
+    found.marks.push(off.mark / sqrt(spread));
+    found.scores.push(off.score / sqrt(spread));
+    found.logSpread += log(spread);
     doubt /= spread;
     expected.mark += doubt * off.mark;
     expected.score += doubt * off.score;
@@ -33,10 +35,8 @@ function surprises(all: readonly Observation[], drift: number) {
 
 /** The chance of so strong a correlation in one direction, by Wallace's fit to Student's t. */
 function chanceOf(correlationSquared: number, freedom: number) {
-  const z = Math.sqrt(
-    -(freedom - 0.5) * Math.log(Math.max(1e-9, 1 - correlationSquared))
-  );
-  return z > 1 ? Math.exp((-z * z) / 2) / (z * Math.sqrt(2 * Math.PI)) : 1;
+  const z = sqrt(-(freedom - 0.5) * log(Math.max(1e-9, 1 - correlationSquared)));
+  return z > 1 ? Math.exp((-z * z) / 2) / (z * sqrt(2 * Math.PI)) : 1;
 }
 
 /**
@@ -56,7 +56,7 @@ export function contrast(all: readonly Observation[]) {
     return {
       points: shared / marking,
       chance: chanceOf(explained / total, freedom),
-      misfit: freedom * Math.log(total - explained) + logSpread + Math.log(marking),
+      misfit: freedom * log(total - explained) + logSpread + log(marking),
     };
   }).reduce((best, fit) => (fit.misfit < best.misfit ? fit : best));
   return { points, chance };

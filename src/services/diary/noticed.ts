@@ -5,10 +5,10 @@ import { daysBetween } from '@/utils/dates';
 
 import { contrast, type Observation } from './contrast';
 
-/** The most that we risk of a finding in a diary with nothing in it. All comparisons share it. */
-const FLUKES = 0.05;
+/** The chance that a diary with nothing in it shows anything. All comparisons share it. */
+const FLUKES = 0.04;
 const LEAST_DAYS = 4;
-const LEAST_POINTS = 1.25;
+const LEAST_POINTS = 1.4;
 /** One flare may fall on one bad week by chance, so the thing must come and go three times. */
 const LEAST_SPELLS = 6;
 

@@ -4,7 +4,7 @@ import { noticedIn } from '../noticed';
 import { COURSES, simulator } from './diaries';
 
 const share = simulator(20270109);
-const DIARIES = 125;
+const DIARIES = 250;
 const byCourse = (kind, test?) =>
   Object.keys(COURSES).map((course) => share(DIARIES, { course, ...kind }, test));
 
