@@ -1,10 +1,10 @@
+import { JOINTS } from '@/config/joints';
 import { MATCHERS } from '@/config/patterns/matching';
 import { FOLLOW_UPS } from '@/config/patterns/matching/followUps';
 import type { HealthInput } from '@/types/health';
 import { PATTERN_IDS, type FollowUpId, type PatternId } from '@/types/pattern';
 import type { PatternPain } from '@/types/patternMatch';
-import type { RegionCode } from '@/types/region';
-import { keysOf, sum } from '@/utils/collections';
+import { keysOf, mean, sum } from '@/utils/collections';
 
 /** One thing that a pain could be. With no id, it is none of our patterns. */
 export interface Candidate {
@@ -12,14 +12,28 @@ export interface Candidate {
   share: number;
 }
 
-const usualShare = (id: PatternId, region: RegionCode) =>
-  MATCHERS[id].places[region] ?? 0;
+type Spot = Pick<PatternPain, 'regionCode' | 'allOver'>;
 
-/** The patterns that are felt in a region, the most common first. */
-export const patternsAt = (region: RegionCode) =>
-  PATTERN_IDS.filter((id) => usualShare(id, region) > 0).sort(
-    (a, b) => usualShare(b, region) - usualShare(a, region)
-  );
+/** Pain all over a joint is mostly like pain in its main part. */
+const MAIN_PART = 2 / 3;
+
+/** How many in 100 pains there are each pattern, the most common first. */
+function usualAt({ regionCode, allOver }: Spot) {
+  const joint = allOver && JOINTS.find(({ regions }) => regions.includes(regionCode));
+  const regions = joint ? joint.regions : [regionCode];
+  return PATTERN_IDS.filter((id) => regions.some((part) => part in MATCHERS[id].places))
+    .map((id) => {
+      const [main = 0, ...others] = regions.map((part) => MATCHERS[id].places[part] ?? 0);
+      return {
+        id,
+        usual: joint ? MAIN_PART * main + (1 - MAIN_PART) * mean(others) : main,
+      };
+    })
+    .sort((a, b) => b.usual - a.usual);
+}
+
+/** The patterns that are felt there, the most common first. */
+export const patternsAt = (spot: Spot) => usualAt(spot).map(({ id }) => id);
 
 export const chanceOfYes = (question: FollowUpId, id?: PatternId) =>
   ((id && MATCHERS[id].asks[question]) ?? FOLLOW_UPS[question].usual) / 100;
@@ -41,24 +55,23 @@ export const repliesOf = (pain: PatternPain, input: HealthInput) =>
  * each is in that place, times the odds of every clue and reply (naive Bayes).
  */
 export function candidatesFor(pain: PatternPain, input: HealthInput): Candidate[] {
-  const ids = patternsAt(pain.regionCode);
-  const replies = repliesOf(pain, input);
-  const described = (id: PatternId) =>
-    MATCHERS[id].clues.reduce(
-      (weight, { when, odds }) => (when.test(input, pain) ? weight * odds : weight),
-      usualShare(id, pain.regionCode)
-    );
-  const rest = 100 - sum(ids.map((id) => usualShare(id, pain.regionCode)));
-
-  const weighed = [...ids, undefined].map((id) => ({
+  const here = usualAt(pain);
+  const described = here.map(({ id, usual }) => ({
     id,
-    weight: replies.reduce(
-      (weight, { question, yes }) => {
-        const chance = chanceOfYes(question, id);
-        return weight * (yes ? chance : 1 - chance);
-      },
-      id ? described(id) : rest
+    weight: MATCHERS[id].clues.reduce(
+      (weight, { when, odds }) => (when.test(input, pain) ? weight * odds : weight),
+      usual
     ),
+  }));
+  const rest = { id: undefined, weight: 100 - sum(here.map(({ usual }) => usual)) };
+
+  const replies = repliesOf(pain, input);
+  const weighed = [...described, rest].map(({ id, weight }) => ({
+    id,
+    weight: replies.reduce((soFar, { question, yes }) => {
+      const chance = chanceOfYes(question, id);
+      return soFar * (yes ? chance : 1 - chance);
+    }, weight),
   }));
   const total = sum(weighed.map(({ weight }) => weight));
   return weighed

@@ -12,8 +12,8 @@ const POSSIBLE = 0.002;
 const FITS = 0.35;
 
 /** A clinician's word counts only where that pattern is felt, so never for the chest or belly. */
-export const toldPattern = ({ told, regionCode }: PatternPain) =>
-  patternsAt(regionCode).find((id) => id === told);
+export const toldPattern = (pain: PatternPain) =>
+  pain.told && patternsAt(pain).find((id) => id === pain.told);
 
 /**
  * The patterns that could fit one of the input's pains: at most three, the best first.

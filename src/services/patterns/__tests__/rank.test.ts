@@ -32,7 +32,7 @@ test.each(PATTERN_IDS)('%s can be reached with what the sheet offers', (id) => {
 
 test('every region leaves room for something else', () => {
   const taken = (region) =>
-    sum(patternsAt(region).map((id) => MATCHERS[id].places[region]));
+    sum(patternsAt({ regionCode: region }).map((id) => MATCHERS[id].places[region]));
   expect(REGION_CODES.filter((region) => taken(region) > 98)).toEqual([]);
 });
 

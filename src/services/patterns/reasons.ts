@@ -1,0 +1,45 @@
+import { MATCHERS } from '@/config/patterns/matching';
+import { FOLLOW_UP_WORDS } from '@/config/patterns/words/followUps';
+import { durationPhrase } from '@/services/pain/duration';
+import type { HealthInput } from '@/types/health';
+import type { PatternId } from '@/types/pattern';
+import type { PatternPain } from '@/types/patternMatch';
+import { unique } from '@/utils/collections';
+import { capitalise } from '@/utils/text';
+
+import { chanceOfYes, patternsAt, repliesOf } from './odds';
+
+const MAX_REASONS = 4;
+/** Weaker clues than this are true of too many pains to be worth saying. */
+const TELLING = 1.4;
+
+/** What the person told us that speaks for the pattern, the strongest first. */
+export function whyItFits(id: PatternId, pain: PatternPain, input: HealthInput) {
+  const clues = MATCHERS[id].clues.map(({ when, odds }) => {
+    const evidence = when.test(input, pain) ?? [];
+    const lasted = evidence.some(({ duration }) => duration);
+    return {
+      odds,
+      said:
+        evidence.find(({ said }) => said)?.said ??
+        (lasted ? `you have had it ${durationPhrase(pain)}` : undefined),
+    };
+  });
+  const yeses = repliesOf(pain, input)
+    .filter(({ yes }) => yes)
+    .map(({ question }) => ({
+      odds: chanceOfYes(question, id) / chanceOfYes(question),
+      said: FOLLOW_UP_WORDS[question].said,
+    }));
+  const told = [...clues, ...yeses]
+    .filter(({ odds }) => odds >= TELLING)
+    .sort((a, b) => b.odds - a.odds)
+    .flatMap(({ said }) => said ?? []);
+  const place =
+    patternsAt(pain)[0] === id
+      ? 'it is a common cause of pain in this place'
+      : 'it can be felt in this place';
+  return unique([...told, place])
+    .slice(0, MAX_REASONS)
+    .map(capitalise);
+}

@@ -1,0 +1,48 @@
+import type { Condition } from './healthRule';
+
+/** Which row of the pain relief table a pattern reads. */
+export type ReliefGroup =
+  | 'ache'
+  | 'ache-near-skin'
+  | 'arthritis'
+  | 'back'
+  | 'headache'
+  | 'inflammatory'
+  | 'injury'
+  | 'migraine'
+  | 'nerve'
+  | 'pregnancy'
+  | 'sciatica'
+  | 'widespread';
+
+/** Something to do: for everyone, or only for those whom it fits. */
+export type Tip = string | { when: Condition; tip: string };
+
+/** What can be said of a pain from its place alone. */
+export interface Advice {
+  /** What helps most, over weeks. */
+  helps: Tip[];
+  /** What eases it on a bad day. */
+  easesNow: Tip[];
+  /** Who can find the cause, and how. */
+  cause: string;
+  whenToGo: string;
+  /** What must not wait. */
+  sooner: string;
+}
+
+export interface PatternWords extends Advice {
+  /** In everyday words. It follows "Pain like this is often". */
+  name: string;
+  clinical: string;
+  /** One thing to tick each day in the plan, in at most six words. */
+  daily: string;
+  expect: string;
+  /** Which test is needed, and which is not. */
+  tests: string;
+  /** Questions to take to a visit. */
+  ask: [string, string, string];
+  relief: ReliefGroup;
+  /** Its page under nhs.uk/conditions. */
+  nhs?: string;
+}
