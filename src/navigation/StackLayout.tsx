@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 
 import { TapShield } from '@/components/common/TapShield';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
+import { useReminder } from '@/hooks/useReminder';
 import { useSession } from '@/hooks/useSession';
 import { selectMustSignOut, tokenRefused } from '@/store/slices/account';
 
@@ -11,6 +12,7 @@ const SAFETY_ROUTES = ['CheckIn', 'Doctor', 'Question'];
 
 /** What holds for every screen of the stack. */
 export function StackLayout(props: { state: NavigationState; children: ReactNode }) {
+  useReminder();
   const dispatch = useAppDispatch();
   const { signOut } = useSession();
   const route = props.state.routes[props.state.index];

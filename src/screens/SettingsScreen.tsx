@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { Card, Group, Notice, Row, Screen, Text } from '@/components/common';
 import { ConfirmDelete } from '@/components/common/ConfirmDelete';
+import { Reminder } from '@/components/settings/Reminder';
 import { MESSAGES } from '@/constants/messages';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useAction } from '@/hooks/useAction';
@@ -44,6 +45,7 @@ export function SettingsScreen() {
           onPress={() => dispatch(hapticsSwitched(!haptics))}
         />
       </Group>
+      <Reminder />
       <Notice tint="danger">{draftsError}</Notice>
       <Group title="Your version">
         {unlocked ? (

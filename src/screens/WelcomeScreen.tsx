@@ -7,6 +7,7 @@ import { APP_NAME, MESSAGES } from '@/constants/messages';
 import { useAction } from '@/hooks/useAction';
 import { useLayoutRoom } from '@/hooks/useLayoutRoom';
 import { fetchServerConfig } from '@/platform/backend';
+import { stopReminder } from '@/platform/reminder';
 import { signIn } from '@/store/session';
 import { SPACE } from '@/theme';
 import type { ServerConfig } from '@/types/auth';
@@ -19,6 +20,8 @@ export function WelcomeScreen({ onSignedIn }: { onSignedIn(): void }) {
   const [config, setConfig] = useState<ServerConfig>();
   // Signing in asks again, and reports a failure.
   useEffect(() => void fetchServerConfig().then(setConfig, () => undefined), []);
+  // Every way out of an account ends here. If this fails, the next start tries again.
+  useEffect(() => void stopReminder().catch(() => undefined), []);
 
   function proceed() {
     setReminded(!agreed);

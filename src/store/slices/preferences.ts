@@ -1,6 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-const initialState = { haptics: true };
+interface Preferences {
+  haptics: boolean;
+  /** The daily reminder's local time, as "18:30". */
+  reminder?: string;
+  backupOffered?: boolean;
+}
+
+const initialState: Preferences = { haptics: true };
 
 const slice = createSlice({
   name: 'preferences',
@@ -9,8 +16,14 @@ const slice = createSlice({
     hapticsSwitched(state, { payload }: PayloadAction<boolean>) {
       state.haptics = payload;
     },
+    reminderChanged(state, { payload }: PayloadAction<string | undefined>) {
+      state.reminder = payload;
+    },
+    backupOffered(state) {
+      state.backupOffered = true;
+    },
   },
 });
 
 export const preferencesReducer = slice.reducer;
-export const { hapticsSwitched } = slice.actions;
+export const { backupOffered, hapticsSwitched, reminderChanged } = slice.actions;

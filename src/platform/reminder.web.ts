@@ -1,0 +1,3 @@
+// A closed page can show no notification, so the browser has no reminder.
+export const stopReminder = async () => {};
+export const startReminder = async () => false;
