@@ -116,7 +116,7 @@ test.each([
 
   await page.reload();
   await tap(page, 'Measures');
-  await tap(page, /^Things to try:.*sleep/i);
+  await tap(page, /^More:.*sleep/i);
   await inspect('measures', 'Based on');
   await tap(page, /^Dismiss:.*sleep/i);
   await control(page, /^Restore/).scrollIntoViewIfNeeded();

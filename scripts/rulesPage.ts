@@ -18,9 +18,12 @@ const bare = (text: string) => text.replace(/^\((.*)\)$/, '$1');
 const ruleRow = (rule: Rule) => [
   `${code(rule.id)}<br>**${rule.urgency}**${rule.reassuring ? ' †' : ''}`,
   bare(rule.when.text),
-  [`**${rule.title}.** ${rule.why}`, ...rule.steps.map((step) => `• ${step}`)].join(
-    '<br>'
-  ),
+  [
+    `**${rule.title}.** ${rule.why}`,
+    ...rule.steps.map(
+      ({ text, when }) => `• ${text}${when ? ` (if ${bare(when.text)})` : ''}`
+    ),
+  ].join('<br>'),
   [rule.guideline, rule.icdCode, rule.link && `[${rule.link.label}](${rule.link.url})`]
     .filter(Boolean)
     .join('<br>'),

@@ -69,7 +69,7 @@ export function DoctorScreen() {
         </Notice>
       )}
       {urgent.map((measure) => (
-        <MeasureCard key={measure.code} measure={measure} open />
+        <MeasureCard key={measure.code} measure={measure} />
       ))}
       <Text tone="secondary">Exercise is paused until you have been seen.</Text>
       <ClearanceForm key={flags.map(({ id }) => id).join()} flags={flags} />

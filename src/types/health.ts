@@ -212,8 +212,6 @@ const adviceSchema = z.object({
   /** An action: "Get medical advice today". */
   title: z.string(),
   urgency: urgencySchema,
-  /** Made from this person's own answers. */
-  reason: z.string(),
   steps: z.array(z.string()),
   guideline: z.string(),
   icdCode: z.string().optional(),
@@ -238,6 +236,11 @@ export const findingSchema = adviceSchema.extend({
   clues: z.array(clueSchema),
   why: z.string(),
   reassuring: z.boolean(),
+  /** Only in findings stored by 1.0. */
+  reason: z.string().optional(),
+  habit: z.string().optional(),
+  topic: z.string().optional(),
+  ask: z.string().optional(),
 });
 
 export type Urgency = z.infer<typeof urgencySchema>;
@@ -264,6 +267,10 @@ export type Finding = z.infer<typeof findingSchema>;
 /** One card. Its `code` is that of its first, most urgent finding. */
 export interface Measure extends z.infer<typeof adviceSchema> {
   code: string;
+  /** A line or two, made from this person's own answers. */
+  reason: string;
+  /** What did not fit on the card. */
+  more: { told: string[]; whys: string[]; steps: string[] };
   findings: Finding[];
 }
 

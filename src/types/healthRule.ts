@@ -27,6 +27,12 @@ export interface Condition {
   test: (input: HealthInput, pain: SignedPain | undefined) => Evidence[] | null;
 }
 
+export interface RuleStep {
+  text: string;
+  /** Left out, it is for everyone. */
+  when?: Condition;
+}
+
 export interface Rule {
   /** Stored with flags and dismissals, so never renamed. */
   id: string;
@@ -36,11 +42,20 @@ export interface Rule {
   title: string;
   /** Ends the reason. It says what needs ruling out or what helps, never what someone has. */
   why: string;
-  steps: string[];
+  /** The most useful first: a card shows as many as fit. */
+  steps: RuleStep[];
+  /** What to tick each day, when a home measure joins the plan. */
+  habit?: string;
+  /** Follows "Ask about", on a card that several rules share. */
+  topic?: string;
+  /** A question to take to the visit. */
+  ask?: string;
   guideline: string;
   /** Left out, these two come from the region of the pain that fired the rule. */
   icdCode?: string;
   link?: Finding['link'];
-  /** Calms or encourages movement, so it is hidden beside anything urgent. */
+  /** Calms or encourages movement, so it is hidden beside anything urgent or worsening. */
   reassuring?: boolean;
+  /** Says that no test is needed, so it is hidden when any pain needs a doctor. */
+  allClear?: boolean;
 }

@@ -12,3 +12,5 @@ export const listOf = (items: readonly string[], word = 'and') =>
 /** "1 week", "3 weeks". */
 export const countOf = (count: number, noun: string, plural = `${noun}s`) =>
   `${count} ${count === 1 ? noun : plural}`;
+
+export const countWords = (text: string) => text.split(' ').length;

@@ -1,76 +1,60 @@
 import { useState, type ReactNode } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button, Card, Fill, Inline, Notice, Stack, Text } from '@/components/common';
-import { useAction } from '@/hooks/useAction';
+import { Button, Card, Inline, Text } from '@/components/common';
+import { safetyNetOf } from '@/services/health/card';
+import { blocks } from '@/services/health/urgency';
 import { SPACE } from '@/theme';
 import type { Measure } from '@/types/health';
 
+import { Bullets } from './Bullets';
+import { MeasureDetails } from './MeasureDetails';
 import { stripFor } from './strips';
 
 interface Props {
   measure: Measure;
-  /** Always shows the steps. An emergency does so anyway. */
-  open?: boolean;
-  /** Further buttons for the foot of the card. */
+  /** In place of the urgency, across the top. */
+  status?: string;
+  /** The card's own buttons. */
   children?: ReactNode;
 }
 
-export function MeasureCard({ measure, open, children }: Props) {
-  const { title, urgency, reason, steps, guideline, icdCode, link, visit } = measure;
+export function MeasureCard({ measure, status, children }: Props) {
+  const { title, urgency, reason, steps, more } = measure;
   const [unfolded, setUnfolded] = useState(false);
-  const { run, error } = useAction('The page could not be opened on this device.');
-  const fixed = open || urgency === 'emergency';
-  const toggle = unfolded ? 'Show less' : visit ? 'What to do' : 'Things to try';
+  const urgent = blocks(urgency);
+  const toggle = unfolded ? 'Less' : 'More';
   return (
-    <Card strip={stripFor(urgency)}>
-      <Text variant="section" heading={2}>
-        {title}
-      </Text>
-      <Text>{reason}</Text>
-      {(fixed || unfolded) && (
-        <Stack gap="s">
-          {steps.map((step, index) => (
-            <Inline key={step} style={styles.step}>
-              <Text variant="strong" tone="brand">
-                {index + 1}.
-              </Text>
-              <Fill>
-                <Text>{step}</Text>
-              </Fill>
-            </Inline>
-          ))}
-          <Text variant="caption" tone="secondary">
-            Based on: {guideline}
-            {icdCode && `. ICD-10 code for your clinician: ${icdCode}`}
-          </Text>
-        </Stack>
-      )}
-      <Inline wrap gap="l" style={styles.actions}>
-        {!fixed && (
+    <>
+      <Card strip={{ ...stripFor(urgency), ...(status && { label: status }) }}>
+        <Text variant="section" heading={2}>
+          {title}
+        </Text>
+        <Text tone={urgent ? 'text' : 'secondary'}>{reason}</Text>
+        <Bullets lines={steps} warning={safetyNetOf(steps.slice(1))} />
+        <Inline wrap style={styles.actions}>
+          {children}
           <Button
             variant="link"
             label={toggle}
             spokenLabel={`${toggle}: ${title}`}
             onPress={() => setUnfolded(!unfolded)}
           />
-        )}
-        {link && (
-          <Button
-            variant="link"
-            label="Read more"
-            spokenLabel={`Read more: ${link.label}`}
-            onPress={() => run(() => Linking.openURL(link.url))}
-          />
-        )}
-        {children}
-      </Inline>
-      <Notice tint="danger">{error}</Notice>
-    </Card>
+        </Inline>
+        {unfolded && <MeasureDetails measure={measure} />}
+      </Card>
+      {urgent && more.steps.length > 0 && (
+        <Card>
+          <Text variant="label" heading={2}>
+            Also
+          </Text>
+          <Bullets lines={more.steps} />
+        </Card>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  step: { alignItems: 'flex-start' },
-  actions: { marginBottom: -SPACE.s },
+  actions: { columnGap: SPACE.m, marginTop: SPACE.xs },
 });

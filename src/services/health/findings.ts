@@ -7,7 +7,8 @@ import type { Answers, Finding, HealthInput } from '@/types/health';
 import type { Evidence, Rule } from '@/types/healthRule';
 import { unique } from '@/utils/collections';
 
-import { clueOf, describedPain, reasonFrom } from './reason';
+import { asksForADoctor, maySpeakFor } from './agreement';
+import { clueOf, describedPain } from './reason';
 import { placeOf } from './signLists';
 
 const uniqueBy = <T>(items: T[], key: (item: T) => string) => [
@@ -27,7 +28,12 @@ function fingerprintOf(evidence: Evidence[], answers: Answers) {
   return unique(parts).filter(Boolean).sort().join(' ');
 }
 
-function findingOf(rule: Rule, evidence: Evidence[], answers: Answers): Finding {
+function findingOf(
+  rule: Rule,
+  evidence: Evidence[],
+  steps: string[],
+  answers: Answers
+): Finding {
   const places = unique(evidence.flatMap((item) => describedPain(item) ?? [])).map(
     placeOf
   );
@@ -38,10 +44,12 @@ function findingOf(rule: Rule, evidence: Evidence[], answers: Answers): Finding 
     urgency: rule.urgency,
     visit: rule.visit,
     title: rule.title,
-    reason: reasonFrom(clues, [rule.why]),
     why: rule.why,
     clues,
-    steps: rule.steps,
+    steps,
+    habit: rule.habit,
+    topic: rule.topic,
+    ask: rule.ask,
     guideline: rule.guideline,
     icdCode: rule.icdCode ?? (region && REGIONS[region].icdCode),
     link:
@@ -71,8 +79,23 @@ export function findingsFor(given: HealthInput): Finding[] {
   );
   const input = { ...given, pains };
   const focuses = pains.length > 0 ? pains : [undefined];
-  return RULES.flatMap((rule) => {
-    const evidence = focuses.flatMap((pain) => rule.when.test(input, pain) ?? []);
-    return evidence.length > 0 ? findingOf(rule, evidence, input.answers) : [];
+  const maySpeak = maySpeakFor(input);
+  const fired = RULES.flatMap((rule) => {
+    const evidence: Evidence[] = [];
+    const about = focuses.filter((pain) => {
+      const found = rule.when.test(input, pain);
+      return found && maySpeak(rule, pain, found) && evidence.push(...found);
+    });
+    if (about.length === 0) {
+      return [];
+    }
+    const steps = rule.steps
+      .filter(({ when }) => !when || about.some((pain) => when.test(input, pain)))
+      .map(({ text }) => text);
+    return { rule, finding: findingOf(rule, evidence, steps, input.answers) };
   });
+  const allClear = !fired.some(({ finding }) => asksForADoctor(finding));
+  return fired
+    .filter(({ rule }) => allClear || !rule.allClear)
+    .map(({ finding }) => finding);
 }

@@ -14,53 +14,71 @@ const painPhrase = (pain: Pain) =>
     PAIN_TYPE_WORDS[pain.painType].everyday
   )} ${placePhrase(pain)}`;
 
+/** "a dull ache in your lower back", for "a dull ache in the left side of your lower back". */
+const briefly = (pain: string) =>
+  pain.replace(/(the \w+ side|both sides|the middle|the centre) of /, '');
+
+const lastingFor = (pain: Pain) =>
+  durationPhrase(pain)
+    .replace(/^since/, 'it began')
+    .replace(/^for/, 'it has lasted');
+
 /** The pain that this evidence describes; none when it is about the person. */
 export const describedPain = ({ pain, sign }: Evidence) =>
   sign && isPersonSign(sign) ? undefined : pain;
 
 export function clueOf(evidence: Evidence): Clue {
   const pain = describedPain(evidence);
-  const said =
-    pain && evidence.duration ? `you have had it ${durationPhrase(pain)}` : evidence.said;
+  const said = pain && evidence.duration ? lastingFor(pain) : evidence.said;
   return { ...(pain && { pain: painPhrase(pain) }), ...(said && { said }) };
 }
 
-const inPairs = <T>(items: T[]) =>
-  items.flatMap((_, index) => (index % 2 === 0 ? [items.slice(index, index + 2)] : []));
+const painsOf = (clues: readonly Clue[]) =>
+  unique(clues.flatMap(({ pain }) => pain ?? []));
+const saidOf = (clues: readonly Clue[]) =>
+  unique(clues.flatMap(({ said }) => said ?? []));
 
-const saidOf = (clues: readonly Clue[], pain?: string) =>
-  unique(clues.flatMap((clue) => (clue.pain === pain && clue.said) || []));
+/** Age and duration only narrow a rule down, so they are the first to be left out. */
+const isBackground = (said: string) =>
+  /^(it (has lasted|began today)|you are \d)/.test(said);
 
-/** "It followed an injury, and it scores 8 out of 10." The pain comes before how long it has lasted. */
-function aboutPain(clauses: string[]) {
-  const aboutYou = (said: string) => Number(said.startsWith('you '));
-  return inPairs([...clauses].sort((a, b) => aboutYou(a) - aboutYou(b))).map(
-    (pair) =>
-      `${capitalise(pair.join(', and ').replace(/(the area.*)the area/, '$1it'))}.`
-  );
+function sentence(pain: string | undefined, said: string[]) {
+  const clauses = said.join(', and ').replace(/(the area.*)the area/, '$1it');
+  if (!pain) {
+    return `You said that ${clauses}.`;
+  }
+  return clauses.startsWith('it ')
+    ? `The ${briefly(pain).replace(/^a /, '')} ${clauses.slice('it '.length)}.`
+    : `You marked ${briefly(pain)}.${clauses && ` ${capitalise(clauses)}.`}`;
 }
 
-/**
- * What the person told us, in short sentences: pain by pain, then about themselves, then `whys`.
- * Pains of which the same was said are named together.
- */
-export function reasonFrom(clues: readonly Clue[], whys: readonly string[]) {
-  const alike = new Map<string, string[]>();
-  for (const pain of unique(clues.flatMap((clue) => clue.pain ?? []))) {
-    const details = aboutPain(saidOf(clues, pain)).join(' ');
-    alike.set(details, [...(alike.get(details) ?? []), pain]);
-  }
-  const also = (index: number) => (index > 0 ? 'also ' : '');
-  return [
-    ...[...alike].flatMap(([details, pains], index) => [
-      `You ${also(index)}marked ${listOf(pains)}.`,
-      details,
-    ]),
-    ...inPairs(saidOf(clues)).map(
-      (pair, index) => `You ${also(index % 2)}said that ${pair.join(', and that ')}.`
-    ),
-    ...whys,
-  ]
-    .filter(Boolean)
-    .join(' ');
+/** Why a rule fired, in the person's own answers and in several lengths: the most telling first. */
+export function briefReasons(clues: readonly Clue[]) {
+  const [pain] = painsOf(clues);
+  const all = saidOf(clues.filter((clue) => !clue.pain || clue.pain === pain));
+  const telling = all.filter((one) => !isBackground(one));
+  const said = telling.length > 0 ? telling : all.slice(0, 1);
+  const aboutPerson = saidOf(clues.filter((clue) => !clue.pain));
+  const ways = [said.slice(0, 2), said.slice(0, 1)].flatMap((some) => [
+    sentence(pain, some),
+    ...(some.length > 0 && some.every((one) => aboutPerson.includes(one))
+      ? [sentence(undefined, some)]
+      : []),
+  ]);
+  return unique([...ways, ...(pain ? [sentence(pain, [])] : [])]);
+}
+
+/** All that the person told us, each thing once, with its pains unless it is true of them all. */
+export function everythingTold(clues: readonly Clue[]) {
+  const pains = painsOf(clues);
+  const lines = saidOf([...clues].sort((a, b) => Number(!a.pain) - Number(!b.pain))).map(
+    (said) => {
+      const about = painsOf(clues.filter((clue) => clue.said === said));
+      const places = about.map((pain) => briefly(pain).replace(/^.*? (in|from) /, ''));
+      return about.length > 0 && about.length < pains.length
+        ? `${capitalise(said)} (${listOf(places)}).`
+        : `${capitalise(said)}.`;
+    }
+  );
+  return pains.length > 0 ? [`You marked ${listOf(pains)}.`, ...lines] : lines;
 }

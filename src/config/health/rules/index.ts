@@ -1,14 +1,13 @@
 import type { Rule } from '@/types/healthRule';
 
 import { BELLY_RULES } from './belly';
-import { DAILY_LIFE_RULES } from './dailyLife';
 import { GENERAL_RULES } from './general';
 import { HEAD_RULES } from './head';
 import { HEART_RULES } from './heart';
+import { HOME_TOPICS } from './home';
 import { INJURY_RULES } from './injuries';
 import { JOINT_RULES } from './joints';
 import { MIND_RULES } from './mind';
-import { PAIN_CARE_RULES } from './painCare';
 import { PHYSIOTHERAPY_RULES } from './physiotherapy';
 import { SPINE_RULES } from './spine';
 import { VISIT_RULES } from './visits';
@@ -25,8 +24,7 @@ export const RULE_TOPICS: Record<string, Rule[]> = {
   'Doctor, pharmacist and dentist': VISIT_RULES,
   Physiotherapy: PHYSIOTHERAPY_RULES,
   Mind: MIND_RULES,
-  'Caring for the pain': PAIN_CARE_RULES,
-  'Daily life': DAILY_LIFE_RULES,
+  ...HOME_TOPICS,
 };
 
 export const RULES = Object.values(RULE_TOPICS).flat();

@@ -1,6 +1,8 @@
 import type { PainFeedback } from '@/types/health';
 import type { Condition } from '@/types/healthRule';
-import { mean } from '@/utils/collections';
+import { mean, unique } from '@/utils/collections';
+
+import { any } from './conditions';
 
 /** Two points on the 0 to 10 scale is a clear change, and one point the least that matters. */
 const CLEAR_CHANGE = 2;
@@ -12,14 +14,21 @@ interface Trend {
   span: number;
 }
 
-const oldestFirst = (feedback: readonly PainFeedback[], days: number) =>
-  feedback.filter(({ daysAgo }) => daysAgo <= days).sort((a, b) => b.daysAgo - a.daysAgo);
-
 const meanScore = (scores: PainFeedback[]) => mean(scores.map(({ painNow }) => painNow));
+
+/** One mean for each day, oldest first: ten scores on one bad day are one day. */
+const daily = (scores: readonly PainFeedback[], days: number): PainFeedback[] =>
+  unique(scores.map(({ daysAgo }) => Math.floor(daysAgo)))
+    .filter((day) => day <= days)
+    .sort((a, b) => b - a)
+    .map((day) => ({
+      daysAgo: day,
+      painNow: meanScore(scores.filter(({ daysAgo }) => Math.floor(daysAgo) === day)),
+    }));
 
 /** The first and last few scores are averaged, so that one bad day is no trend. */
 function trendOver(feedback: readonly PainFeedback[], days: number): Trend | undefined {
-  const scores = oldestFirst(feedback, days);
+  const scores = daily(feedback, days);
   const first = scores[0];
   const last = scores[scores.length - 1];
   if (!first || !last || scores.length < 3) {
@@ -46,8 +55,10 @@ const trend = (
     }
     const [from, to] = [Math.round(found.from), Math.round(found.to)];
     const course =
-      from === to ? `stayed at about ${to}` : `gone from about ${from} to about ${to}`;
-    return [{ said: `your pain after exercise has ${course} out of 10` }];
+      from === to
+        ? `stayed at about ${to}`
+        : `${to > from ? 'risen' : 'fallen'} from ${from} to ${to}`;
+    return [{ said: `your pain has ${course}` }];
   },
 });
 
@@ -71,13 +82,22 @@ export const EASING = trend(
   ({ from, to, span }) => span >= 7 && from - to >= CLEAR_CHANGE
 );
 
+/** Such a pain needs examining, so nothing about it reassures or encourages. */
+export const WORSENING = any('getting-worse', RISING);
+
 export const FLARE: Condition = {
   text: 'a score in the last 3 days is 2+ above the mean of the 2 weeks before',
   test: ({ feedback = [] }) => {
-    const earlier = oldestFirst(feedback, 17);
+    const earlier = daily(feedback, 17);
     const last = earlier.pop();
     return last && last.daysAgo <= 3 && last.painNow - meanScore(earlier) >= CLEAR_CHANGE
-      ? [{ said: `your pain rose to ${last.painNow} out of 10 after your last session` }]
+      ? [
+          {
+            said: `your pain rose to ${Math.round(
+              last.painNow
+            )} out of 10 after your last session`,
+          },
+        ]
       : null;
   },
 };

@@ -19,10 +19,10 @@ const calf = pain({
 });
 
 test('a reason is made from what the person said', () => {
+  expect(assess({ answers: {}, pains: [calf] }).measures[0].reason).toMatch(
+    /^You marked a dull ache in your right calf. The area is hot or red, and it is swollen. .* blood clot.$/
+  );
   expect(finding('leg-clot-signs', { 'recent-surgery': true }, calf)).toMatchObject({
-    reason:
-      'You marked a dull ache in your right calf. The area is hot or red, and it is swollen. You have had it for about 1 week. ' +
-      'You said that you recently had an operation or a hospital stay. One swollen or warm leg should be checked for a blood clot.',
     answers: ['recent-surgery'],
     signs: [
       { sign: 'hot-or-red', regionCode: 'calf', side: 'right' },
@@ -37,7 +37,7 @@ test('rules that ask for one visit share a card, and an emergency stands alone',
     pains: [pain({ durationWeeks: 20 })],
   });
   expect(measures.map(({ title }) => title)).toEqual(['Call the emergency number now']);
-  expect(measures[0].reason).toMatch(/fever/);
+  expect(measures[0].more.told.join(' ')).toMatch(/fever/);
   expect(measures[0].steps.join(' ')).not.toMatch(/Ring your doctor/);
 });
 
