@@ -6,4 +6,11 @@ export const InteractionManager = {
   clearInteractionHandle: () => {},
 };
 
-export const BackHandler = { addEventListener: () => ({ remove: () => {} }) };
+/** Escape stands in for Android's back button. An open dialog keeps the key to itself. */
+export const BackHandler = {
+  addEventListener(_, onBack) {
+    const listener = ({ key, repeat }) => key === 'Escape' && !repeat && onBack();
+    window.addEventListener('keydown', listener);
+    return { remove: () => window.removeEventListener('keydown', listener) };
+  },
+};

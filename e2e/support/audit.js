@@ -1,7 +1,9 @@
 const axe = require('axe-core');
 
 function findLayoutFaults() {
-  const top = [...document.querySelectorAll('[aria-modal=true]')].pop() ?? document.body;
+  const top =
+    [...document.querySelectorAll('[aria-modal=true]:not([aria-hidden=true] *)')].pop() ??
+    document.body;
   const name = (node) =>
     (node.getAttribute('aria-label') ?? node.textContent).slice(0, 40);
   const shown = (selector) =>

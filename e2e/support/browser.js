@@ -9,9 +9,9 @@ const { chromium } = require('playwright-core');
 
 const ROOT = path.join(__dirname, '../..');
 
-async function startServer(env = {}) {
+async function startServer(env = {}, root = ROOT) {
   const dataDir = fs.mkdtempSync(path.join(os.tmpdir(), 'pain-e2e-'));
-  const child = spawn(process.execPath, [path.join(ROOT, 'dist/server/local.js')], {
+  const child = spawn(process.execPath, [path.join(root, 'dist/server/local.js')], {
     env: { ...process.env, PORT: '0', DATA_DIR: dataDir, RATE_LIMIT: '10000', ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -7,8 +7,10 @@ export function followSystemBack(navigation: { canGoBack(): boolean; goBack(): v
     if (window.history.state?.spare) {
       return;
     }
-    if (document.querySelector('[aria-modal=true]')) {
-      document.dispatchEvent(new KeyboardEvent('keydown', { key: 'Escape' }));
+    if (document.querySelector('[aria-modal=true]:not([aria-hidden=true] *)')) {
+      document.dispatchEvent(
+        new KeyboardEvent('keydown', { key: 'Escape', bubbles: true })
+      );
     } else if (navigation.canGoBack()) {
       navigation.goBack();
     } else {

@@ -54,7 +54,7 @@ export function PainMapScreen({
     />
   );
 
-  return (
+  const screen = (
     <Screen
       look="guided"
       title="Where does it hurt?"
@@ -98,7 +98,7 @@ export function PainMapScreen({
       )}
       {short && figure}
       {entry && mode === 'repeat' && <RepeatSheet entry={entry} onClose={showMap} />}
-      <DraftSheet pains={pains} />
     </Screen>
   );
+  return <DraftSheet pains={pains}>{screen}</DraftSheet>;
 }

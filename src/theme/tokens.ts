@@ -27,6 +27,7 @@ export const TYPE = {
 
 export const SHADOW = {
   quiet: '0 2px 8px rgba(0, 0, 0, 0.1)',
+  sheet: '0 -4px 20px rgba(0, 0, 0, 0.2)',
   button: '0 4px 8px rgba(0, 0, 0, 0.3)',
   choice: '0 8px 16px rgba(0, 0, 0, 0.2)',
 } as const;

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
 import { bodyViewSchema } from './figure';
-import { painSchema } from './pain';
+import { painSchema, type Pain } from './pain';
 import { placeSchema } from './region';
 
-const sheetStepSchema = z.enum([
+/** In the order in which they come. */
+export const SHEET_STEPS = [
   'type',
   'intensity',
   'depth',
@@ -15,7 +16,9 @@ const sheetStepSchema = z.enum([
   'review',
   'signs',
   'locked',
-]);
+] as const;
+
+const sheetStepSchema = z.enum(SHEET_STEPS);
 
 /** A note may be too long while it is typed, and is still kept. */
 const unfinishedPainSchema = painSchema
@@ -27,6 +30,8 @@ const unfinishedPainSchema = painSchema
 export const painDraftSchema = z.object({
   values: unfinishedPainSchema,
   step: sheetStepSchema,
+  /** The steps to go through, where they are not the usual ones. */
+  route: z.array(sheetStepSchema).optional(),
   view: bodyViewSchema,
   /** Where the finger landed on the figure. */
   point: z.tuple([z.number(), z.number()]).readonly().optional(),
@@ -36,6 +41,8 @@ export const painDraftSchema = z.object({
   typedTrigger: z.string().optional(),
 });
 
+/** Whatever a tap or a sentence has told of a pain. */
+export type StatedPain = Partial<Pain> & Pick<Pain, 'regionCode'>;
 export type SheetStep = z.infer<typeof sheetStepSchema>;
 export type UnfinishedPain = z.infer<typeof unfinishedPainSchema>;
 export type PainDraft = z.infer<typeof painDraftSchema>;

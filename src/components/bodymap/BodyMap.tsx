@@ -1,11 +1,4 @@
-import {
-  memo,
-  useEffect,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type RefObject,
-} from 'react';
+import { memo, startTransition, useState } from 'react';
 import { StyleSheet, View, type PointerEvent } from 'react-native';
 import {
   GestureDetector,
@@ -16,11 +9,12 @@ import {
 } from 'react-native-gesture-handler';
 
 import { Badge, IconButton, Stack } from '@/components/common';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { otherView } from '@/services/figure/areas';
 import { MAX_ZOOM, visibleBox } from '@/services/figure/camera';
 import type { Mark } from '@/services/figure/shapes';
 import { placeTitle } from '@/services/pain/places';
-import { MOTION_MS, SPACE } from '@/theme';
+import { SPACE } from '@/theme';
 import type { Point } from '@/types/drawing';
 import type { BodyView } from '@/types/figure';
 import type { Place } from '@/types/region';
@@ -43,47 +37,46 @@ interface Props {
 }
 
 /** The avatar: tap to pick a site, swipe to turn, pinch and drag to look closer. */
-export function BodyMap(props: Props) {
-  const { view, marks, testID = 'body-map' } = props;
-  const latest = useRef(props);
-  useLayoutEffect(() => {
-    latest.current = props;
-  });
+export function BodyMap({ view, marks, onTurn, onPick, testID = 'body-map' }: Props) {
+  const [lit, setLit] = useState<Place>();
   return (
-    <MarksContext value={marks}>
-      <Stage view={view} latest={latest} testID={testID} />
+    <MarksContext value={{ marks, lit }}>
+      <Stage
+        view={view}
+        testID={testID}
+        marksNow={useStableCallback(() => marks)}
+        onTurn={useStableCallback(onTurn)}
+        onPick={useStableCallback(onPick)}
+        onLight={setLit}
+      />
     </MarksContext>
   );
 }
 
-interface StageProps {
-  view: BodyView;
-  latest: RefObject<Props>;
-  testID: string;
+interface StageProps extends Required<Omit<Props, 'marks'>> {
+  marksNow(): readonly Mark[];
+  onLight(place?: Place): void;
 }
 
 // Its gestures and buttons cost more than a mark does, so a new mark changes none of its props.
-const Stage = memo(({ view, latest, testID }: StageProps) => {
+const Stage = memo(({ view, testID, marksNow, onTurn, onPick, onLight }: StageProps) => {
   const [frame, setFrame] = useState({ width: 350, height: 560 });
   const [hovered, setHovered] = useState<Place>();
-  const [tapped, setTapped] = useState<Place>();
   const { cameras, zoomBy, panBy } = useCamera(view, frame);
   const { zoom } = cameras[view];
   const box = visibleBox(cameras[view], frame);
-  const turn = () => latest.current.onTurn(otherView(view));
+  const turn = () => onTurn(otherView(view));
 
-  // A tapped area stays lit while whatever it opens slides in.
-  useEffect(() => {
-    const timer = tapped && setTimeout(() => setTapped(undefined), MOTION_MS.quick);
-    return () => clearTimeout(timer);
-  }, [tapped]);
+  function hoverOver(place?: Place) {
+    setHovered(place);
+    onLight(place);
+  }
 
-  const pick = (touch: Point) => pickAt(view, box, frame, touch, latest.current.marks);
-  const tap = useFigureTap(`${testID}-tap`, pick, (area, point) => {
-    setHovered(undefined);
-    setTapped(area.site);
-    latest.current.onPick(area, point);
-  });
+  const pick = (touch: Point) => pickAt(view, box, frame, touch, marksNow());
+  // Putting the light out can wait for whatever the tap opens.
+  const tap = useFigureTap(`${testID}-tap`, pick, onPick, (area) =>
+    area ? onLight(area.site) : startTransition(() => hoverOver())
+  );
   const pinch = usePinchGesture({
     testID: `${testID}-pinch`,
     onUpdate: ({ scaleChange, focalX, focalY }) => zoomBy(scaleChange, [focalX, focalY]),
@@ -105,7 +98,7 @@ const Stage = memo(({ view, latest, testID }: StageProps) => {
 
   function hover({ nativeEvent: { pointerType, offsetX, offsetY } }: PointerEvent) {
     if (pointerType === 'mouse') {
-      setHovered(pick([offsetX, offsetY]).area?.site);
+      hoverOver(pick([offsetX, offsetY]).area?.site);
     }
   }
 
@@ -113,7 +106,6 @@ const Stage = memo(({ view, latest, testID }: StageProps) => {
     <FigureFace
       view={side}
       facing={side === view}
-      lit={side === view ? hovered ?? tapped : undefined}
       zoom={zoom}
       x={cameras[side].centre[0]}
       y={cameras[side].centre[1]}
@@ -136,7 +128,7 @@ const Stage = memo(({ view, latest, testID }: StageProps) => {
             },
           }) => width * height > 0 && setFrame({ width, height })}
           onPointerMove={hover}
-          onPointerLeave={() => setHovered(undefined)}
+          onPointerLeave={() => hovered && hoverOver()}
         />
       </GestureDetector>
       <SideLabels view={view} />
@@ -167,7 +159,7 @@ const Stage = memo(({ view, latest, testID }: StageProps) => {
 });
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, minHeight: 340, overflow: 'hidden' },
+  frame: { flexGrow: 1, overflow: 'hidden' },
   controls: { position: 'absolute', right: SPACE.s, bottom: SPACE.s },
   hover: {
     position: 'absolute',

@@ -1,67 +1,56 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { DrawingView } from '@/components/common';
-import { areasOf } from '@/services/figure/areas';
-import { closeUpBox } from '@/services/figure/drawings';
-import { bodyShape, fillShape } from '@/services/figure/shapes';
-import { makeStyles, RADIUS, useColours } from '@/theme';
-import type { Point, Shape } from '@/types/drawing';
+import { Canvas } from '@/components/common/DrawingView';
+import {
+  CLOSE_UP,
+  closeUpBox,
+  closeUpShapes,
+  type Sketch,
+} from '@/services/figure/closeUp';
+import { useColours } from '@/theme';
+import type { Box, Point } from '@/types/drawing';
 import type { BodyView } from '@/types/figure';
-import type { Place } from '@/types/region';
 
 import { pickAt, useFigureTap, type OnPick } from './useFigureTap';
 
 interface Props {
   view: BodyView;
-  framed: Place;
-  /** Unset while the side is still open. */
-  place?: Place;
+  pain: Sketch;
+  /** Where the finger landed. */
   point?: Point;
-  size: number;
-  onPick: OnPick;
+  /** With it, a tap moves the mark to a neighbour. */
+  onPick?: OnPick;
 }
 
-/** The chosen place, enlarged, where a tap moves the mark to a neighbour. */
-export function CloseUp({ view, framed, place, point, size, onPick }: Props) {
+/** The pain, enlarged, in the middle of its parent. More room shows more of the body around it. */
+export function CloseUp({ view, pain, point, onPick }: Props) {
   const colours = useColours();
-  const styles = useStyles();
-  const box = closeUpBox(view, framed);
-  const unit = box[2] / size;
+  // It stays put after a tap in it, so a second try aims at the same picture.
+  const [held, setHeld] = useState<Box>();
+  const box = (onPick && point && held) ?? closeUpBox(view, pain);
   const tap = useFigureTap(
     'close-up-tap',
-    (touch) => pickAt(view, box, { width: size, height: size }, touch),
-    onPick
+    (touch) => onPick && pickAt(view, box, CLOSE_UP, touch),
+    (area, at) => {
+      setHeld(box);
+      onPick?.(area, at);
+    }
   );
-  const dots = point
-    ? [point]
-    : place
-    ? areasOf(view, place).map((area) => area.anchor)
-    : [];
-  const shapes = [
-    bodyShape(view, colours),
-    fillShape(view, place ?? framed, colours.brand, place ? 1 : 0.4),
-    ...dots.map(
-      ([cx, cy]): Shape => ({
-        kind: 'circle',
-        cx,
-        cy,
-        r: 5 * unit,
-        fill: colours.card,
-        stroke: colours.text,
-        strokeWidth: 2 * unit,
-      })
-    ),
-  ];
+  const shapes = closeUpShapes(view, pain, colours, box, onPick && point);
   return (
-    <GestureDetector gesture={tap} touchAction="pan-y">
-      <View testID="close-up" style={[styles.frame, { width: size, height: size }]}>
-        <DrawingView drawing={{ box, shapes }} style={StyleSheet.absoluteFill} />
-      </View>
-    </GestureDetector>
+    <View aria-hidden style={styles.window}>
+      <GestureDetector gesture={tap}>
+        <View testID="close-up" collapsable={false} style={styles.picture}>
+          <Canvas drawing={{ box, shapes }} />
+        </View>
+      </GestureDetector>
+    </View>
   );
 }
 
-const useStyles = makeStyles((colours) => ({
-  frame: { borderRadius: RADIUS.card, overflow: 'hidden', backgroundColor: colours.page },
-}));
+const styles = StyleSheet.create({
+  window: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  picture: { ...CLOSE_UP, pointerEvents: 'box-only' },
+});

@@ -14,7 +14,7 @@ interface Props extends MarksProps, Size {
 }
 
 // Zooming changes the view box, which keeps the lines sharp where a scaled view would blur.
-export const FigureFace = memo(({ view, facing, lit, zoom, x, y, ...frame }: Props) => {
+export const FigureFace = memo(({ view, facing, zoom, x, y, ...frame }: Props) => {
   const colours = useColours();
   const unit = 1 / scaleOf(zoom, frame);
   return (
@@ -24,7 +24,7 @@ export const FigureFace = memo(({ view, facing, lit, zoom, x, y, ...frame }: Pro
         shapes: [bodyShape(view, colours)],
       }}
     >
-      <Marks view={view} facing={facing} lit={lit} unit={unit} />
+      <Marks view={view} facing={facing} unit={unit} />
     </Canvas>
   );
 });

@@ -7,19 +7,25 @@ import { useColours } from '@/theme';
 import type { BodyView } from '@/types/figure';
 import type { Place } from '@/types/region';
 
+interface Marked {
+  marks: readonly Mark[];
+  /** Under the finger or the mouse. */
+  lit?: Place;
+}
+
 /** The marks go round the rest of the map, so that a new one redraws nothing else. */
-export const MarksContext = createContext<readonly Mark[]>([]);
+export const MarksContext = createContext<Marked>({ marks: [] });
 
 export interface MarksProps {
   view: BodyView;
   facing: boolean;
-  lit?: Place;
 }
 
-export function Marks({ view, facing, lit, unit }: MarksProps & { unit: number }) {
+export function Marks({ view, facing, unit }: MarksProps & { unit: number }) {
   // The hidden side keeps what it last showed, and catches up as it turns into view.
   const shown = useRef<readonly Mark[]>([]);
-  const marks = facing ? (shown.current = use(MarksContext)) : shown.current;
+  const { marks, lit }: Marked = facing ? use(MarksContext) : { marks: shown.current };
+  shown.current = marks;
   const colours = useColours();
   return drawShapes([
     ...painShapes(view, marks, colours, unit),

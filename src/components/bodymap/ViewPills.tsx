@@ -11,7 +11,7 @@ export function ViewPills({
   onTurn(view: BodyView): void;
 }) {
   return (
-    <Inline role="radiogroup" aria-label="View of the body" gap="xs">
+    <Inline role="radiogroup" aria-label="View of the body" gap="xs" wrap>
       {VIEWS.map((each) => (
         <Pill
           key={each}

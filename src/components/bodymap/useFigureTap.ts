@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTapGesture } from 'react-native-gesture-handler';
 
 import { useHaptics } from '@/hooks/useHaptics';
@@ -30,23 +31,33 @@ export function pickAt(
   };
 }
 
-/** One tap over the whole picture, patient with a slow or unsteady hand. */
+/**
+ * One tap over the whole picture, patient with a slow or unsteady hand. `onPress` hears of the
+ * area as the finger lands on it, and of none when the finger lifts or slides off.
+ */
 export function useFigureTap(
   testID: string,
-  pick: (touch: Point) => ReturnType<typeof pickAt>,
-  onPick: OnPick
+  pick: (touch: Point) => ReturnType<typeof pickAt> | undefined,
+  onPick: OnPick,
+  onPress?: (area?: Area) => void
 ) {
   const playHaptic = useHaptics();
+  // The place that lit up is the one that is picked, wherever the finger drifts.
+  const landed = useRef<ReturnType<typeof pick>>(undefined);
   return useTapGesture({
     testID,
     maxDuration: 3000,
     maxDistance: TAP_DRIFT,
-    onActivate({ x, y }) {
-      const { area, point } = pick([x, y]);
-      if (area) {
+    onBegin({ x, y }) {
+      landed.current = pick([x, y]);
+      onPress?.(landed.current?.area);
+    },
+    onActivate() {
+      if (landed.current?.area) {
         playHaptic('medium');
-        onPick(area, point);
+        onPick(landed.current.area, landed.current.point);
       }
     },
+    onFinalize: () => onPress?.(),
   });
 }

@@ -3,6 +3,7 @@ import type { Text as NativeText } from 'react-native';
 import { moveFocusTo } from '@/platform/focus';
 
 import { Stack } from './layout';
+import { useOnStage } from './Offstage';
 import { Text, type TextVariant } from './Text';
 
 const takeFocus = (node: NativeText | null) => void (node && moveFocusTo(node));
@@ -20,7 +21,7 @@ export function Prompt({ question, hint, variant = 'title', centred }: Props) {
     <Stack gap="xs">
       <Text
         key={question}
-        ref={takeFocus}
+        ref={useOnStage() ? takeFocus : undefined}
         variant={variant}
         heading={2}
         centred={centred}

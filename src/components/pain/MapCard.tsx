@@ -41,7 +41,9 @@ export function MapCard({ pains, view, onTurn, onPick, onSearch }: Props) {
         <ViewPills view={view} onTurn={onTurn} />
         <Pill icon="magnify" label="Search" onPress={onSearch} />
       </Inline>
-      <BodyMap view={view} marks={pains} onTurn={onTurn} onPick={onPick} />
+      <View style={styles.body}>
+        <BodyMap view={view} marks={pains} onTurn={onTurn} onPick={onPick} />
+      </View>
       <View style={largeText ? styles.below : styles.corner}>{corner}</View>
     </Card>
   );
@@ -49,6 +51,7 @@ export function MapCard({ pains, view, onTurn, onPick, onSearch }: Props) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, borderRadius: RADIUS.choice },
+  body: { flexGrow: 1, minHeight: 340 },
   tools: {
     justifyContent: 'space-between',
     paddingHorizontal: SPACE.s,

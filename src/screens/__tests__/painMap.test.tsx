@@ -3,7 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { trigger } from 'react-native-haptic-feedback';
 
 import { toFigure, visibleBox, WHOLE_BODY } from '@/services/figure/camera';
-import { closeUpBox } from '@/services/figure/drawings';
+import { CLOSE_UP, closeUpBox } from '@/services/figure/closeUp';
 import { areaAt } from '@/services/figure/hitTest';
 import { resumeSession } from '@/store/session';
 import { fetchPainEntries } from '@/store/slices/pain';
@@ -70,7 +70,7 @@ test('a tap in the close-up moves the mark to a neighbour', async () => {
   const box = closeUpBox('front', { regionCode: 'knee-front', side: 'left' });
   await tapAt(
     'close-up-tap',
-    anchorIn('front', { regionCode: 'knee-inner', side: 'left' }, box, 168)
+    anchorIn('front', { regionCode: 'knee-inner', side: 'left' }, box, CLOSE_UP.width)
   );
 
   expect(screen.getByText('Inner side of your left knee')).toBeOnTheScreen();

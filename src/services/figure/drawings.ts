@@ -1,12 +1,12 @@
 import type { Colours } from '@/constants/colours';
-import type { Box, Drawing, Point, Shape } from '@/types/drawing';
+import type { Drawing, Point, Shape } from '@/types/drawing';
 import type { BodyView } from '@/types/figure';
 import type { Place } from '@/types/region';
 import { clamp } from '@/utils/collections';
 
 import {
   areasOf,
-  areasUnder,
+  boundsOfPlaces,
   bestView,
   FIGURE_BOX,
   showsOn,
@@ -14,7 +14,7 @@ import {
   VIEWS,
 } from './areas';
 import { badgeShapes } from './badges';
-import { boundsOf, boxAround, centreOf } from './geometry';
+import { boxAround, centreOf } from './geometry';
 import { arcShape, bodyShape, painShapes, type Mark } from './shapes';
 
 const [LEFT, TOP, WIDTH, HEIGHT] = FIGURE_BOX;
@@ -114,11 +114,6 @@ export function drawPainMap(
   };
 }
 
-const boundsOfPlaces = (view: BodyView, places: readonly Place[]) =>
-  boundsOf(
-    places.flatMap((place) => areasUnder(view, place)).flatMap((area) => area.points)
-  );
-
 /** The part of one view that holds every mark, or undefined when no one view shows them all. */
 export function drawCropped(
   marks: readonly Mark[],
@@ -145,11 +140,4 @@ export function drawCropped(
       ...badgeShapes(view, marks, unit),
     ],
   };
-}
-
-/** A square around a place, with enough of its neighbours to tap one. */
-export function closeUpBox(view: BodyView, place: Place): Box {
-  const bounds = boundsOfPlaces(view, [place]);
-  const side = Math.max(104, bounds[2] + 44, bounds[3] + 24);
-  return boxAround(centreOf(bounds), side, side);
 }

@@ -45,12 +45,14 @@ export const intensityLabel = (intensity: number) =>
 export const chipLabel = (pain: Extent & { intensity: number }) =>
   `${placeLabel(pain)} · ${pain.intensity}`;
 
-/** "Burning and numb": the main feeling, then any others. */
-export const feelingsOf = ({
+/** "Burning and stiff". Numbness alone is filed under tingling, so that pair takes "or". */
+export function feelingsOf({
   painType,
   qualities = [],
-}: Pick<Pain, 'painType' | 'qualities'>) =>
-  capitalise(listOf(unique([painType, ...qualities])));
+}: Pick<Pain, 'painType' | 'qualities'>) {
+  const feelings = unique([painType, ...qualities]);
+  return capitalise(listOf(feelings, feelings.join() === 'tingling,numb' ? 'or' : 'and'));
+}
 
 /** "Stiff and dull, deep, 4 of 10, for about 3 months". */
 export const painSummary = (pain: Pain) =>

@@ -5,24 +5,12 @@ import { descriptorId } from '@/services/pain/descriptors';
 import { startDraft } from '@/services/pain/draft';
 import { REGION_CODES } from '@/types/region';
 
-import { TypeStep } from '../sheet/basicSteps';
-import { PlaceChooser } from '../sheet/PlaceChooser';
+import { Question } from '../sheet/Question';
 import { useSheetForm } from '../sheet/useSheetForm';
 
 function FirstStep({ start, onDraft }) {
-  const { values, position, change, move } = useSheetForm(start, onDraft);
-  return (
-    <TypeStep values={values} change={change} go={() => {}}>
-      <PlaceChooser
-        values={values}
-        view={position.view}
-        onMove={(place, framing) => {
-          change(place);
-          move(framing);
-        }}
-      />
-    </TypeStep>
-  );
+  const form = useSheetForm(start, onDraft);
+  return <Question step="type" form={form} go={(_, answers) => form.change(answers)} />;
 }
 
 test("the sheet's sides and types reach each of the 960 descriptors, and no other", () => {

@@ -26,6 +26,6 @@ export function ChoiceGrid({
 
 const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
-  half: { flexBasis: '40%', flexGrow: 1 },
+  half: { flexBasis: '40%', flexGrow: 1, minHeight: 48 },
   whole: { flexBasis: '100%' },
 });

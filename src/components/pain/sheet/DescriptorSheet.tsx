@@ -1,36 +1,43 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import {
+  Fragment,
+  startTransition,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Button,
-  Dialog,
-  Notice,
-  ProgressDots,
-  Sheet,
-  SheetBar,
-  Text,
-} from '@/components/common';
+import { Notice, ProgressDots, Sheet, SheetBar, Text } from '@/components/common';
+import { Offstage } from '@/components/common/Offstage';
+import { Pager, type PagerHandle } from '@/components/common/Pager';
 import { PainSigns } from '@/components/health/PainSigns';
-import { MAIN_STEPS, shownPlace, stepBefore } from '@/services/pain/draft';
+import { REGIONS } from '@/config/regions';
+import {
+  movedTo,
+  routeOf,
+  shownPlace,
+  stepAfter,
+  stepBefore,
+} from '@/services/pain/draft';
 import { displacedBy, withPain } from '@/services/pain/entry';
-import { placeLabel, samePlace } from '@/services/pain/places';
-import { chipLabel } from '@/services/pain/words';
+import { placeTitle, samePlace } from '@/services/pain/places';
 import { SPACE } from '@/theme';
 import { painSchema, type Pain } from '@/types/pain';
-import type { PainDraft } from '@/types/painDraft';
-import { listOf } from '@/utils/text';
+import type { PainDraft, SheetStep } from '@/types/painDraft';
 
-import { DepthStep, DurationStep, IntensityStep, TypeStep } from './basicSteps';
-import { DetailsStep } from './DetailsStep';
+import { BodyInView } from './BodyInView';
+import { LeaveStep } from './LeaveStep';
 import { LockedStep } from './LockedStep';
-import { PlaceChooser } from './PlaceChooser';
+import { Question } from './Question';
 import { ReviewStep } from './ReviewStep';
-import { TravelStep } from './TravelStep';
-import { TriggersStep } from './TriggersStep';
+import type { StepProps } from './steps';
 import { useSavePain } from './useSavePain';
 import { useSheetForm } from './useSheetForm';
 
 interface Props {
+  /** False while it waits unseen. */
+  open: boolean;
   start: PainDraft;
   /** What is on the map already. */
   pains: readonly Pain[];
@@ -39,9 +46,11 @@ interface Props {
 }
 
 /** One pain, one question at a time. */
-export function DescriptorSheet({ start, pains, onDraft, onClose }: Props) {
-  const { control, values, position, move, change, go } = useSheetForm(start, onDraft);
-  const { step, editing, view } = position;
+export function DescriptorSheet({ open, start, pains, onDraft, onClose }: Props) {
+  const form = useSheetForm(start, onDraft);
+  const { values, position, move } = form;
+  const { step, editing } = position;
+  const pager = useRef<PagerHandle>(null);
   const [leaving, setLeaving] = useState(false);
   const { error, unlocked, othersThan, saveAs, finish } = useSavePain({
     pains,
@@ -64,108 +73,118 @@ export function DescriptorSheet({ start, pains, onDraft, onClose }: Props) {
   );
   useEffect(() => void (unlocked && saveWaiting()), [unlocked]);
 
-  const before = stepBefore(position);
-  const back = before && (() => go(before));
-  const untouched = editing
-    ? pains.some(
-        (saved) => JSON.stringify(painSchema.parse(saved)) === JSON.stringify(pain)
-      )
-    : values.intensity === undefined;
-  const close = () =>
-    untouched && !position.typedTrigger ? onClose() : setLeaving(true);
-
-  function page() {
-    const props = { values, change, go };
-    switch (step) {
-      case 'type':
-        return (
-          <TypeStep {...props}>
-            <PlaceChooser
-              values={values}
-              view={view}
-              point={position.point}
-              onMove={(moved, framing) => {
-                change(moved);
-                move({ point: undefined, ...framing });
-              }}
-            />
-            <Notice tint="info">
-              {replaced.length > 0 &&
-                `This will replace ${listOf(replaced.map(chipLabel))}.`}
-            </Notice>
-          </TypeStep>
-        );
-      case 'intensity':
-        return <IntensityStep {...props} />;
-      case 'depth':
-        return <DepthStep {...props} />;
-      case 'duration':
-        return <DurationStep {...props} />;
-      case 'triggers':
-        return (
-          <TriggersStep
-            {...props}
-            typed={position.typedTrigger}
-            onType={(typedTrigger) => move({ typedTrigger })}
-          />
-        );
-      case 'details':
-        return <DetailsStep {...props} control={control} />;
-      case 'travel':
-        return <TravelStep {...props} startView={view} />;
-      case 'review':
-        return pain && <ReviewStep pain={pain} go={go} />;
-      case 'signs':
-        return (
-          pain && (
-            <PainSigns
-              pain={pain}
-              otherPains={othersThan(pain)}
-              onDone={(signs) => finish(pain, signs)}
-            />
-          )
-        );
-      case 'locked':
-        return (
-          pain && (
-            <LockedStep
-              pain={pain}
-              onReplace={() => saveAs([pain])}
-              onDiscard={onClose}
-            />
-          )
-        );
+  function go(to: SheetStep, answers?: Partial<Pain>) {
+    if (form.canLeave()) {
+      startTransition(() => {
+        pager.current?.turnTo(to);
+        move(movedTo(to));
+        if (answers) {
+          form.change(answers);
+        }
+      });
     }
   }
 
-  return (
-    <Sheet label="Describe your pain" onBack={back ?? close}>
+  const stay = () => setLeaving(false);
+  const before = stepBefore(position);
+  const back = leaving ? stay : before && (() => go(before));
+  const untouched = () =>
+    editing
+      ? pains.some(
+          (saved) => JSON.stringify(painSchema.parse(saved)) === JSON.stringify(pain)
+        )
+      : values.intensity === undefined && !position.route;
+  const close = () =>
+    untouched() && !position.typedTrigger ? onClose() : setLeaving(true);
+
+  function page(at: SheetStep) {
+    const goOn: StepProps['go'] = (to = stepAfter({ ...position, step: at }), answers) =>
+      go(to, answers);
+    if (pain && at === 'review') {
+      return <ReviewStep key={at} pain={pain} go={goOn} />;
+    }
+    if (pain && at === 'signs') {
+      return (
+        <Fragment key={at}>
+          {/* Other answers bring other signs, so the lists then start afresh. */}
+          <PainSigns
+            key={JSON.stringify(pain)}
+            pain={pain}
+            otherPains={othersThan(pain)}
+            onDone={(signs) => finish(pain, signs)}
+          />
+        </Fragment>
+      );
+    }
+    if (pain && at === 'locked') {
+      return (
+        <LockedStep
+          key={at}
+          pain={pain}
+          onReplace={() => saveAs([pain])}
+          onDiscard={onClose}
+        />
+      );
+    }
+    return (
+      <Question
+        key={at}
+        step={at}
+        form={form}
+        like={pains.find((other) => !replaced.includes(other))}
+        replaced={replaced}
+        go={goOn}
+      />
+    );
+  }
+
+  const route = routeOf(position);
+  const above = (
+    <>
       <SheetBar onBack={back} onClose={close}>
-        {step !== 'type' && step !== 'review' && (
-          <Text variant="strong" centred>
-            {placeLabel(place)}
-          </Text>
-        )}
-        {!editing && MAIN_STEPS.includes(step) && (
-          <ProgressDots step={MAIN_STEPS.indexOf(step) + 1} total={MAIN_STEPS.length} />
+        <Text
+          variant="label"
+          heading={1}
+          aria-live="polite"
+          maxFontSizeMultiplier={1.2}
+          centred
+        >
+          {values.side ? placeTitle(place) : REGIONS[place.regionCode].name}
+        </Text>
+        {route.length > 2 && route.includes(step) && (
+          <ProgressDots step={route.indexOf(step) + 1} total={route.length} />
         )}
       </SheetBar>
-      <View style={styles.error}>
-        <Notice tint="danger">{error}</Notice>
-      </View>
-      {page()}
+      <BodyInView form={form} />
+    </>
+  );
+
+  return (
+    <Sheet inline label="Describe your pain" onBack={back ?? close} above={above}>
+      {error && (
+        <View style={styles.error}>
+          <Notice tint="danger">{error}</Notice>
+        </View>
+      )}
+      <Offstage hidden={leaving}>
+        <Pager
+          ref={pager}
+          page={page(step)}
+          next={open ? page(stepAfter(position)) : null}
+        />
+      </Offstage>
       {leaving && (
-        <Dialog
+        <LeaveStep
           title={editing ? 'Leave without saving?' : 'Leave this pain out?'}
           message="What you just entered will not be saved."
-          onClose={() => setLeaving(false)}
-        >
-          <Button label="Carry on" onPress={() => setLeaving(false)} />
-          <Button variant="outline" tone="danger" label="Discard" onPress={onClose} />
-        </Dialog>
+          onStay={stay}
+          onDiscard={onClose}
+        />
       )}
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ error: { paddingHorizontal: SPACE.gutter } });
+const styles = StyleSheet.create({
+  error: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.l },
+});

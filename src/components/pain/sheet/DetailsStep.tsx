@@ -1,13 +1,24 @@
 import { useController, type Control } from 'react-hook-form';
 
-import { Button, Prompt, SheetPage, Stack, Text, TextField } from '@/components/common';
+import {
+  Button,
+  Notice,
+  Prompt,
+  SheetPage,
+  Stack,
+  Text,
+  TextField,
+} from '@/components/common';
 import { EASERS, EXTRA_QUALITIES, TIME_OF_DAY_WORDS } from '@/config/painWords';
+import { easersFor } from '@/config/triggers';
 import { placeLabel } from '@/services/pain/places';
+import { BEGAN_WORDS, COURSE_WORDS } from '@/services/pain/words';
 import { timeOfDaySchema, type Pain } from '@/types/pain';
 import { PAIN_TYPES } from '@/types/region';
+import { unique } from '@/utils/collections';
 import { capitalise } from '@/utils/text';
 
-import { PillChoices } from './PillChoices';
+import { PillChoice, PillChoices } from './PillChoices';
 import type { StepProps } from './steps';
 
 export function DetailsStep({
@@ -16,12 +27,35 @@ export function DetailsStep({
   go,
   control,
 }: StepProps & { control: Control<Pain> }) {
-  const { field: note, fieldState } = useController({ control, name: 'note' });
+  const { field: note, fieldState } = useController({
+    control,
+    name: 'note',
+    defaultValue: values.note,
+  });
   const { travelsTo = [] } = values;
   return (
-    <SheetPage footer={<Button label="Next" onPress={() => go()} />}>
+    <SheetPage
+      footer={
+        <>
+          <Notice tint="danger">{fieldState.error?.message}</Notice>
+          <Button label="Next" onPress={() => go()} />
+        </>
+      }
+    >
       <Prompt question="Anything more?" hint="All of this is optional." />
       <Stack gap="gutter">
+        <PillChoice
+          title="Over time"
+          labels={COURSE_WORDS}
+          chosen={values.course}
+          onChange={(course) => change({ course })}
+        />
+        <PillChoice
+          title="It began"
+          labels={BEGAN_WORDS}
+          chosen={values.began}
+          onChange={(began) => change({ began })}
+        />
         <PillChoices
           title="It also feels"
           options={[
@@ -53,7 +87,7 @@ export function DetailsStep({
         />
         <PillChoices
           title="It eases with"
-          options={Object.keys(EASERS)}
+          options={unique([...easersFor(values.regionCode), ...(values.easedBy ?? [])])}
           chosen={values.easedBy}
           labelOf={(id) => EASERS[id] ?? id}
           onChange={(easedBy) => change({ easedBy })}
@@ -62,7 +96,6 @@ export function DetailsStep({
           multiline
           label="Note"
           value={note.value ?? ''}
-          error={fieldState.error?.message}
           onChangeText={note.onChange}
         />
       </Stack>

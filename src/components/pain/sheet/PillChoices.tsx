@@ -1,5 +1,5 @@
 import { Inline, Pill, Stack, Text } from '@/components/common';
-import { toggled } from '@/utils/collections';
+import { keysOf, toggled } from '@/utils/collections';
 
 interface Props<T> {
   title?: string;
@@ -36,5 +36,30 @@ export function PillChoices<T extends string>({
         ))}
       </Inline>
     </Stack>
+  );
+}
+
+interface OneProps<T extends string> {
+  title: string;
+  labels: Record<T, string>;
+  chosen?: T;
+  onChange(chosen?: T): void;
+}
+
+/** At most one of them. */
+export function PillChoice<T extends string>({
+  title,
+  labels,
+  chosen,
+  onChange,
+}: OneProps<T>) {
+  return (
+    <PillChoices
+      title={title}
+      options={keysOf(labels)}
+      chosen={chosen && [chosen]}
+      labelOf={(option) => labels[option]}
+      onChange={(all) => onChange(all.pop())}
+    />
   );
 }

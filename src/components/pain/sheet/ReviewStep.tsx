@@ -2,21 +2,20 @@ import { Button, Group, Prompt, Row, SheetPage } from '@/components/common';
 import { DEPTH_WORDS } from '@/config/painWords';
 import { descriptorOf } from '@/services/pain/descriptors';
 import { durationPhrase } from '@/services/pain/duration';
-import { placeTitle } from '@/services/pain/places';
 import { intensityLabel, painDetails, triggerLabel } from '@/services/pain/words';
 import type { Pain } from '@/types/pain';
 import { capitalise } from '@/utils/text';
 
 import type { StepProps } from './steps';
 
-/** A saved pain, where each answer can be changed by itself. */
+/** The whole pain, where each answer can be changed by itself. */
 export function ReviewStep({ pain, go }: { pain: Pain } & Pick<StepProps, 'go'>) {
   const details = painDetails({ ...pain, triggers: [] }).map(
     ({ label, value }) => `${label}: ${value}`
   );
   return (
     <SheetPage footer={<Button label="Save" onPress={() => go()} />}>
-      <Prompt question={placeTitle(pain)} hint="Tap what you want to change." />
+      <Prompt question="Is this right?" hint="Tap what you want to change." />
       <Group>
         <Row
           label="Place and feel"

@@ -1,4 +1,12 @@
-import { Button, Pill, Inline, Prompt, SheetPage, TextField } from '@/components/common';
+import {
+  Button,
+  Notice,
+  Pill,
+  Inline,
+  Prompt,
+  SheetPage,
+  TextField,
+} from '@/components/common';
 import { triggersFor } from '@/config/triggers';
 import { triggerFromWords, triggerLabel } from '@/services/pain/words';
 import { MAX_TRIGGER_LENGTH } from '@/types/pain';
@@ -26,7 +34,7 @@ export function TriggersStep({
   const mustTravel = painType === 'radiating' && !travelsTo?.length;
 
   function addOwn() {
-    if (!tooLong) {
+    if (typed !== undefined && !tooLong) {
       change({ triggers: own ? unique([...triggers, own]) : triggers });
       onType(undefined);
     }
@@ -39,6 +47,10 @@ export function TriggersStep({
     <SheetPage
       footer={
         <>
+          <Notice tint="danger">
+            {tooLong &&
+              `Please keep it to ${MAX_TRIGGER_LENGTH} letters. There is room for more in the note.`}
+          </Notice>
           {mustTravel && (
             <Button
               variant="link"
@@ -77,11 +89,6 @@ export function TriggersStep({
             autoFocus
             label="In your own words"
             value={typed}
-            error={
-              tooLong
-                ? `Please keep it to ${MAX_TRIGGER_LENGTH} letters. There is room for more in the note.`
-                : undefined
-            }
             onChangeText={onType}
             onSubmitEditing={addOwn}
           />

@@ -1,33 +1,20 @@
-import type { ReactNode } from 'react';
-
 import {
   Button,
   ChoiceCard,
   Prompt,
   ScorePicker,
   SheetPage,
-  Text,
   type IconName,
 } from '@/components/common';
-import { DEPTH_WORDS, DURATION_CHOICES, PAIN_TYPE_WORDS } from '@/config/painWords';
-import { useLayoutRoom } from '@/hooks/useLayoutRoom';
+import { DEPTH_WORDS, DURATION_CHOICES } from '@/config/painWords';
+import { durationPhrase } from '@/services/pain/duration';
+import { placePhrase } from '@/services/pain/places';
 import { depthSchema, type Depth, type Pain } from '@/types/pain';
-import { PAIN_TYPES, type PainType } from '@/types/region';
+import type { SheetStep } from '@/types/painDraft';
 import { capitalise } from '@/utils/text';
 
 import { ChoiceGrid } from './ChoiceGrid';
 import type { StepProps } from './steps';
-
-const TYPE_ICONS: Record<PainType, IconName> = {
-  sharp: 'flash',
-  dull: 'blur',
-  burning: 'fire',
-  pulling: 'arrow-expand-horizontal',
-  radiating: 'access-point',
-  stabbing: 'arrow-collapse-down',
-  stiff: 'lock-outline',
-  tingling: 'dots-hexagon',
-};
 
 const DEPTH_ICONS: Record<Depth, IconName> = {
   surface: 'hand-back-right-outline',
@@ -35,58 +22,47 @@ const DEPTH_ICONS: Record<Depth, IconName> = {
 };
 
 /** One tap answers and moves on. "Next" shows only over an answer that is already there. */
-function oneTap({ change, go }: StepProps, answered: boolean) {
-  return {
-    footer: answered && <Button label="Next" onPress={() => go()} />,
-    answer(values: Partial<Pain>) {
-      change(values);
-      go();
-    },
-  };
-}
+const nextIf = (answered: boolean, go: StepProps['go']) =>
+  answered && <Button label="Next" onPress={() => go()} />;
 
-export function TypeStep({ children, ...step }: StepProps & { children: ReactNode }) {
-  const { side, painType } = step.values;
-  const { footer, answer } = oneTap(step, !!side && !!painType);
-  const { narrow } = useLayoutRoom();
+const durationOf = ({ durationWeeks, durationDays }: Pain) => ({
+  durationWeeks,
+  durationDays,
+});
+
+function SameAs(props: { pain: Pain; words: string; onPress(): void }) {
   return (
-    <SheetPage footer={footer}>
-      {children}
-      {side && (
-        <>
-          <Text variant={narrow ? 'section' : 'title'} heading={2}>
-            What does it feel like?
-          </Text>
-          <ChoiceGrid
-            choices={PAIN_TYPES.map((type) => ({
-              title: capitalise(type),
-              description: PAIN_TYPE_WORDS[type].hint,
-              icon: narrow ? undefined : TYPE_ICONS[type],
-              selected: type === painType,
-              onPress: () => answer({ painType: type }),
-            }))}
-          />
-        </>
-      )}
-    </SheetPage>
+    <ChoiceCard
+      icon="equal"
+      title={`Like ${placePhrase(props.pain)}`}
+      description={capitalise(props.words)}
+      onPress={props.onPress}
+    />
   );
 }
 
-export function IntensityStep(step: StepProps) {
-  const { intensity } = step.values;
-  const { footer, answer } = oneTap(step, intensity !== undefined);
+export function IntensityStep({ values: { intensity }, go }: StepProps) {
   return (
-    <SheetPage footer={footer}>
+    <SheetPage footer={nextIf(intensity !== undefined, go)}>
       <Prompt question="How strong is it?" hint="Think of today, from 0 to 10." />
-      <ScorePicker value={intensity} onChange={(score) => answer({ intensity: score })} />
+      <ScorePicker
+        value={intensity}
+        onChange={(score) => go(undefined, { intensity: score })}
+      />
     </SheetPage>
   );
 }
 
-export function DepthStep(step: StepProps) {
-  const { footer, answer } = oneTap(step, !!step.values.depth);
+type OfferingProps = StepProps & { like?: Pain };
+
+export function DepthStep({
+  values,
+  go,
+  like,
+  pastDuration,
+}: OfferingProps & { pastDuration: SheetStep }) {
   return (
-    <SheetPage footer={footer}>
+    <SheetPage footer={nextIf(!!values.depth, go)}>
       <Prompt question="How deep is it?" />
       {depthSchema.options.map((depth) => (
         <ChoiceCard
@@ -94,30 +70,40 @@ export function DepthStep(step: StepProps) {
           title={DEPTH_WORDS[depth].label}
           description={DEPTH_WORDS[depth].hint}
           icon={DEPTH_ICONS[depth]}
-          selected={depth === step.values.depth}
-          onPress={() => answer({ depth })}
-          style={TALL}
+          selected={depth === values.depth}
+          onPress={() => go(undefined, { depth })}
         />
       ))}
+      {like && values.durationWeeks === undefined && (
+        <SameAs
+          pain={like}
+          words={`${DEPTH_WORDS[like.depth].short}, and ${durationPhrase(like)}`}
+          onPress={() => go(pastDuration, { depth: like.depth, ...durationOf(like) })}
+        />
+      )}
     </SheetPage>
   );
 }
 
-export function DurationStep(step: StepProps) {
-  const { durationWeeks, durationDays } = step.values;
-  const { footer, answer } = oneTap(step, durationWeeks !== undefined);
+export function DurationStep({ values, go, like }: OfferingProps) {
+  const { durationWeeks, durationDays } = values;
   return (
-    <SheetPage footer={footer}>
+    <SheetPage footer={nextIf(durationWeeks !== undefined, go)}>
       <Prompt question="How long has it hurt?" hint="Pick the nearest." />
+      {like && durationWeeks === undefined && (
+        <SameAs
+          pain={like}
+          words={durationPhrase(like)}
+          onPress={() => go(undefined, durationOf(like))}
+        />
+      )}
       <ChoiceGrid
         choices={DURATION_CHOICES.map(({ label, weeks, days }) => ({
           title: label,
           selected: weeks === durationWeeks && days === durationDays,
-          onPress: () => answer({ durationWeeks: weeks, durationDays: days }),
+          onPress: () => go(undefined, { durationWeeks: weeks, durationDays: days }),
         }))}
       />
     </SheetPage>
   );
 }
-
-const TALL = { minHeight: 120 };

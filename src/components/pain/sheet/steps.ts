@@ -5,6 +5,6 @@ import type { SheetStep, UnfinishedPain } from '@/types/painDraft';
 export interface StepProps {
   values: UnfinishedPain;
   change(values: Partial<Pain>): void;
-  /** Goes to the step named, or else the next. */
-  go(step?: SheetStep): void;
+  /** Goes to the step named, or else the next, with any last answers. */
+  go(step?: SheetStep, answers?: Partial<Pain>): void;
 }

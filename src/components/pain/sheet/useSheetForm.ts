@@ -1,45 +1,53 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { stepAfter } from '@/services/pain/draft';
+import { revised } from '@/services/pain/revise';
 import { painSchema, type Pain } from '@/types/pain';
-import type { PainDraft, SheetStep, UnfinishedPain } from '@/types/painDraft';
-import { keysOf } from '@/utils/collections';
+import type { PainDraft } from '@/types/painDraft';
 
 const resolver = zodResolver(painSchema);
 
-/** The sheet's answers and where it stands, handed to `onDraft` at each change. */
+/**
+ * The sheet's answers and where it stands, handed to `onDraft` at each change. They lie over
+ * `start` instead of copying it, since the sheet is built before it is known what it will ask.
+ */
 export function useSheetForm(
-  { values: defaultValues, ...start }: PainDraft,
+  { values: given, ...start }: PainDraft,
   onDraft: (draft: PainDraft) => void
 ) {
-  const { control, setValue, trigger, getValues } = useForm<Pain>({
-    defaultValues,
+  const { control, reset, trigger, getValues } = useForm<Pain>({
     resolver,
     mode: 'onChange',
   });
-  const values = useWatch({ control }) as UnfinishedPain;
-  const [position, setPosition] = useState(start);
-  const move = (change: Partial<typeof start>) =>
-    setPosition((current) => ({ ...current, ...change }));
+  const answers = useWatch({ control }) as Partial<Pain>;
+  const [moves, setMoves] = useState<Partial<typeof start>>({});
+  const values = { ...given, ...answers };
+  const position = { ...start, ...moves };
 
-  useEffect(() => void onDraft({ ...position, values }), [onDraft, position, values]);
+  const handUp = useEffectEvent(() => onDraft({ ...position, values }));
+  useEffect(() => {
+    if (Object.keys({ ...moves, ...answers }).length > 0) {
+      handUp();
+    }
+  }, [moves, answers]);
 
   return {
     control,
     values,
     position,
-    move,
-    change: (answers: Partial<Pain>) =>
-      keysOf(answers).forEach((name) => setValue(name, answers[name])),
-    go(step: SheetStep = stepAfter(position)) {
-      // The note is the one answer that can be wrong, and it is mended where it was typed.
-      if (painSchema.shape.note.safeParse(getValues('note')).success) {
-        move({ step });
-      } else {
+    move: (change: typeof moves) => setMoves((current) => ({ ...current, ...change })),
+    change: (changed: Partial<Pain>) =>
+      reset(revised({ ...given, ...getValues() }, changed), { keepErrors: true }),
+    /** The note is the one answer that can be wrong, and it is mended where it was typed. */
+    canLeave() {
+      const { success } = painSchema.shape.note.safeParse(getValues('note'));
+      if (!success) {
         void trigger('note');
       }
+      return success;
     },
   };
 }
+
+export type SheetForm = ReturnType<typeof useSheetForm>;
