@@ -29,7 +29,7 @@ import {
 // prettier-ignore
 export const FOOT_MATCHERS = {
   'shin-splints': matcher({
-    places: { shin: 52, calf: 3, ankle: 1 },
+    places: { shin: 52, calf: 2, ankle: 0.5 },
     see: 'doctor',
     courseWeeks: 13,
     clues: [[worseWith('running', 'jumping', 'sport'), 3.5], [feelsLike('dull', 'tender'), 1.4], [BOTH_SIDES, 1.5], [easesWith('rest'), 1.3], ...TRAINING],
@@ -44,7 +44,7 @@ export const FOOT_MATCHERS = {
   'achilles-tendon': matcher({
     places: { achilles: 82, heel: 13, calf: 7, ankle: 6 },
     courseWeeks: 26,
-    clues: [[worseWith('running', 'jumping', 'sport'), 2.5], [any(worseWith('first-steps'), worstIn('morning'), 'morning-stiffness'), 2.5], [worseWith('stairs'), 1.5], [feelsLike('stiff'), 2.2], [saying('it reaches the tendon', not(at('achilles')), alsoAt('achilles')), 5], [any('lump', 'swollen'), 1.5], [OVERDONE, 1.6], [SPORTY, 1.4], [easesWith('movement'), 1.5], ...GRADUAL],
+    clues: [[worseWith('running', 'jumping', 'sport'), 3], [worseWith('first-steps'), 2.5], [any(worstIn('morning'), 'morning-stiffness'), 1.8], [worseWith('stairs'), 1.5], [feelsLike('stiff'), 3], [saying('it reaches the tendon', not(at('achilles')), alsoAt('achilles')), 5], [any('lump', 'swollen'), 1.5], [OVERDONE, 1.6], [SPORTY, 1.4], [easesWith('movement'), 1.5], ...GRADUAL],
     asks: { 'tendon-pinch': 94, 'first-steps-worst': 72, 'stiff-after-rest': 60 },
   }),
   'ankle-sprain': matcher({
@@ -81,7 +81,7 @@ export const FOOT_MATCHERS = {
   'big-toe': matcher({
     places: { foot: 19 },
     see: 'doctor',
-    clues: [[feelsLike('stiff'), 4], ['lump', 5], ['swollen', 1.6], [worseWith('shoes'), 2.5], [easesWith('shoes-off'), 1.6], [worseWith('walking', 'running'), 1.7], [feelsLike('dull', 'throbbing'), 1.4], [ages(50), 1.5], [under(35), 0.4], [weeks(52), 2], [weeks(0, 3), 0.3], ...GRADUAL],
+    clues: [[feelsLike('stiff'), 4], ['lump', 5], [any('swollen', 'hot-or-red'), 1.8], [worseWith('shoes'), 2.5], [easesWith('shoes-off'), 1.6], [worseWith('walking', 'running'), 1.7], [feelsLike('dull', 'throbbing'), 1.4], [ages(50), 1.5], [under(35), 0.4], [weeks(52), 2], [weeks(0, 3), 0.3], ...GRADUAL],
     asks: { 'big-toe-joint': 96, 'stiff-after-rest': 45, 'ball-of-foot': 15 },
   }),
 };

@@ -1,4 +1,4 @@
-import { all, any, at, not, weeks, worseWith } from '@/config/health/rules/conditions';
+import { all, any, at, weeks, worseWith } from '@/config/health/rules/conditions';
 
 import {
   ages,
@@ -17,8 +17,9 @@ import {
   HURT,
   MAN,
   matcher,
+  NOTHING_OF_A_NERVE,
+  ON_ONE_SIDE,
   OVERDONE,
-  SHOOTS,
   SPRAIN,
   TINGLES,
   WEAR,
@@ -30,7 +31,7 @@ export const HAND_MATCHERS = {
     places: { hand: 24, wrist: 18, thumb: 7, forearm: 5 },
     see: 'doctor',
     courseWeeks: 13,
-    clues: [[TINGLES, 7], [not(any(TINGLES, SHOOTS, feelsLike('burning'))), 0.35], [feelsLike('burning'), 1.6], [worstIn('night'), 3], [easesWith('shaking'), 6], [easesWith('movement'), 1.5], [worseWith('gripping', 'typing', 'driving'), 1.6], [all(at('wrist', 'forearm'), travelsTo('into your hand', 'hand', 'thumb')), 1.8], ['pregnant', 3], ['diabetes', 1.5], ['numbness', 2.5], [BOTH_SIDES, 1.4], [HEAVY, 1.4], [HURT, 0.4]],
+    clues: [[TINGLES, 7], [NOTHING_OF_A_NERVE, 0.35], [feelsLike('burning'), 1.6], [worstIn('night'), 3], [easesWith('shaking'), 6], [easesWith('movement'), 1.5], [worseWith('gripping', 'typing', 'driving'), 1.6], [all(at('wrist', 'forearm'), travelsTo('into your hand', 'hand', 'thumb')), 1.8], ['pregnant', 3], ['diabetes', 1.5], ['numbness', 2.5], [BOTH_SIDES, 1.4], [HEAVY, 1.4], [HURT, 0.4]],
     asks: { 'thumb-side-fingers': 92, 'shaking-helps': 75, tingles: 96, 'fades-on-days-off': 30 },
   }),
   'de-quervain': matcher({
@@ -41,14 +42,14 @@ export const HAND_MATCHERS = {
     asks: { 'thumb-side-wrist': 94, 'thumb-base': 35, 'fades-on-days-off': 30 },
   }),
   'thumb-arthritis': matcher({
-    places: { thumb: 34, wrist: 5, hand: 3 },
+    places: { thumb: 34, wrist: 3, hand: 3 },
     clues: [[worseWith('pinching'), 2.5], [worseWith('gripping', 'twisting'), 2.2], [feelsLike('dull'), 1.4], [MAN, 0.6], ...WEAR],
     asks: { 'thumb-base': 93, 'thumb-side-wrist': 30, 'knobbly-fingers': 28, 'stiff-after-rest': 55 },
   }),
   'hand-arthritis': matcher({
-    places: { hand: 24, thumb: 5, wrist: 2 },
+    places: { hand: 24, thumb: 5, wrist: 1 },
     see: 'doctor',
-    clues: [[feelsLike('stiff', 'dull'), 2], [BOTH_SIDES, 2.2], [worseWith('gripping', 'pinching'), 1.6], [worseWith('cold'), 2], [any('lump', 'swollen'), 2], [easesWith('heat'), 1.5], [worstIn('morning'), 1.4], ...WEAR],
+    clues: [[feelsLike('stiff', 'dull'), 2], [BOTH_SIDES, 2.2], [ON_ONE_SIDE, 0.65], [worseWith('gripping', 'pinching'), 1.6], [worseWith('cold'), 2], [any('lump', 'swollen'), 2], [easesWith('heat'), 1.5], [worstIn('morning'), 1.4], ...WEAR],
     asks: { 'knobbly-fingers': 86, 'stiff-after-rest': 80, 'thumb-base': 40 },
   }),
   'trigger-finger': matcher({

@@ -28,6 +28,7 @@ import {
   GRADUAL,
   HURT,
   IN_SPELLS,
+  JUST_HURT,
   MAN,
   matcher,
   NOT_NERVE,
@@ -47,19 +48,19 @@ export const HEAD_AND_NECK_MATCHERS = {
   'tension-headache': matcher({
     places: { forehead: 45, 'head-top': 55, 'head-back': 34, jaw: 2 },
     see: 'doctor',
-    clues: [[saying('it is not on one side only', onSide('both', 'centre')), 1.6], [ON_ONE_SIDE, 0.35], [feelsLike('dull', 'pulling'), 2], [feelsLike('throbbing'), 0.3], [worseWith('stress', 'screen'), 1.8], [worstIn('evening', 'daytime'), 1.5], [easesWith('massage'), 1.4], [scoreFrom(7), 0.35], ['sweaty-or-sick', 0.2]],
+    clues: [[saying('it is not on one side only', onSide('both', 'centre')), 1.4], [JUST_HURT, 0.3], [ON_ONE_SIDE, 0.35], [feelsLike('dull'), 1.6], [feelsLike('pulling'), 2.5], [feelsLike('throbbing'), 0.3], [worseWith('stress', 'screen'), 1.8], [worstIn('evening', 'daytime'), 1.5], [easesWith('massage'), 1.4], [scoreFrom(7), 0.35], ['sweaty-or-sick', 0.2]],
     asks: { 'tight-band': 80, 'stops-activity': 6, 'neck-sets-off': 15, clenches: 30 },
   }),
   'neck-headache': matcher({
-    places: { 'head-back': 32, forehead: 7, 'head-top': 6, neck: 4 },
+    places: { 'head-back': 32, forehead: 7, 'head-top': 6, neck: 2 },
     courseWeeks: 12,
-    clues: [[all(at(HEAD), worseWith('turning-head', 'looking-up')), 6], [all(at('neck'), worseWith('turning-head', 'looking-up')), 1.6], [SORE_NECK, 3.5], [HEADACHE_TOO, 14], [ON_ONE_SIDE, 1.8], [BOTH_SIDES, 0.5], [all(at('head-back'), travelsTo('to the front of your head', 'forehead', 'head-top')), 2], [feelsLike('stiff', 'radiating', 'dull'), 1.5], [worseWith('screen', 'driving'), 1.4], [feelsLike('throbbing'), 0.5]],
+    clues: [[all(at(HEAD), worseWith('turning-head', 'looking-up')), 6], [all(at('neck'), worseWith('turning-head', 'looking-up')), 1.6], [SORE_NECK, 3.5], [HEADACHE_TOO, 28], [JUST_HURT, 0.4], [ON_ONE_SIDE, 1.8], [BOTH_SIDES, 0.5], [all(at('head-back'), travelsTo('to the front of your head', 'forehead', 'head-top')), 2], [feelsLike('stiff', 'radiating', 'dull'), 1.5], [worseWith('screen', 'driving'), 1.4], [feelsLike('throbbing'), 0.5]],
     asks: { 'neck-sets-off': 90, 'hard-to-turn': 80, 'rises-to-head': 92, 'sick-or-light': 20, 'head-jolted': 12, 'tight-muscle': 35 },
   }),
   migraine: matcher({
     places: { forehead: 32, 'head-top': 22, 'head-back': 12 },
     see: 'doctor',
-    clues: [[feelsLike('throbbing'), 5], [worseWith('light-or-noise'), 6], [any('sweaty-or-sick', 'stiff-neck-or-light', 'vision-change'), 5], [easesWith('dark-room'), 4], [ON_ONE_SIDE, 1.6], [scoreFrom(7), 2.2], [not(scoreFrom(5)), 0.5], [worseWith('bending', 'sport'), 2], [easesWith('rest'), 1.4], [worseWith('stress'), 1.3], [IN_SPELLS, 1.3], [ages(60), 0.4], [MAN, 0.6]],
+    clues: [[feelsLike('throbbing'), 5], [worseWith('light-or-noise'), 6], [any('sweaty-or-sick', 'stiff-neck-or-light', 'vision-change'), 5], [easesWith('dark-room'), 4], [ON_ONE_SIDE, 1.6], [scoreFrom(7), 2.2], [not(scoreFrom(5)), 0.5], [worseWith('bending', 'sport'), 2], [easesWith('rest'), 1.4], [worseWith('stress'), 1.3], [IN_SPELLS, 1.3], [JUST_HURT, 0.3], [ages(60), 0.4], [MAN, 0.6]],
     asks: { 'sick-or-light': 92, 'stops-activity': 85 },
   }),
   'jaw-joint': matcher({

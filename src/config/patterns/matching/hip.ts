@@ -34,14 +34,14 @@ const IN_GROIN_TOO = saying('you feel it in your groin too', alsoAt('groin'));
 // prettier-ignore
 export const HIP_MATCHERS = {
   'hip-arthritis': matcher({
-    places: { groin: 28, hip: 24, 'thigh-front': 10, buttock: 2 },
+    places: { groin: 28, hip: 24, 'thigh-front': 8, buttock: 2, 'knee-front': 0.3, 'knee-inner': 0.3 },
     clues: [...WEAR, [any(feelsLike('stiff'), 'morning-stiffness'), 2.5], [worseWith('socks'), 4], [worseWith('walking', 'stairs'), 1.8], [worseWith('getting-up'), 1.8], [IN_GROIN_TOO, 3.5], [travelsTo('down the front of your thigh', 'thigh-front', 'knee-front'), 1.4], [worstIn('morning'), 1.5], [feelsLike('dull'), 1.2], [SHALLOW, 0.3], ['hip-replaced', 0.5]],
     asks: { 'socks-hard': 85, 'stiff-after-rest': 78, 'hip-pinches': 60, 'outer-hip-point': 18, 'one-leg-or-bed': 40 },
   }),
   'outer-hip-tendon': matcher({
     places: { hip: 38, buttock: 8, 'thigh-front': 3 },
     courseWeeks: 52,
-    clues: [[worseWith('lying'), 5], [worstIn('night'), 1.8], [worseWith('stairs', 'walking', 'standing', 'running'), 1.8], [feelsLike('tender'), 2], [SHALLOW, 1.6], [ages(40), 1.5], [under(35), 0.5], [MAN, 0.5], [IN_GROIN_TOO, 0.4], ...GRADUAL],
+    clues: [[worseWith('lying'), 5], [worstIn('night'), 1.8], [worseWith('stairs', 'walking', 'standing', 'running'), 1.8], [feelsLike('tender'), 2], [SHALLOW, 1.6], [ages(40), 1.5], [ages(55), 1.3], [under(35), 0.5], [MAN, 0.5], [IN_GROIN_TOO, 0.4], ...GRADUAL],
     asks: { 'outer-hip-point': 94, 'one-leg-or-bed': 68, 'stiff-after-rest': 25 },
   }),
   'deep-buttock': matcher({
@@ -59,7 +59,7 @@ export const HIP_MATCHERS = {
   'groin-strain': matcher({
     places: { groin: 28, hip: 2 },
     courseWeeks: 8,
-    clues: [...STRAIN, [worseWith('sport', 'running'), 2.5], [feelsLike('pulling', 'tender'), 2], [feelsLike('sharp', 'stabbing'), 1.3], [SPORTY, 1.7], [OVERDONE, 1.5], [ages(60), 0.4], ['lump', 0.2]],
+    clues: [...STRAIN, [worseWith('sport', 'running'), 2.5], [feelsLike('pulling', 'tender'), 2], [feelsLike('sharp', 'stabbing'), 1.3], [SPORTY, 1.7], [OVERDONE, 1.5], [all(worseWith('sport', 'running'), weeks(9)), 1.8], [ages(60), 0.4], ['lump', 0.2]],
     asks: { 'squeeze-hurts': 90, 'one-moment': 78, 'hip-pinches': 18 },
   }),
   'hamstring-strain': matcher({
@@ -71,7 +71,7 @@ export const HIP_MATCHERS = {
   'hamstring-tendon': matcher({
     places: { buttock: 11, 'thigh-back': 15 },
     courseWeeks: 52,
-    clues: [[worseWith('sitting'), 2.8], [worseWith('running', 'sport'), 3.5], [SPORTY, 1.8], [INACTIVE, 0.4], [OVERDONE, 2], [feelsLike('dull', 'pulling', 'tender'), 1.5], [all(travelsTo('into the back of your thigh', 'thigh-back'), not(PAST_KNEE)), 1.6], [weeks(0, 2), 0.4], [weeks(9), 1.4], [PAST_KNEE, 0.3], [BOTH_SIDES, 0.5], ...GRADUAL],
+    clues: [[worseWith('sitting'), 2.8], [worseWith('running', 'sport'), 3.5], [SPORTY, 1.8], [INACTIVE, 0.4], [OVERDONE, 2], [ages(65), 0.5], [feelsLike('dull', 'pulling', 'tender'), 1.5], [all(travelsTo('into the back of your thigh', 'thigh-back'), not(PAST_KNEE)), 1.6], [weeks(0, 2), 0.4], [weeks(9), 1.4], [PAST_KNEE, 0.3], [BOTH_SIDES, 0.5], ...GRADUAL],
     asks: { 'sitting-bone': 92, 'mid-buttock': 20 },
   }),
   'thigh-strain': matcher({

@@ -1,4 +1,4 @@
-import { answerIs, any, worseWith } from '@/config/health/rules/conditions';
+import { all, answerIs, any, at, worseWith } from '@/config/health/rules/conditions';
 
 import { ages, easesWith, feelsLike, under, worstIn } from '../conditions';
 import {
@@ -19,7 +19,7 @@ import {
 // prettier-ignore
 export const KNEE_MATCHERS = {
   'knee-arthritis': matcher({
-    places: { 'knee-inner': 36, 'knee-front': 26, 'knee-outer': 20, 'knee-back': 10 },
+    places: { 'knee-inner': 36, 'knee-front': 26, 'knee-outer': 20, 'knee-back': 7 },
     clues: [...WEAR, [any(feelsLike('stiff'), 'morning-stiffness'), 1.8], [feelsLike('dull'), 1.4], [worseWith('walking', 'standing'), 1.8], [worseWith('stairs', 'getting-up'), 1.7], [BOTH_SIDES, 1.6], [worstIn('morning', 'evening'), 1.4], [HEAVY, 1.8], [SPORTY, 0.6], ['knee-replaced', 0.5]],
     asks: { 'stiff-after-rest': 82, 'around-kneecap': 35, 'aches-when-bent': 35, 'knee-catches': 20, 'lump-behind-knee': 8 },
   }),
@@ -56,7 +56,7 @@ export const KNEE_MATCHERS = {
   'bakers-cyst': matcher({
     places: { 'knee-back': 40, calf: 2 },
     see: 'doctor',
-    clues: [[any('lump', 'swollen'), 6], [feelsLike('pulling', 'stiff', 'dull'), 1.8], [worseWith('kneeling', 'walking', 'standing'), 1.7], [ages(40), 1.6], [under(30), 0.4], [BOTH_SIDES, 0.4], ...GRADUAL],
+    clues: [[any('lump', all(at('knee-back', 'calf'), 'swollen')), 6], [feelsLike('pulling', 'stiff', 'dull'), 1.8], [worseWith('kneeling', 'walking', 'standing'), 1.7], [ages(40), 1.6], [under(30), 0.4], [BOTH_SIDES, 0.4], ...GRADUAL],
     asks: { 'lump-behind-knee': 90, 'stiff-after-rest': 45 },
   }),
 };

@@ -38,6 +38,9 @@ export const IN_SPELLS = painTest(
 
 export const TINGLES = feelsLike('tingling');
 export const SHOOTS = feelsLike('radiating', 'shooting');
+export const NOTHING_OF_A_NERVE = not(
+  any(TINGLES, SHOOTS, feelsLike('burning'), 'numbness')
+);
 export const DOWN_ARM = travelsTo('down your arm', ARM);
 export const PAST_ELBOW = travelsTo(
   'below your elbow',
@@ -70,6 +73,7 @@ export const HURT = saying(
   'it followed an injury',
   any('after-injury', all('recent-trauma', weeks(0, 6)))
 );
+export const JUST_HURT = all(HURT, weeks(0, 12));
 export const SUDDEN = any(HURT, began('suddenly'));
 export const OVERDONE = any('more-training', began('after-activity'));
 
@@ -80,7 +84,7 @@ export const NOT_NERVE: Clue = [TINGLES, 0.2];
 export const GRADUAL: Clue[] = [
   NOT_NERVE,
   [began('gradually'), 1.3],
-  [all(HURT, weeks(0, 12)), 0.35],
+  [JUST_HURT, 0.35],
   [weeks(0, 0), 0.5],
 ];
 
@@ -116,4 +120,4 @@ const TORN: Clue[] = [
 /** People often do not call a pulled muscle an injury. */
 export const STRAIN: Clue[] = [...TORN, [SUDDEN, 5], [not(any(SUDDEN, OVERDONE)), 0.6]];
 
-export const SPRAIN: Clue[] = [...TORN, [HURT, 6], [not(SUDDEN), 0.2], ['swollen', 1.5]];
+export const SPRAIN: Clue[] = [...TORN, [HURT, 6], [not(SUDDEN), 0.3], ['swollen', 1.5]];
