@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { painScoreSchema, type Pain } from './pain';
+import type { PatternFacts } from './pattern';
 import { placeSchema } from './region';
 
 // Every id in this file is stored on people's phones, so none is ever renamed.
@@ -90,6 +91,9 @@ export const answersSchema = z
     'stomach-ulcer': yesNo,
     asthma: yesNo,
     'nsaid-reaction': yesNo,
+    'past-stroke': yesNo,
+    'other-medicines': yesNo,
+    'low-weight': yesNo,
     sex: z.enum(['female', 'male', 'not-said']),
 
     'other-areas': yesNo,
@@ -253,12 +257,13 @@ export type YesNoId = {
 }[AnswerId];
 export type SignId = z.infer<typeof signIdSchema>;
 export type PlacedSign = z.infer<typeof placedSignSchema>;
-export type SignedPain = Pain & {
-  /** Among them, `new-or-worse` is short for "all of these are new". */
-  signs: SignId[];
-  /** The signs that began, or clearly worsened, in the last two weeks. */
-  newSigns?: SignId[];
-};
+export type SignedPain = Pain &
+  PatternFacts & {
+    /** Among them, `new-or-worse` is short for "all of these are new". */
+    signs: SignId[];
+    /** The signs that began, or clearly worsened, in the last two weeks. */
+    newSigns?: SignId[];
+  };
 export type PainFeedback = z.infer<typeof painFeedbackSchema>;
 export type Visit = z.infer<typeof visitSchema>;
 export type Clue = z.infer<typeof clueSchema>;

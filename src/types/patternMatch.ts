@@ -1,6 +1,5 @@
-import type { SignedPain } from './health';
 import type { Condition } from './healthRule';
-import type { FollowUpId, PatternFacts, PatternId } from './pattern';
+import type { FollowUpId, PatternId } from './pattern';
 import type { RegionCode } from './region';
 
 /** How to recognise one pattern. Its words are kept apart, and load on demand. */
@@ -23,8 +22,6 @@ export interface FollowUp {
   /** It is asked, and its answer counts, only while this holds. */
   when?: Condition;
 }
-
-export type PatternPain = SignedPain & PatternFacts;
 
 export interface RankedPattern {
   id: PatternId;

@@ -1,4 +1,4 @@
-import type { Condition } from './healthRule';
+import type { RuleStep } from './healthRule';
 
 /** Which row of the pain relief table a pattern reads. */
 export type ReliefGroup =
@@ -16,7 +16,7 @@ export type ReliefGroup =
   | 'widespread';
 
 /** Something to do: for everyone, or only for those whom it fits. */
-export type Tip = string | { when: Condition; tip: string };
+export type Tip = string | RuleStep;
 
 /** What can be said of a pain from its place alone. */
 export interface Advice {

@@ -2,9 +2,9 @@ import { AREA_LINKS, REGION_PAGES } from '@/config/health/links';
 import { PATTERN_WORDS } from '@/config/patterns/words';
 import { AREA_ADVICE, UNEXPLAINED } from '@/config/patterns/words/areas';
 import { REGIONS } from '@/config/regions';
-import type { HealthInput } from '@/types/health';
+import type { HealthInput, SignedPain } from '@/types/health';
+import type { RuleStep } from '@/types/healthRule';
 import type { PatternId } from '@/types/pattern';
-import type { PatternPain } from '@/types/patternMatch';
 import type { Tip } from '@/types/patternWords';
 
 import { patternsAt } from './odds';
@@ -12,17 +12,17 @@ import { usualCourseWeeks } from './rank';
 
 const MAX_TIPS = 3;
 
-export const tipsFor = (tips: readonly Tip[], pain: PatternPain, input: HealthInput) =>
+export const tipsFor = (tips: readonly Tip[], pain: SignedPain, input: HealthInput) =>
   tips
-    .flatMap((one) =>
-      typeof one === 'string' ? one : one.when.test(input, pain) ? one.tip : []
-    )
+    .map((tip): RuleStep => (typeof tip === 'string' ? { text: tip } : tip))
+    .filter(({ when }) => when?.test(input, pain) !== null)
+    .map(({ text }) => text)
     .slice(0, MAX_TIPS);
 
 /** The pattern's advice as it fits this person. With no pattern, that of the pain's place. */
 export function adviceFor(
   id: PatternId | undefined,
-  pain: PatternPain,
+  pain: SignedPain,
   input: HealthInput
 ) {
   const { area } = REGIONS[pain.regionCode];
@@ -45,7 +45,7 @@ export function adviceFor(
 }
 
 /** What to expect, and which tests are needed. A pain that worsens gets neither comfort. */
-export function outlookFor(id: PatternId, pain: PatternPain) {
+export function outlookFor(id: PatternId, pain: SignedPain) {
   if (pain.signs.includes('getting-worse')) {
     return {
       expect:

@@ -1,9 +1,8 @@
 import { JOINTS } from '@/config/joints';
 import { MATCHERS } from '@/config/patterns/matching';
 import { FOLLOW_UPS } from '@/config/patterns/matching/followUps';
-import type { HealthInput } from '@/types/health';
+import type { HealthInput, SignedPain } from '@/types/health';
 import { PATTERN_IDS, type FollowUpId, type PatternId } from '@/types/pattern';
-import type { PatternPain } from '@/types/patternMatch';
 import { keysOf, mean, sum } from '@/utils/collections';
 
 /** One thing that a pain could be. With no id, it is none of our patterns. */
@@ -12,7 +11,7 @@ export interface Candidate {
   share: number;
 }
 
-type Spot = Pick<PatternPain, 'regionCode' | 'allOver'>;
+type Spot = Pick<SignedPain, 'regionCode' | 'allOver'>;
 
 /** Pain all over a joint is mostly like pain in its main part. */
 const MAIN_PART = 2 / 3;
@@ -38,11 +37,11 @@ export const patternsAt = (spot: Spot) => usualAt(spot).map(({ id }) => id);
 export const chanceOfYes = (question: FollowUpId, id?: PatternId) =>
   ((id && MATCHERS[id].asks[question]) ?? FOLLOW_UPS[question].usual) / 100;
 
-export const applies = (question: FollowUpId, pain: PatternPain, input: HealthInput) =>
+export const applies = (question: FollowUpId, pain: SignedPain, input: HealthInput) =>
   FOLLOW_UPS[question].when?.test(input, pain) !== null;
 
 /** The yes and no answers that still bear on the pain as it is now described. */
-export const repliesOf = (pain: PatternPain, input: HealthInput) =>
+export const repliesOf = (pain: SignedPain, input: HealthInput) =>
   keysOf(pain.followUps ?? {}).flatMap((question) => {
     const yes = pain.followUps?.[question];
     return typeof yes === 'boolean' && applies(question, pain, input)
@@ -54,7 +53,7 @@ export const repliesOf = (pain: PatternPain, input: HealthInput) =>
  * All that the pain could be, the likeliest first, with shares that add up to 1: how common
  * each is in that place, times the odds of every clue and reply (naive Bayes).
  */
-export function candidatesFor(pain: PatternPain, input: HealthInput): Candidate[] {
+export function candidatesFor(pain: SignedPain, input: HealthInput): Candidate[] {
   const here = usualAt(pain);
   const described = here.map(({ id, usual }) => ({
     id,

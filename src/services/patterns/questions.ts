@@ -1,6 +1,5 @@
-import type { HealthInput } from '@/types/health';
+import type { HealthInput, SignedPain } from '@/types/health';
 import { FOLLOW_UP_IDS, type FollowUpId } from '@/types/pattern';
-import type { PatternPain } from '@/types/patternMatch';
 import { keysOf, sum } from '@/utils/collections';
 
 import { applies, candidatesFor, chanceOfYes, type Candidate } from './odds';
@@ -22,7 +21,7 @@ function worthOf(question: FollowUpId, candidates: readonly Candidate[]) {
 }
 
 /** The question that best tells the close patterns apart, while there is one to ask. */
-export function nextFollowUp(pain: PatternPain, input: HealthInput) {
+export function nextFollowUp(pain: SignedPain, input: HealthInput) {
   const asked = keysOf(pain.followUps ?? {});
   const candidates = candidatesFor(pain, input);
   if (
@@ -43,8 +42,8 @@ export function nextFollowUp(pain: PatternPain, input: HealthInput) {
  * One that is asked but was not given counts as "not sure". A pain that gives none skips them.
  */
 export function withAskedFollowUps<Input extends HealthInput>(input: Input): Input {
-  const pains = input.pains.map((given: PatternPain) => {
-    const followUps: PatternPain['followUps'] = {};
+  const pains = input.pains.map((given) => {
+    const followUps: SignedPain['followUps'] = {};
     const pain = { ...given, followUps };
     const seen = {
       ...input,

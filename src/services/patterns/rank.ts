@@ -1,7 +1,7 @@
 import { MATCHERS } from '@/config/patterns/matching';
-import type { HealthInput } from '@/types/health';
+import type { HealthInput, SignedPain } from '@/types/health';
 import type { PatternId } from '@/types/pattern';
-import type { PatternPain, RankedPattern } from '@/types/patternMatch';
+import type { RankedPattern } from '@/types/patternMatch';
 
 import { candidatesFor, patternsAt } from './odds';
 
@@ -12,14 +12,14 @@ const POSSIBLE = 0.002;
 const FITS = 0.35;
 
 /** A clinician's word counts only where that pattern is felt, so never for the chest or belly. */
-export const toldPattern = (pain: PatternPain) =>
+export const toldPattern = (pain: SignedPain) =>
   pain.told && patternsAt(pain).find((id) => id === pain.told);
 
 /**
  * The patterns that could fit one of the input's pains: at most three, the best first.
  * What a clinician said that it is comes before all others.
  */
-export function rankPatterns(pain: PatternPain, input: HealthInput): RankedPattern[] {
+export function rankPatterns(pain: SignedPain, input: HealthInput): RankedPattern[] {
   if (pain.told === 'other') {
     return [];
   }
@@ -31,7 +31,7 @@ export function rankPatterns(pain: PatternPain, input: HealthInput): RankedPatte
 }
 
 /** The pattern to act on. There is none when nothing fits well. */
-export function leadingPattern(pain: PatternPain, input: HealthInput) {
+export function leadingPattern(pain: SignedPain, input: HealthInput) {
   const told = toldPattern(pain);
   if (told || pain.told === 'other') {
     return told;

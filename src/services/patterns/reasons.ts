@@ -1,9 +1,8 @@
 import { MATCHERS } from '@/config/patterns/matching';
 import { FOLLOW_UP_WORDS } from '@/config/patterns/words/followUps';
 import { durationPhrase } from '@/services/pain/duration';
-import type { HealthInput } from '@/types/health';
+import type { HealthInput, SignedPain } from '@/types/health';
 import type { PatternId } from '@/types/pattern';
-import type { PatternPain } from '@/types/patternMatch';
 import { unique } from '@/utils/collections';
 import { capitalise } from '@/utils/text';
 
@@ -14,7 +13,7 @@ const MAX_REASONS = 4;
 const TELLING = 1.4;
 
 /** What the person told us that speaks for the pattern, the strongest first. */
-export function whyItFits(id: PatternId, pain: PatternPain, input: HealthInput) {
+export function whyItFits(id: PatternId, pain: SignedPain, input: HealthInput) {
   const clues = MATCHERS[id].clues.map(({ when, odds }) => {
     const evidence = when.test(input, pain) ?? [];
     const lasted = evidence.some(({ duration }) => duration);

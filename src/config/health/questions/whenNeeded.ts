@@ -27,6 +27,9 @@ export const WHEN_NEEDED_QUESTIONS = {
   'stomach-ulcer': yesNo('I have had a stomach ulcer or bleed', 'Previous peptic ulcer or gastrointestinal bleed', 'you have had a stomach ulcer or bleed', PAINKILLERS),
   asthma: yesNo('I have asthma', 'Asthma', 'you have asthma', PAINKILLERS),
   'nsaid-reaction': yesNo('I have reacted badly to ibuprofen or aspirin', 'NSAID hypersensitivity', 'you have reacted badly to ibuprofen or aspirin', PAINKILLERS, { hint: 'With wheezing, swelling or a rash' }),
+  'past-stroke': yesNo('I have had a stroke', 'Previous stroke', 'you have had a stroke', PAINKILLERS),
+  'other-medicines': yesNo('I take other medicine regularly', 'Other regular medicines', 'you take other medicine', 'Painkillers clash with some other medicines.', { hint: 'On prescription or not, such as daily aspirin' }),
+  'low-weight': yesNo('I weigh under 50 kg', 'Weight under 50 kg', 'you weigh under 50 kg', 'A light person may need less paracetamol.', { hint: 'That is about 8 stone, or 110 pounds' }),
   sex: {
     kind: 'choice',
     label: 'What was your sex at birth?',

@@ -7,6 +7,7 @@ import { HEART_RULES } from './heart';
 import { HOME_TOPICS } from './home';
 import { INJURY_RULES } from './injuries';
 import { JOINT_RULES } from './joints';
+import { MEDICINE_RULES } from './medicines';
 import { MIND_RULES } from './mind';
 import { PHYSIOTHERAPY_RULES } from './physiotherapy';
 import { SPINE_RULES } from './spine';
@@ -24,6 +25,7 @@ export const RULE_TOPICS: Record<string, Rule[]> = {
   'Doctor, pharmacist and dentist': VISIT_RULES,
   Physiotherapy: PHYSIOTHERAPY_RULES,
   Mind: MIND_RULES,
+  Painkillers: MEDICINE_RULES,
   ...HOME_TOPICS,
 };
 

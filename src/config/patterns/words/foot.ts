@@ -1,4 +1,5 @@
 import { not, weeks } from '@/config/health/rules/conditions';
+import { only } from '@/config/health/rules/levels';
 import type { PatternId } from '@/types/pattern';
 import type { PatternWords } from '@/types/patternWords';
 
@@ -9,7 +10,6 @@ import {
   healing,
   IF_NO_BETTER,
   NO_SCAN,
-  only,
   PHYSIO_AT_6_WEEKS,
   WARNINGS,
   WHICH_EXERCISES,

@@ -1,3 +1,4 @@
+import { only } from '@/config/health/rules/levels';
 import type { PatternId } from '@/types/pattern';
 import type { PatternWords } from '@/types/patternWords';
 
@@ -11,7 +12,6 @@ import {
   HEAT_OR_COLD,
   LOSE_WEIGHT,
   NO_SCAN,
-  only,
   PHYSIO_AT_6_WEEKS,
   WARNINGS,
   WHICH_EXERCISES,

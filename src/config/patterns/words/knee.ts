@@ -1,4 +1,5 @@
 import { worseWith } from '@/config/health/rules/conditions';
+import { only } from '@/config/health/rules/levels';
 import type { PatternId } from '@/types/pattern';
 import type { PatternWords } from '@/types/patternWords';
 
@@ -10,7 +11,6 @@ import {
   HEAT_OR_COLD,
   LOSE_WEIGHT,
   NO_SCAN,
-  only,
   PHYSIO_AT_6_WEEKS,
   WARNINGS,
   WHICH_EXERCISES,

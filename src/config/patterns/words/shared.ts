@@ -1,17 +1,8 @@
-import {
-  all,
-  any,
-  conditionOf,
-  not,
-  weeks,
-  worseWith,
-  type Term,
-} from '@/config/health/rules/conditions';
+import { all, any, not, weeks, worseWith } from '@/config/health/rules/conditions';
+import { only } from '@/config/health/rules/levels';
 import type { Tip } from '@/types/patternWords';
 
 import { HEAVY, SITS, SPORTY } from '../matching/shared';
-
-export const only = (when: Term, tip: string): Tip => ({ when: conditionOf(when), tip });
 
 export const FIRST_WEEK = weeks(0, 0);
 export const LATER = weeks(1);
@@ -35,7 +26,9 @@ export const healing = (...later: Tip[]): Tip[] => [
   only(FIRST_WEEK, 'Leave out heat, massage and stretching for now'),
   only(FIRST_WEEK, 'Then move it gently, as the pain allows'),
   ...later.map((tip) =>
-    typeof tip === 'string' ? only(LATER, tip) : only(all(LATER, tip.when), tip.tip)
+    typeof tip === 'string'
+      ? only(LATER, tip)
+      : only(all(LATER, tip.when ?? LATER), tip.text)
   ),
 ];
 

@@ -92,7 +92,11 @@ describe('cards agree with each other', () => {
     const unmarked = RULES.filter(
       ({ urgency, reassuring }) => urgency === 'self-care' && !reassuring
     );
-    expect(unmarked.map(({ id }) => id)).toEqual(['improve-sleep', 'stop-smoking']);
+    expect(unmarked.map(({ id }) => id)).toEqual([
+      'no-ibuprofen',
+      'improve-sleep',
+      'stop-smoking',
+    ]);
   });
 
   test('a worsening 7 gets a doctor and the warning for its place, and no word of bad days', () => {

@@ -1,0 +1,23 @@
+import { CAUTIONS } from '@/config/patterns/cautions';
+
+import { all, any } from './conditions';
+import { only, selfCare } from './levels';
+import { SOME_PAIN } from './terms';
+
+const rulesOut = (medicine: 'tablets' | 'gel') =>
+  any(...CAUTIONS.filter((row) => row[medicine] === 'no').map(({ when }) => when));
+
+export const MEDICINE_RULES = [
+  selfCare('no-ibuprofen', {
+    when: all(SOME_PAIN, rulesOut('tablets')),
+    title: 'Do not take ibuprofen for this pain',
+    why: 'Anti-inflammatory painkillers may not be safe for you.',
+    steps: [
+      'Leave out naproxen and aspirin too, unless prescribed.',
+      only(rulesOut('gel'), 'Do not use their gels either.'),
+      'Ask a pharmacist what you can take.',
+      'Keep taking your prescribed medicines.',
+    ],
+    guideline: 'NHS advice on ibuprofen and other NSAIDs',
+  }),
+];
