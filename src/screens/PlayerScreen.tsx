@@ -52,6 +52,7 @@ export function PlayerScreen() {
     <ExercisePlayer
       key={exercise.id}
       exercise={exercise}
+      next={exercises[index + 1]}
       place={`Exercise ${index + 1} of ${exercises.length}`}
       outcome={outcomeOf(session, exercise.id)}
       onOutcome={async (outcome) => {

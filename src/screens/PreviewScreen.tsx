@@ -1,6 +1,7 @@
 // The findings show at once, and the programme loads beneath them.
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Inline, Notice, Screen, Stack } from '@/components/common';
@@ -9,6 +10,7 @@ import { Findings } from '@/components/pain/Findings';
 import { CareNotes } from '@/components/programme/CareNotes';
 import { DraftSummary } from '@/components/programme/DraftSummary';
 import { ExerciseCard } from '@/components/programme/ExerciseCard';
+import { ExerciseSheet } from '@/components/programme/ExerciseSheet';
 import { KeepProgramme } from '@/components/programme/KeepProgramme';
 import { Planning } from '@/components/programme/Planning';
 import { useDraftProgramme } from '@/components/programme/useDraftProgramme';
@@ -28,9 +30,10 @@ import {
 import { selectBlocked } from '@/store/slices/health';
 import { selectRegenerations } from '@/store/slices/programme';
 import { SPACE } from '@/theme';
+import type { Exercise } from '@/types/exercise';
 
 const HELP =
-  'Accept makes this your daily programme, in place of any that you have now. Regenerate gives you a different list, up to three times a day. The level then follows your feedback.';
+  'Accept makes this your daily programme, in place of any that you have now. Regenerate gives you a different list, up to three times a day. Tap an exercise to see it, swap it or leave it out. The level then follows your feedback.';
 
 export function PreviewScreen() {
   const navigation = useNavigation();
@@ -43,10 +46,20 @@ export function PreviewScreen() {
   const accepting = useAction();
   const regenerating = useAction();
   const { draft, error, reload } = useDraftProgramme(useIsFocused() && !accepting.busy);
+  const [opened, setOpened] = useState<Exercise>();
+  const list = useRef<FlashListRef<Exercise>>(null);
 
-  const shown = regenerating.busy ? null : draft;
-  const links = detectLinks(shown?.pains ?? [], catalogue?.links ?? []);
-  const isWaiting = !shown && !blocked && !error && !accepting.busy;
+  const turnedDown = draft?.refused[draft.refused.length - 1];
+  const isNew = ({ movementId }: Exercise) => turnedDown?.includes(movementId) === false;
+  const firstNew = draft?.exercises.findIndex(isNew) ?? -1;
+  useEffect(() => {
+    if (firstNew >= 0) {
+      void list.current?.scrollToIndex({ index: firstNew, viewPosition: 0.3 });
+    }
+  }, [draft?.id, firstNew]);
+
+  const links = detectLinks(draft?.pains ?? [], catalogue?.links ?? []);
+  const isWaiting = !draft && !blocked && !error && !accepting.busy;
 
   const accept = () =>
     needsUnlock
@@ -71,7 +84,7 @@ export function PreviewScreen() {
         />
         <Button
           label="Accept"
-          disabled={!shown?.exercises.length}
+          disabled={!draft?.exercises.length || regenerating.busy}
           busy={accepting.busy}
           onPress={accept}
           style={styles.action}
@@ -89,8 +102,9 @@ export function PreviewScreen() {
       footer={!largeText && actions}
     >
       <FlashList
+        ref={list}
         tabIndex={0}
-        data={shown?.exercises}
+        data={draft?.exercises}
         extraData={catalogue}
         keyExtractor={({ id }) => String(id)}
         maintainVisibleContentPosition={{ disabled: true }}
@@ -108,8 +122,8 @@ export function PreviewScreen() {
             <Notice tint="danger" action={{ label: 'Try again', onPress: reload }}>
               {error}
             </Notice>
-            {shown && shown.exercises.length > 0 && <DraftSummary draft={shown} />}
-            {shown && <CareNotes programme={shown} />}
+            {draft && draft.exercises.length > 0 && <DraftSummary draft={draft} />}
+            {draft && <CareNotes programme={draft} />}
           </Stack>
         }
         renderItem={({ item, index }) => (
@@ -117,7 +131,9 @@ export function PreviewScreen() {
             <ExerciseCard
               exercise={item}
               number={index + 1}
-              reason={reasonFor(item, shown?.pains ?? [], links)}
+              reason={reasonFor(item, draft?.pains ?? [], links)}
+              isNew={isNew(item)}
+              onOpen={setOpened}
             />
           </View>
         )}
@@ -131,6 +147,13 @@ export function PreviewScreen() {
           </Stack>
         }
       />
+      {opened && (
+        <ExerciseSheet
+          of="draft"
+          exercise={opened}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { chainRuleSchema, muscleChainSchema } from './chain';
 import { demoSchema } from './demo';
 import { exerciseSchema } from './exercise';
+import { guidesSchema } from './guide';
 import { regionLinkSchema } from './link';
 import { painTypeSchema, placeSchema } from './region';
 
@@ -24,6 +25,7 @@ export const catalogueSchema = z.object({
   demos: z.record(z.string(), demoSchema),
   chains: z.array(muscleChainSchema),
   chainRules: z.array(chainRuleSchema),
+  guides: guidesSchema,
 });
 
 export const catalogueMetaSchema = z.object({

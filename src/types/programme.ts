@@ -27,6 +27,12 @@ export const programmeSchema = z.object({
   source: z.enum(['model', 'planner', 'fallback']),
   /** How many had been used on the day when it was made. */
   regenerationsToday: z.number().int().min(0),
+  /** Movements that the person took out. */
+  leftOut: z.array(z.string()),
+  /** The lists of movements that Regenerate turned down on the way to it. */
+  refused: z.array(z.array(z.string())),
+  /** Changes with its pains' patterns and triggers, so that a draft can tell it is stale. */
+  shapedBy: z.string(),
 });
 
 export const sessionSchema = z.object({

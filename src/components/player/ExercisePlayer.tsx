@@ -22,6 +22,7 @@ const REMINDERS: Record<Outcome, string> = {
 
 interface Props {
   exercise: Exercise;
+  next?: Exercise;
   /** "Exercise 2 of 8". */
   place: string;
   /** How it went, when the person has come back to it. */
@@ -32,7 +33,7 @@ interface Props {
   onSomethingNew(): void;
 }
 
-export function ExercisePlayer({ exercise, place, outcome, ...on }: Props) {
+export function ExercisePlayer({ exercise, next, place, outcome, ...on }: Props) {
   const timer = useTimer(exercise);
   const { short, narrow } = useLayoutRoom();
   const { run, error } = useAction();
@@ -63,7 +64,13 @@ export function ExercisePlayer({ exercise, place, outcome, ...on }: Props) {
           </Notice>
         </>
       }
-      picture={<Demonstration exercise={exercise} mirrored={timer.phase?.side === 2} />}
+      picture={
+        <Demonstration
+          exercise={exercise}
+          next={next}
+          mirrored={timer.phase?.side === 2}
+        />
+      }
       timer={<TimerFace exercise={exercise} timer={timer} />}
       steps={<Steps exercise={exercise} />}
       controls={

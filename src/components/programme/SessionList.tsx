@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { Notice, Stack, Text } from '@/components/common';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
@@ -10,10 +10,12 @@ import { isOpen, outcomeOf, resumed } from '@/services/programme/session';
 import { selectPhase } from '@/store/slices/account';
 import { selectActiveProgramme } from '@/store/slices/programme';
 import { reviewProgramme } from '@/store/slices/session';
+import type { Exercise } from '@/types/exercise';
 import type { Programme, Session } from '@/types/programme';
 import { countOf } from '@/utils/text';
 
 import { ExerciseCard } from './ExerciseCard';
+import { ExerciseSheet } from './ExerciseSheet';
 import { useDaySessions } from './useDaySessions';
 
 const ENDINGS = {
@@ -40,6 +42,7 @@ export function SessionList() {
   const programme = useAppSelector(selectActiveProgramme);
   const isUpkeep = useAppSelector(selectPhase) === 'prevention';
   const { shown: session, lateDay } = useDaySessions();
+  const [opened, setOpened] = useState<Exercise>();
 
   useEffect(() => {
     if (focused) {
@@ -79,8 +82,16 @@ export function SessionList() {
           exercise={exercise}
           number={index + 1}
           state={(session && outcomeOf(session, exercise.id)) ?? unreached}
+          onOpen={setOpened}
         />
       ))}
+      {opened && (
+        <ExerciseSheet
+          of="active"
+          exercise={opened}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
     </Stack>
   );
 }

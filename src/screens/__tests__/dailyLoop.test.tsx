@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { doseText } from '@/services/programme/dose';
@@ -111,7 +111,10 @@ test('a hurt and its feedback outlive the programme', async () => {
   expect(screen.getByRole('checkbox', { name: sore.title })).toBeChecked();
   await pressEach('Save', 'None of these');
 
-  const { hurts, feedback } = await stored();
+  const { active, hurts, feedback } = await stored();
+  expect(active.exercises.map(({ movementId }) => movementId)).not.toContain(
+    sore.movementId
+  );
   expect(hurts).toEqual({ [sore.movementId]: 1 });
   expect(feedback).toMatchObject([{ hurtExerciseIds: [sore.id] }]);
 });
@@ -157,4 +160,32 @@ test("the system's Back goes one step back in the feedback", async () => {
   await see("Today's session is done");
 
   expect((await stored()).feedback).toMatchObject([{ painNow: 3, effort: 'right' }]);
+});
+
+test('a free user swaps one exercise and leaves three out, and still has six', async () => {
+  const { exercises } = (await storeWithProgramme()).getState().programme.active;
+  const open = ({ title }) => press(new RegExp(`^\\d+\\. ${title}`));
+  launch();
+  await open(exercises[0]);
+  await press('Swap');
+  fireEvent.changeText(await screen.findByLabelText('Search exercises'), '<zzz>');
+  await see(/none like that/);
+  fireEvent.changeText(screen.getByLabelText('Search exercises'), 'seated Clams');
+  await pressEach(/^Seated clam/, 'Use this one');
+  await see(/^\d+\. Seated clam/);
+  const unwanted = exercises.slice(0, -4);
+  for (const exercise of unwanted.slice(1)) {
+    await open(exercise);
+    await press('Leave this out');
+    await waitFor(() => expect(screen.queryByText('Leave this out')).toBeNull());
+  }
+  await relaunch();
+  await see(/^6 exercises for/);
+
+  const store = await signedInStore();
+  await store.dispatch(prepareDraft());
+  const { active, draft } = store.getState().programme;
+  const titles = [...active.exercises, ...draft.exercises].map(({ title }) => title);
+  expect(titles).toContain('Seated clam');
+  expect(unwanted.filter(({ title }) => titles.includes(title))).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import { CHAIN_RULES, CHAINS } from '@/config/catalogue/chains';
 import { DEMOS } from '@/config/catalogue/demos';
+import { GUIDES } from '@/config/catalogue/guides';
 import { REGION_LINKS } from '@/config/catalogue/links';
 import { MOVEMENTS } from '@/config/catalogue/movements';
 import { allDescriptors } from '@/services/pain/descriptors';
@@ -23,4 +24,5 @@ export const buildCatalogue = (): Catalogue => ({
   demos: DEMOS,
   chains: CHAINS,
   chainRules: CHAIN_RULES,
+  guides: GUIDES,
 });

@@ -1,4 +1,5 @@
 import { chainProblems } from '@/services/prevention/checks';
+import { goesBy } from '@/services/programme/needs';
 import { catalogueSchema, type Catalogue } from '@/types/catalogue';
 import { exerciseKindSchema, type Exercise } from '@/types/exercise';
 import { USUAL_EXERCISES } from '@/types/programme';
@@ -41,6 +42,16 @@ function movementProblems(catalogue: Catalogue, movementId: string) {
   ]);
 }
 
+function guideProblems({ guides, exercises }: Catalogue) {
+  const names = [...Object.values(guides.patterns), ...guides.regions, ...guides.triggers]
+    .flatMap(({ first, next, later, avoid, spare }) => [first, next, later, avoid, spare])
+    .concat(guides.regions.map(({ healing }) => healing))
+    .flatMap((list) => list ?? []);
+  return unique(names)
+    .filter((name) => !exercises.some((exercise) => goesBy(exercise, name)))
+    .map((name) => `A guide names "${name}", which no exercise goes by.`);
+}
+
 const sameness = ({ steps, sets, reps, holdSec }: Exercise) =>
   `${steps.join(' ')} (${sets} x ${reps} x ${holdSec ?? 0} s)`;
 
@@ -55,6 +66,7 @@ export function contentProblems(catalogue: Catalogue) {
     ...issues.map(({ path, message }) => `${path.join('.')}: ${message}`),
     ...structureProblems(catalogue),
     ...chainProblems(catalogue),
+    ...guideProblems(catalogue),
     ...unmet([
       [
         exercises.length === EXERCISES,

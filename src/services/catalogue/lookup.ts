@@ -7,6 +7,7 @@ type Exercises = Pick<Catalogue, 'exercises'>;
 interface Index {
   byId: Map<number, Exercise>;
   byMovement: Map<string, Exercise[]>;
+  movementByVideo: Map<string, string>;
   movementsByRegion: Map<RegionCode, Set<string>>;
 }
 
@@ -20,11 +21,13 @@ function indexOf({ exercises }: Exercises) {
   const index: Index = {
     byId: new Map(),
     byMovement: new Map(),
+    movementByVideo: new Map(),
     movementsByRegion: new Map(),
   };
   for (const exercise of exercises) {
     const { id, movementId, regionCodes } = exercise;
     index.byId.set(id, exercise);
+    index.movementByVideo.set(exercise.videoId, movementId);
     const forms = index.byMovement.get(movementId) ?? [];
     forms.push(exercise);
     index.byMovement.set(movementId, forms);
@@ -47,6 +50,9 @@ export const exercisesByIds = (catalogue: Exercises, ids: readonly number[]) =>
 /** Every variation and level of a movement. */
 export const formsOf = (catalogue: Exercises, movementId: string) =>
   indexOf(catalogue).byMovement.get(movementId) ?? [];
+
+export const movementOf = (catalogue: Exercises, videoId: string) =>
+  indexOf(catalogue).movementByVideo.get(videoId);
 
 export const movementsFor = (catalogue: Exercises, region: RegionCode) => [
   ...(indexOf(catalogue).movementsByRegion.get(region) ?? []),

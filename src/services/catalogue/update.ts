@@ -45,7 +45,9 @@ function brokenIds(next: Catalogue, current: Catalogue) {
 
 /** Gives the download as a catalogue that can follow `current`, or throws. */
 export function acceptUpdate(download: unknown, current: Catalogue): Catalogue {
-  const next = catalogueSchema.parse(download);
+  // A backend from before the guides serves none.
+  const guides = catalogueSchema.shape.guides.default(current.guides);
+  const next = catalogueSchema.extend({ guides }).parse(download);
   const [problem] = [...structureProblems(next), ...brokenIds(next, current)];
   if (problem) {
     throw new Error(problem);

@@ -1,5 +1,7 @@
+import { isNerveLike } from '@/config/health/nerve';
+import { REGIONS, type BodyArea } from '@/config/regions';
 import type { ExerciseTag } from '@/types/exercise';
-import type { Answers, SignId } from '@/types/health';
+import type { Answers, HealthInput, SignId, YesNoId } from '@/types/health';
 import type { Pain } from '@/types/pain';
 import type { RegionCode } from '@/types/region';
 import { keysOf } from '@/utils/collections';
@@ -39,7 +41,7 @@ export function excludedTags(answers: Answers, pains: readonly PainWithSigns[]) 
       answers.pregnant ||
       answers['recent-surgery'],
     // We do not ask which operation it was, and a new hip can slip out of joint.
-    'deep-hip-bend': answers['recent-surgery'],
+    'deep-hip-bend': answers['recent-surgery'] || answers['hip-replaced'],
     'pelvic-strain':
       (answers.pregnant || answers['recent-birth']) &&
       pains.some(({ regionCode }) => PELVIC_GIRDLE.includes(regionCode)),
@@ -49,14 +51,43 @@ export function excludedTags(answers: Answers, pains: readonly PainWithSigns[]) 
     'nerve-tension':
       answers.numbness ||
       has('limb-weakness', 'both-legs') ||
-      pains.some(
-        ({ painType, intensity }) =>
-          (painType === 'radiating' || painType === 'tingling') &&
-          intensity >= IRRITABLE_NERVE
-      ),
+      pains.some((pain) => isNerveLike(pain) && pain.intensity >= IRRITABLE_NERVE),
     'tendon-load': answers.quinolone || has('snap'),
   };
   return keysOf(excluded).filter((tag) => excluded[tag]);
+}
+
+const HARD_BELLY_WORK = ['belly-curl', 'front-plank', 'hand-knee-press', 'dead-bug-full'];
+
+// prettier-ignore
+const AVOIDED_WITH: Partial<Record<YesNoId, string[]>> = {
+  'knee-replaced': ['kneeling', 'shin-turns', 'wall-sit-low', 'lunge-back', 'front-thigh-stretch-wall', 'front-plank-knees'],
+  osteoporosis: ['thread-the-needle', 'knee-to-chest', 'belly-curl', 'upper-back-stretch'],
+  pregnant: HARD_BELLY_WORK,
+  'recent-birth': HARD_BELLY_WORK,
+};
+
+// prettier-ignore
+const AVOIDED_IF_IT_GIVES_WAY: Partial<Record<BodyArea, string[]>> = {
+  shoulder: ['wall-chest-stretch', 'arm-angel', 'shoulder-turn-out-raised', 'triceps-stretch', 'chest-fly'],
+  knee: ['shin-turns', 'lunge', 'clock-taps-wide', 'standing-knee-straightening-single'],
+  foot: ['shin-stretch'],
+};
+
+const WARY_OF_THE_FLOOR_FROM = 70;
+
+/** What no tag covers, in the terms of a `Guide`. */
+export function precautions({ answers, pains }: HealthInput) {
+  const unstable = pains.filter(({ signs }) => signs.includes('locks-or-gives-way'));
+  return {
+    avoid: [
+      ...keysOf(AVOIDED_WITH).flatMap((id) => (answers[id] && AVOIDED_WITH[id]) || []),
+      ...unstable.flatMap(
+        ({ regionCode }) => AVOIDED_IF_IT_GIVES_WAY[REGIONS[regionCode].area] ?? []
+      ),
+    ],
+    spare: answers.falls || (answers.age ?? 0) >= WARY_OF_THE_FLOOR_FROM ? ['floor'] : [],
+  };
 }
 
 /** Whether a programme starts at level 1 however mild the pain. */

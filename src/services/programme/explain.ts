@@ -70,6 +70,9 @@ export function shortfallNote({
 }
 
 export function swapNote({ from, to, why }: Swap) {
+  if (why === 'level') {
+    return `At this level, "${from}" becomes "${to}".`;
+  }
   const reason =
     why === 'hurt'
       ? `"${from}" hurt twice`
@@ -100,6 +103,7 @@ export function levelNote({ from, to, why }: LevelChange) {
         : 'That felt easy, and you are at our highest level.',
     'easy-but-sore':
       'That felt easy, but your pain is a little higher than when this programme began, so we will not add more yet.',
+    healing: 'We will ask for more once the sore part has had time to heal.',
     right: 'That felt about right, so the next session is at the same level.',
   }[why];
 }

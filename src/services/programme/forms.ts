@@ -1,38 +1,65 @@
 import { REGIONS, type BodyArea } from '@/config/regions';
+import { formsOf } from '@/services/catalogue/lookup';
+import type { Catalogue } from '@/types/catalogue';
 import type { Exercise, ExerciseTag } from '@/types/exercise';
 import type { PainType } from '@/types/region';
 
+import type { Options } from './guide';
 import type { Needs } from './needs';
 
 const MILD_PAIN = 5;
 const SETTLED: PainType[] = ['dull', 'stiff', 'pulling'];
-/** Programmes start at this level or below, before we know what the person can do. */
+/** Most programmes start at this level or below, before we know what the person can do. */
 const UNTRIED_LEVEL = 2;
+const FULLEST_FROM_LEVEL = 4;
 const DEMANDING: ExerciseTag[] = ['unsupported-balance', 'tendon-load', 'nerve-tension'];
 const WORTH_THE_FLOOR: BodyArea[] = ['trunk', 'back', 'hip'];
 
-/**
- * Gives the function that picks one of a movement's variations at a level, from a list
- * with the easiest first. Mild pain gets a fuller one, and `seed` moves on by one.
- */
-export function formPickerFor({ pains, level }: Needs, seed: number) {
+/** Whether this variation also comes at that level. */
+export const comesAt = (catalogue: Catalogue, form: Exercise, level: number) =>
+  formsOf(catalogue, form.movementId).some(
+    (other) => other.videoId === form.videoId && other.level === level
+  );
+
+/** Those that pass, or all when none does. */
+function preferring(forms: Exercise[], passes: (form: Exercise) => boolean) {
+  const some = forms.filter(passes);
+  return some.length > 0 ? some : forms;
+}
+
+/** Gives the function that picks the variation in which a movement joins a programme. */
+export function formPickerFor(
+  catalogue: Catalogue,
+  { pains, level }: Needs,
+  options: Options
+) {
   const isUntried = level <= UNTRIED_LEVEL;
-  const isMild =
-    level > 1 &&
-    pains.every(
-      ({ intensity, painType }) =>
-        intensity <= MILD_PAIN && (!isUntried || SETTLED.includes(painType))
-    );
+  const isMild = pains.every(
+    ({ intensity, painType }) =>
+      intensity <= MILD_PAIN && (!isUntried || SETTLED.includes(painType))
+  );
   const notToAdd = isUntried ? [...DEMANDING] : [];
   if (
     !pains.some(({ regionCode }) => WORTH_THE_FLOOR.includes(REGIONS[regionCode].area))
   ) {
     notToAdd.push('floor');
   }
-  return (forms: readonly Exercise[]) => {
-    const open = forms.filter(({ tags }) =>
+
+  return (movementId: string) => {
+    const forms = preferring(
+      options.formsOf(movementId),
+      (form) => !options.isSpared(form)
+    );
+    const [easiest, ...fuller] = forms.filter(({ tags }) =>
       notToAdd.every((tag) => !tags.includes(tag) || forms[0]?.tags.includes(tag))
     );
-    return open[(seed + (isMild ? open.length - 1 : 0)) % open.length];
+    if (isMild && level >= FULLEST_FROM_LEVEL) {
+      return fuller[fuller.length - 1] ?? easiest;
+    }
+    // One that also comes at level 1 is hardly harder, and is kept for a later step up.
+    const harder = isMild
+      ? fuller.find((form) => !comesAt(catalogue, form, 1))
+      : undefined;
+    return forms.find(options.isNamed) ?? harder ?? easiest;
   };
 }

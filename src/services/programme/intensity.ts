@@ -14,7 +14,7 @@ export const painIsBack = (painNow: number) => painNow >= 4;
 export interface LevelChange {
   from: Level;
   to: Level;
-  why: 'pain-rose' | 'hard' | 'easy' | 'easy-but-sore' | 'right';
+  why: 'pain-rose' | 'hard' | 'easy' | 'easy-but-sore' | 'right' | 'healing';
 }
 
 function verdict(
@@ -38,6 +38,10 @@ export function levelAfter(
   const why = verdict(answers, startPain);
   return { from, to: levelSchema.parse(clamp(from + STEPS[why], 1, 5)), why };
 }
+
+/** A part that is healing holds the level down, however easy the session felt. */
+export const heldAt = (level: Level, change: LevelChange): LevelChange =>
+  level < change.to ? { ...change, to: level, why: 'healing' } : change;
 
 export type Concern = 'very-strong' | 'above-last' | 'above-start' | 'stopped';
 

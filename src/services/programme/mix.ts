@@ -1,10 +1,9 @@
+import { isNerveLike } from '@/config/health/nerve';
 import { REGIONS, type BodyArea } from '@/config/regions';
-import type { Exercise, ExerciseKind, Level } from '@/types/exercise';
-import type { PainSummary } from '@/types/rank';
+import type { Exercise, ExerciseKind } from '@/types/exercise';
 import type { PainType } from '@/types/region';
 
-import { MAINSTAYS } from './mainstays';
-import { highestIntensity, isNerveLike } from './needs';
+import { STRONG_PAIN, type PainNeeds } from './needs';
 
 type ByKind = Partial<Record<ExerciseKind, number>>;
 
@@ -44,7 +43,7 @@ const BY_AREA: Record<BodyArea, ByKind> = {
   foot: { strength: 4, balance: 6, stretch: 1 },
 };
 
-const NERVE_LIKE: ByKind = { 'nerve-glide': 30, stretch: -3 };
+const NERVE_LIKE: ByKind = { 'nerve-glide': 36, stretch: -3 };
 const EASILY_STIRRED: ByKind = { isometric: 2, stretch: -2 };
 
 const BY_PAIN_TYPE: Record<PainType, ByKind> = {
@@ -58,26 +57,27 @@ const BY_PAIN_TYPE: Record<PainType, ByKind> = {
   tingling: NERVE_LIKE,
 };
 
-const STRONG_PAIN = 7;
 const IN_STRONG_PAIN: ByKind = { breathing: 9, isometric: 2, strength: -3, balance: -3 };
 
-const kindFit = (kind: ExerciseKind, pain: PainSummary) =>
+const kindFit = (kind: ExerciseKind, pain: PainNeeds) =>
   FIRST[kind] +
   (BY_AREA[REGIONS[pain.regionCode].area][kind] ?? 0) +
   (BY_PAIN_TYPE[pain.painType][kind] ?? 0) +
   (pain.intensity >= STRONG_PAIN ? IN_STRONG_PAIN[kind] ?? 0 : 0);
 
-const MAINSTAY = 5;
 /** Pain that travels is felt far from its source, so loading the sore spot does little. */
 const LOADS_REFERRED_PAIN = -6;
+const WHILE_HEALING: ByKind = { breathing: 6, mobility: 6, strength: -12, balance: -6 };
 
-/** How well an exercise suits one pain that it matches. */
-export const fitFor = ({ kind, movementId, tags }: Exercise, pain: PainSummary) =>
-  kindFit(kind, pain) +
-  (MAINSTAYS[pain.regionCode]?.includes(movementId) ? MAINSTAY : 0) +
-  (isNerveLike(pain) && tags.includes('tendon-load') ? LOADS_REFERRED_PAIN : 0);
-
-export const startingLevel = (
-  pains: readonly PainSummary[],
-  startGently: boolean
-): Level => (startGently || highestIntensity(pains) >= STRONG_PAIN ? 1 : 2);
+/** How well an exercise that no guide names suits one pain that it matches. */
+export function fitFor({ kind, tags }: Exercise, pain: PainNeeds) {
+  // A pattern names the nerve that matters, if there is one.
+  if (kind === 'nerve-glide' && (pain.pattern || pain.isHealing)) {
+    return FIRST[kind];
+  }
+  return (
+    kindFit(kind, pain) +
+    (pain.isHealing ? WHILE_HEALING[kind] ?? 0 : 0) +
+    (tags.includes('tendon-load') && isNerveLike(pain) ? LOADS_REFERRED_PAIN : 0)
+  );
+}

@@ -1,20 +1,41 @@
-import { formsOf } from '@/services/catalogue/lookup';
-import type { Catalogue } from '@/types/catalogue';
+import { isNerveLike } from '@/config/health/nerve';
 import type { Exercise, ExerciseTag, Level } from '@/types/exercise';
+import type { Pain } from '@/types/pain';
+import type { PatternId } from '@/types/pattern';
 import type { PainSummary } from '@/types/rank';
 import type { RegionCode } from '@/types/region';
 
+export const STRONG_PAIN = 7;
 const SEVERE_PAIN = 8;
+
+/** One pain, with what only the device knows of it. */
+export interface PainNeeds
+  extends PainSummary,
+    Partial<Pick<Pain, 'triggers' | 'qualities' | 'travelsTo'>> {
+  pattern?: PatternId;
+  /** Freshly injured, or operated on. */
+  isHealing?: boolean;
+}
 
 /** What a programme must do for one person, and what it must leave out. */
 export interface Needs {
-  pains: readonly PainSummary[];
+  pains: readonly PainNeeds[];
+  /** Those that it does not treat, and must not stir up either. */
+  otherPains?: readonly PainNeeds[];
   level: Level;
   severeRegions: readonly RegionCode[];
   excludedTags: readonly ExerciseTag[];
   /** Movements that hurt twice. They stay out at every level. */
   retiredMovements: readonly string[];
+  /** Movements that the person does not want. */
+  leftOut?: readonly string[];
+  /** Precautions, in the terms of a `Guide`. */
+  avoid?: readonly string[];
+  spare?: readonly string[];
 }
+
+export const everyPain = ({ pains, otherPains }: Needs) =>
+  otherPains?.length ? [...pains, ...otherPains] : pains;
 
 /** Copies field by field, so that no note or answer can reach the rank request. */
 export const summaryOf = (pains: readonly PainSummary[]): PainSummary[] =>
@@ -48,38 +69,36 @@ export const matches = (exercise: Exercise, region: RegionCode) =>
 export const works = (exercise: Exercise, region: RegionCode) =>
   matches(exercise, region) && !exercise.helpsRegions.includes(region);
 
-export const isNerveLike = ({ painType }: PainSummary) =>
-  painType === 'radiating' || painType === 'tingling';
+export const goesBy = (exercise: Exercise, name: string) =>
+  name === exercise.movementId ||
+  name === exercise.videoId ||
+  name === exercise.position ||
+  name === exercise.kind ||
+  exercise.tags.some((tag) => tag === name);
+
+export const isAmong = (exercise: Exercise, names: readonly string[] = []) =>
+  names.some((name) => goesBy(exercise, name));
 
 /** A sore nerve may be glided, but holding it taut stirs it up. */
-const pullsOnSoreNerve = (exercise: Exercise, pains: Needs['pains']) =>
-  pains.some(
-    (pain) =>
-      isNerveLike(pain) &&
-      exercise.kind !== 'nerve-glide' &&
-      exercise.tags.includes('nerve-tension') &&
-      matches(exercise, pain.regionCode)
-  );
+const pullsOnSoreNerve = (exercise: Exercise, pain: PainNeeds) =>
+  exercise.kind !== 'nerve-glide' &&
+  exercise.tags.includes('nerve-tension') &&
+  matches(exercise, pain.regionCode) &&
+  isNerveLike(pain);
 
-export const isSuitable = (exercise: Exercise, needs: Needs) =>
+const strainsHealingPart = (exercise: Exercise, { isHealing, regionCode }: PainNeeds) =>
+  isHealing &&
+  isAmong(exercise, ['stretch', 'tendon-load']) &&
+  (matches(exercise, regionCode) || exercise.contraRegions.includes(regionCode));
+
+/** The rules that ship with the app, and so hold whatever a catalogue's guides say. */
+export const isSafe = (exercise: Exercise, needs: Needs) =>
   exercise.level <= needs.level &&
   !needs.severeRegions.some((region) => exercise.contraRegions.includes(region)) &&
   !needs.excludedTags.some((tag) => exercise.tags.includes(tag)) &&
-  !pullsOnSoreNerve(exercise, needs.pains) &&
-  !needs.retiredMovements.includes(exercise.movementId);
-
-/** A movement's suitable forms at the highest level that has one, easiest first. */
-export function suitableForms(catalogue: Catalogue, movementId: string, needs: Needs) {
-  let best: Exercise[] = [];
-  let level = 0;
-  for (const form of formsOf(catalogue, movementId)) {
-    if (form.level >= level && isSuitable(form, needs)) {
-      if (form.level > level) {
-        best = [];
-        level = form.level;
-      }
-      best.push(form);
-    }
-  }
-  return best;
-}
+  !isAmong(exercise, needs.avoid) &&
+  !everyPain(needs).some(
+    (pain) => pullsOnSoreNerve(exercise, pain) || strainsHealingPart(exercise, pain)
+  ) &&
+  !needs.retiredMovements.includes(exercise.movementId) &&
+  !needs.leftOut?.includes(exercise.movementId);

@@ -1,10 +1,13 @@
 import { formsOf } from '@/services/catalogue/lookup';
+import { EXERCISES_PER_MOVEMENT } from '@/services/catalogue/numbering';
 import type { Catalogue } from '@/types/catalogue';
 import type { Exercise } from '@/types/exercise';
 import { MIN_EXERCISES } from '@/types/programme';
 
-import { isSuitable, suitableForms, type Needs } from './needs';
+import { optionsFor, type Options } from './guide';
+import type { Needs } from './needs';
 import { inSessionOrder } from './order';
+import { movedOn } from './progression';
 import { ranked, scorerFor } from './score';
 import { candidatesFor } from './shortlist';
 
@@ -12,20 +15,35 @@ export interface Swap {
   from: string;
   /** Missing when nothing suitable was left. */
   to?: string;
-  why: 'hurt' | 'unsuitable';
+  why: 'hurt' | 'unsuitable' | 'level';
 }
 
 /** The same movement at the level needed, done in the most familiar way. */
-function closestForm(exercise: Exercise, catalogue: Catalogue, needs: Needs) {
+function closestForm(exercise: Exercise, catalogue: Catalogue, options: Options) {
   if (formsOf(catalogue, exercise.movementId).length === 0) {
-    return isSuitable(exercise, needs) ? exercise : undefined;
+    return options.suits(exercise) ? exercise : undefined;
   }
-  const forms = suitableForms(catalogue, exercise.movementId, needs);
-  return (
-    forms.find(({ videoId }) => videoId === exercise.videoId) ??
-    forms.find(({ position }) => position === exercise.position) ??
-    forms[0]
+  const distance = (form: Exercise) =>
+    form.videoId === exercise.videoId
+      ? 0
+      : Math.abs(form.id - exercise.id) +
+        (options.isSpared(form) ? EXERCISES_PER_MOVEMENT : 0);
+  return options
+    .formsOf(exercise.movementId)
+    .sort((a, b) => distance(a) - distance(b))[0];
+}
+
+/** The other movements that suit, best first. The first `count` go well together. */
+export function bestAdditions(
+  kept: readonly Exercise[],
+  catalogue: Catalogue,
+  needs: Needs,
+  count: number
+) {
+  const others = candidatesFor(catalogue, needs).filter(
+    ({ exercise }) => !kept.some(({ movementId }) => movementId === exercise.movementId)
   );
+  return ranked(others, count, kept.map(scorerFor(needs.pains, catalogue)));
 }
 
 /**
@@ -37,28 +55,23 @@ export function reviewExercises(
   catalogue: Catalogue,
   needs: Needs
 ) {
-  const pairs = exercises.map((old) => ({
-    old,
-    form: closestForm(old, catalogue, needs),
-  }));
+  const options = optionsFor(catalogue, needs);
+  const pairs = movedOn(
+    exercises.map((old) => ({ old, form: closestForm(old, catalogue, options) })),
+    catalogue,
+    options
+  );
   const kept = pairs.flatMap(({ form }) => form ?? []);
   const wanted = Math.max(exercises.length, MIN_EXERCISES) - kept.length;
-
-  const score = scorerFor(needs.pains, catalogue);
-  const others = candidatesFor(catalogue, needs).filter(
-    ({ exercise }) => !kept.some(({ movementId }) => movementId === exercise.movementId)
-  );
-  const added = ranked(
-    others,
-    wanted,
-    kept.map((form) => score(form))
-  ).slice(0, wanted);
+  const added = bestAdditions(kept, catalogue, needs, wanted).slice(0, wanted);
 
   const unused = [...added];
   const swaps = pairs.flatMap(({ old, form }): Swap[] => {
-    const atAnyLevel: Needs = { ...needs, level: old.level };
-    if (form && (form.videoId === old.videoId || isSuitable(old, atAnyLevel))) {
+    if (form?.videoId === old.videoId) {
       return [];
+    }
+    if (form && form.level !== old.level && form.level === needs.level) {
+      return [{ from: old.title, to: form.title, why: 'level' }];
     }
     const why = needs.retiredMovements.includes(old.movementId) ? 'hurt' : 'unsuitable';
     return [{ from: old.title, to: (form ?? unused.shift())?.title, why }];

@@ -1,25 +1,30 @@
+import { movementOf } from '@/services/catalogue/lookup';
 import { detectLinks } from '@/services/pain/links';
 import type { Catalogue } from '@/types/catalogue';
 import type { Exercise, ExerciseKind } from '@/types/exercise';
 import type { DetectedLink } from '@/types/link';
 import type { PainSummary } from '@/types/rank';
 
+import { guideFor } from './guide';
 import { fitFor, REPEAT_COST } from './mix';
-import { matches, works } from './needs';
+import { matches, works, type PainNeeds } from './needs';
 
 // How closely an exercise aims at a region. Movements list their main region first.
 const MAIN_REGION = 20;
 const WORKED = 17;
 const HELPED = 7;
+// What a guide names outweighs how closely it aims. Each later name counts a little less.
+const FIRST_LINE = 90;
+const NEXT_BEST = 60;
 /** Each further pain that it reaches counts for this share. */
 const FURTHER_PAIN = 0.2;
 /** Taken off for each exercise that a pain already has, which shares the session out. */
 const ALREADY_SERVED = 2.5;
 // These two outweigh everything else, in this order.
-const FIRST_FOR_A_PAIN = 200;
-const BOTH_ENDS_OF_A_LINK = 50;
+const FIRST_FOR_A_PAIN = 400;
+const BOTH_ENDS_OF_A_LINK = 100;
 /** After this many, link exercises compete with the rest, so the mix stays sound. */
-const LINK_EXERCISES_FIRST = 3;
+const LINK_EXERCISES_FIRST = 2;
 
 export interface Candidate {
   exercise: Exercise;
@@ -28,6 +33,9 @@ export interface Candidate {
   /** One for each pain: its aim, with how well it suits that pain. */
   values: number[];
   treatsLink: boolean;
+  isFirstLine: boolean;
+  /** How much less it is worth for each of its kind. A guide has seen to its own mix. */
+  repeatCost: number;
   bias: number;
 }
 
@@ -47,15 +55,38 @@ function aimAt(exercise: Exercise, { regionCode }: PainSummary) {
 }
 
 /** Gives the function that weighs an exercise against these pains. */
-export function scorerFor(pains: readonly PainSummary[], catalogue: Catalogue) {
+export function scorerFor(pains: readonly PainNeeds[], catalogue: Catalogue) {
   const links = detectLinks(pains, catalogue.links);
-  return (exercise: Exercise, bias = 0): Candidate => {
+  const worths = pains.map((pain) => {
+    const { first, next } = guideFor(catalogue, pain);
+    const listed = (names: string[], top: number) =>
+      names.map(
+        (name, place) => [movementOf(catalogue, name) ?? name, top - place] as const
+      );
+    return new Map([...listed(first, FIRST_LINE), ...listed(next, NEXT_BEST)].reverse());
+  });
+
+  return (exercise: Exercise): Candidate => {
     const aims = pains.map((pain) => aimAt(exercise, pain));
+    const guided = worths.map(
+      (worth, index) => (aims[index] && worth.get(exercise.movementId)) ?? 0
+    );
     const values = pains.map((pain, index) => {
       const aim = aims[index];
-      return aim ? aim + pain.intensity / 2 + fitFor(exercise, pain) : 0;
+      return aim
+        ? pain.intensity / 2 + (guided[index] || aim + fitFor(exercise, pain))
+        : 0;
     });
-    return { exercise, aims, values, bias, treatsLink: !!linkTreatedBy(exercise, links) };
+    const best = Math.max(...guided);
+    return {
+      exercise,
+      aims: aims.map((aim, index) => (guided[index] ? MAIN_REGION : aim)),
+      values,
+      treatsLink: !!linkTreatedBy(exercise, links),
+      isFirstLine: best > NEXT_BEST,
+      repeatCost: best > 0 ? 0 : REPEAT_COST[exercise.kind],
+      bias: 0,
+    };
   };
 }
 
@@ -73,7 +104,7 @@ class Tally {
     this.linkExercises += treatsLink ? 1 : 0;
   }
 
-  worth({ exercise: { kind }, aims, values, treatsLink, bias }: Candidate) {
+  worth({ exercise: { kind }, aims, values, treatsLink, repeatCost, bias }: Candidate) {
     let best = -FIRST_FOR_A_PAIN;
     let reach = 0;
     let bestAim = 0;
@@ -95,7 +126,7 @@ class Tally {
       best +
       bias +
       (reach - bestAim) * FURTHER_PAIN -
-      (this.kinds[kind] ?? 0) * REPEAT_COST[kind] +
+      (this.kinds[kind] ?? 0) * repeatCost +
       (isFirst ? FIRST_FOR_A_PAIN : 0) +
       (treatsLink && this.linkExercises < LINK_EXERCISES_FIRST ? BOTH_ENDS_OF_A_LINK : 0)
     );

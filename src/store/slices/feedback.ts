@@ -13,7 +13,7 @@ import {
 import type { Statement } from '@/platform/database/types';
 import { exercisesByIds } from '@/services/catalogue/lookup';
 import { recounted } from '@/services/programme/hurts';
-import { concernOf, levelAfter } from '@/services/programme/intensity';
+import { concernOf, heldAt, levelAfter } from '@/services/programme/intensity';
 import { reviewExercises } from '@/services/programme/review';
 import { isFresh } from '@/services/programme/session';
 import type { FeedbackAnswers, Session, SessionFeedback } from '@/types/programme';
@@ -63,16 +63,19 @@ const replaceFeedback =
       const setsLevel =
         session.programmeId === active.id &&
         (!before || before.id === selectLastFeedback(state)?.id);
-      const level = setsLevel && after ? levelChangeOf(session, after) : undefined;
+      const change = setsLevel && after ? levelChangeOf(session, after) : undefined;
       const undone = setsLevel ? before?.level : undefined;
-      const moved = {
-        ...active,
-        intensityLevel: level?.to ?? undone ?? active.intensityLevel,
-      };
-      const needs = needsOf(state, moved, { ...hurts, ...counts });
+      const intensityLevel = change?.to ?? undone ?? active.intensityLevel;
+      const needs = needsOf(
+        state,
+        { ...active, intensityLevel },
+        { ...hurts, ...counts }
+      );
       const { exercises, swaps } = reviewExercises(active.exercises, content, needs);
-      statements.push(putProgramme({ ...moved, exercises }));
-      news = { ...news, level, swaps };
+      statements.push(
+        putProgramme({ ...active, intensityLevel: needs.level, exercises })
+      );
+      news = { ...news, level: change && heldAt(needs.level, change), swaps };
     }
     await db.write(statements);
     dispatch(programmeSaved({ ...(await readProgrammeState(db)), news }));

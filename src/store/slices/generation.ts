@@ -6,47 +6,85 @@ import {
   putRegenerations,
 } from '@/platform/database/tables/programme';
 import { askForRanking } from '@/platform/rank';
-import { startsAtLevelOne } from '@/services/health/exclusions';
-import { chooseFrom, differingFrom } from '@/services/programme/choose';
+import { samePlace } from '@/services/pain/places';
+import { choiceFor } from '@/services/programme/choose';
 import { localDate, regenerationsLeft, regenerationsOn } from '@/services/programme/days';
-import { startingLevel } from '@/services/programme/mix';
-import { highestIntensity, isSuitable, summaryOf } from '@/services/programme/needs';
-import { rankRequestFor, shortlistFor, type Retry } from '@/services/programme/shortlist';
+import { movementsOf } from '@/services/programme/hurts';
+import {
+  highestIntensity,
+  isSafe,
+  summaryOf,
+  type Needs,
+} from '@/services/programme/needs';
+import { needsFor, startingLevel } from '@/services/programme/person';
+import { rankRequestFor } from '@/services/programme/shortlist';
 import type { Programme } from '@/types/programme';
 import { unique } from '@/utils/collections';
 import { PlainError } from '@/utils/errors';
 
 import type { AppThunk, RootState } from '../types';
 import { selectUnlocked } from './account';
-import { selectAnswers, selectBlocked } from './health';
+import { selectBlocked } from './health';
 import { selectLatestEntry } from './pain';
-import { closeSession, inTurn, needsOf, refuseIfBlocked, save } from './programmeSteps';
+import { selectLastFeedback, selectLastTried } from './programme';
+import {
+  closeSession,
+  inTurn,
+  needsOf,
+  personOf,
+  refuseIfBlocked,
+  save,
+} from './programmeSteps';
 
 /** What a programme for the newest entry starts from. */
-export function basisOf(state: RootState) {
+function basisOf(state: RootState) {
   refuseIfBlocked(state);
   const entry = selectLatestEntry(state);
   if (!entry) {
     throw new PlainError('Map your pain first.');
   }
   const pains = summaryOf(entry.entries);
+  const person = personOf(state);
+  const { active, draft } = state.programme;
+  const earned = active && selectLastFeedback(state) ? active : undefined;
+  const mapped = person.pains.filter((pain) => pains.some((one) => samePlace(one, pain)));
+  const needs = needsFor(
+    person,
+    pains,
+    startingLevel({ ...person, pains: mapped }, earned)
+  );
   return {
     painEntryId: entry.id,
     pains,
     startPain: highestIntensity(pains),
-    intensityLevel: startingLevel(pains, startsAtLevelOne(selectAnswers(state))),
+    intensityLevel: needs.level,
+    leftOut: (draft ?? active)?.leftOut ?? [],
+    shapedBy: needs.pains
+      .map(({ pattern, triggers, isHealing }) => [pattern, triggers, isHealing])
+      .join(' '),
   };
+}
+
+/** A fresh list also does without whatever hurt in the last session. */
+export function draftNeedsOf(state: RootState): Needs {
+  const needs = needsOf(state, basisOf(state));
+  const session = selectLastTried(state);
+  const feedback = selectLastFeedback(state);
+  const said = feedback?.sessionId === session?.id ? feedback : session;
+  const sore = session?.exercises.filter(({ id }) => said?.hurtExerciseIds.includes(id));
+  return { ...needs, avoid: movementsOf(sore ?? []).concat(needs.avoid ?? []) };
 }
 
 /** Whether a draft still suits the newest entry and answers. */
 function fits(draft: Programme, state: RootState) {
   const basis = basisOf(state);
-  const needs = needsOf(state, basis);
+  const needs = draftNeedsOf(state);
   return (
     draft.painEntryId === basis.painEntryId &&
     draft.intensityLevel === basis.intensityLevel &&
+    draft.shapedBy === basis.shapedBy &&
     JSON.stringify(draft.pains) === JSON.stringify(basis.pains) &&
-    draft.exercises.every((exercise) => isSuitable(exercise, needs))
+    draft.exercises.every((exercise) => isSafe(exercise, needs))
   );
 }
 
@@ -60,21 +98,22 @@ export function selectFittingDraft(state: RootState) {
 const OUT_OF_DATE = 'Your pain or answers have changed. Go back and analyse again.';
 
 const makeDraft =
-  (retry?: Retry): AppThunk =>
+  (retry = false): AppThunk =>
   async (dispatch, getState, { backend, catalogue, now, userId }) => {
     const replaced = getState().programme.draft;
     const basis = basisOf(getState());
-    const needs = needsOf(getState(), basis);
-    const shortlist = shortlistFor(await catalogue(), needs, retry);
-    const answer =
+    const needs = draftNeedsOf(getState());
+    const turnedDown = retry && selectFittingDraft(getState());
+    const refused = turnedDown
+      ? [...turnedDown.refused, movementsOf(turnedDown.exercises)]
+      : [];
+    const { shortlist, choose } = choiceFor(await catalogue(), needs, refused);
+    const choice = choose(
       shortlist.length > 0
         ? await askForRanking(backend, rankRequestFor(needs, shortlist))
-        : undefined;
-    const choice = chooseFrom(shortlist, basis.pains, answer);
-    const exercises = retry
-      ? differingFrom(retry.previous, choice.exercises, shortlist, basis.pains)
-      : choice.exercises;
-    if (!exercises) {
+        : undefined
+    );
+    if (!choice) {
       throw new PlainError('These are all the exercises that suit you just now.');
     }
 
@@ -93,8 +132,8 @@ const makeDraft =
         userId,
         createdAt: now().toISOString(),
         status: 'draft',
-        exercises,
-        source: choice.source,
+        ...choice,
+        refused,
         regenerationsToday: regenerations.count,
       };
       if (!fits(draft, getState())) {
@@ -120,13 +159,12 @@ export const prepareDraft = (): AppThunk => async (dispatch, getState) => {
 export const regenerateDraft =
   (): AppThunk =>
   async (dispatch, getState, { now }) => {
-    const { draft, regenerations } = getState().programme;
+    const { regenerations } = getState().programme;
     const today = localDate(now());
     if (regenerationsLeft(regenerations, today) === 0) {
       throw new PlainError('You can regenerate three times a day. Try again tomorrow.');
     }
-    const seed = regenerationsOn(regenerations, today).count + 1;
-    await dispatch(makeDraft({ seed, previous: draft?.exercises ?? [] }));
+    await dispatch(makeDraft(true));
   };
 
 /** The free tier has one programme, for one region. */

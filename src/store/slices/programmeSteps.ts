@@ -7,15 +7,15 @@ import {
 import type { Database, Statement } from '@/platform/database/types';
 import { localDay, streakDayFor } from '@/services/programme/days';
 import { retiredBy } from '@/services/programme/hurts';
-import { severeRegionsOf, type Needs } from '@/services/programme/needs';
+import type { Needs } from '@/services/programme/needs';
+import { needsFor } from '@/services/programme/person';
 import { closed, isOpen } from '@/services/programme/session';
 import type { Programme, Session } from '@/types/programme';
 import { PlainError } from '@/utils/errors';
 import { createQueue } from '@/utils/queue';
 
 import type { AppThunk, RootState } from '../types';
-import { selectBlocked, selectExcludedTags } from './health';
-import { selectLatestEntry } from './pain';
+import { selectAnswers, selectBlocked, selectSignedPains } from './health';
 import { programmeSaved, selectLastTried, type ProgrammeState } from './programme';
 
 const queues = new WeakMap<Database, ReturnType<typeof createQueue>>();
@@ -75,14 +75,21 @@ export function refuseIfBlocked(state: RootState) {
   }
 }
 
+export const personOf = (state: RootState) => ({
+  answers: selectAnswers(state),
+  pains: selectSignedPains(state),
+});
+
 export const needsOf = (
   state: RootState,
-  { pains, intensityLevel }: Pick<Programme, 'pains' | 'intensityLevel'>,
+  {
+    pains,
+    intensityLevel,
+    leftOut,
+  }: Pick<Programme, 'pains' | 'intensityLevel' | 'leftOut'>,
   hurts = state.programme.hurts
 ): Needs => ({
-  pains,
-  level: intensityLevel,
-  severeRegions: severeRegionsOf(pains, selectLatestEntry(state)?.entries),
-  excludedTags: selectExcludedTags(state),
+  ...needsFor(personOf(state), pains, intensityLevel),
   retiredMovements: retiredBy(hurts),
+  leftOut,
 });

@@ -13,13 +13,13 @@ import {
   type Outcome,
 } from '@/services/programme/session';
 import type { Exercise } from '@/types/exercise';
-import type { Programme, Session } from '@/types/programme';
+import type { Session } from '@/types/programme';
 import { stampOf } from '@/utils/dates';
 import { PlainError } from '@/utils/errors';
 
 import type { AppThunk, RootState } from '../types';
-import { basisOf } from './generation';
-import { selectBlocked, selectRecord } from './health';
+import { draftNeedsOf } from './generation';
+import { selectBlocked } from './health';
 import { programmeSaved } from './programme';
 import {
   closeSession,
@@ -43,16 +43,6 @@ export function selectCurrentExercise(state: RootState) {
   return session ? nextExercise(session) : undefined;
 }
 
-/** An operation reported since the level was last set takes it back to the start. */
-function levelNow(state: RootState, programme: Programme) {
-  const { answers, answeredAt } = selectRecord(state);
-  const reported = answeredAt['recent-surgery'] ?? '';
-  const isNews = [programme, ...state.programme.feedback].every(
-    ({ createdAt }) => createdAt < reported
-  );
-  return answers['recent-surgery'] && isNews ? 1 : programme.intensityLevel;
-}
-
 const review: AppThunk = async (dispatch, getState, { catalogue, now }) => {
   const left = selectSession(getState());
   if (left?.status === 'in_progress' && !canResume(left, stampOf(now()))) {
@@ -63,13 +53,12 @@ const review: AppThunk = async (dispatch, getState, { catalogue, now }) => {
   if (!before || selectBlocked(getState())) {
     return;
   }
-  const intensityLevel = levelNow(getState(), before);
-  const needs = needsOf(getState(), { ...before, intensityLevel });
+  const needs = needsOf(getState(), before);
   const { exercises, swaps } = reviewExercises(before.exercises, content, needs);
   const text = (list: Exercise[]) =>
     JSON.stringify(list.map((e) => Object.entries(e).sort()));
   if (text(exercises) !== text(before.exercises)) {
-    const active = { ...before, intensityLevel, exercises };
+    const active = { ...before, intensityLevel: needs.level, exercises };
     await dispatch(
       save([putProgramme(active)], {
         active,
@@ -99,7 +88,7 @@ export const startSession = (kind: Session['kind'] = 'daily'): AppThunk =>
     const { active, session, news } = state.programme;
     const exercises =
       kind === 'gentle'
-        ? gentleExercises(content, needsOf(state, basisOf(state)))
+        ? gentleExercises(content, draftNeedsOf(state))
         : active?.exercises;
     if (!exercises?.length) {
       throw new PlainError('There is no exercise to do. Map your pain to get some.');

@@ -56,6 +56,8 @@ const idsColumn = jsonColumn(sessionSchema.shape.exerciseIds);
 const programmeRow = programmeSchema.extend({
   exercises: jsonColumn(programmeSchema.shape.exercises),
   pains: jsonColumn(programmeSchema.shape.pains),
+  leftOut: jsonColumn(programmeSchema.shape.leftOut),
+  refused: jsonColumn(programmeSchema.shape.refused),
 });
 const sessionRow = sessionSchema.extend({
   exerciseIds: idsColumn,

@@ -4,6 +4,7 @@ const UNRATED = 'Session.id NOT IN (SELECT sessionId FROM SessionFeedback)';
 export const PROGRAMME_UPGRADE = [
   `ALTER TABLE Programme ADD COLUMN leftOut TEXT NOT NULL DEFAULT '[]'`,
   `ALTER TABLE Programme ADD COLUMN refused TEXT NOT NULL DEFAULT '[]'`,
+  `ALTER TABLE Programme ADD COLUMN shapedBy TEXT NOT NULL DEFAULT ''`,
   `ALTER TABLE Session ADD COLUMN kind TEXT NOT NULL DEFAULT 'daily'`,
   'ALTER TABLE Session ADD COLUMN playedAt TEXT',
   `ALTER TABLE Session ADD COLUMN exercises TEXT NOT NULL DEFAULT '[]'`,

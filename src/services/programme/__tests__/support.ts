@@ -21,8 +21,8 @@ export const needsOf = (pains, more = {}): Needs => ({
   ...more,
 });
 
-export const fallbackFor = (needs, retry?) =>
-  fallbackFrom(shortlistFor(catalogue, needs, retry));
+export const fallbackFor = (needs, refused?) =>
+  fallbackFrom(shortlistFor(catalogue, needs, refused));
 
 /** Written apart from the rules under test, straight from the specification. */
 export function unsafeIn(exercises, { pains, level, excludedTags, retiredMovements }) {

@@ -6,7 +6,7 @@ export const NERVE_MOVEMENTS: Movement[] = [
     id: 'sciatic-glide',
     kind: 'nerve-glide',
     works: ['thigh-back', 'knee-back', 'calf', 'buttock'],
-    helps: ['lower-back', 'heel', 'foot'],
+    helps: ['lower-back', 'heel', 'foot', 'sacrum', 'hip', 'shin'],
     contraRegions: [],
     chainIds: ['back-line'],
     feel: 'At most a light pull down the back of your leg, which fades at once.',

@@ -6,7 +6,7 @@ export const SQUAT_MOVEMENTS: Movement[] = [
     id: 'sit-to-stand',
     kind: 'strength',
     works: ['thigh-front', 'knee-front', 'hip', 'buttock', 'knee-inner', 'knee-outer'],
-    helps: ['thigh-back', 'lower-back'],
+    helps: ['thigh-back', 'lower-back', 'groin', 'knee-back', 'calf'],
     contraRegions: ['knee-front', 'knee-inner', 'knee-outer', 'hip'],
     chainIds: ['front-line', 'back-diagonal'],
     feel: 'Work in your thighs and buttocks.',

@@ -6,7 +6,7 @@ export const ARM_NERVE_MOVEMENTS: Movement[] = [
     id: 'median-nerve-glide',
     kind: 'nerve-glide',
     works: ['forearm', 'wrist', 'hand', 'upper-arm'],
-    helps: ['thumb', 'elbow-inner', 'neck', 'shoulder'],
+    helps: ['thumb', 'elbow-inner', 'neck', 'shoulder', 'shoulder-top', 'shoulder-blade'],
     contraRegions: ['neck', 'shoulder'],
     chainIds: ['arm-front'],
     feel: 'At most a faint pull along the front of your arm and into your palm.',

@@ -6,7 +6,7 @@ export const ELBOW_MOVEMENTS: Movement[] = [
     id: 'elbow-bend',
     kind: 'mobility',
     works: ['elbow-outer', 'elbow-inner', 'upper-arm'],
-    helps: ['forearm', 'shoulder'],
+    helps: ['forearm', 'shoulder', 'wrist'],
     contraRegions: [],
     chainIds: ['arm-front', 'arm-back'],
     feel: 'Your elbow bending and straightening freely.',

@@ -117,7 +117,7 @@ export const WRIST_MOVEMENTS: Movement[] = [
     id: 'wrist-lift-press',
     kind: 'isometric',
     works: ['elbow-outer', 'forearm', 'wrist'],
-    helps: ['hand'],
+    helps: ['hand', 'thumb'],
     contraRegions: ['elbow-outer', 'wrist', 'forearm'],
     chainIds: ['arm-back'],
     feel: 'Work along the top of your forearm while your wrist stays still.',

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+import { regionCodeSchema } from './region';
+
+/** Each is a movement's id, a variation's `videoId`, a position, a kind or a tag. */
+const names = z.array(z.string()).optional();
+
+/** Which exercises suit one kind of pain. */
+const guideSchema = z.object({
+  /** First-line: in every programme for it, where they are safe. */
+  first: names,
+  /** What fills the rest, the best first. */
+  next: names,
+  /** Not before level 3. */
+  later: names,
+  /** Never. */
+  avoid: names,
+  /** Only when nothing else is as good. */
+  spare: names,
+});
+
+const placedGuideSchema = guideSchema.extend({ regions: z.array(regionCodeSchema) });
+
+// Ids are plain strings, so that an older app passes over a new pattern or trigger.
+export const guidesSchema = z.object({
+  patterns: z.record(z.string(), guideSchema),
+  /** `next` serves when no pattern fits, and `healing` after an injury or an operation. */
+  regions: z.array(placedGuideSchema.extend({ healing: names })),
+  triggers: z.array(placedGuideSchema.extend({ triggers: z.array(z.string()) })),
+});
+
+export type Guide = z.infer<typeof guideSchema>;
+export type Guides = z.infer<typeof guidesSchema>;
