@@ -80,6 +80,7 @@ export const answersSchema = z
     immobile: yesNo,
     'past-smoker': yesNo,
     'high-blood-pressure': yesNo,
+    'recent-infection': yesNo,
     statin: yesNo,
     'bone-medicine': yesNo,
     'hip-replaced': yesNo,
@@ -193,6 +194,9 @@ export const PERSON_SIGN_IDS = [
   'hard-to-swallow',
 ] as const;
 export const signIdSchema = z.enum([...PAIN_SIGN_IDS, ...PERSON_SIGN_IDS]);
+
+const PERSON_SIGNS = new Set<SignId>(PERSON_SIGN_IDS);
+export const isPersonSign = (sign: SignId) => PERSON_SIGNS.has(sign);
 
 /** A sign with the place of the pain that it is stored with. */
 export const placedSignSchema = placeSchema.extend({ sign: signIdSchema });

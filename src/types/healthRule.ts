@@ -20,7 +20,18 @@ export interface Evidence {
   said?: string;
 }
 
+/** What a condition is made of, or what it reads. The questions to ask are worked out from it. */
+export type Shape =
+  | { kind: 'count'; needed: number; parts: Condition[] }
+  | { kind: 'not' | 'another-pain'; part: Condition }
+  | { kind: 'asked-if'; part: Condition; situation: Condition }
+  | { kind: 'sign' | 'newness'; sign: SignId }
+  | { kind: 'answer'; answer: AnswerId }
+  | { kind: 'triggers'; triggers: string[] }
+  | { kind: 'place' };
+
 export interface Condition {
+  shape?: Shape;
   /** For the page on which a clinician reviews the rules. */
   text: string;
   /** The evidence when it holds, else null. A rule is tried on each pain in turn, or on none. */

@@ -38,6 +38,8 @@ export interface SignItem {
   /** Unique among its neighbours. */
   key: string;
   label: string;
+  /** What a group holds. */
+  hint?: string;
   /** What a tick stores. A group has none: it only opens its follow-ups. */
   sign?: SignId;
   followUps: SignItem[];

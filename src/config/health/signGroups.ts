@@ -1,108 +1,120 @@
 import type { SignId } from '@/types/health';
 
-/** A sign, with the follow-ups that a yes opens. */
-export interface SignNode {
-  sign: SignId;
-  followUps?: SignNode[];
-  /** Narrows where it is offered at this spot in the list. */
-  only?: 'limbs' | 'after-birth';
-}
+// Where each sign stands in a list. Whether it is asked at all follows from the rules.
 
-/** One item of a list. Its label is `lead`, then the signs that apply to this person. */
+/** One idea that holds several signs. They are spelt out when the list has room. */
 export interface SignGroup {
   key: string;
-  lead: string;
-  signs: SignNode[];
-  /** Given a line of their own first, when the list has room. */
-  apart?: SignId[];
-  /** The label when there are too many signs to name. */
-  summary?: string;
+  label: string;
+  /** Its part of an outer group's hint. Left out, its own signs are named. */
+  short?: string;
+  parts: SignNode[];
 }
 
-const plain = (...signs: SignId[]) => signs.map((sign) => ({ sign }));
-const mayBeOld = (sign: SignId): SignNode => ({ sign, followUps: plain('new-or-worse') });
+/** A sign, a sign with the follow-ups that a tick opens, or a group. */
+export type SignNode = SignId | { sign: SignId; followUps: SignNode[] } | SignGroup;
 
-// Six groups each, so no list can outgrow six items. When a list has room, `apart` signs get
-// their own line, then earlier groups are spelt out.
+/** Too grave to hide in a group, so first to get a line of their own. */
+export const STAND_APART: SignId[] = ['saddle-numbness', 'stroke-signs', 'sudden-severe'];
 
-export const PAIN_GROUPS: SignGroup[] = [
-  {
-    key: 'injury',
-    lead: '',
-    signs: [
-      {
-        sign: 'after-injury',
-        followUps: plain(
-          'deformed',
-          'cannot-use',
-          'snap',
-          'blackout-or-vomiting',
-          'hard-impact',
-          'bone-tender',
-          'new-or-worse'
-        ),
-      },
-    ],
-  },
-  {
-    key: 'onset',
-    lead: 'It ',
-    signs: plain('sudden-severe', 'on-exertion', 'waves-to-groin', 'walking-cramp'),
-  },
-  { key: 'course', lead: '', signs: plain('getting-worse') },
-  {
-    key: 'look',
-    lead: 'It is ',
-    signs: [mayBeOld('swollen'), { sign: 'hot-or-red' }, mayBeOld('cold-or-pale')],
-  },
-  {
-    key: 'movement',
-    lead: 'It ',
-    signs: [
-      mayBeOld('locks-or-gives-way'),
-      { ...mayBeOld('cannot-use'), only: 'limbs' },
-      ...plain('jaw-locked', 'morning-stiffness'),
-    ],
-  },
-  {
-    key: 'skin',
-    lead: 'There is ',
-    signs: [{ sign: 'rash' }, mayBeOld('lump'), { sign: 'wound' }],
-  },
-];
+const group = (
+  key: string,
+  label: string,
+  parts: SignNode[],
+  short?: string
+): SignGroup => ({ key, label, parts, short });
+const maybeMigraine = (sign: SignId, ...others: SignId[]): SignNode => ({
+  sign,
+  followUps: [...others, 'usual-attack'],
+});
 
-export const PERSON_GROUPS: SignGroup[] = [
-  { key: 'unwell', lead: '', signs: plain('faint-or-confused', 'breathless') },
-  { key: 'heart', lead: '', signs: plain('chest-pressure', 'sweaty-or-sick') },
-  {
-    key: 'nerves',
-    lead: '',
-    apart: ['saddle-numbness', 'stroke-signs'],
-    summary: 'New weakness or numbness, or new trouble with my legs or speech',
-    signs: plain(
-      'limb-weakness',
-      'unsteady',
-      'saddle-numbness',
-      'both-legs',
-      'stroke-signs'
-    ),
-  },
-  {
-    key: 'head',
-    lead: '',
-    signs: [
-      { sign: 'vision-change', followUps: plain('sight-loss') },
-      ...plain('tender-scalp', 'stiff-neck-or-light'),
-    ],
-  },
-  { key: 'belly', lead: '', signs: plain('urine-pain-or-blood', 'belly-pulse') },
-  {
-    key: 'pregnancy',
-    lead: '',
-    signs: [
-      { sign: 'bleeding-or-fluid', followUps: plain('heavy-bleeding') },
-      { sign: 'heavy-bleeding', only: 'after-birth' },
-      { sign: 'contractions' },
-    ],
-  },
-];
+const POWER = group(
+  'power',
+  'It has stopped working',
+  ['cannot-use', 'lost-power'],
+  'lost power'
+);
+const INJURY: SignNode = {
+  sign: 'after-injury',
+  followUps: [
+    group('break', 'It may be broken', ['deformed', 'snap', 'bone-tender']),
+    POWER,
+    'blackout-or-vomiting',
+    'hard-impact',
+  ],
+};
+const WORSE: SignNode = { sign: 'getting-worse', followUps: ['worse-over-days'] };
+const LOOK = group('look', 'The area looks or feels different', [
+  'swollen',
+  'hot-or-red',
+  'cold-or-pale',
+  'lump',
+  'bone-tender',
+  group(
+    'skin',
+    'The skin is marked or broken',
+    ['rash', 'wound', 'skin-broken', 'big-bruise'],
+    'a rash or wound'
+  ),
+]);
+const USE = group('use', 'It is hard to move or use', [
+  POWER,
+  group(
+    'walking',
+    'Walking hurts',
+    ['hurts-each-step', 'walking-cramp'],
+    'trouble walking'
+  ),
+  'locks-or-gives-way',
+  'jaw-locked',
+  'agony-on-stretch',
+  'morning-stiffness',
+]);
+const STILL = group('still', 'It hurts even when I keep that part still', [
+  'sudden-severe',
+  'unchanged-by-movement',
+  'on-exertion',
+  'with-meals',
+  'waves-to-groin',
+]);
+
+const UNWELL = group('unwell', 'I feel unwell', [
+  'faint-or-confused',
+  maybeMigraine('sweaty-or-sick'),
+  'run-down',
+]);
+const CHEST = group('chest', 'My chest is not right', [
+  'breathless',
+  'chest-pressure',
+  'lasting-cough',
+]);
+const NERVES = group('nerves', 'Part of me is newly weak, numb or clumsy', [
+  'limb-weakness',
+  'unsteady',
+  'both-legs',
+  'saddle-numbness',
+  'stroke-signs',
+]);
+const HEAD = group('head', 'Something else has changed in my head or neck', [
+  maybeMigraine('vision-change', 'sight-loss'),
+  maybeMigraine('stiff-neck-or-light'),
+  'tender-scalp',
+  'jaw-tires',
+  'hard-to-swallow',
+]);
+const BELLY = group('belly', 'Something has changed in my belly or at the toilet', [
+  'urine-pain-or-blood',
+  'dark-urine',
+  'black-stools',
+  'belly-pulse',
+  'testicle-pain',
+]);
+const PREGNANCY = group('pregnancy', 'Something has changed in my pregnancy', [
+  'bleeding-or-fluid',
+  'heavy-bleeding',
+  'contractions',
+]);
+
+// Six each, so no list can outgrow six items.
+export const PAIN_SIGNS: SignNode[] = [INJURY, 'more-training', WORSE, LOOK, USE, STILL];
+export const PERSON_SIGNS: SignNode[] = [CHEST, UNWELL, NERVES, HEAD, BELLY, PREGNANCY];

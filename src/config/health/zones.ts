@@ -17,7 +17,8 @@ export const HEAD = zone('head', 'head-top', 'forehead', 'head-back');
 export const NECK = zone('neck', 'neck', 'neck-front');
 export const HEAD_AND_NECK = zone('head, jaw or neck', HEAD, 'jaw', NECK);
 export const LOW_BACK = zone('lower back or pelvis', 'lower-back', 'sacrum', 'tailbone');
-export const BACK = zone('back', 'upper-back', 'mid-back', LOW_BACK);
+export const CHEST_SPINE = zone('upper or middle back', 'upper-back', 'mid-back');
+export const BACK = zone('back', CHEST_SPINE, LOW_BACK);
 export const SPINE = zone('neck or back', 'neck', BACK);
 export const TRUNK = zone('chest, ribs or belly', 'chest', 'ribs', 'abdomen');
 
@@ -35,16 +36,9 @@ export const HIP = zone('hip or groin', 'hip', 'groin');
 export const THIGH = zone('thigh', 'thigh-front', 'thigh-back');
 export const KNEE = zone('knee', 'knee-front', 'knee-inner', 'knee-outer', 'knee-back');
 export const FOOT = zone('ankle or foot', 'ankle', 'achilles', 'heel', 'foot');
-export const LEG = zone(
-  'buttock, hip or leg',
-  'buttock',
-  HIP,
-  THIGH,
-  KNEE,
-  'shin',
-  'calf',
-  FOOT
-);
+export const BELOW_HIP = zone('leg or foot', THIGH, KNEE, 'shin', 'calf', FOOT);
+export const AROUND_HIP = zone('hip, groin, buttock or thigh', HIP, 'buttock', THIGH);
+export const LEG = zone('buttock, hip or leg', 'buttock', HIP, BELOW_HIP);
 
 export const LIMB = zone('shoulder, arm, hip or leg', SHOULDER, ARM, LEG);
 export const JOINT = zone(
@@ -88,5 +82,14 @@ export const VEIN_ZONE = zone(
   'shin',
   'knee-back',
   THIGH
+);
+export const BIG_MUSCLES = zone(
+  'upper arm, forearm, buttock, thigh, shin or calf',
+  'upper-arm',
+  'forearm',
+  'buttock',
+  THIGH,
+  'shin',
+  'calf'
 );
 export const WALKING_MUSCLES = zone('calf, thigh or buttock', 'calf', THIGH, 'buttock');

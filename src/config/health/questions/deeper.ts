@@ -54,7 +54,6 @@ export const DEEPER_QUESTIONS = {
   'weight-kg': {
     kind: 'number',
     label: 'How much do you weigh?',
-    hint: 'In kilograms. 11 stone is about 70 kg.',
     clinical: 'Weight',
     why: 'Weight changes the load on your hips, knees and feet.',
     unit: 'kg',
@@ -63,7 +62,6 @@ export const DEEPER_QUESTIONS = {
   'height-cm': {
     kind: 'number',
     label: 'How tall are you?',
-    hint: 'In centimetres. 5 feet 7 inches is about 170 cm.',
     clinical: 'Height',
     why: 'Weight only means something beside height.',
     unit: 'cm',

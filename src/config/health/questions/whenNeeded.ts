@@ -16,6 +16,7 @@ export const WHEN_NEEDED_QUESTIONS = {
   immobile: yesNo('I have been laid up in the last month', 'Cast or bed rest within a month', 'you were recently laid up', CLOTS, { hint: 'In a cast or boot, or in bed for three days or more', expiresAfterDays: 28 }),
   'past-smoker': yesNo('I have been a smoker', 'Ever smoked', 'you have been a smoker', 'Smoking affects the lungs and blood vessels, even years later.', { hint: 'Now, or in the past' }),
   'high-blood-pressure': yesNo('I have high blood pressure', 'Hypertension', 'you have high blood pressure', 'It affects the heart and blood vessels, and which painkillers suit you.', { hint: 'Even if tablets keep it down' }),
+  'recent-infection': yesNo('I have had an infection in the last month', 'Bacterial infection within a month', 'you recently had an infection', 'Rarely, an infection settles in a bone or a joint.', { hint: 'Such as a boil, a bad tooth or a urine infection. A cold does not count', expiresAfterDays: 28 }),
   statin: yesNo('I take a statin for cholesterol', 'Statin', 'you take a statin', 'Statins can sometimes make muscles ache.', { hint: 'Such as atorvastatin or simvastatin' }),
   'bone-medicine': yesNo('I have taken medicine for thin bones for a year or more', 'Long-term bisphosphonate or denosumab', 'you take medicine for thin bones', 'After years of it, a new thigh or jaw ache is checked sooner.', { hint: 'Such as alendronic acid, or denosumab injections' }),
   'hip-replaced': yesNo('I have had a hip replaced', 'Hip replacement', 'you have had a hip replaced', NEW_JOINT),

@@ -1,17 +1,19 @@
 import { RED_FLAG_IDS, type Answers, type AnswerId, type SignId } from '@/types/health';
 import type { Condition } from '@/types/healthRule';
-import type { Side } from '@/types/region';
+import type { RegionCode, Side } from '@/types/region';
 
 import { isNerveLike } from '../nerve';
-import { NEW_WEEKS, SIGNS } from '../signs';
-import { HEAD, LEG, SPINE, VEIN_ZONE } from '../zones';
+import { NEW_WEEKS } from '../signs';
+import { BELOW_HIP, zone, type Zone } from '../zones';
 import {
   all,
   answerEvidence,
   answerFrom,
   any,
-  at,
+  askedIf,
   conditionOf,
+  markedNew,
+  not,
   onSide,
   painTest,
   weeks,
@@ -21,10 +23,10 @@ import {
 /** Terms that several rules share. The clinicians' page defines each once, by its name. */
 export const NAMED_TERMS: { name: string; text: string }[] = [];
 
-function named(name: string, term: Term): Condition {
-  const { text, test } = conditionOf(term);
-  NAMED_TERMS.push({ name, text });
-  return { text: `*${name}*`, test };
+export function named(name: string, term: Term): Condition {
+  const condition = conditionOf(term);
+  NAMED_TERMS.push({ name, text: condition.text });
+  return { ...condition, text: `*${name}*` };
 }
 
 export const aged = (years: number) => answerFrom('age', years);
@@ -41,11 +43,19 @@ export const computed = (
 });
 
 export const SOME_PAIN = painTest('any pain', () => true);
+export const NO_PAIN = { ...not(SOME_PAIN), text: 'no pain is marked' };
 export const DEEP = painTest('deep', (pain) => pain.depth === 'deep');
-export const FRESH = weeks(0, NEW_WEEKS);
-export const RECENT = weeks(0, 6);
-export const UNDER_3_MONTHS = weeks(0, 12);
-export const LASTING = weeks(13);
+export const CONSTANT = painTest(
+  'constant',
+  (pain) => pain.course === 'constant',
+  () => 'it is constant'
+);
+export const SUDDEN = painTest(
+  'began suddenly',
+  (pain) => pain.began === 'suddenly',
+  () => 'it began suddenly'
+);
+export const ONE_SIDE = onSide('left', 'right');
 export const NERVE_LIKE = named(
   'nerve-like',
   painTest(
@@ -53,29 +63,42 @@ export const NERVE_LIKE = named(
     isNerveLike
   )
 );
-export const ONE_SIDE = onSide('left', 'right');
+
+export const UNDER_A_WEEK = weeks(0, 0);
+export const FRESH = weeks(0, NEW_WEEKS);
+export const RECENT = weeks(0, 6);
+export const UNDER_3_MONTHS = weeks(0, 12);
+export const UP_TO_6_MONTHS = weeks(0, 26);
+export const UNDER_A_YEAR = weeks(0, 51);
+export const LASTING = weeks(13);
 
 /** `getting-worse` alone holds at either pace. */
 export const QUICKLY_WORSE = named(
   'quickly worse',
-  any(all('getting-worse', any(FRESH, 'new-or-worse')), 'worse-over-days')
-);
-export const ACTIVE = named('active', any(FRESH, 'getting-worse'));
-
-const markedNew = (sign: SignId) =>
   any(
-    painTest(
-      'marked new',
-      ({ newSigns }) => newSigns?.includes(sign),
-      () => SIGNS['new-or-worse'].said
-    ),
-    'new-or-worse'
-  );
+    all('getting-worse', any(FRESH, 'new-or-worse')),
+    askedIf('worse-over-days', not(FRESH))
+  )
+);
+export const ACTIVE = named(
+  'active',
+  any(FRESH, QUICKLY_WORSE, all('getting-worse', RECENT))
+);
+export const ADVANCING = named(
+  'advancing',
+  any(QUICKLY_WORSE, all('getting-worse', UP_TO_6_MONTHS))
+);
 
 /** A sign that can be there for years, when it began or worsened in the last two weeks. */
 export const newly = (sign: SignId): Condition => ({
-  ...all(sign, any(FRESH, markedNew(sign))),
+  ...any(all(sign, FRESH), askedIf(markedNew(sign), weeks(NEW_WEEKS + 1))),
   text: `new \`${sign}\``,
+});
+
+/** The sign is new, or its pain is active. */
+export const flaring = (sign: SignId): Condition => ({
+  ...all(sign, any(newly(sign), ACTIVE)),
+  text: `flaring \`${sign}\``,
 });
 
 export const INJURED = named(
@@ -86,49 +109,32 @@ export const INJURED = named(
     all('recent-trauma', RECENT)
   )
 );
-export const HEAD_INJURY = named(
-  'head injury',
-  any('trauma-head', all(at(HEAD), INJURED))
+export const JUST_INJURED = named(
+  'just injured',
+  all(INJURED, any(newly('after-injury'), 'recent-trauma'))
 );
-export const SPINE_INJURY = named(
-  'spine injury',
-  any('trauma-spine', all(at(SPINE), INJURED))
-);
-
 export const ANY_RED_FLAG = named('any red flag', any(...RED_FLAG_IDS));
-export const FRAGILE_BONES = named(
-  'fragile bones',
-  any('osteoporosis', 'steroids', aged(70))
-);
-export const HEART_RISK = named('heart risk', any('heart-disease', 'diabetes', aged(60)));
-export const CLOT_RISK = named(
-  'clot risk',
-  any('recent-surgery', 'pregnant', 'recent-birth', 'cancer')
-);
-export const CORD_SIGNS = named(
-  'cord signs',
-  any('limb-weakness', 'unsteady', 'numbness')
-);
-export const CLOT_SIGNS = named(
-  'clot signs',
-  all(
-    at(VEIN_ZONE),
-    ONE_SIDE,
-    any('hot-or-red', newly('swollen'), all('swollen', any(UNDER_3_MONTHS, CLOT_RISK)))
-  )
-);
 
-const reaches = (side: Side) => (place: { side: Side }) =>
-  place.side === side || place.side === 'both';
+export function travelsTo(name: string, ...parts: (RegionCode | Zone)[]) {
+  const { regions } = zone(name, ...parts);
+  return painTest(
+    `travels to the ${name}`,
+    (pain) => pain.travelsTo?.some(({ regionCode }) => regions.has(regionCode)),
+    () => `it travels to your ${name}`
+  );
+}
 
-export const DOWN_BOTH_LEGS = painTest(
-  'travels to both legs',
-  ({ travelsTo = [] }) => {
-    const legs = travelsTo.filter(
-      ({ regionCode }) =>
-        LEG.regions.has(regionCode) && !['buttock', 'hip', 'groin'].includes(regionCode)
-    );
-    return legs.some(reaches('left')) && legs.some(reaches('right'));
-  },
-  () => 'it travels down both legs'
-);
+export const travelsDownBoth = (limbs: string, { regions }: Zone) =>
+  painTest(
+    `travels down both ${limbs}`,
+    (pain) =>
+      (['left', 'right'] satisfies Side[]).every((wanted) =>
+        pain.travelsTo?.some(
+          ({ regionCode, side }) =>
+            regions.has(regionCode) && (side === wanted || side === 'both')
+        )
+      ),
+    () => `it travels down both ${limbs}`
+  );
+
+export const DOWN_BOTH_LEGS = travelsDownBoth('legs', BELOW_HIP);

@@ -1,5 +1,13 @@
-import { all, any, at, atLeast, scoreFrom, weeks } from './conditions';
-import { GENERAL_PRACTICE, emergency, thisWeek, today } from './levels';
+import { BIG_MUSCLES, CHEST_SPINE, HIP, LIMB, TRUNK } from '../../zones';
+import { all, any, at, atLeast, not, scoreFrom } from '../conditions';
+import { GENERAL_PRACTICE, emergency, thisWeek, today } from '../levels';
+import {
+  ADVANCING,
+  NERVE_LIKE,
+  QUICKLY_WORSE,
+  UNDER_3_MONTHS,
+  UNDER_A_WEEK,
+} from '../terms';
 
 const IFOMPT = 'IFOMPT red flags framework (2020)';
 
@@ -59,7 +67,11 @@ export const GENERAL_RULES = [
     guideline: GENERAL_PRACTICE,
   }),
   today('unbearable-new-pain', {
-    when: all(scoreFrom(9), weeks(0, 0)),
+    when: any(
+      all(scoreFrom(9), any(UNDER_A_WEEK, QUICKLY_WORSE)),
+      all(scoreFrom(8), UNDER_A_WEEK, 'getting-worse'),
+      all(at(LIMB), 'sudden-severe')
+    ),
     why: 'A new pain this strong needs a cause found, and proper pain relief.',
     steps: ['Tell them how it started, and what you have taken for it.'],
     guideline: GENERAL_PRACTICE,
@@ -71,8 +83,14 @@ export const GENERAL_RULES = [
     guideline: GENERAL_PRACTICE,
   }),
   thisWeek('severe-and-worsening', {
-    when: all(scoreFrom(8), 'getting-worse'),
-    why: 'Strong pain that keeps rising should be examined before you exercise.',
+    when: all(
+      scoreFrom(8),
+      any(
+        ADVANCING,
+        all(at(BIG_MUSCLES, HIP, TRUNK, CHEST_SPINE), UNDER_3_MONTHS, not(NERVE_LIKE))
+      )
+    ),
+    why: 'Pain this strong should be examined before you exercise.',
     steps: ['Note your pain score each day, and take the list with you.'],
     guideline: IFOMPT,
   }),

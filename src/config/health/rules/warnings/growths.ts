@@ -1,0 +1,164 @@
+import {
+  AROUND_HIP,
+  BACK,
+  BIG_MUSCLES,
+  FOOT,
+  HAND,
+  KNEE,
+  LEG,
+  LIMB,
+  SHOULDER,
+  SPINE,
+  THIGH,
+  TRUNK,
+  zone,
+} from '../../zones';
+import {
+  all,
+  any,
+  at,
+  atLeast,
+  easedBy,
+  feels,
+  not,
+  onSide,
+  scoreFrom,
+  weeks,
+  worseWith,
+  worstAt,
+} from '../conditions';
+import { GENERAL_PRACTICE, thisWeek } from '../levels';
+import {
+  ADVANCING,
+  CONSTANT,
+  DEEP,
+  FRESH,
+  NERVE_LIKE,
+  QUICKLY_WORSE,
+  UNDER_A_YEAR,
+  UP_TO_6_MONTHS,
+  aged,
+  named,
+  newly,
+} from '../terms';
+
+const BONE_PAIN = 'NICE NG12; Scottish referral guidelines';
+
+const LONG_BONES = zone(
+  'upper arm, forearm, thigh, shin, calf, ribs, middle back or back of pelvis',
+  'upper-arm',
+  'forearm',
+  THIGH,
+  'shin',
+  'calf',
+  'ribs',
+  'mid-back',
+  'sacrum'
+);
+// Trapped nerves, inflamed spines and joints that are lain on are also worst at night.
+const ACHES_AT_NIGHT = named(
+  'aches at night',
+  all(
+    worstAt('night'),
+    not(feels('tingling')),
+    not(easedBy('movement')),
+    not(worseWith('lying'))
+  )
+);
+// Bony knuckles, bunions and ganglions grow slowly for years.
+const HAND_OR_FOOT = at(HAND, FOOT);
+
+export const GROWTH_RULES = [
+  thisWeek('new-lump', {
+    when: all(
+      'lump',
+      any(
+        'cancer',
+        QUICKLY_WORSE,
+        all(newly('lump'), not(all(FRESH, at(HAND)))),
+        all(not(HAND_OR_FOOT), 'getting-worse'),
+        all(at(BIG_MUSCLES), DEEP, UNDER_A_YEAR)
+      )
+    ),
+    why: 'A lump that is new or growing should be examined.',
+    steps: ['Measure it, or take a photo beside a coin.'],
+    guideline: GENERAL_PRACTICE,
+    icdCode: 'R22.9',
+  }),
+  thisWeek('rising-pain-after-cancer', {
+    when: all(
+      'cancer',
+      at(LIMB, TRUNK),
+      any(
+        'getting-worse',
+        ACHES_AT_NIGHT,
+        'bone-tender',
+        all(UP_TO_6_MONTHS, any(at(LONG_BONES, AROUND_HIP), scoreFrom(7)))
+      )
+    ),
+    why: 'After cancer, a pain like this should be examined.',
+    steps: ['Tell them which cancer you had, and ask whether you need an X-ray.'],
+    guideline: GENERAL_PRACTICE,
+  }),
+  thisWeek('pain-unchanged-by-movement', {
+    when: all(
+      at(SPINE, TRUNK, LIMB),
+      'unchanged-by-movement',
+      not(all(HAND_OR_FOOT, onSide('both'))),
+      any(UNDER_A_YEAR, 'getting-worse', ACHES_AT_NIGHT, newly('unchanged-by-movement'))
+    ),
+    why: 'Muscle and joint pain changes as you move, so another cause should be looked for.',
+    steps: ['Say that no position changes it. Ask about blood tests and an X-ray.'],
+    guideline: BONE_PAIN,
+  }),
+  thisWeek('persistent-bone-pain', {
+    when: all(
+      weeks(3),
+      DEEP,
+      not(onSide('both')),
+      any(
+        all(
+          at(LONG_BONES),
+          atLeast(2, 'getting-worse', ACHES_AT_NIGHT, 'swollen', 'bone-tender')
+        ),
+        all(
+          at(LIMB, SPINE),
+          not(aged(40)),
+          not(worseWith('reaching', 'gripping')),
+          ACHES_AT_NIGHT,
+          any('getting-worse', 'swollen', easedBy('painkillers'))
+        ),
+        all(
+          at(KNEE, SHOULDER, AROUND_HIP),
+          'swollen',
+          'getting-worse',
+          any(not(at(KNEE)), not(aged(45)))
+        ),
+        all(
+          at(LEG, BACK),
+          ACHES_AT_NIGHT,
+          ADVANCING,
+          any(
+            CONSTANT,
+            'swollen',
+            'hurts-each-step',
+            all(aged(50), not(at(KNEE, FOOT)), not(NERVE_LIKE))
+          )
+        )
+      )
+    ),
+    why: 'Most such pain is harmless, but the bone should be checked before you exercise.',
+    steps: [
+      'Ask whether you need an X-ray.',
+      'Say whether it hurts at rest or at night.',
+    ],
+    guideline: BONE_PAIN,
+  }),
+  thisWeek('pain-when-run-down', {
+    when: 'run-down',
+    why: 'A sore muscle or joint should not make you feel ill.',
+    steps: ['Take your temperature and weigh yourself. Ask about blood tests.'],
+    guideline: 'NICE NG12',
+    icdCode: 'R53',
+  }),
+];
