@@ -69,7 +69,7 @@ test('a swollen, hot calf in the sheet leads straight to the doctor screen', asy
   await tapBody(page, 'calf', 'right');
   await describePain(page, { duration: 'A few days' });
   await tap(page, 'Nothing special');
-  await tap(page, /swollen, hot/, 'checkbox');
+  await tap(page, /looks or feels different/, 'checkbox');
   await tap(page, 'It is swollen', 'checkbox');
   await tap(page, /hot to touch/, 'checkbox');
   await shoot(page, 'health-signs');

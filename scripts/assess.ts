@@ -19,15 +19,15 @@ async function main([file, ...extra]: string[]) {
     ? buffer(process.stdin)
     : readFile(path.resolve(process.env.INIT_CWD ?? '', file)));
   return JSON.stringify(
-    assessCases(JSON.parse(new TextDecoder().decode(bytes))),
+    assessCases(JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes))),
     null,
     2
   );
 }
 
-main(process.argv.slice(2)).then(console.log, (error: Error) => {
+main(process.argv.slice(2)).then(console.log, (error: NodeJS.ErrnoException) => {
   console.error(
-    error instanceof SyntaxError
+    error instanceof SyntaxError || error.code === 'ERR_ENCODING_INVALID_ENCODED_DATA'
       ? `The case file is not valid UTF-8 JSON: ${error.message}`
       : error.message
   );

@@ -48,11 +48,13 @@ export const rulesPage = () =>
     ),
     'Rules that ask for the same visit share one card, at the highest level among them. Rules marked † are hidden beside anything urgent. So is a routine visit to a doctor or dentist about a pain that the urgent visit covers. Beside an emergency, every rule that can wait is hidden.',
     '## How to read a condition',
-    'A rule is tried on each pain in turn, or once when no pain is marked. Places in square brackets, types, scores, durations and signs all describe that one pain. Signs about the person, such as `breathless`, count for every pain. A bare id means a yes. A rule with no ICD-10 code or link takes those of the region that hurts.',
+    'A rule is tried on each pain in turn, or once when no pain is marked. Places in square brackets, types, scores, durations and signs all describe that one pain. Signs about the person, such as `breathless`, count for every pain. A bare id means a yes. A feeling counts as the type or as a further quality. A new sign began or worsened in the last two weeks; a flaring sign is new, or its pain is *active*. A rule with no ICD-10 code or link takes those of the region that hurts.',
     table(
       ['Term', 'Means'],
       NAMED_TERMS.map(({ name, text }) => [`*${name}*`, bare(text)])
     ),
+    '## What is asked',
+    'The rules choose the questions. Each is tried with the signs unknown, and a sign is asked when it could help a rule above `self-care` to fire for this person. A sign that is grave wherever it hurts always counts, and its rule says in braces when it is worth asking. Questions such as `oestrogen` and `sex` are asked only when the answer could raise the level.',
     ...Object.entries(RULE_TOPICS).flatMap(([topic, rules]) => [
       `## ${topic}`,
       table(['Rule', 'When', 'The person reads', 'Source'], rules.map(ruleRow)),

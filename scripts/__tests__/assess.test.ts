@@ -35,6 +35,23 @@ test('the command prints JSON for standard input, and fails on a bad case', () =
   });
 });
 
+test('text that is not UTF-8 is refused', () => {
+  expect(run(Buffer.from('{"name":"Zoë"}', 'latin1'))).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('not valid UTF-8'),
+  });
+});
+
+test.each(['deep-breath', 'A deep breath', 'deep_breath', ' Deep Breath ', 'deepBreath'])(
+  'the trigger %j is read',
+  (trigger) => {
+    const given = withPain({ regionCode: 'ribs', triggers: [trigger, 'Gardening'] });
+    expect(
+      assessCase({ ...given, note: 'A clot', expected: { urgency: 'emergency' } })
+    ).toMatchObject({ urgency: 'emergency', ownWords: ['Gardening'] });
+  }
+);
+
 test('a follow-up sign counts without its parent, and a sign never shown does not', () => {
   expect(assessCase(withPain({ signs: ['deformed'] })).urgency).toBe('emergency');
   expect(assessCase(withPain({ signs: ['contractions'] }))).toMatchObject({
@@ -50,6 +67,14 @@ test.each([
   [withPain({ intensity: 11 }), 'pains[0].intensity is 11'],
   [withPain({ depth: undefined }), 'pains[0].depth is missing'],
   [{ answers: { age: 17 } }, 'answers.age is 17'],
+  [withPain({ triggers: ['breathing in'] }), 'did you mean "deep-breath"?'],
+  [withPain({ easedBy: ['moving about', 'movements'] }), 'did you mean "movement"?'],
+  [withPain({ newSigns: ['swollen'] }), 'list it in "signs" too'],
+  [{ cases: [withPain({})] }, 'unknown id "cases", so the "pains" inside it'],
+  [{ pians: withPain({}).pains }, 'unknown id "pians"'],
+  [{ anwsers: { fever: true } }, 'unknown id "anwsers"'],
+  [{ fever: true }, '"fever" belongs inside "answers"'],
+  [withPain({}).pains, 'Case 1: the case: unknown id "regionCode"'],
   [{ pain: [] }, 'unknown id "pain"'],
   [[{}, { answers: { sleep: 'bad' } }], 'Case 2: answers.sleep is "bad"'],
 ])('a bad case is refused by name (%#)', (given, message) => {

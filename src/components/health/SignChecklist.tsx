@@ -22,7 +22,12 @@ export function SignChecklist({ items, path, ticks, onToggle }: Props) {
     const checked = ticks.includes(tick);
     return (
       <Fragment key={tick}>
-        <CheckRow label={item.label} checked={checked} onChange={() => onToggle(tick)} />
+        <CheckRow
+          label={item.label}
+          description={item.hint}
+          checked={checked}
+          onChange={() => onToggle(tick)}
+        />
         {checked && item.followUps.length > 0 && (
           <View style={styles.followUps}>
             <Text variant="strong" tone="brand">

@@ -33,8 +33,8 @@ export const SIGNS: Record<SignId, Sign> = {
   'bone-tender': sign('One spot on the bone is very sore to press', 'a sore bone', 'Focal bony tenderness', 'one spot on the bone is very sore to press'),
 
   'sudden-severe': sign('It struck out of the blue as sudden agony, in the last two weeks', 'sudden agony', 'Abrupt, severe onset', 'it struck suddenly and was severe at once'),
-  'on-exertion': sign('Hurrying or climbing brings it on, even if I keep this part still', 'on hurrying', 'Exertional pain', 'hurrying or climbing brings it on'),
-  'waves-to-groin': sign('It comes in strong waves, from my side towards my groin', 'in waves', 'Colicky loin-to-groin pain', 'it comes in waves towards your groin'),
+  'on-exertion': sign('Hurrying or climbing brings it on, even if I keep this part still', 'set off by hurrying', 'Exertional pain', 'hurrying or climbing brings it on'),
+  'waves-to-groin': sign('It comes in strong waves, from my side towards my groin', 'coming in waves', 'Colicky loin-to-groin pain', 'it comes in waves towards your groin'),
   'walking-cramp': sign('It starts after the same distance on each walk, and stops when I rest', 'at the same point in each walk', 'Claudication', 'it starts after the same distance on each walk'),
   'getting-worse': sign('It is clearly getting worse', 'steadily worse', 'Progressive pain', 'it is getting worse'),
 
@@ -49,8 +49,8 @@ export const SIGNS: Record<SignId, Sign> = {
   'morning-stiffness': sign('It is stiff for over 30 minutes each morning', 'long morning stiffness', 'Morning stiffness over 30 minutes', 'the area is stiff for over 30 minutes each morning'),
   'jaw-locked': sign('My jaw is stuck open or shut', 'a stuck jaw', 'Locked jaw', 'your jaw is stuck open or shut'),
   'worse-over-days': sign('It has got worse quickly, over hours or days', 'quickly worse', 'Progression over hours or days', 'it has got worse over hours or days', 'getting-worse'),
-  'unchanged-by-movement': sign('No position, movement or pressing changes it', 'in every position', 'Non-mechanical pain', 'no position, movement or pressing changes it'),
-  'with-meals': sign('It comes on after meals', 'after meals', 'Postprandial pain', 'it comes on after meals'),
+  'unchanged-by-movement': sign('No position, movement or pressing changes it', 'the same in any position', 'Non-mechanical pain', 'no position, movement or pressing changes it'),
+  'with-meals': sign('It comes on after meals', 'set off by meals', 'Postprandial pain', 'it comes on after meals'),
   'lost-power': sign('All at once I lost the power to push off, straighten or lift it', 'lost power', 'Abrupt loss of active movement', 'you cannot push off, straighten or lift as before'),
   'more-training': sign('It began after more or harder training', 'more training', 'Onset after increased training load', 'it began after more training'),
   'hurts-each-step': sign('It hurts with every step, so that I limp', 'with every step', 'Pain on each step', 'it hurts with every step'),

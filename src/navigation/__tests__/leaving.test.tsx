@@ -83,7 +83,7 @@ describe('a 401', () => {
     await tapBody('calf', 'left');
     await describePain();
     await press('Nothing special');
-    await press(/swollen, hot/, 'checkbox');
+    await press(/looks or feels different/, 'checkbox');
     await press('It is swollen', 'checkbox');
     await meet401();
 

@@ -17,7 +17,7 @@ test('after an urgent sign in a second region, a free user is not asked the sign
   await tapBody('calf', 'left');
   await describePain({ duration: 'A few days' });
   await press('Nothing special');
-  await press(/^It is swollen, hot/, 'checkbox');
+  await press(/looks or feels different/, 'checkbox');
   await press('It is swollen', 'checkbox');
   await press('Continue');
   await denySigns();

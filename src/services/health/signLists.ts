@@ -26,12 +26,10 @@ export function signLists(
   answers: Answers,
   earlier: readonly Pain[] = []
 ): SignList[] {
-  const pains = [pain, ...earlier];
-  const worth = signsWorthAsking(pains, answers);
+  const worth = signsWorthAsking([pain, ...earlier], answers);
   const own = merged(...worth.pains.slice(0, 1));
-  const uninjured = merged(
-    ...signsWorthAsking(pains, answers, 'after-injury').pains.slice(0, 1)
-  );
+  // Signs that only matter after an injury wait under that item.
+  const uninjured = merged(...signsWorthAsking([pain], answers, 'after-injury').pains);
   uninjured.sign.add('after-injury');
   const unasked = merged(worth.person);
   if (earlier.length > 0) {

@@ -62,7 +62,12 @@ export function unknownsOf(
         );
       case 'not': {
         const outlook = outlookOf(shape.part, pain);
-        return outlook?.certain ? null : outlook ?? HOLDS;
+        if (!outlook) {
+          return HOLDS;
+        }
+        return outlook.certain
+          ? null
+          : { certain: false, unknowns: outlook.unknowns.filter(isSign) };
       }
       case 'asked-if':
         if (outlookOf(shape.situation, pain)) {

@@ -37,7 +37,7 @@ it('does not ask about the person again for a second pain', async () => {
 });
 
 it('words a list of one sign as one question', async () => {
-  const { onDone } = await open(painIn('calf'), [painIn('foot')]);
+  const { onDone } = await open(painIn('knee-back'), [painIn('foot')]);
   await press('None of these');
   await screen.findByText('Is this true as well?');
   await press('No');
@@ -45,8 +45,8 @@ it('words a list of one sign as one question', async () => {
 });
 
 it('ends at once on an emergency, and never takes a ticked group as a no', async () => {
-  const { onDone } = await open(painIn('head-back', { durationWeeks: 0 }));
-  await press(/sudden agony/, 'checkbox');
+  const { onDone } = await open(painIn('groin', { durationWeeks: 0 }));
+  await press(/keep that part still/, 'checkbox');
   await press('Continue');
   await screen.findByText(/Tick which one you mean/);
   await press(/out of the blue/, 'checkbox');
@@ -56,7 +56,7 @@ it('ends at once on an emergency, and never takes a ticked group as a no', async
 
 it('saves an urgent sign while it asks what could be worse, and lets it be taken back', async () => {
   const { onDone, blocked } = await open(painIn('calf'));
-  await press(/swollen/, 'checkbox');
+  await press(/looks or feels different/, 'checkbox');
   await press('It is swollen', 'checkbox');
   await press(/hot to touch/, 'checkbox');
   await press('Continue');
@@ -64,7 +64,7 @@ it('saves an urgent sign while it asks what could be worse, and lets it be taken
   expect([onDone.mock.calls, blocked()]).toEqual([[], true]);
 
   await press('Previous question');
-  await press(/swollen, hot/, 'checkbox');
+  await press(/looks or feels different/, 'checkbox');
   await press('None of these');
   await screen.findByText('Do you have any of these as well?');
   expect(blocked()).toBe(false);

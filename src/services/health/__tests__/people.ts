@@ -18,6 +18,8 @@ export const pain = (given: Partial<SignedPain> = {}): SignedPain => ({
   ...given,
 });
 
+export const RUNS = { numRuns: Number(process.env.RULE_RUNS ?? 300) };
+
 export const SIGN_IDS = signIdSchema.options;
 export const YES_NO_IDS = Object.keys(QUESTIONS).filter(
   (id) => QUESTIONS[id].kind === 'yes-no'
@@ -37,6 +39,11 @@ const anyPain = fc
       durationWeeks: fc.constantFrom(0, 1, 2, 3, 6, 9, 13, 52, 260),
       triggers: few(Object.keys(TRIGGERS), 3),
       signs: few(SIGN_IDS, 3),
+      qualities: few(['tingling', 'numb', 'tender'], 1),
+      timesOfDay: few(['morning', 'night'], 1),
+      travelsTo: few(PLACES, 1),
+      began: fc.constantFrom(undefined, 'suddenly'),
+      course: fc.constantFrom(undefined, 'constant'),
     })
   )
   .map(([place, rest]) => pain({ ...place, ...rest }));

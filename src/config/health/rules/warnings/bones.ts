@@ -61,7 +61,7 @@ export const BONE_RULES = [
       all(BONE_MEDICINE, 'hurts-each-step')
     ),
     why: 'A hip or thigh bone can crack with no fall, and needs protecting early.',
-    steps: ['Keep your weight off that leg. Do not run, hop or stretch it.', STRESS],
+    steps: ['Keep weight off that leg.', 'Do not run, hop or stretch it.', STRESS],
     guideline: GENERAL_PRACTICE,
   }),
   today('sickle-cell-pain', {

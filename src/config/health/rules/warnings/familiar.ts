@@ -2,8 +2,8 @@ import { LINKS } from '../../links';
 import { BIG_MUSCLES, LIMB, LOW_BACK } from '../../zones';
 import { all, any, askedIf, at, onSide, weeks } from '../conditions';
 import { GENERAL_PRACTICE, doctor } from '../levels';
+import { NETS } from '../safetyNets';
 import { DOWN_BOTH_LEGS, aged } from '../terms';
-import { CORD_WARNING } from './advice';
 import { FAMILIAR_HEADACHE, HEART_RISK, USUAL_ATTACK } from './risks';
 
 // Signs that alarm when new, and only need a planned visit once they are settled.
@@ -11,32 +11,29 @@ export const FAMILIAR_RULES = [
   doctor('known-migraine', {
     when: any(USUAL_ATTACK, all(FAMILIAR_HEADACHE, 'vision-change')),
     title: 'Talk to your doctor about your headaches',
-    why: 'Attacks like these have their own treatment, and some medicines do not suit them.',
-    steps: [
-      'Say if your sight changes in an attack, above all if you take the pill.',
-      'Call the emergency number for a sudden, severe headache, or sight loss lasting an hour.',
-    ],
+    why: 'Attacks like these have their own treatment.',
+    steps: ['Mention any change in sight, and if you take the pill.', NETS.head],
+    topic: 'your headaches',
+    ask: 'What should I take in an attack, and what should I avoid?',
     guideline: 'NICE CG150',
     link: LINKS.head,
   }),
   doctor('legs-ache-from-back', {
-    when: all(at(LOW_BACK), any(DOWN_BOTH_LEGS, 'walking-cramp')),
+    when: all(at(LOW_BACK), any(DOWN_BOTH_LEGS, all(weeks(3), 'walking-cramp'))),
     title: 'Have your back and legs examined',
-    why: 'A doctor can tell whether the nerves or the circulation make your legs ache.',
-    steps: [
-      'Note how far you can walk, and whether leaning forward helps.',
-      CORD_WARNING,
-    ],
+    why: 'Nerves or circulation can both do this.',
+    steps: ['Note how far you can walk, and whether leaning forward helps.', NETS.back],
+    topic: 'your legs',
+    ask: 'Do my legs ache because of my back, or my circulation?',
     guideline: 'NICE NG59',
   }),
   doctor('lasting-loss-of-power', {
     when: all(at(LIMB), 'lost-power'),
     title: 'Have your strength tested',
-    why: 'An old tendon tear can often still be helped.',
-    steps: [
-      'Tell them what you can no longer do.',
-      'Ask whether a scan would change your treatment.',
-    ],
+    why: 'An old tear can often still be helped.',
+    steps: ['Tell them what you can no longer do.', 'Say when you lost the power.'],
+    topic: 'your strength',
+    ask: 'Could a tendon be torn, and what would help?',
     guideline: GENERAL_PRACTICE,
   }),
   doctor('muscle-ache-on-statin', {
@@ -47,11 +44,13 @@ export const FAMILIAR_RULES = [
       askedIf('statin', aged(40), HEART_RISK)
     ),
     title: 'Ask whether your statin plays a part',
-    why: 'Statins sometimes make muscles ache, and a blood test helps to tell.',
+    why: 'Statins sometimes make muscles ache.',
     steps: [
-      'Do not stop it without advice. Mention any new medicine.',
-      'Get help the same day if you get weak, or your pee turns dark.',
+      'Do not stop it without advice.',
+      'Weak, or dark pee? Get help the same day.',
     ],
+    topic: 'your statin',
+    ask: 'Could my statin be causing these aches?',
     guideline: GENERAL_PRACTICE,
   }),
 ];

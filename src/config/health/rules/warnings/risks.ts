@@ -1,4 +1,5 @@
 import {
+  FLANK_ZONE,
   HEAD,
   HEAD_AND_NECK,
   HIP,
@@ -133,10 +134,7 @@ export const TESTICLE_PAIN = named(
   'sore testicle',
   askedIf(
     'testicle-pain',
-    all(
-      at('abdomen', 'groin', 'lower-back', 'ribs'),
-      not(any(answerIs('sex', 'female'), AROUND_BIRTH))
-    )
+    all(at(FLANK_ZONE), not(any(answerIs('sex', 'female'), AROUND_BIRTH)))
   )
 );
 
