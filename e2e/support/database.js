@@ -17,9 +17,16 @@ async function readStore(page, name) {
       (values[i].data ? new Uint8Array(values[i].data) : values[i]).toBase64(),
     ]);
   }, name);
-  return Object.fromEntries(
-    entries.map(([key, bytes]) => [key, Buffer.from(bytes, 'base64')])
-  );
+  const values = {};
+  for (const [key, bytes] of entries) {
+    // A file's later blocks have a number after its name.
+    const whole = key.replace(/ \d+$/, '');
+    values[whole] = Buffer.concat([
+      values[whole] ?? Buffer.of(),
+      Buffer.from(bytes, 'base64'),
+    ]);
+  }
+  return values;
 }
 
 /** Lets `change` work on the account's SQLite file, as a sql.js database, then reloads. */
@@ -34,7 +41,9 @@ async function editDatabase(page, change) {
       new Promise((resolve) => {
         indexedDB.open('databases').onsuccess = ({ target }) => {
           const transaction = target.result.transaction('databases', 'readwrite');
-          transaction.objectStore('databases').put(Uint8Array.fromBase64(file), key);
+          const files = transaction.objectStore('databases');
+          files.delete(IDBKeyRange.bound(key, `${key} ~`));
+          files.put(Uint8Array.fromBase64(file), key);
           transaction.oncomplete = () => resolve();
         };
       }),

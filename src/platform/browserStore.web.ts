@@ -3,10 +3,16 @@ import { createStore, promisifyRequest, type UseStore } from 'idb-keyval';
 export const browserStore = (name: string) => createStore(name, name);
 
 /** Chromium reports an ordinary write before it reaches the disk. */
-const durably = (store: UseStore, change: (table: IDBObjectStore) => void) =>
+export const durably = (store: UseStore, change: (table: IDBObjectStore) => void) =>
   store('readonly', ({ name, transaction: { db } }) => {
     const transaction = db.transaction(name, 'readwrite', { durability: 'strict' });
-    change(transaction.objectStore(name));
+    try {
+      change(transaction.objectStore(name));
+    } catch (error) {
+      // Or the first half of the change would be committed.
+      transaction.abort();
+      throw error;
+    }
     return promisifyRequest(transaction);
   });
 

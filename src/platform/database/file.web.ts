@@ -1,28 +1,49 @@
-import { get } from 'idb-keyval';
+import { promisifyRequest } from 'idb-keyval';
 import initSqlJs, { type SqlJsStatic } from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import { createQueue } from '@/utils/queue';
 
-import { browserStore, deleteDurably, putDurably } from '../browserStore.web';
+import { browserStore, durably } from '../browserStore.web';
 import { notDownloaded } from '../failures';
+import { blocksOf, joined, sameBlock } from './blocks';
 import { SECURE_DELETE, type Database, type Row } from './types';
 
 const files = browserStore('databases');
 let engine: SqlJsStatic | undefined;
 
+const blockKey = (name: string, index: number) =>
+  index === 0 ? name : `${name} ${String(index).padStart(6, '0')}`;
+
+const blocksFrom = (name: string, index: number) =>
+  IDBKeyRange.bound(blockKey(name, index), `${name} ~`);
+
+/** One transaction, so the file is stored whole or not at all. */
+const storeChanges = (name: string, blocks: Uint8Array[], saved: Uint8Array[]) =>
+  durably(files, (table) => {
+    table.delete(blocksFrom(name, blocks.length));
+    blocks.forEach((block, index) => {
+      if (!sameBlock(block, saved[index])) {
+        // A view would be stored with the whole file that lies behind it.
+        table.put(block.slice(), blockKey(name, index));
+      }
+    });
+  });
+
 /** For a file that is not open. It may be damaged, or gone already. */
-export const eraseFile = (name: string) => deleteDurably(files, name);
+export const eraseFile = (name: string) =>
+  durably(files, (table) => table.delete(blocksFrom(name, 0)));
 
 export async function openFile(name: string): Promise<Database> {
   const [SQL, stored] = await Promise.all([
     engine ?? initSqlJs({ locateFile: () => wasmUrl }).catch(notDownloaded),
-    get<Uint8Array>(name, files),
+    files('readonly', (table) =>
+      promisifyRequest<Uint8Array[]>(table.getAll(blocksFrom(name, 0)))
+    ),
   ]);
   engine = SQL;
   let saved = stored;
-  // sql.js writes into the array that it is given, so it gets a copy.
-  const load = () => new SQL.Database(saved?.slice());
+  const load = () => new SQL.Database(joined(saved));
   let memory = load();
   const inTurn = createQueue();
 
@@ -44,9 +65,9 @@ export async function openFile(name: string): Promise<Database> {
         try {
           statements.forEach(([sql, params]) => memory.run(sql, params));
           memory.run('COMMIT');
-          const bytes = memory.export();
-          await putDurably(files, name, bytes);
-          saved = bytes;
+          const blocks = blocksOf(memory.export());
+          await storeChanges(name, blocks, saved);
+          saved = blocks;
         } catch (error) {
           memory.close();
           memory = load();
