@@ -8,27 +8,30 @@ export const useOnStage = () => use(OnStage);
 /** Keeps a view from screen readers and from a browser's keyboard. */
 export const outOfReach = (hidden: boolean) => ({ 'aria-hidden': hidden, inert: hidden });
 
+interface Props {
+  hidden: boolean;
+  /** Lets it be seen a moment before it can be reached, which takes longer. */
+  seen?: boolean;
+  children: ReactNode;
+}
+
 /** While hidden it is laid out and keeps its state, so that showing it costs next to nothing. */
-export function Offstage({ hidden, children }: { hidden: boolean; children: ReactNode }) {
-  const shown = useOnStage() && !hidden;
+export function Offstage({ hidden, seen = !hidden, children }: Props) {
+  const onStage = useOnStage() && !hidden;
   return (
     <View
       collapsable={false}
+      testID={seen ? undefined : 'unseen'}
       {...outOfReach(hidden)}
-      style={hidden ? styles.hidden : styles.shown}
+      style={[seen ? styles.seen : styles.unseen, (hidden || !seen) && styles.untouched]}
     >
-      <OnStage value={shown}>{children}</OnStage>
+      <OnStage value={onStage}>{children}</OnStage>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  shown: { flexShrink: 1 },
-  hidden: {
-    position: 'absolute',
-    bottom: 0,
-    width: '100%',
-    opacity: 0,
-    pointerEvents: 'none',
-  },
+  seen: { flexShrink: 1 },
+  unseen: { position: 'absolute', bottom: 0, width: '100%', opacity: 0 },
+  untouched: { pointerEvents: 'none' },
 });

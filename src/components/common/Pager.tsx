@@ -29,7 +29,7 @@ export function Pager({ ref, page, next }: Props) {
   const pages = ahead && ahead.key !== page.key ? [page, ahead] : [page];
   const shown = pages.find(({ key }) => key === wanted) ?? page;
   return pages.map((each) => (
-    <Offstage key={each.key} hidden={each !== shown}>
+    <Offstage key={each.key} hidden={each !== page} seen={each === shown}>
       {each}
     </Offstage>
   ));
