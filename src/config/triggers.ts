@@ -52,11 +52,11 @@ export type TriggerId = keyof typeof TRIGGERS;
 const AREA_TRIGGERS: Record<BodyArea, TriggerId[]> = {
   head: ['stress', 'screen', 'light-or-noise', 'turning-head', 'looking-up', 'bending', 'sport', 'driving', 'chewing', 'coughing'],
   neck: ['turning-head', 'looking-up', 'screen', 'driving', 'lying', 'stress'],
-  shoulder: ['reaching', 'reaching-across', 'lifting', 'lying', 'dressing', 'sport', 'screen', 'turning-head'],
-  arm: ['gripping', 'lifting', 'twisting', 'typing', 'leaning', 'elbow-bent', 'sport', 'turning-head'],
+  shoulder: ['reaching', 'reaching-across', 'lifting', 'lying', 'dressing', 'sport', 'screen', 'turning-head', 'deep-breath'],
+  arm: ['gripping', 'lifting', 'twisting', 'typing', 'leaning', 'elbow-bent', 'sport', 'turning-head', 'looking-up'],
   hand: ['gripping', 'pinching', 'twisting', 'typing', 'lifting', 'leaning', 'driving', 'cold', 'sport'],
   trunk: ['twisting', 'deep-breath', 'coughing', 'lifting', 'lying', 'sport'],
-  back: ['sitting', 'standing', 'walking', 'bending', 'arching', 'lifting', 'twisting', 'getting-up', 'turning-in-bed', 'coughing'],
+  back: ['sitting', 'standing', 'walking', 'bending', 'arching', 'lifting', 'twisting', 'getting-up', 'stairs', 'turning-in-bed', 'coughing'],
   hip: ['walking', 'standing', 'sitting', 'stairs', 'lying', 'getting-up', 'socks', 'kneeling', 'twisting', 'running', 'sport'],
   knee: ['stairs', 'kneeling', 'walking', 'standing', 'getting-up', 'sitting', 'twisting', 'running', 'jumping', 'sport'],
   foot: ['walking', 'first-steps', 'standing', 'stairs', 'uneven-ground', 'running', 'jumping', 'sport'],
@@ -66,7 +66,7 @@ const AREA_TRIGGERS: Record<BodyArea, TriggerId[]> = {
 // prettier-ignore
 const REGION_TRIGGERS: Partial<Record<RegionCode, TriggerId[]>> = {
   jaw: ['chewing', 'yawning', 'stress', 'lying', 'cold'],
-  'shoulder-top': ['screen', 'stress', 'turning-head', 'looking-up', 'driving', 'lifting', 'reaching', 'reaching-across', 'lying', 'sport'],
+  'shoulder-top': ['screen', 'stress', 'turning-head', 'looking-up', 'driving', 'lifting', 'reaching', 'reaching-across', 'lying', 'sport', 'deep-breath'],
   'shoulder-blade': ['sitting', 'screen', 'stress', 'turning-head', 'looking-up', 'twisting', 'reaching', 'lifting', 'deep-breath', 'lying', 'sport'],
   'upper-arm': ['reaching', 'lifting', 'lying', 'dressing', 'typing', 'sport', 'turning-head', 'looking-up'],
   hand: ['gripping', 'pinching', 'typing', 'lifting', 'leaning', 'elbow-bent', 'driving', 'cold', 'sport', 'turning-head'],
@@ -76,10 +76,10 @@ const REGION_TRIGGERS: Partial<Record<RegionCode, TriggerId[]>> = {
   sacrum: ['sitting', 'standing', 'getting-up', 'stairs', 'walking', 'turning-in-bed', 'bending', 'lifting', 'twisting'],
   tailbone: ['sitting', 'getting-up', 'driving', 'bending', 'lying'],
   buttock: ['sitting', 'standing', 'walking', 'stairs', 'getting-up', 'bending', 'lying', 'turning-in-bed', 'coughing', 'running', 'sport'],
-  groin: ['walking', 'sitting', 'stairs', 'getting-up', 'socks', 'kneeling', 'twisting', 'turning-in-bed', 'running', 'sport'],
+  groin: ['walking', 'standing', 'sitting', 'stairs', 'getting-up', 'socks', 'kneeling', 'twisting', 'turning-in-bed', 'running', 'sport'],
   'thigh-front': ['stairs', 'walking', 'standing', 'getting-up', 'kneeling', 'socks', 'tight-clothes', 'running', 'sport'],
   'thigh-back': ['sitting', 'bending', 'walking', 'standing', 'stairs', 'coughing', 'running', 'sport'],
-  shin: ['walking', 'standing', 'stairs', 'running', 'jumping', 'sport', 'sitting', 'bending'],
+  shin: ['walking', 'standing', 'stairs', 'running', 'jumping', 'sport', 'sitting', 'bending', 'coughing'],
   calf: ['walking', 'first-steps', 'standing', 'stairs', 'running', 'jumping', 'sport', 'sitting', 'bending', 'coughing'],
   foot: ['walking', 'first-steps', 'standing', 'shoes', 'stairs', 'uneven-ground', 'running', 'sport'],
 };

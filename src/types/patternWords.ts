@@ -38,8 +38,10 @@ export interface PatternWords extends Advice {
   /** One thing to tick each day in the plan, in at most six words. */
   daily: string;
   expect: string;
-  /** Which test is needed, and which is not. */
-  tests: string;
+  /** Which test finds it. */
+  tests?: string;
+  /** Which test can be spared. It is left out once a rule asks for a doctor. */
+  noTests?: string;
   /** Questions to take to a visit. */
   ask: [string, string, string];
   relief: ReliefGroup;

@@ -7,6 +7,7 @@ import {
   anotherPain,
   any,
   at,
+  conditionOf,
   easedBy,
   feels,
   not,
@@ -14,13 +15,14 @@ import {
   worstAt,
   type Term,
 } from '../health/rules/conditions';
-import { zone, type Zone } from '../health/zones';
+import { travelsTo } from '../health/rules/terms';
+import type { Zone } from '../health/zones';
 
 // What patterns add to the rules' language. Each says what it found, for "Why it fits".
 
 /** All of the terms, told to the person in one phrase. */
-export function saying(said: string, ...terms: Term[]): Condition {
-  const condition = all(...terms);
+export function saying(said: string, term: Term, ...more: Term[]): Condition {
+  const condition = more.length > 0 ? all(term, ...more) : conditionOf(term);
   return {
     ...condition,
     test: (input, pain) => condition.test(input, pain) && [{ pain, said }],
@@ -50,13 +52,15 @@ const TIMES: Record<TimeOfDay, string> = {
   night: 'at night',
 };
 
+const anyOf = (parts: Condition[]) => (parts.length === 1 && parts[0]) || any(...parts);
+
 export const feelsLike = (...feelings: Quality[]) =>
-  any(...feelings.map((one) => saying(`it ${FEELINGS[one]}`, feels(one))));
+  anyOf(feelings.map((one) => saying(`it ${FEELINGS[one]}`, feels(one))));
 
 export const worstIn = (...times: TimeOfDay[]) =>
-  any(...times.map((time) => saying(`it is worst ${TIMES[time]}`, worstAt(time))));
+  anyOf(times.map((time) => saying(`it is worst ${TIMES[time]}`, worstAt(time))));
 
-export const easesWith = (...easers: string[]) => any(...easers.map((id) => easedBy(id)));
+export const easesWith = (...easers: string[]) => anyOf(easers.map((id) => easedBy(id)));
 
 const BEGINNINGS: Record<NonNullable<Pain['began']>, string> = {
   suddenly: 'it began suddenly',
@@ -72,18 +76,12 @@ export const began = (how: NonNullable<Pain['began']>) =>
     () => BEGINNINGS[how]
   );
 
-export function travelsTo(said: string, ...parts: (RegionCode | Zone)[]) {
-  const { regions } = zone(said, ...parts);
-  return painTest(
-    `travels ${said}`,
-    (pain) => pain.travelsTo?.some(({ regionCode }) => regions.has(regionCode)),
-    () => `it travels ${said}`
-  );
-}
-
 /** The pain is elsewhere, but travels there or has a fellow there. */
 export const alsoAt = (...parts: (RegionCode | Zone)[]) =>
-  all(not(at(...parts)), any(anotherPain(at(...parts)), travelsTo('there', ...parts)));
+  all(
+    not(at(...parts)),
+    any(anotherPain(at(...parts)), travelsTo('same place', ...parts))
+  );
 
 /** Both ends count. */
 export const ages = (from: number, to = Infinity) =>

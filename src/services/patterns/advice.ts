@@ -1,7 +1,12 @@
 import { AREA_LINKS, REGION_PAGES } from '@/config/health/links';
+import { MAY_LOAD } from '@/config/health/rules/home/person';
+import { WORSENING } from '@/config/health/rules/trends';
 import { PATTERN_WORDS } from '@/config/patterns/words';
 import { AREA_ADVICE, UNEXPLAINED } from '@/config/patterns/words/areas';
 import { REGIONS } from '@/config/regions';
+import { asksForADoctor } from '@/services/health/agreement';
+import { findingsFor } from '@/services/health/findings';
+import { samePlace } from '@/services/pain/places';
 import type { HealthInput, SignedPain } from '@/types/health';
 import type { RuleStep } from '@/types/healthRule';
 import type { PatternId } from '@/types/pattern';
@@ -19,7 +24,23 @@ export const tipsFor = (tips: readonly Tip[], pain: SignedPain, input: HealthInp
     .map(({ text }) => text)
     .slice(0, MAX_TIPS);
 
-/** The pattern's advice as it fits this person. With no pattern, that of the pain's place. */
+const PAST_COURSE = 'Yours has lasted longer than most.';
+const WORSE =
+  'Yours is getting worse, so have it examined. Do not wait for it to settle by itself.';
+
+function outlookOf(id: PatternId, pain: SignedPain, input: HealthInput) {
+  const { expect } = PATTERN_WORDS[id];
+  if (WORSENING.test(input, pain)) {
+    return WORSE;
+  }
+  const isOverdue = pain.durationWeeks > (usualCourseWeeks(id) ?? Infinity);
+  return isOverdue ? `${expect} ${PAST_COURSE}` : expect;
+}
+
+/**
+ * The pattern's advice as it fits this person; with no pattern, that of the pain's place. Where
+ * the rules already ask for a visit they lead, so it never says to wait or to go without a test.
+ */
 export function adviceFor(
   id: PatternId | undefined,
   pain: SignedPain,
@@ -27,14 +48,27 @@ export function adviceFor(
 ) {
   const { area } = REGIONS[pain.regionCode];
   const words = id && PATTERN_WORDS[id];
-  const { helps, easesNow, cause, whenToGo, sooner } =
-    words ?? (patternsAt(pain).length > 0 ? AREA_ADVICE[area] : UNEXPLAINED);
+  const advice = words ?? (patternsAt(pain).length > 0 ? AREA_ADVICE[area] : UNEXPLAINED);
+  const findings = findingsFor(input).filter(({ places }) =>
+    places.some((place) => samePlace(place, pain))
+  );
+  const needsDoctor = findings.some(asksForADoctor);
+  const visit = needsDoctor ? 'doctor' : findings.find((finding) => finding.visit)?.visit;
+  const tests =
+    words?.tests ??
+    (words &&
+      (needsDoctor ? 'They will decide whether it needs a test.' : words.noTests));
+  const maySelfTreat = MAY_LOAD.test(input, pain) && !WORSENING.test(input, pain);
   return {
-    helps: tipsFor(helps, pain, input),
-    easesNow: tipsFor(easesNow, pain, input),
-    cause,
-    whenToGo,
-    sooner,
+    helps: tipsFor(advice.helps, pain, input),
+    easesNow: tipsFor(advice.easesNow, pain, input),
+    daily: maySelfTreat ? words?.daily : undefined,
+    expect: id && outlookOf(id, pain, input),
+    cause: tests ? `${advice.cause} ${tests}` : advice.cause,
+    whenToGo: visit
+      ? `From what you told us, it is time to see a ${visit}, if you have not yet.`
+      : advice.whenToGo,
+    sooner: advice.sooner,
     link: words?.nhs
       ? {
           label: `NHS: ${words.clinical}`,
@@ -44,21 +78,4 @@ export function adviceFor(
   };
 }
 
-/** What to expect, and which tests are needed. A pain that worsens gets neither comfort. */
-export function outlookFor(id: PatternId, pain: SignedPain) {
-  if (pain.signs.includes('getting-worse')) {
-    return {
-      expect:
-        'You said that it is getting worse, so have it examined. Do not wait for it to settle.',
-      tests: 'They will decide whether it needs a test.',
-    };
-  }
-  const { expect, tests } = PATTERN_WORDS[id];
-  const overdue = pain.durationWeeks > (usualCourseWeeks(id) ?? Infinity);
-  return {
-    expect: overdue
-      ? `${expect} Yours has lasted longer than most, so it is worth a visit.`
-      : expect,
-    tests,
-  };
-}
+export type FittedAdvice = ReturnType<typeof adviceFor>;

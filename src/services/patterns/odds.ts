@@ -1,8 +1,10 @@
 import { JOINTS } from '@/config/joints';
 import { MATCHERS } from '@/config/patterns/matching';
 import { FOLLOW_UPS } from '@/config/patterns/matching/followUps';
+import { SOMETHING_ELSE } from '@/config/patterns/matching/somethingElse';
 import type { HealthInput, SignedPain } from '@/types/health';
 import { PATTERN_IDS, type FollowUpId, type PatternId } from '@/types/pattern';
+import type { Matcher } from '@/types/patternMatch';
 import { keysOf, mean, sum } from '@/utils/collections';
 
 /** One thing that a pain could be. With no id, it is none of our patterns. */
@@ -55,14 +57,17 @@ export const repliesOf = (pain: SignedPain, input: HealthInput) =>
  */
 export function candidatesFor(pain: SignedPain, input: HealthInput): Candidate[] {
   const here = usualAt(pain);
-  const described = here.map(({ id, usual }) => ({
-    id,
-    weight: MATCHERS[id].clues.reduce(
+  const withClues = (usual: number, clues: Matcher['clues']) =>
+    clues.reduce(
       (weight, { when, odds }) => (when.test(input, pain) ? weight * odds : weight),
       usual
-    ),
+    );
+  const described = here.map(({ id, usual }) => ({
+    id,
+    weight: withClues(usual, MATCHERS[id].clues),
   }));
-  const rest = { id: undefined, weight: 100 - sum(here.map(({ usual }) => usual)) };
+  const left = 100 - sum(here.map(({ usual }) => usual));
+  const rest = { id: undefined, weight: withClues(left, SOMETHING_ELSE) };
 
   const replies = repliesOf(pain, input);
   const weighed = [...described, rest].map(({ id, weight }) => ({

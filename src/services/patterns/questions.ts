@@ -37,24 +37,32 @@ export function nextFollowUp(pain: SignedPain, input: HealthInput) {
     .sort((a, b) => b.worth - a.worth)[0]?.id;
 }
 
+/** The pain with these replies in place of its own, and the input that holds it. */
+export function withFollowUps(
+  followUps: SignedPain['followUps'],
+  given: SignedPain,
+  input: HealthInput
+): [SignedPain, HealthInput] {
+  const pain = { ...given, followUps };
+  return [
+    pain,
+    { ...input, pains: input.pains.map((one) => (one === given ? pain : one)) },
+  ];
+}
+
 /**
  * The input as the app would hold it: of each pain's follow-ups, only those that it would ask.
  * One that is asked but was not given counts as "not sure". A pain that gives none skips them.
  */
-export function withAskedFollowUps<Input extends HealthInput>(input: Input): Input {
+export function withAskedFollowUps(input: HealthInput): HealthInput {
   const pains = input.pains.map((given) => {
     const followUps: SignedPain['followUps'] = {};
-    const pain = { ...given, followUps };
-    const seen = {
-      ...input,
-      pains: input.pains.map((one) => (one === given ? pain : one)),
-    };
-    let question = given.followUps && nextFollowUp(pain, seen);
-    while (question) {
+    const next = () =>
+      given.followUps && nextFollowUp(...withFollowUps(followUps, given, input));
+    for (let question = next(); question; question = next()) {
       followUps[question] = given.followUps?.[question] ?? null;
-      question = nextFollowUp(pain, seen);
     }
-    return pain;
+    return { ...given, followUps };
   });
   return { ...input, pains };
 }

@@ -40,6 +40,14 @@ export function leadingPattern(pain: SignedPain, input: HealthInput) {
   return first && first.share >= FITS ? first.id : undefined;
 }
 
+/** The best of the others, until a clinician has spoken. */
+export function runnerUp(pain: SignedPain, input: HealthInput) {
+  const leading = leadingPattern(pain, input);
+  return pain.told
+    ? undefined
+    : rankPatterns(pain, input).find(({ id }) => id !== leading)?.id;
+}
+
 /** Most are much better this many weeks after the onset. Undefined when it is long-term. */
 export const usualCourseWeeks = (id: PatternId) => MATCHERS[id].courseWeeks;
 

@@ -4,13 +4,31 @@ import { durationPhrase } from '@/services/pain/duration';
 import type { HealthInput, SignedPain } from '@/types/health';
 import type { PatternId } from '@/types/pattern';
 import { unique } from '@/utils/collections';
-import { capitalise } from '@/utils/text';
+import { capitalise, listOf } from '@/utils/text';
 
 import { chanceOfYes, patternsAt, repliesOf } from './odds';
 
 const MAX_REASONS = 4;
 /** Weaker clues than this are true of too many pains to be worth saying. */
 const TELLING = 1.4;
+
+const WORSE_WITH = 'it is worse with ';
+const TRAVELS = 'it travels ';
+
+/** One line for all that makes it worse, and one for the most telling place that it reaches. */
+function merged(reasons: string[]) {
+  const isTrigger = (said: string) => said.startsWith(WORSE_WITH);
+  const triggers = reasons
+    .filter(isTrigger)
+    .flatMap((said) => said.slice(WORSE_WITH.length).split(/, | and /));
+  const joined = WORSE_WITH + listOf(unique(triggers));
+  const travel = reasons.find((said) => said.startsWith(TRAVELS));
+  return unique(
+    reasons
+      .filter((said) => said === travel || !said.startsWith(TRAVELS))
+      .map((said) => (isTrigger(said) ? joined : said))
+  );
+}
 
 /** What the person told us that speaks for the pattern, the strongest first. */
 export function whyItFits(id: PatternId, pain: SignedPain, input: HealthInput) {
@@ -38,7 +56,7 @@ export function whyItFits(id: PatternId, pain: SignedPain, input: HealthInput) {
     patternsAt(pain)[0] === id
       ? 'it is a common cause of pain in this place'
       : 'it can be felt in this place';
-  return unique([...told, place])
+  return merged([...told, place])
     .slice(0, MAX_REASONS)
     .map(capitalise);
 }

@@ -6,6 +6,8 @@ import {
   weeks,
   worseWith,
 } from '@/config/health/rules/conditions';
+import { SITS } from '@/config/health/rules/home/person';
+import { travelsTo } from '@/config/health/rules/terms';
 import { ELBOW } from '@/config/health/zones';
 
 import {
@@ -14,7 +16,6 @@ import {
   easesWith,
   feelsLike,
   saying,
-  travelsTo,
   under,
   worstIn,
 } from '../conditions';
@@ -29,7 +30,6 @@ import {
   NOTHING_OF_A_NERVE,
   OVERDONE,
   SHALLOW,
-  SITS,
   SPORTY,
   TINGLES,
 } from './shared';
@@ -41,7 +41,7 @@ export const ARM_MATCHERS = {
   'rotator-cuff': matcher({
     places: { shoulder: 52, 'upper-arm': 38, 'shoulder-top': 9, 'shoulder-blade': 5 },
     courseWeeks: 26,
-    clues: [[worseWith('reaching'), 3], [worseWith('lying', 'dressing'), 1.6], [worseWith('lifting', 'sport'), 1.4], [worstIn('night'), 1.4], [travelsTo('into your upper arm', 'upper-arm'), 1.5], [ages(35, 75), 1.3], [under(30), 0.7], [OVERDONE, 1.6], [LIFTS, 1.4], [easesWith('rest'), 1.2], NOT_NERVE, [BOTH_SIDES, 0.4]],
+    clues: [[worseWith('reaching'), 3], [worseWith('lying', 'dressing'), 1.6], [worseWith('lifting', 'sport'), 1.4], [worstIn('night'), 1.4], [travelsTo('upper arm', 'upper-arm'), 1.5], [ages(35, 75), 1.3], [under(30), 0.7], [OVERDONE, 1.6], [LIFTS, 1.4], [easesWith('rest'), 1.2], NOT_NERVE, [BOTH_SIDES, 0.4]],
     asks: { 'hurts-to-raise': 86, 'shoulder-blocked': 9, 'one-moment': 25 },
   }),
   'frozen-shoulder': matcher({
@@ -79,7 +79,7 @@ export const ARM_MATCHERS = {
     places: { 'elbow-inner': 18, forearm: 6, hand: 7, wrist: 2, 'elbow-outer': 1 },
     see: 'doctor',
     courseWeeks: 13,
-    clues: [[TINGLES, 7], [NOTHING_OF_A_NERVE, 0.4], [worseWith('elbow-bent'), 8], [worseWith('leaning'), 5], [all(at(ELBOW, 'forearm'), travelsTo('to your hand', 'hand')), 3], [SORE_INNER_ELBOW, 6], [worstIn('night'), 2], [any('numbness', 'limb-weakness'), 2.5], [easesWith('position'), 1.5], [BOTH_SIDES, 0.5]],
+    clues: [[TINGLES, 7], [NOTHING_OF_A_NERVE, 0.4], [worseWith('elbow-bent'), 8], [worseWith('leaning'), 5], [all(at(ELBOW, 'forearm'), travelsTo('hand', 'hand')), 3], [SORE_INNER_ELBOW, 6], [worstIn('night'), 2], [any('numbness', 'limb-weakness'), 2.5], [easesWith('position'), 1.5], [BOTH_SIDES, 0.5]],
     asks: { 'little-finger': 94, tingles: 96, 'inner-elbow-point': 25, 'shaking-helps': 30 },
   }),
   'forearm-overuse': matcher({

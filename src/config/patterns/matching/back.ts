@@ -9,18 +9,11 @@ import {
   weeks,
   worseWith,
 } from '@/config/health/rules/conditions';
-import { DOWN_BOTH_LEGS } from '@/config/health/rules/terms';
+import { SITS } from '@/config/health/rules/home/person';
+import { DOWN_BOTH_LEGS, travelsTo } from '@/config/health/rules/terms';
 import { LEG, LOW_BACK, THIGH } from '@/config/health/zones';
 
-import {
-  ages,
-  easesWith,
-  feelsLike,
-  saying,
-  travelsTo,
-  under,
-  worstIn,
-} from '../conditions';
+import { ages, easesWith, feelsLike, saying, under, worstIn } from '../conditions';
 import {
   BOTH_SIDES,
   DOWN_ARM,
@@ -29,11 +22,11 @@ import {
   LIFTS,
   matcher,
   NOT_NERVE,
+  NOTHING_OF_A_NERVE,
   ON_ONE_SIDE,
   OVERDONE,
   PAST_KNEE,
   SHOOTS,
-  SITS,
   SORE_BACK,
   SUDDEN,
   TINGLES,
@@ -106,13 +99,13 @@ export const BACK_MATCHERS = {
   'spinal-stenosis': matcher({
     places: { 'lower-back': 4, sacrum: 2, buttock: 5, 'thigh-back': 5, calf: 6, 'thigh-front': 2, shin: 2 },
     see: 'doctor',
-    clues: [[under(50), 0.06], [ages(60), 2.2], [ages(70), 1.5], [worseWith('walking'), 3], [worseWith('standing', 'arching'), 2], [not(worseWith('walking', 'standing', 'arching')), 0.25], [easesWith('sitting'), 5], ['walking-cramp', 4], [BOTH_LEGS, 4], [all(at(LOW_BACK, 'buttock', THIGH), DOWN_LEG), 3], [TINGLES, 2], [any(SHOOTS, feelsLike('cramping')), 2], [SORE_BACK, 3], [worseWith('sitting', 'bending'), 0.3], [weeks(0, 5), 0.2], [weeks(26), 1.4]],
+    clues: [[under(50), 0.06], [ages(60), 2.2], [ages(70), 1.5], [worseWith('walking'), 3], [worseWith('standing', 'arching'), 2], [not(worseWith('walking', 'standing', 'arching')), 0.25], [easesWith('sitting'), 5], ['walking-cramp', 4], [BOTH_LEGS, 4], [all(at(LOW_BACK, 'buttock', THIGH), DOWN_LEG), 3], [TINGLES, 2], [any(SHOOTS, feelsLike('cramping')), 2], [SORE_BACK, 3], [worseWith('sitting', 'bending'), 0.3], [all(at('calf', 'shin'), not(SORE_BACK), NOTHING_OF_A_NERVE), 0.25], [weeks(0, 5), 0.2], [weeks(26), 1.4]],
     asks: { 'eased-leaning-forward': 92, 'leg-worse': 70, 'below-knee': 58, tingles: 60, 'back-hurts-too': 80 },
   }),
   sacroiliac: matcher({
     places: { sacrum: 35, buttock: 13, 'lower-back': 7, hip: 2, tailbone: 3 },
     courseWeeks: 12,
-    clues: [[ON_ONE_SIDE, 1.5], [not(ON_ONE_SIDE), 0.5], [worseWith('getting-up', 'stairs', 'turning-in-bed'), 2.8], [worseWith('standing', 'walking'), 1.5], [saying('it spans your back and buttock', any(all(at(LOW_BACK), travelsTo('to the buttock or groin', 'buttock', 'groin', 'hip')), SORE_BACK)), 1.8], [any(HURT, 'recent-birth'), 1.6], [feelsLike('sharp', 'stabbing', 'dull'), 1.3], [TINGLES, 0.4], [PAST_KNEE, 0.4]],
+    clues: [[ON_ONE_SIDE, 1.5], [not(ON_ONE_SIDE), 0.5], [worseWith('getting-up', 'stairs', 'turning-in-bed'), 2.8], [worseWith('standing', 'walking'), 1.5], [saying('it spans your back and buttock', any(all(at(LOW_BACK), travelsTo('buttock or groin', 'buttock', 'groin', 'hip')), SORE_BACK)), 1.8], [any(HURT, 'recent-birth'), 1.6], [feelsLike('sharp', 'stabbing', 'dull'), 1.3], [TINGLES, 0.4], [PAST_KNEE, 0.4]],
     asks: { 'pelvis-dimple': 86, 'one-leg-or-bed': 68, 'back-hurts-too': 65, 'mid-buttock': 22, 'one-moment': 40, 'leg-worse': 12 },
   }),
   'pregnancy-pelvic': matcher({
@@ -131,7 +124,7 @@ export const BACK_MATCHERS = {
   'inflammatory-back': matcher({
     places: { 'lower-back': 4, sacrum: 7, buttock: 4, 'mid-back': 3, 'upper-back': 1 },
     see: 'doctor',
-    clues: [[weeks(0, 5), 0.15], [weeks(0, 12), 0.25], [BEGAN_YOUNG, 1.8], [not(BEGAN_YOUNG), 0.12], ['morning-stiffness', 7], [any(easesWith('movement'), 'eases-with-movement'), 3.5], [worstIn('morning'), 2.5], [all(worstIn('morning', 'night'), easesWith('movement')), 1.6], [ages(18, 34), 1.5], [any(worstIn('night'), 'wakes-second-half', 'night-pain'), 3], ['inflammatory-history', 5], [feelsLike('stiff'), 2], [any('past-arthritis', 'past-enthesitis'), 2], ['nsaid-helps', 1.8], [any('buttock-pain', all(at('buttock'), BOTH_SIDES), travelsTo('to your buttocks', 'buttock'), SORE_BACK), 1.8], [easesWith('rest'), 0.3], [worseWith('lifting', 'walking'), 0.5], [SUDDEN, 0.4], [TINGLES, 0.3], [PAST_KNEE, 0.4]],
+    clues: [[weeks(0, 5), 0.15], [weeks(0, 12), 0.25], [BEGAN_YOUNG, 1.8], [not(BEGAN_YOUNG), 0.12], ['morning-stiffness', 7], [any(easesWith('movement'), 'eases-with-movement'), 3.5], [worstIn('morning'), 2.5], [all(worstIn('morning', 'night'), easesWith('movement')), 1.6], [ages(18, 34), 1.5], [any(worstIn('night'), 'wakes-second-half', 'night-pain'), 3], ['inflammatory-history', 5], [feelsLike('stiff'), 2], [any('past-arthritis', 'past-enthesitis'), 2], ['nsaid-helps', 1.8], [any('buttock-pain', all(at('buttock'), BOTH_SIDES), travelsTo('buttocks', 'buttock'), SORE_BACK), 1.8], [easesWith('rest'), 0.3], [worseWith('lifting', 'walking'), 0.5], [SUDDEN, 0.4], [TINGLES, 0.3], [PAST_KNEE, 0.4]],
     asks: { 'better-with-exercise': 90, 'wakes-before-dawn': 72, 'pelvis-dimple': 30, 'back-hurts-too': 85, 'mid-buttock': 30 },
   }),
 };

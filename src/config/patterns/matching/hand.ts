@@ -1,4 +1,5 @@
 import { all, any, at, weeks, worseWith } from '@/config/health/rules/conditions';
+import { travelsTo } from '@/config/health/rules/terms';
 
 import {
   ages,
@@ -6,7 +7,6 @@ import {
   easesWith,
   feelsLike,
   saying,
-  travelsTo,
   under,
   worstIn,
 } from '../conditions';
@@ -31,7 +31,7 @@ export const HAND_MATCHERS = {
     places: { hand: 24, wrist: 18, thumb: 7, forearm: 5 },
     see: 'doctor',
     courseWeeks: 13,
-    clues: [[TINGLES, 7], [NOTHING_OF_A_NERVE, 0.35], [feelsLike('burning'), 1.6], [worstIn('night'), 3], [easesWith('shaking'), 6], [easesWith('movement'), 1.5], [worseWith('gripping', 'typing', 'driving'), 1.6], [all(at('wrist', 'forearm'), travelsTo('into your hand', 'hand', 'thumb')), 1.8], ['pregnant', 3], ['diabetes', 1.5], ['numbness', 2.5], [BOTH_SIDES, 1.4], [HEAVY, 1.4], [HURT, 0.4]],
+    clues: [[TINGLES, 7], [NOTHING_OF_A_NERVE, 0.35], [feelsLike('burning'), 1.6], [worstIn('night'), 3], [easesWith('shaking'), 6], [easesWith('movement'), 1.5], [worseWith('gripping', 'typing', 'driving'), 1.6], [all(at('wrist', 'forearm'), travelsTo('hand', 'hand', 'thumb')), 1.8], ['pregnant', 3], ['diabetes', 1.5], ['numbness', 2.5], [BOTH_SIDES, 1.4], [HEAVY, 1.4], [HURT, 0.4]],
     asks: { 'thumb-side-fingers': 92, 'shaking-helps': 75, tingles: 96, 'fades-on-days-off': 30 },
   }),
   'de-quervain': matcher({

@@ -9,6 +9,8 @@ import {
   weeks,
   worseWith,
 } from '@/config/health/rules/conditions';
+import { SITS } from '@/config/health/rules/home/person';
+import { travelsTo } from '@/config/health/rules/terms';
 import { ARM, ELBOW, HAND, HEAD } from '@/config/health/zones';
 
 import {
@@ -18,7 +20,6 @@ import {
   easesWith,
   feelsLike,
   saying,
-  travelsTo,
   under,
   worstIn,
 } from '../conditions';
@@ -35,7 +36,6 @@ import {
   ON_ONE_SIDE,
   PAST_ELBOW,
   SHOOTS,
-  SITS,
   SORE_NECK,
   SUDDEN,
   TINGLES,
@@ -54,7 +54,7 @@ export const HEAD_AND_NECK_MATCHERS = {
   'neck-headache': matcher({
     places: { 'head-back': 32, forehead: 7, 'head-top': 6, neck: 2 },
     courseWeeks: 12,
-    clues: [[all(at(HEAD), worseWith('turning-head', 'looking-up')), 6], [all(at('neck'), worseWith('turning-head', 'looking-up')), 1.6], [SORE_NECK, 3.5], [HEADACHE_TOO, 28], [JUST_HURT, 0.4], [ON_ONE_SIDE, 1.8], [BOTH_SIDES, 0.5], [all(at('head-back'), travelsTo('to the front of your head', 'forehead', 'head-top')), 2], [feelsLike('stiff', 'radiating', 'dull'), 1.5], [worseWith('screen', 'driving'), 1.4], [feelsLike('throbbing'), 0.5]],
+    clues: [[all(at(HEAD), worseWith('turning-head', 'looking-up')), 6], [all(at('neck'), worseWith('turning-head', 'looking-up')), 1.6], [SORE_NECK, 3.5], [HEADACHE_TOO, 28], [JUST_HURT, 0.4], [ON_ONE_SIDE, 1.8], [BOTH_SIDES, 0.5], [all(at('head-back'), travelsTo('forehead or crown', 'forehead', 'head-top')), 2], [feelsLike('stiff', 'radiating', 'dull'), 1.5], [worseWith('screen', 'driving'), 1.4], [feelsLike('throbbing'), 0.5]],
     asks: { 'neck-sets-off': 90, 'hard-to-turn': 80, 'rises-to-head': 92, 'sick-or-light': 20, 'head-jolted': 12, 'tight-muscle': 35 },
   }),
   migraine: matcher({

@@ -1,4 +1,5 @@
 import { all, any, at, not, weeks, worseWith } from '@/config/health/rules/conditions';
+import { travelsTo } from '@/config/health/rules/terms';
 
 import {
   ages,
@@ -6,7 +7,6 @@ import {
   easesWith,
   feelsLike,
   saying,
-  travelsTo,
   under,
   worstIn,
 } from '../conditions';
@@ -35,7 +35,7 @@ const IN_GROIN_TOO = saying('you feel it in your groin too', alsoAt('groin'));
 export const HIP_MATCHERS = {
   'hip-arthritis': matcher({
     places: { groin: 28, hip: 24, 'thigh-front': 8, buttock: 2, 'knee-front': 0.3, 'knee-inner': 0.3 },
-    clues: [...WEAR, [any(feelsLike('stiff'), 'morning-stiffness'), 2.5], [worseWith('socks'), 4], [worseWith('walking', 'stairs'), 1.8], [worseWith('getting-up'), 1.8], [IN_GROIN_TOO, 3.5], [travelsTo('down the front of your thigh', 'thigh-front', 'knee-front'), 1.4], [worstIn('morning'), 1.5], [feelsLike('dull'), 1.2], [SHALLOW, 0.3], ['hip-replaced', 0.5]],
+    clues: [...WEAR, [any(feelsLike('stiff'), 'morning-stiffness'), 2.5], [worseWith('socks'), 4], [worseWith('walking', 'stairs'), 1.8], [worseWith('getting-up'), 1.8], [IN_GROIN_TOO, 3.5], [travelsTo('thigh or knee', 'thigh-front', 'knee-front'), 1.4], [worstIn('morning'), 1.5], [feelsLike('dull'), 1.2], [SHALLOW, 0.3], ['hip-replaced', 0.5]],
     asks: { 'socks-hard': 85, 'stiff-after-rest': 78, 'hip-pinches': 60, 'outer-hip-point': 18, 'one-leg-or-bed': 40 },
   }),
   'outer-hip-tendon': matcher({
@@ -71,7 +71,7 @@ export const HIP_MATCHERS = {
   'hamstring-tendon': matcher({
     places: { buttock: 11, 'thigh-back': 15 },
     courseWeeks: 52,
-    clues: [[worseWith('sitting'), 2.8], [worseWith('running', 'sport'), 3.5], [SPORTY, 1.8], [INACTIVE, 0.4], [OVERDONE, 2], [ages(65), 0.5], [feelsLike('dull', 'pulling', 'tender'), 1.5], [all(travelsTo('into the back of your thigh', 'thigh-back'), not(PAST_KNEE)), 1.6], [weeks(0, 2), 0.4], [weeks(9), 1.4], [PAST_KNEE, 0.3], [BOTH_SIDES, 0.5], ...GRADUAL],
+    clues: [[worseWith('sitting'), 2.8], [worseWith('running', 'sport'), 3.5], [SPORTY, 1.8], [INACTIVE, 0.4], [OVERDONE, 2], [ages(65), 0.5], [feelsLike('dull', 'pulling', 'tender'), 1.5], [all(travelsTo('thigh', 'thigh-back'), not(PAST_KNEE)), 1.6], [weeks(0, 2), 0.4], [weeks(9), 1.4], [PAST_KNEE, 0.3], [BOTH_SIDES, 0.5], ...GRADUAL],
     asks: { 'sitting-bone': 92, 'mid-buttock': 20 },
   }),
   'thigh-strain': matcher({

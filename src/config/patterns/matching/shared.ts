@@ -10,17 +10,21 @@ import {
   weeks,
   type Term,
 } from '@/config/health/rules/conditions';
+import { travelsTo } from '@/config/health/rules/terms';
 import { ARM, FOOT, KNEE, LOW_BACK, THIGH } from '@/config/health/zones';
 import type { Matcher } from '@/types/patternMatch';
 
-import { ages, alsoAt, began, feelsLike, saying, travelsTo, under } from '../conditions';
+import { ages, alsoAt, began, feelsLike, saying, under } from '../conditions';
 
 /** A condition, and what it multiplies the odds by. */
 export type Clue = [Term, number];
 
+export const cluesOf = (clues: Clue[]) =>
+  clues.map(([term, odds]) => ({ when: conditionOf(term), odds }));
+
 export const matcher = (row: Omit<Matcher, 'clues'> & { clues: Clue[] }): Matcher => ({
   ...row,
-  clues: row.clues.map(([term, odds]) => ({ when: conditionOf(term), odds })),
+  clues: cluesOf(row.clues),
 });
 
 export const BOTH_SIDES = saying('it is on both sides', onSide('both'));
@@ -41,16 +45,16 @@ export const SHOOTS = feelsLike('radiating', 'shooting');
 export const NOTHING_OF_A_NERVE = not(
   any(TINGLES, SHOOTS, feelsLike('burning'), 'numbness')
 );
-export const DOWN_ARM = travelsTo('down your arm', ARM);
+export const DOWN_ARM = travelsTo('arm', ARM);
 export const PAST_ELBOW = travelsTo(
-  'below your elbow',
+  'forearm or hand',
   'forearm',
   'wrist',
   'thumb',
   'hand'
 );
-export const DOWN_LEG = travelsTo('down your leg', THIGH, KNEE, 'shin', 'calf', FOOT);
-export const PAST_KNEE = travelsTo('below your knee', 'shin', 'calf', FOOT);
+export const DOWN_LEG = travelsTo('leg', THIGH, KNEE, 'shin', 'calf', FOOT);
+export const PAST_KNEE = travelsTo('lower leg', 'shin', 'calf', FOOT);
 export const SORE_NECK = saying('your neck hurts too', alsoAt('neck'));
 export const SORE_BACK = saying(
   'your lower back hurts too',
@@ -60,7 +64,6 @@ export const SORE_BACK = saying(
 
 export const SPORTY = answerIs('activity', 'high');
 export const INACTIVE = answerIs('activity', 'low');
-export const SITS = answerIs('job-posture', 'sitting');
 export const STANDS = answerIs('job-posture', 'standing');
 export const LIFTS = answerIs('job-posture', 'lifting');
 export const MAN = answerIs('sex', 'male');

@@ -5,7 +5,7 @@ import { BREAKS, HEAT_OR_COLD, WARNINGS } from './shared';
 
 const plain = (helps: Tip[], sooner: string): Advice => ({
   helps,
-  easesNow: [HEAT_OR_COLD, 'Do less today, but keep moving gently'],
+  easesNow: [...HEAT_OR_COLD, 'Do less today, but keep moving gently'],
   cause:
     'A doctor or physiotherapist can examine it, and decide whether it needs a test.',
   whenToGo: 'Have it examined if it is no better after 2 weeks, or keeps coming back.',

@@ -1,4 +1,4 @@
-import { not, weeks } from '@/config/health/rules/conditions';
+import { weeks } from '@/config/health/rules/conditions';
 import { only } from '@/config/health/rules/levels';
 import type { PatternId } from '@/types/pattern';
 import type { PatternWords } from '@/types/patternWords';
@@ -9,6 +9,7 @@ import {
   DOES_SPORT,
   healing,
   IF_NO_BETTER,
+  loading,
   NO_SCAN,
   PHYSIO_AT_6_WEEKS,
   WARNINGS,
@@ -22,7 +23,7 @@ const SMALL_HEEL = 'Wear shoes with a small heel';
 export const FOOT_WORDS = {
   'shin-splints': {
     name: 'An overloaded shin', clinical: 'Shin splints, or medial tibial stress syndrome', relief: 'ache', nhs: 'shin-splints',
-    helps: ['Swap running and jumping for cycling or swimming for now', 'Once walking is painless, build up again slowly', 'Strengthen your calves'],
+    helps: ['Swap running and jumping for cycling or swimming for now', 'Once walking is painless, build up again slowly', loading('Strengthen your calves')],
     daily: 'Choose exercise with no impact',
     easesNow: [COLD, 'Leave out running and jumping today'],
     expect: 'It tends to ease within weeks of cutting back. Getting back to full running can take about 3 months.',
@@ -32,21 +33,21 @@ export const FOOT_WORDS = {
   },
   'calf-strain': {
     name: 'A pulled calf muscle', clinical: 'Calf strain', relief: 'injury', nhs: 'sprains-and-strains',
-    helps: healing('Walk a little further each day', 'Build up to slow heel raises', only(weeks(0, 2), 'Do not stretch it in the first 3 weeks')),
+    helps: healing('Walk a little further each day', loading('Build up to slow heel raises'), only(weeks(0, 2), 'Do not stretch it in the first 3 weeks')),
     daily: 'Pump the ankle up and down',
     easesNow: [COLD, RAISE_FOOT, SMALL_HEEL],
     expect: 'A mild pull takes 1 to 3 weeks, and a moderate one 4 to 8. A bad one takes up to 3 months.',
     cause: 'A physiotherapist or doctor feels the muscle, tests the Achilles tendon, and checks for a clot.', tests: 'They can tell you whether it needs a scan.',
-    whenToGo: 'See a physiotherapist if it is not easing after a few weeks. Get advice the same day if you felt a pop, or cannot rise on tiptoe.', sooner: WARNINGS.clot,
+    whenToGo: 'See a physiotherapist if it is not easing after a few weeks.', sooner: `${WARNINGS.clot} A pop, or being unable to rise on tiptoe, needs same-day advice too.`,
     ask: ['Is my Achilles tendon whole?', 'Has a clot been ruled out?', BACK_TO_ACTIVITY],
   },
   'achilles-tendon': {
     name: 'An overloaded Achilles tendon', clinical: 'Achilles tendinopathy', relief: 'ache', nhs: 'tendonitis',
-    helps: ['Strengthen it with slow heel raises', only(DOES_SPORT, 'Run and jump less for now'), 'If it is sore right on the heel bone, do not stretch it'],
+    helps: [loading('Strengthen it with slow heel raises'), only(DOES_SPORT, 'Run and jump less for now'), 'If it is sore right on the heel bone, do not stretch it'],
     daily: 'Do slow heel raises',
     easesNow: [SMALL_HEEL, COLD],
     expect: 'It usually takes 3 to 6 months of steady exercise.',
-    cause: 'A physiotherapist can usually tell by pinching the tendon, and watching you rise on tiptoe.', tests: NO_SCAN,
+    cause: 'A physiotherapist can usually tell by pinching the tendon, and watching you rise on tiptoe.', noTests: NO_SCAN,
     whenToGo: PHYSIO_AT_6_WEEKS, sooner: 'Get medical advice the same day if you feel a snap or a kick there, cannot push off, or take a “floxacin” antibiotic.',
     ask: ['Is it the middle of the tendon, or where it joins the bone?', WHICH_EXERCISES, 'How much can I walk or run meanwhile?'],
   },
@@ -63,18 +64,18 @@ export const FOOT_WORDS = {
   },
   'ankle-instability': {
     name: 'An ankle left wobbly by a sprain', clinical: 'Chronic ankle instability', relief: 'ache',
-    helps: ['Practise your balance each day, with something to hold', 'Strengthen the muscles at the side of your ankle', 'Wear a brace for sport or rough ground'],
+    helps: ['Practise your balance each day, with something to hold', loading('Strengthen the muscles at the side of your ankle'), 'Wear a brace for sport or rough ground'],
     daily: 'Practise balance, holding a support',
     easesNow: ['Wear firm shoes, and keep to level ground', COLD],
     expect: 'Allow 3 months of balance work. Without it, the trouble can go on for years.',
-    cause: 'A physiotherapist tests the ligaments, and your balance.', tests: 'An MRI scan is mainly for when exercise has not helped.',
+    cause: 'A physiotherapist tests the ligaments, and your balance.', noTests: 'An MRI scan is mainly for when exercise has not helped.',
     whenToGo: 'See a physiotherapist if it keeps giving way.',
     sooner: 'Get medical advice the same day if you cannot take four steps after a new twist, or cannot lift the front of your foot.',
     ask: ['Are the ligaments loose?', 'Which brace would suit me?', IF_NO_BETTER],
   },
   'inner-ankle-tendon': {
     name: 'An overloaded tendon at the inner ankle', clinical: 'Tibialis posterior tendinopathy', relief: 'ache',
-    helps: ['Wear firm shoes with an arch support', 'Avoid going barefoot, and jumping', 'Strengthen your arch and calf slowly'],
+    helps: ['Wear firm shoes with an arch support', 'Avoid going barefoot, and jumping', loading('Strengthen your arch and calf slowly')],
     daily: 'Wear supportive shoes, indoors too',
     easesNow: [RAISE_FOOT, COLD],
     expect: 'It is slow to settle. Early care matters: without it, the arch can drop.',
@@ -85,11 +86,11 @@ export const FOOT_WORDS = {
   },
   'plantar-heel': {
     name: 'An overloaded band under the heel', clinical: 'Plantar fasciitis', relief: 'ache', nhs: 'plantar-fasciitis',
-    helps: ['Stretch your sole and calf before you get up', 'Wear cushioned shoes or heel pads, indoors too', 'Strengthen it with slow heel raises'],
+    helps: [loading('Stretch your sole and calf before you get up'), 'Wear cushioned shoes or heel pads, indoors too', loading('Strengthen it with slow heel raises')],
     daily: 'Stretch the sole before getting up',
     easesNow: [COLD, 'Sit down, and gently pull your toes towards you'],
     expect: 'It settles slowly. Most people are free of it in 6 to 12 months.',
-    cause: 'A doctor, podiatrist or physiotherapist can usually tell by pressing under the heel.', tests: 'An X-ray is rarely needed.',
+    cause: 'A doctor, podiatrist or physiotherapist can usually tell by pressing under the heel.', noTests: 'An X-ray is rarely needed.',
     whenToGo: 'See a doctor or podiatrist if 2 weeks of this care have not helped.', sooner: WARNINGS.footBone,
     ask: ['Is it the band under my foot, or the bone?', 'Would insoles or a night splint help?', IF_NO_BETTER],
   },
@@ -97,7 +98,7 @@ export const FOOT_WORDS = {
     name: 'Too much pressure on the ball of the foot', clinical: 'Metatarsalgia, or Morton’s neuroma', relief: 'ache', nhs: 'mortons-neuroma',
     helps: ['Wear wide, low shoes with a soft sole', 'Put a soft pad just behind the ball of your foot', 'Avoid standing on tiptoe'],
     daily: 'Wear wide, low shoes',
-    easesNow: ['Take your shoes off, and raise your foot', only(not('diabetes'), COLD)],
+    easesNow: ['Take your shoes off, and raise your foot', COLD],
     expect: 'Allow about 3 months for better shoes and a pad to work.',
     cause: 'A podiatrist or doctor presses and squeezes the ball of your foot.', tests: 'An ultrasound scan can show a thickened nerve.',
     whenToGo: 'See a podiatrist or doctor if better shoes do not help. With diabetes, have any foot pain checked soon.', sooner: WARNINGS.footBone,
@@ -107,7 +108,7 @@ export const FOOT_WORDS = {
     name: 'A stiff or leaning big toe joint', clinical: 'Big toe arthritis, or a bunion', relief: 'arthritis', nhs: 'bunions',
     helps: ['Wear low shoes with a stiff sole, and room for your toes', 'Do not force the toe upwards'],
     daily: 'Wear roomy, stiff-soled shoes',
-    easesNow: ['Take your shoes off, and raise your foot', only(not('diabetes'), COLD)],
+    easesNow: ['Take your shoes off, and raise your foot', COLD],
     expect: 'It is long-term. The right shoes can make walking much easier.',
     cause: 'A podiatrist or doctor looks at the joint, and checks how far it bends.', tests: 'They can tell you whether it needs an X-ray.',
     whenToGo: 'See a podiatrist or doctor if it limits your walking. With diabetes, have any foot pain checked soon.', sooner: WARNINGS.joint,

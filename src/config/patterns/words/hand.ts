@@ -1,9 +1,16 @@
 import type { PatternId } from '@/types/pattern';
 import type { PatternWords } from '@/types/patternWords';
 
-import { BACK_TO_ACTIVITY, COLD, healing, IF_NO_BETTER, WARNINGS } from './shared';
+import {
+  BACK_TO_ACTIVITY,
+  COLD,
+  healing,
+  IF_NO_BETTER,
+  warming,
+  WARNINGS,
+} from './shared';
 
-const WARM_WATER = 'Move your hand gently in warm water for 5 minutes';
+const WARM_WATER = warming('Move your hand gently in warm water for 5 minutes');
 
 // prettier-ignore
 export const HAND_WORDS = {
@@ -23,7 +30,7 @@ export const HAND_WORDS = {
     daily: 'Wear a thumb splint for tasks',
     easesNow: [COLD, 'Rest your thumb, in a splint if you have one'],
     expect: 'It takes from a few weeks to 6 months. If it lingers, an injection helps 8 or 9 people in 10.',
-    cause: 'A doctor or hand therapist presses the tendons, and gently stretches your thumb.', tests: 'No other test is usually needed.',
+    cause: 'A doctor or hand therapist presses the tendons, and gently stretches your thumb.', noTests: 'No other test is usually needed.',
     whenToGo: 'See a doctor if it is no better after 6 weeks.', sooner: 'Get medical advice the same day if it began with a fall onto your hand, or it turns hot and red.',
     ask: ['Is it the tendons, or the joint of my thumb?', 'Which splint should I wear, and for how long?', 'Would an injection help?'],
   },
@@ -33,7 +40,7 @@ export const HAND_WORDS = {
     daily: 'Use a splint or grip aid',
     easesNow: [WARM_WATER, 'Spread hard tasks over the day'],
     expect: 'It is long-term, with better and worse spells. A splint, aids and exercise help you do more with less pain.',
-    cause: 'A doctor or hand therapist feels the joint and moves it.', tests: 'An X-ray is mainly for planning an operation.',
+    cause: 'A doctor or hand therapist feels the joint and moves it.', noTests: 'An X-ray is mainly for planning an operation.',
     whenToGo: 'See a hand therapist or physiotherapist if it is no better after 6 weeks.', sooner: WARNINGS.joint,
     ask: ['Which splint would suit me?', 'Which aids would make my tasks easier?', 'Would an injection help?'],
   },
@@ -43,7 +50,7 @@ export const HAND_WORDS = {
     daily: 'Open and close the hands slowly',
     easesNow: [WARM_WATER, 'Use both hands to lift things'],
     expect: 'It is long-term, with better and worse spells. Exercise and aids help your hands keep working.',
-    cause: 'A doctor can usually tell by looking at the joints and feeling them.', tests: 'An X-ray is not needed when it looks typical.',
+    cause: 'A doctor can usually tell by looking at the joints and feeling them.', noTests: 'An X-ray is not needed when it looks typical.',
     whenToGo: 'See a doctor or hand therapist if daily tasks get hard.',
     sooner: 'See a doctor within days if your knuckles turn soft and puffy, or stay stiff for over half an hour each morning.',
     ask: ['Which kind of arthritis is this?', 'Could I see a hand therapist?', 'Which aids would make my tasks easier?'],
@@ -54,7 +61,7 @@ export const HAND_WORDS = {
     daily: 'Wear a finger splint at night',
     easesNow: [WARM_WATER, 'Ease it straight with your other hand, and never force it'],
     expect: 'About half clear by themselves, in around 8 months. An injection works for about 7 people in 10, and for fewer with diabetes.',
-    cause: 'A doctor feels your palm while you bend and straighten it.', tests: 'No other test is usually needed.',
+    cause: 'A doctor feels your palm while you bend and straighten it.', noTests: 'No other test is usually needed.',
     whenToGo: 'See a doctor if it does not improve, or it gets stuck.',
     sooner: 'Get emergency help if the whole finger swells, and it is agony to straighten.',
     ask: ['Is it worth waiting for it to clear?', 'Would a splint or an injection help?', IF_NO_BETTER],

@@ -1,8 +1,8 @@
+import { ONE_LEG } from '@/config/health/rules/home/person';
 import { only } from '@/config/health/rules/levels';
 import type { PatternId } from '@/types/pattern';
 import type { PatternWords } from '@/types/patternWords';
 
-import { ON_ONE_SIDE } from '../matching/shared';
 import {
   BACK_TO_ACTIVITY,
   COLD,
@@ -10,6 +10,7 @@ import {
   healing,
   HEAT,
   HEAT_OR_COLD,
+  loading,
   LOSE_WEIGHT,
   NO_SCAN,
   PHYSIO_AT_6_WEEKS,
@@ -21,27 +22,27 @@ import {
 export const HIP_WORDS = {
   'hip-arthritis': {
     name: 'Arthritis in the hip', clinical: 'Hip osteoarthritis', relief: 'arthritis', nhs: 'osteoarthritis',
-    helps: ['Strengthen your hips and thighs: this is the main treatment', 'Walk, cycle or swim a little on most days', LOSE_WEIGHT, only(ON_ONE_SIDE, 'Try a stick, held on the side that does not hurt')],
+    helps: [loading('Strengthen your hips and thighs: this is the main treatment'), 'Walk, cycle or swim a little on most days', LOSE_WEIGHT, only(ONE_LEG, 'Try a stick, held on the side that does not hurt')],
     daily: 'Stand up from a chair slowly',
     easesNow: [HEAT, 'Take shorter walks today, and sit on a higher chair'],
     expect: 'It is long-term, with better and worse spells. It can stay much the same for years.',
-    cause: 'A doctor or physiotherapist checks how far your hip turns.', tests: 'An X-ray is mainly for planning a new joint.',
+    cause: 'A doctor or physiotherapist checks how far your hip turns.', noTests: 'An X-ray is mainly for planning a new joint.',
     whenToGo: 'See a physiotherapist if it limits what you do.', sooner: WARNINGS.hipBone,
     ask: ['Is it my hip joint, or my back?', WHICH_EXERCISES, 'When would a new hip be worth thinking about?'],
   },
   'outer-hip-tendon': {
     name: 'Overloaded tendons at the side of the hip', clinical: 'Gluteal tendinopathy', relief: 'ache',
-    helps: ['Keep your legs uncrossed, and stand on both feet', 'Strengthen your buttock muscles slowly', 'Do not stretch the side of your hip: that squeezes the tendons'],
+    helps: ['Keep your legs uncrossed, and stand on both feet', loading('Strengthen your buttock muscles slowly'), 'Do not stretch the side of your hip: that squeezes the tendons'],
     daily: 'Sleep with a pillow between knees',
-    easesNow: [only(ON_ONE_SIDE, 'Lie on your other side, with a pillow between your knees'), 'Sit on a higher chair, with your knees a little apart', HEAT_OR_COLD],
+    easesNow: [only(ONE_LEG, 'Lie on your other side, with a pillow between your knees'), 'Sit on a higher chair, with your knees a little apart', ...HEAT_OR_COLD],
     expect: 'With these changes and exercise, about 3 people in 4 are better in 8 weeks. It can take 6 to 12 months to clear.',
-    cause: 'A physiotherapist presses the bony point, and has you stand on one leg.', tests: NO_SCAN,
+    cause: 'A physiotherapist presses the bony point, and has you stand on one leg.', noTests: NO_SCAN,
     whenToGo: PHYSIO_AT_6_WEEKS, sooner: WARNINGS.hipBone,
     ask: ['Is it the tendons, or the hip joint?', WHICH_EXERCISES, 'How can I sleep more comfortably?'],
   },
   'deep-buttock': {
     name: 'A buttock muscle irritating a nerve', clinical: 'Deep gluteal (piriformis) syndrome', relief: 'sciatica',
-    helps: ['Get up every 20 minutes when you sit', 'Choose a softer seat', 'Strengthen and gently stretch the buttock, stopping short of any tingling'],
+    helps: ['Get up every 20 minutes when you sit', 'Choose a softer seat', loading('Strengthen and gently stretch the buttock, stopping short of any tingling')],
     daily: 'Stand up every 20 minutes',
     easesNow: ['Stand up, and walk about for a few minutes', HEAT],
     expect: 'It often eases in 6 to 12 weeks.',
@@ -51,7 +52,7 @@ export const HIP_WORDS = {
   },
   'hip-impingement': {
     name: 'A hip that pinches when it bends', clinical: 'Femoroacetabular impingement', relief: 'ache',
-    helps: ['Avoid deep squats and low seats for now', 'Strengthen your hips and trunk', 'Do not stretch into the pinch'],
+    helps: ['Avoid deep squats and low seats for now', loading('Strengthen your hips and trunk'), 'Do not stretch into the pinch'],
     daily: 'Sit with hips above the knees',
     easesNow: ['Stand up, or move to a higher seat', 'Take a gentle walk on level ground'],
     expect: 'Exercise is the first treatment, and it takes some months. Keyhole surgery is an option if that fails.',
@@ -61,18 +62,18 @@ export const HIP_WORDS = {
   },
   'groin-strain': {
     name: 'A pulled inner thigh muscle', clinical: 'Adductor strain', relief: 'injury', nhs: 'sprains-and-strains',
-    helps: healing('Build strength with gentle knee squeezes', 'Leave wide stretches until it has settled', only(DOES_SPORT, 'Run straight before you sprint, turn or kick')),
+    helps: healing(loading('Build strength with gentle knee squeezes'), 'Leave wide stretches until it has settled', only(DOES_SPORT, 'Run straight before you sprint, turn or kick')),
     daily: 'Take a short, easy walk',
     easesNow: [COLD, 'Take shorter steps'],
     expect: 'Athletes are often training again in about 3 weeks. A full tear takes over 2 months.',
-    cause: 'A physiotherapist feels the muscle while you squeeze your knees together.', tests: 'A scan adds little to that.',
+    cause: 'A physiotherapist feels the muscle while you squeeze your knees together.', noTests: 'A scan adds little to that.',
     whenToGo: 'See a physiotherapist if it is not easing after a few weeks, and a doctor if there is a lump.',
     sooner: 'Get emergency help for sudden pain in a testicle, or a painful lump with vomiting. Get advice the same day if every step hurts more and more.',
     ask: ['Is it the muscle, my hip or a hernia?', WHICH_EXERCISES, BACK_TO_ACTIVITY],
   },
   'hamstring-strain': {
     name: 'A pulled muscle at the back of the thigh', clinical: 'Hamstring strain', relief: 'injury', nhs: 'hamstring-injury',
-    helps: healing('Build its strength step by step', 'Walk a little further each day', only(DOES_SPORT, 'Do not sprint until it is strong again: it often tears a second time')),
+    helps: healing(loading('Build its strength step by step'), 'Walk a little further each day', only(DOES_SPORT, 'Do not sprint until it is strong again: it often tears a second time')),
     daily: 'Take a short, easy walk',
     easesNow: [COLD, 'Rest your leg on a pillow, with the knee a little bent'],
     expect: 'A mild pull takes 1 to 3 weeks, and a partial tear 4 to 8. A full tear takes months.',
@@ -83,7 +84,7 @@ export const HIP_WORDS = {
   },
   'hamstring-tendon': {
     name: 'An overloaded tendon at the sitting bone', clinical: 'Proximal hamstring tendinopathy', relief: 'ache',
-    helps: ['Strengthen the back of your thigh slowly, and do not stretch it', 'Sit on a cushion', only(DOES_SPORT, 'Cut back on hills and sprints')],
+    helps: [loading('Strengthen the back of your thigh slowly, and do not stretch it'), 'Sit on a cushion', only(DOES_SPORT, 'Cut back on hills and sprints')],
     daily: 'Sit on a cushion',
     easesNow: ['Stand up, or shift your weight off that bone', 'Take shorter steps'],
     expect: 'It is slow to settle. Allow 3 to 12 months.',
@@ -93,7 +94,7 @@ export const HIP_WORDS = {
   },
   'thigh-strain': {
     name: 'A pulled or bruised thigh muscle', clinical: 'Quadriceps strain or contusion', relief: 'injury', nhs: 'sprains-and-strains',
-    helps: healing('Bend and straighten your knee gently, several times a day', 'Build its strength before you stretch it', only(DOES_SPORT, 'Jog before you sprint or kick')),
+    helps: healing('Bend and straighten your knee gently, several times a day', loading('Build its strength before you stretch it'), only(DOES_SPORT, 'Jog before you sprint or kick')),
     daily: 'Bend and straighten the knee gently',
     easesNow: [COLD, 'Raise your leg on a pillow'],
     expect: 'A mild pull often heals in 1 to 3 weeks. A worse one can take 2 months.',
@@ -108,7 +109,7 @@ export const HIP_WORDS = {
     daily: 'Wear a loose waistband',
     easesNow: ['Loosen your belt or waistband', 'Sit down for a while'],
     expect: 'It often clears by itself, though that can take from months to 2 years. This nerve serves only the skin, so it does not weaken the leg.',
-    cause: 'A doctor maps the patch of skin, and checks your back, belly and leg strength.', tests: 'Other tests are seldom needed.',
+    cause: 'A doctor maps the patch of skin, and checks your back, belly and leg strength.', noTests: 'Other tests are seldom needed.',
     whenToGo: 'See a doctor in the next weeks, if no one has checked it yet.',
     sooner: 'Get medical advice the same day if your leg gets weak, the numbness spreads or a rash appears.',
     ask: ['Is it a skin nerve, or does it come from my back?', 'What could be pressing on it?', 'What can I take for nerve pain?'],

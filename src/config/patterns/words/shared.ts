@@ -1,18 +1,41 @@
-import { all, any, not, weeks, worseWith } from '@/config/health/rules/conditions';
+import {
+  all,
+  any,
+  not,
+  weeks,
+  worseWith,
+  type Term,
+} from '@/config/health/rules/conditions';
+import { FEELS_HEAT, MAY_LOAD, MAY_WARM, SITS } from '@/config/health/rules/home/person';
 import { only } from '@/config/health/rules/levels';
+import { WORSENING } from '@/config/health/rules/trends';
 import type { Tip } from '@/types/patternWords';
 
-import { HEAVY, SITS, SPORTY } from '../matching/shared';
+import { HEAVY, HURT, SPORTY } from '../matching/shared';
 
 export const FIRST_WEEK = weeks(0, 0);
 export const LATER = weeks(1);
-export const SITS_A_LOT = any(SITS, worseWith('sitting', 'screen', 'driving'));
+const SITS_A_LOT = any(SITS, worseWith('sitting', 'screen', 'driving'));
 export const DOES_SPORT = any(SPORTY, worseWith('sport', 'running', 'jumping'));
 
-export const HEAT = 'Hold a warm pack, wrapped in a towel, on it for 15 minutes';
-export const COLD = 'Hold a cold pack, wrapped in a towel, on it for 15 minutes';
-export const HEAT_OR_COLD =
-  'Try a warm or a cold pack, wrapped in a towel, for 15 minutes';
+/** The tip, for fewer people than before. */
+export const narrowed = (when: Term, tip: Tip) =>
+  typeof tip === 'string' ? only(when, tip) : only(all(when, tip.when ?? when), tip.text);
+
+export const warming = (text: string) => only(MAY_WARM, text);
+/** Not for two weeks after an injury, as in the programme. */
+export const MAY_WORK_IT = all(MAY_LOAD, not(any(WORSENING, all(HURT, weeks(0, 1)))));
+export const loading = (text: string) => only(MAY_WORK_IT, text);
+
+export const HEAT = warming('Put a warm pack on it for 15 minutes, wrapped in a towel');
+export const COLD = only(
+  FEELS_HEAT,
+  'Put a cold pack on it for 15 minutes, wrapped in a towel'
+);
+export const HEAT_OR_COLD = [
+  warming('Try a warm or a cold pack for 15 minutes, wrapped in a towel'),
+  narrowed(not(MAY_WARM), COLD),
+];
 
 export const BREAKS = only(SITS_A_LOT, 'Get up and move every half hour when you sit');
 export const LOSE_WEIGHT = only(
@@ -25,11 +48,7 @@ export const healing = (...later: Tip[]): Tip[] => [
   only(FIRST_WEEK, 'For the first 2 to 3 days, rest it, cool it and support it'),
   only(FIRST_WEEK, 'Leave out heat, massage and stretching for now'),
   only(FIRST_WEEK, 'Then move it gently, as the pain allows'),
-  ...later.map((tip) =>
-    typeof tip === 'string'
-      ? only(LATER, tip)
-      : only(all(LATER, tip.when ?? LATER), tip.text)
-  ),
+  ...later.map((tip) => narrowed(LATER, tip)),
 ];
 
 export const NO_SCAN = 'A scan is not usually needed.';
@@ -41,16 +60,16 @@ export const WHICH_EXERCISES = 'Which exercises should I do, and how much may th
 export const BACK_TO_ACTIVITY = 'When can I go back to my usual activities?';
 
 export const WARNINGS = {
-  head: 'Call emergency services for a sudden, violent headache, or one with a fever and stiff neck, weakness, confusion or loss of sight.',
-  neck: 'Get emergency help if an arm or leg turns weak, your hands turn clumsy, or you become unsteady on your feet.',
+  head: 'Call the emergency number for a sudden, violent headache, or one with a fever and stiff neck, weakness, confusion or loss of sight.',
+  neck: 'Get medical advice the same day if an arm gets weak, your hands turn clumsy or you become unsteady. If that happens suddenly, call the emergency number.',
   chest:
-    'Call emergency services if your chest feels tight, or you are short of breath or in a cold sweat.',
-  back: 'Get emergency help if you go numb between your legs, lose control of your bladder or bowels, cannot pee, or both legs turn weak.',
+    'Call the emergency number if your chest feels tight, or you are short of breath or in a cold sweat.',
+  back: 'Call the emergency number if you go numb between your legs, lose control of your bladder or bowels, cannot pee, or both legs turn weak.',
   joint:
     'Get medical advice the same day if it turns hot, red or very swollen, or you have a fever.',
   handNerve:
     'See a doctor within days if your hand gets weak or thin, or stays numb all the time.',
-  clot: 'Get medical advice the same day if your calf swells, or turns warm or red. If you are also short of breath, call emergency services.',
+  clot: 'Get medical advice the same day if your calf swells, or turns warm or red. If you are also short of breath, call the emergency number.',
   hipBone:
     'Keep your weight off the leg and get medical advice the same day if every step hurts more and more, or you have had a fall.',
   footBone:

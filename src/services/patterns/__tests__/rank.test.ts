@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 
 import { MATCHERS } from '@/config/patterns/matching';
-import { easersFor, triggersFor } from '@/config/triggers';
+import { easersFor, TRIGGERS, triggersFor } from '@/config/triggers';
 import { anyPerson, pain } from '@/services/health/__tests__/people';
+import { assess } from '@/services/health/assess';
+import { URGENCIES } from '@/types/health';
 import { FOLLOW_UP_IDS, PATTERN_IDS } from '@/types/pattern';
 import { REGION_CODES } from '@/types/region';
 import { sum } from '@/utils/collections';
@@ -34,6 +36,40 @@ test('every region leaves room for something else', () => {
   const taken = (region) =>
     sum(patternsAt({ regionCode: region }).map((id) => MATCHERS[id].places[region]));
   expect(REGION_CODES.filter((region) => taken(region) > 98)).toEqual([]);
+});
+
+test.each(REGION_CODES)(
+  '%s offers every trigger that its common patterns read',
+  (regionCode) => {
+    const common = PATTERN_IDS.filter((id) => MATCHERS[id].places[regionCode] >= 10);
+    const held = (triggers) => {
+      const input = person({ regionCode, triggers, durationWeeks: 9 });
+      return common.flatMap((id) =>
+        MATCHERS[id].clues
+          .filter(({ when }) => when.test(input, input.pains[0]))
+          .map(({ when }) => `${id}: ${when.text}`)
+      );
+    };
+    const unoffered = Object.keys(TRIGGERS).filter(
+      (id) => !triggersFor(regionCode).includes(id)
+    );
+    expect(held(unoffered)).toEqual(held([]));
+  }
+);
+
+test('no answer to a follow-up, and no clinician’s word, lowers an urgency', () => {
+  const anyWord = fc.constantFrom(undefined, 'other', ...PATTERN_IDS);
+  fc.assert(
+    fc.property(anyPerson, anyReplies, anyWord, (given, followUps, word) => {
+      const pains = given.pains.map((one) => ({
+        ...one,
+        followUps,
+        told: word && (patternsAt(one).at(-1) ?? word),
+      }));
+      const level = (input) => URGENCIES.indexOf(assess(input).urgency);
+      expect(level({ ...given, pains })).toBeLessThanOrEqual(level(given));
+    })
+  );
 });
 
 test('none is given for the chest or the belly, whatever is said', () => {
@@ -93,9 +129,28 @@ test.each([
     { regionCode: 'foot', side: 'both', painType: 'tingling', timesOfDay: ['night'] },
   ],
   ['burning ribs with no cause', { regionCode: 'ribs', painType: 'burning' }],
+  [
+    'an elbow that was just hurt',
+    { regionCode: 'elbow-inner', durationWeeks: 0, signs: ['after-injury'] },
+  ],
+  [
+    'a calf that cramps on each walk',
+    {
+      regionCode: 'calf',
+      durationWeeks: 26,
+      triggers: ['walking'],
+      signs: ['walking-cramp'],
+    },
+  ],
   ['the front of the neck', { regionCode: 'neck-front', side: 'centre' }],
 ])('nothing fits %s', (_, given) => {
   expect(leading(person(given, { age: 66 }))).toBeUndefined();
+});
+
+test('a joint that hurts all over is judged the same wherever it was tapped', () => {
+  const knee = (regionCode) =>
+    ranked(person({ regionCode, allOver: true, durationWeeks: 9 }));
+  expect(knee('knee-back')).toEqual(knee('knee-front'));
 });
 
 test('what a clinician said leads, and ends the questions', () => {
