@@ -17,13 +17,14 @@ import {
   ACTIVE,
   DEEP,
   ONE_SIDE,
+  RECENT,
   UNDER_3_MONTHS,
   UNDER_A_YEAR,
   UP_TO_6_MONTHS,
   aged,
   named,
 } from '../terms';
-import { FRAGILE_BONES, THIN_BONES } from './risks';
+import { AROUND_BIRTH, FRAGILE_BONES, THIN_BONES } from './risks';
 
 const STRESS = 'Ask about a stress fracture. An early X-ray can miss one.';
 
@@ -89,7 +90,7 @@ export const BONE_RULES = [
                 'hurts-each-step',
                 'swollen',
                 worstAt('night'),
-                all('getting-worse', worseWith('walking'))
+                'getting-worse'
               )
             ),
             all(
@@ -110,13 +111,20 @@ export const BONE_RULES = [
           any('more-training', THIN_BONES)
         ),
         all(
+          at(HIP),
+          any(
+            all(RECENT, scoreFrom(6), FRAGILE_BONES),
+            all('hurts-each-step', AROUND_BIRTH)
+          )
+        ),
+        all(
           at('buttock', 'sacrum'),
           'hurts-each-step',
           any('more-training', FRAGILE_BONES, 'recent-birth')
         )
       )
     ),
-    why: 'Repeated load can crack a bone. It heals well when it is rested early.',
+    why: 'A bone can crack with no fall. It heals well when it is rested early.',
     steps: ['Do not run or jump, and walk only as far as you must.', STRESS],
     guideline: GENERAL_PRACTICE,
   }),

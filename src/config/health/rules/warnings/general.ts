@@ -3,13 +3,23 @@ import { all, any, at, atLeast, not, scoreFrom } from '../conditions';
 import { GENERAL_PRACTICE, emergency, thisWeek, today } from '../levels';
 import {
   ADVANCING,
+  FRESH,
   NERVE_LIKE,
   QUICKLY_WORSE,
-  UNDER_3_MONTHS,
+  SUDDEN,
   UNDER_A_WEEK,
+  UP_TO_6_MONTHS,
+  aged,
 } from '../terms';
+import { NO_TRIGGER } from './risks';
 
 const IFOMPT = 'IFOMPT red flags framework (2020)';
+
+// Ordinary pain here is seldom severe, unless it comes from a nerve.
+const SELDOM_SEVERE = all(
+  at(BIG_MUSCLES, HIP, TRUNK, CHEST_SPINE, 'shoulder-blade'),
+  not(NERVE_LIKE)
+);
 
 export const GENERAL_RULES = [
   emergency('faint-or-confused', {
@@ -69,7 +79,14 @@ export const GENERAL_RULES = [
   today('unbearable-new-pain', {
     when: any(
       all(scoreFrom(9), any(UNDER_A_WEEK, QUICKLY_WORSE)),
-      all(scoreFrom(8), UNDER_A_WEEK, 'getting-worse'),
+      all(
+        scoreFrom(8),
+        FRESH,
+        any(
+          SELDOM_SEVERE,
+          all(UNDER_A_WEEK, any('getting-worse', aged(55), all(SUDDEN, NO_TRIGGER)))
+        )
+      ),
       all(at(LIMB), 'sudden-severe')
     ),
     why: 'A new pain this strong needs a cause found, and proper pain relief.',
@@ -83,13 +100,7 @@ export const GENERAL_RULES = [
     guideline: GENERAL_PRACTICE,
   }),
   thisWeek('severe-and-worsening', {
-    when: all(
-      scoreFrom(8),
-      any(
-        ADVANCING,
-        all(at(BIG_MUSCLES, HIP, TRUNK, CHEST_SPINE), UNDER_3_MONTHS, not(NERVE_LIKE))
-      )
-    ),
+    when: all(scoreFrom(8), any(ADVANCING, all(SELDOM_SEVERE, UP_TO_6_MONTHS))),
     why: 'Pain this strong should be examined before you exercise.',
     steps: ['Note your pain score each day, and take the list with you.'],
     guideline: IFOMPT,

@@ -7,6 +7,7 @@ import {
   KNEE,
   LEG,
   LIMB,
+  NECK,
   SHOULDER,
   SPINE,
   THIGH,
@@ -35,12 +36,14 @@ import {
   FRESH,
   NERVE_LIKE,
   QUICKLY_WORSE,
+  UNDER_3_MONTHS,
   UNDER_A_YEAR,
   UP_TO_6_MONTHS,
   aged,
   named,
   newly,
 } from '../terms';
+import { NO_TRIGGER } from './risks';
 
 const BONE_PAIN = 'NICE NG12; Scottish referral guidelines';
 
@@ -77,7 +80,13 @@ export const GROWTH_RULES = [
         QUICKLY_WORSE,
         all(newly('lump'), not(all(FRESH, at(HAND)))),
         all(not(HAND_OR_FOOT), 'getting-worse'),
-        all(at(BIG_MUSCLES), DEEP, UNDER_A_YEAR)
+        all(
+          UNDER_A_YEAR,
+          any(
+            all(at(BIG_MUSCLES, SHOULDER, NECK, 'hip', 'chest', 'ribs'), DEEP),
+            all(at('ankle', 'foot'), 'getting-worse')
+          )
+        )
       )
     ),
     why: 'A lump that is new or growing should be examined.',
@@ -121,6 +130,13 @@ export const GROWTH_RULES = [
           at(LONG_BONES),
           atLeast(2, 'getting-worse', ACHES_AT_NIGHT, 'swollen', 'bone-tender')
         ),
+        all(
+          at(LONG_BONES, 'groin'),
+          not(NERVE_LIKE),
+          any('getting-worse', ACHES_AT_NIGHT),
+          any(NO_TRIGGER, CONSTANT, 'hurts-each-step')
+        ),
+        all(at(SPINE), UNDER_3_MONTHS, not(NERVE_LIKE), 'getting-worse', CONSTANT),
         all(
           at(LIMB, SPINE),
           not(aged(40)),

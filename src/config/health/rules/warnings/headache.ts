@@ -1,10 +1,21 @@
 import { LINKS } from '../../links';
 import { HEAD, HEAD_AND_NECK, NECK } from '../../zones';
-import { all, anotherPain, any, at, not, scoreFrom, worseWith } from '../conditions';
+import {
+  all,
+  anotherPain,
+  any,
+  at,
+  not,
+  scoreFrom,
+  weeks,
+  worseWith,
+  worstAt,
+} from '../conditions';
 import { GENERAL_PRACTICE, thisWeek, today } from '../levels';
 import {
   ACTIVE,
   ADVANCING,
+  CONSTANT,
   FRESH,
   QUICKLY_WORSE,
   SUDDEN,
@@ -43,6 +54,7 @@ export const HEADACHE_RULES = [
       not('usual-attack'),
       any(
         scoreFrom(7),
+        SUDDEN,
         all(QUICKLY_WORSE, any(aged(50), 'blood-thinners', 'weak-immunity', CLOT_RISK))
       )
     ),
@@ -78,7 +90,14 @@ export const HEADACHE_RULES = [
             all('getting-worse', UNDER_A_YEAR, aged(50)),
             all(
               UNDER_3_MONTHS,
-              any(aged(50), 'cancer', 'weak-immunity', 'blood-thinners', 'after-injury')
+              any(
+                aged(50),
+                'cancer',
+                'weak-immunity',
+                'blood-thinners',
+                'after-injury',
+                all(weeks(1), any(CONSTANT, worstAt('night'), worstAt('morning')))
+              )
             )
           )
         )

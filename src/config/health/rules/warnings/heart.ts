@@ -17,13 +17,23 @@ import {
   any,
   askedIf,
   at,
+  atLeast,
   feels,
   onSide,
   scoreFrom,
 } from '../conditions';
 import { GENERAL_PRACTICE, emergency, today } from '../levels';
-import { ACTIVE, DEEP, FRESH, NO_PAIN, UNDER_A_WEEK, aged, travelsTo } from '../terms';
-import { CLOT_RISK, HEART_RISK, SICK_WITH_IT } from './risks';
+import {
+  ACTIVE,
+  DEEP,
+  FRESH,
+  NO_PAIN,
+  SUDDEN,
+  UNDER_A_WEEK,
+  aged,
+  travelsTo,
+} from '../terms';
+import { CLOT_RISK, HEART_RISK, NO_TRIGGER, SICK_WITH_IT } from './risks';
 
 const HEART = {
   guideline: 'NHS and Health NZ advice on heart attack',
@@ -146,13 +156,21 @@ export const HEART_RULES = [
     ...HEART,
   }),
   today('new-pain-unchanged-by-movement', {
-    when: all(
-      ACTIVE,
-      'unchanged-by-movement',
-      any(
-        at(NEAR_HEART, NECK, TRUNK, BACK, 'groin'),
-        all(at(ARM), any(aged(40), HEART_RISK)),
-        all(at(LIMB), scoreFrom(7))
+    when: any(
+      all(
+        ACTIVE,
+        'unchanged-by-movement',
+        any(
+          at(NEAR_HEART, NECK, TRUNK, BACK, 'groin'),
+          all(at(ARM), any(aged(40), HEART_RISK)),
+          all(at(LIMB), scoreFrom(7))
+        )
+      ),
+      all(
+        at(NEAR_HEART, NECK, TRUNK, 'mid-back'),
+        UNDER_A_WEEK,
+        NO_TRIGGER,
+        atLeast(2, scoreFrom(6), SUDDEN, HEART_RISK)
       )
     ),
     why: 'Muscle and joint pain changes as you move. This may come from inside the body.',

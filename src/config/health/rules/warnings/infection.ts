@@ -2,7 +2,7 @@ import { LINKS } from '../../links';
 import { JOINT, LIMB } from '../../zones';
 import { all, any, at, atLeast, not, scoreFrom } from '../conditions';
 import { GENERAL_PRACTICE, emergency, today } from '../levels';
-import { ACTIVE, FRESH, QUICKLY_WORSE, flaring } from '../terms';
+import { ACTIVE, FRESH, QUICKLY_WORSE, UNDER_A_WEEK, flaring } from '../terms';
 import { FEVER_WARNING } from './advice';
 import { INFECTION_RISK, REPLACED_JOINT } from './risks';
 
@@ -63,7 +63,7 @@ export const INFECTION_RULES = [
         all('fever', any(FRESH, 'getting-worse', at('shoulder'))),
         all(
           flaring('swollen'),
-          any('weak-immunity', 'steroids', REPLACED_JOINT, 'recent-infection')
+          any('weak-immunity', 'steroids', 'diabetes', 'recent-infection', REPLACED_JOINT)
         ),
         all(QUICKLY_WORSE, scoreFrom(7), any('swollen', INFECTION_RISK))
       )
@@ -87,7 +87,8 @@ export const INFECTION_RULES = [
       any(
         all(at(LIMB), 'fever'),
         all('skin-broken', any('swollen', 'getting-worse', scoreFrom(7))),
-        all('run-down', any('getting-worse', scoreFrom(7), INFECTION_RISK))
+        all('getting-worse', any('weak-immunity', 'recent-infection')),
+        all('run-down', any(UNDER_A_WEEK, 'getting-worse', scoreFrom(7), INFECTION_RISK))
       )
     ),
     why: 'An infection under the skin needs ruling out, even if nothing shows.',

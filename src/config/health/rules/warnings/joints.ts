@@ -1,5 +1,15 @@
 import { AROUND_HIP, HAND, JOINT, SHOULDER, zone } from '../../zones';
-import { all, anotherPain, any, at, not, onSide, weeks, worstAt } from '../conditions';
+import {
+  all,
+  anotherPain,
+  any,
+  at,
+  feels,
+  not,
+  onSide,
+  weeks,
+  worstAt,
+} from '../conditions';
 import { thisWeek } from '../levels';
 import { UNDER_3_MONTHS, UNDER_A_YEAR, aged, newly } from '../terms';
 import { REPLACED_JOINT } from './risks';
@@ -22,7 +32,7 @@ export const JOINT_RULES = [
             'morning-stiffness',
             'inflammatory-history',
             all(BOTH_SIDES, not(aged(50))),
-            all(at('hand', 'foot'), weeks(6, 12))
+            all(at('foot'), weeks(6, 12))
           )
         ),
         all(
@@ -59,7 +69,11 @@ export const JOINT_RULES = [
         all(
           at(SHOULDERS),
           BOTH_SIDES,
-          any(worstAt('morning'), anotherPain(at(AROUND_HIP), BOTH_SIDES, UNDER_A_YEAR))
+          any(
+            worstAt('morning'),
+            all(aged(60), weeks(0, 13), any(feels('stiff'), 'getting-worse')),
+            anotherPain(at(AROUND_HIP), BOTH_SIDES, UNDER_A_YEAR)
+          )
         )
       )
     ),

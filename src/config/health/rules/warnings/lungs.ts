@@ -5,6 +5,7 @@ import {
   anotherPain,
   any,
   at,
+  atLeast,
   feels,
   not,
   scoreFrom,
@@ -116,8 +117,7 @@ export const LUNG_RULES = [
         ONE_SIDE,
         weeks(3),
         aged(45),
-        'getting-worse',
-        any(scoreFrom(7), CONSTANT, NERVE_LIKE, worstAt('night')),
+        atLeast(2, 'getting-worse', scoreFrom(7), CONSTANT, NERVE_LIKE, worstAt('night')),
         SMOKED
       )
     ),

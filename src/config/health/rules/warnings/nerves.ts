@@ -1,7 +1,24 @@
 import { ARM, HAND, SPINE_OR_BUTTOCK } from '../../zones';
-import { all, anotherPain, any, askedIf, at, feels, not, onSide } from '../conditions';
+import {
+  all,
+  anotherPain,
+  any,
+  askedIf,
+  at,
+  feels,
+  not,
+  onSide,
+  scoreFrom,
+} from '../conditions';
 import { thisWeek, today } from '../levels';
-import { ACTIVE, LASTING, NERVE_LIKE, UNDER_3_MONTHS, travelsDownBoth } from '../terms';
+import {
+  ACTIVE,
+  LASTING,
+  NERVE_LIKE,
+  UNDER_3_MONTHS,
+  UNDER_A_WEEK,
+  travelsDownBoth,
+} from '../terms';
 import { CORD_WARNING } from './advice';
 import { NERVES_IN_DOUBT, NEW_IN_BOTH_LEGS } from './risks';
 
@@ -38,7 +55,10 @@ export const NERVE_RULES = [
   }),
   today('spreading-numbness-from-spine', {
     when: any(
-      all('numbness', any(at(SPINE_OR_BUTTOCK), feels('radiating'))),
+      all(
+        'numbness',
+        any(at(SPINE_OR_BUTTOCK), feels('radiating'), all(UNDER_A_WEEK, scoreFrom(5)))
+      ),
       NEW_IN_BOTH_LEGS
     ),
     why: 'A nerve under pressure should be tested without delay.',

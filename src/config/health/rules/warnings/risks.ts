@@ -19,6 +19,7 @@ import {
   markedNew,
   not,
   onSide,
+  painTest,
   scoreFrom,
   weeks,
 } from '../conditions';
@@ -102,6 +103,11 @@ export const NERVES_IN_DOUBT = named(
     'trauma-spine',
     NO_PAIN
   )
+);
+export const NO_TRIGGER = painTest(
+  'nothing named makes it worse',
+  ({ triggers }) => triggers.length === 0,
+  () => 'nothing special makes it worse'
 );
 export const SUDDEN_AGONY = named(
   'sudden agony',
