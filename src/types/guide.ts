@@ -24,7 +24,7 @@ const placedGuideSchema = guideSchema.extend({ regions: z.array(regionCodeSchema
 // Ids are plain strings, so that an older app passes over a new pattern or trigger.
 export const guidesSchema = z.object({
   patterns: z.record(z.string(), guideSchema),
-  /** `next` serves when no pattern fits, and `healing` after an injury or an operation. */
+  /** `next` serves when no pattern fits, and `healing` for a part that is healing or very sore. */
   regions: z.array(placedGuideSchema.extend({ healing: names })),
   triggers: z.array(placedGuideSchema.extend({ triggers: z.array(z.string()) })),
 });

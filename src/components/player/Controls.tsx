@@ -3,12 +3,11 @@ import { StyleSheet } from 'react-native';
 import { Button, IconButton, Inline, Stack } from '@/components/common';
 import { SIZE, SPACE } from '@/theme';
 
+import { useIsCramped } from './useIsCramped';
 import type { Timer } from './useTimer';
 
 interface Props {
   timer: Timer;
-  /** For a small or turned phone. */
-  compact: boolean;
   /** Missing on the first exercise. */
   onPrevious?(): void;
   onNext(): void;
@@ -17,7 +16,8 @@ interface Props {
   onFinish(): void;
 }
 
-export function Controls({ timer, compact, onPrevious, ...on }: Props) {
+export function Controls({ timer, onPrevious, ...on }: Props) {
+  const compact = useIsCramped();
   const { status } = timer;
   const done = status === 'done';
   const main = [styles.main, compact && styles.low];

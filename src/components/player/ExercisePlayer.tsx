@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import { Notice, Text } from '@/components/common';
 import { useAction } from '@/hooks/useAction';
-import { useLayoutRoom } from '@/hooks/useLayoutRoom';
 import type { Outcome } from '@/services/programme/session';
 import type { Exercise } from '@/types/exercise';
 
@@ -12,6 +11,7 @@ import { PlayerLayout } from './PlayerLayout';
 import { Steps } from './Steps';
 import { FinishDialog, HurtDialog } from './StopDialogs';
 import { TimerFace } from './TimerFace';
+import { useIsCramped } from './useIsCramped';
 import { useTimer } from './useTimer';
 
 const REMINDERS: Record<Outcome, string> = {
@@ -35,7 +35,7 @@ interface Props {
 
 export function ExercisePlayer({ exercise, next, place, outcome, ...on }: Props) {
   const timer = useTimer(exercise);
-  const { short, narrow } = useLayoutRoom();
+  const small = useIsCramped();
   const { run, error } = useAction();
   const [asking, setAsking] = useState<'hurt' | 'finish'>();
 
@@ -56,7 +56,7 @@ export function ExercisePlayer({ exercise, next, place, outcome, ...on }: Props)
       place={place}
       name={
         <>
-          <Text variant={short ? 'label' : 'title'} heading={2} centred={!short}>
+          <Text variant={small ? 'label' : 'title'} heading={2} centred>
             {exercise.title}
           </Text>
           <Notice tint={outcome === 'hurt' ? 'caution' : 'info'}>
@@ -78,7 +78,6 @@ export function ExercisePlayer({ exercise, next, place, outcome, ...on }: Props)
           <Notice tint="danger">{error}</Notice>
           <Controls
             timer={timer}
-            compact={short || narrow}
             onPrevious={on.onPrevious}
             onNext={() => end('completed')}
             onSkip={() => end('skipped')}

@@ -1,9 +1,14 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Fill, Inline, Screen } from '@/components/common';
+import { Inline, Screen } from '@/components/common';
 import { useLayoutRoom } from '@/hooks/useLayoutRoom';
 import { SPACE } from '@/theme';
+
+import { useIsCramped } from './useIsCramped';
+
+/** The picture's width on a small phone, as a share of the phone's height. */
+const SMALL_PICTURE = 0.4;
 
 interface Props
   extends Record<'name' | 'picture' | 'timer' | 'steps' | 'controls', ReactNode> {
@@ -15,6 +20,7 @@ interface Props
 export function PlayerLayout({ place, name, picture, timer, steps, controls }: Props) {
   const { short, largeText } = useLayoutRoom();
   const { width, height } = useWindowDimensions();
+  const pictureSize = useIsCramped() && { maxWidth: height * SMALL_PICTURE };
   // The key also keeps a double tap on Next from finishing two exercises.
   const frame = { look: 'exercising', title: place, scrollKey: place } as const;
 
@@ -40,7 +46,6 @@ export function PlayerLayout({ place, name, picture, timer, steps, controls }: P
           >
             {name}
             {steps}
-            {picture}
           </ScrollView>
           <ScrollView
             tabIndex={0}
@@ -49,25 +54,9 @@ export function PlayerLayout({ place, name, picture, timer, steps, controls }: P
           >
             {timer}
             {controls}
+            {picture}
           </ScrollView>
         </Inline>
-      </Screen>
-    );
-  }
-  if (short) {
-    return (
-      <Screen
-        {...frame}
-        banner={
-          <Inline gap="m">
-            <Fill>{picture}</Fill>
-            <Fill>{timer}</Fill>
-          </Inline>
-        }
-        footer={controls}
-      >
-        {name}
-        {steps}
       </Screen>
     );
   }
@@ -82,7 +71,7 @@ export function PlayerLayout({ place, name, picture, timer, steps, controls }: P
       }
     >
       {name}
-      {picture}
+      <View style={[styles.picture, pictureSize]}>{picture}</View>
       {steps}
     </Screen>
   );
@@ -90,6 +79,7 @@ export function PlayerLayout({ place, name, picture, timer, steps, controls }: P
 
 const styles = StyleSheet.create({
   turned: { flex: 1, alignItems: 'stretch', paddingHorizontal: SPACE.gutter },
+  picture: { width: '100%', alignSelf: 'center' },
   fill: { flex: 1 },
   side: { flexGrow: 0, flexShrink: 0, width: 264 },
   page: { gap: SPACE.m, paddingBottom: SPACE.s },

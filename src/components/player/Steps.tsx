@@ -2,22 +2,23 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card, Fill, Inline, Stack, Text } from '@/components/common';
-import { useLayoutRoom } from '@/hooks/useLayoutRoom';
 import type { Exercise } from '@/types/exercise';
+
+import { useIsCramped } from './useIsCramped';
 
 export const Steps = memo(
   ({ exercise: { steps, feel, avoid } }: { exercise: Exercise }) => {
-    const { short } = useLayoutRoom();
+    const small = useIsCramped();
     return (
       <>
         <Stack role="list" aria-label="Steps" gap="s">
           {steps.map((step, index) => (
             <Inline key={step} role="listitem" accessible gap="m" style={styles.step}>
-              <Text variant={short ? 'label' : 'section'} tone="caution">
+              <Text variant={small ? 'label' : 'section'} tone="caution">
                 {index + 1}
               </Text>
               <Fill>
-                <Text variant={short ? 'body' : 'large'}>{step}</Text>
+                <Text variant={small ? 'body' : 'large'}>{step}</Text>
               </Fill>
             </Inline>
           ))}

@@ -2,12 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, Inline, ProgressBar, Stack, Text } from '@/components/common';
 import { AMBER } from '@/constants/colours';
-import { useLayoutRoom } from '@/hooks/useLayoutRoom';
 import { cueOf, openingCue } from '@/services/player/cues';
 import { doseText } from '@/services/programme/dose';
 import { TYPE, useColours } from '@/theme';
 import type { Exercise } from '@/types/exercise';
 
+import { useIsCramped } from './useIsCramped';
 import type { Timer } from './useTimer';
 
 function faceOf(exercise: Exercise, { status, phase, secondsLeft }: Timer) {
@@ -29,12 +29,11 @@ function faceOf(exercise: Exercise, { status, phase, secondsLeft }: Timer) {
 /** One huge number, what to do now, and how far along the exercise is. */
 export function TimerFace({ exercise, timer }: { exercise: Exercise; timer: Timer }) {
   const { go, text } = useColours();
-  const { narrow, short } = useLayoutRoom();
+  const small = useIsCramped();
   const face = faceOf(exercise, timer);
   const { action, detail } = face;
   const between = timer.status === 'running' && timer.phase?.kind !== 'work';
   const ink = between ? AMBER : text;
-  const small = narrow || short;
 
   return (
     <Stack gap="xs">

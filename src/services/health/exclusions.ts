@@ -62,7 +62,8 @@ const HARD_BELLY_WORK = ['belly-curl', 'front-plank', 'hand-knee-press', 'dead-b
 // prettier-ignore
 const AVOIDED_WITH: Partial<Record<YesNoId, string[]>> = {
   'knee-replaced': ['kneeling', 'shin-turns', 'wall-sit-low', 'lunge-back', 'front-thigh-stretch-wall', 'front-plank-knees'],
-  osteoporosis: ['thread-the-needle', 'knee-to-chest', 'belly-curl', 'upper-back-stretch'],
+  osteoporosis: ['thread-the-needle', 'knee-to-chest', 'belly-curl', 'upper-back-stretch', 'trunk-turn', 'side-reach', 'upper-back-arch-head', 'upper-back-arch-reach'],
+  'recent-surgery': [...HARD_BELLY_WORK, 'back-bend', 'pelvic-circles', 'trunk-turn'],
   pregnant: HARD_BELLY_WORK,
   'recent-birth': HARD_BELLY_WORK,
 };
@@ -99,5 +100,6 @@ export const startsAtLevelOne = (answers: Answers) =>
       answers['recent-birth'] ||
       answers.falls ||
       answers['fear-of-movement'] ||
+      answers['other-areas'] ||
       (answers.age ?? 0) >= 80
   );

@@ -71,7 +71,7 @@ export function shortfallNote({
 
 export function swapNote({ from, to, why }: Swap) {
   if (why === 'level') {
-    return `At this level, "${from}" becomes "${to}".`;
+    return `At this level, "${to}" takes the place of "${from}".`;
   }
   const reason =
     why === 'hurt'

@@ -12,7 +12,7 @@ const SETTLED: PainType[] = ['dull', 'stiff', 'pulling'];
 /** Most programmes start at this level or below, before we know what the person can do. */
 const UNTRIED_LEVEL = 2;
 const FULLEST_FROM_LEVEL = 4;
-const DEMANDING: ExerciseTag[] = ['unsupported-balance', 'tendon-load', 'nerve-tension'];
+const DEMANDING: ExerciseTag[] = ['tendon-load', 'nerve-tension'];
 const WORTH_THE_FLOOR: BodyArea[] = ['trunk', 'back', 'hip'];
 
 /** Whether this variation also comes at that level. */
@@ -46,20 +46,21 @@ export function formPickerFor(
   }
 
   return (movementId: string) => {
-    const forms = preferring(
+    const steady = preferring(
       options.formsOf(movementId),
-      (form) => !options.isSpared(form)
+      ({ tags }) => !isUntried || !tags.includes('unsupported-balance')
     );
+    const forms = preferring(steady, (form) => !options.isSpared(form));
     const [easiest, ...fuller] = forms.filter(({ tags }) =>
       notToAdd.every((tag) => !tags.includes(tag) || forms[0]?.tags.includes(tag))
     );
     if (isMild && level >= FULLEST_FROM_LEVEL) {
       return fuller[fuller.length - 1] ?? easiest;
     }
-    // One that also comes at level 1 is hardly harder, and is kept for a later step up.
-    const harder = isMild
-      ? fuller.find((form) => !comesAt(catalogue, form, 1))
-      : undefined;
-    return forms.find(options.isNamed) ?? harder ?? easiest;
+    // Only the middle one of three, so that each movement has a step up left.
+    const middle = fuller.find(
+      (form) => !comesAt(catalogue, form, 1) && comesAt(catalogue, form, UNTRIED_LEVEL)
+    );
+    return forms.find(options.isNamed) ?? ((isMild && middle) || easiest);
   };
 }

@@ -3,7 +3,14 @@ import type { Catalogue } from '@/types/catalogue';
 import type { Exercise } from '@/types/exercise';
 import type { Guide } from '@/types/guide';
 
-import { everyPain, isAmong, isSafe, type Needs, type PainNeeds } from './needs';
+import {
+  everyPain,
+  isAmong,
+  isSafe,
+  SEVERE_PAIN,
+  type Needs,
+  type PainNeeds,
+} from './needs';
 
 const LATER_LEVEL = 3;
 const FIRST_WHILE_HEALING = 3;
@@ -19,10 +26,18 @@ export function guideFor({ guides }: Catalogue, pain: PainNeeds): Required<Guide
   );
   const all = (list: keyof Guide) =>
     [pattern, region, ...provoked].flatMap((guide) => guide?.[list] ?? []);
-  const { first = [], next = [] } = pain.isHealing
-    ? { first: region?.healing?.slice(0, FIRST_WHILE_HEALING), next: region?.healing }
-    : { first: pattern?.first, next: all('next') };
-  return { first, next, later: all('later'), avoid: all('avoid'), spare: all('spare') };
+  const gentle = region?.healing ?? [];
+  const first = pain.isHealing ? gentle.slice(0, FIRST_WHILE_HEALING) : all('first');
+  return {
+    first: first.concat(pain.first ?? []),
+    next: [
+      ...(pain.isHealing || pain.intensity >= SEVERE_PAIN ? gentle : []),
+      ...(pain.isHealing ? [] : all('next')),
+    ],
+    later: all('later'),
+    avoid: all('avoid'),
+    spare: all('spare'),
+  };
 }
 
 /** The catalogue as it is open to one person: what is safe, and provokes none of their pains. */

@@ -6,13 +6,15 @@ import type { PainSummary } from '@/types/rank';
 import type { RegionCode } from '@/types/region';
 
 export const STRONG_PAIN = 7;
-const SEVERE_PAIN = 8;
+export const SEVERE_PAIN = 8;
 
 /** One pain, with what only the device knows of it. */
 export interface PainNeeds
   extends PainSummary,
     Partial<Pick<Pain, 'triggers' | 'qualities' | 'travelsTo'>> {
   pattern?: PatternId;
+  /** First-line for this person, whatever the pattern. */
+  first?: string[];
   /** Freshly injured, or operated on. */
   isHealing?: boolean;
 }

@@ -24,6 +24,7 @@ import {
 } from './needs';
 
 const HEALING_WEEKS = 2;
+const SETTLED_WEEKS = 6;
 const SLIGHT_PAIN = 3;
 // prettier-ignore
 const INJURIES: PatternId[] = [
@@ -31,15 +32,16 @@ const INJURIES: PatternId[] = [
   'thigh-strain', 'knee-sprain', 'calf-strain', 'ankle-sprain',
 ];
 
-const isRecent = ({ durationWeeks }: SignedPain) => durationWeeks < HEALING_WEEKS;
-
 /** Few people call a pulled muscle an injury, so its pattern or its sudden start counts too. */
 function isFreshInjury(pain: SignedPain, pattern?: PatternId) {
   const isInjury =
     pain.signs.includes('after-injury') ||
     INJURIES.some((id) => id === pattern) ||
     (pain.began === 'suddenly' && LIMB.regions.has(pain.regionCode));
-  return (isInjury && isRecent(pain)) || Boolean(pain.newSigns?.includes('after-injury'));
+  return (
+    (isInjury && pain.durationWeeks < HEALING_WEEKS) ||
+    Boolean(pain.newSigns?.includes('after-injury'))
+  );
 }
 
 function painNeedsOf(pain: SignedPain, person: HealthInput): PainNeeds {
@@ -50,6 +52,7 @@ function painNeedsOf(pain: SignedPain, person: HealthInput): PainNeeds {
     ...pain,
     pattern,
     triggers: pain.triggers.filter((trigger) => trigger in TRIGGERS),
+    first: answers.pregnant || answers['recent-birth'] ? ['pelvic-floor-lift'] : [],
     isHealing: wasOperated || isFreshInjury(pain, pattern),
   };
 }
@@ -80,9 +83,8 @@ function usualLevel({ answers, pains }: HealthInput): Level {
   if (startsAtLevelOne(answers) || worst >= STRONG_PAIN || answers.activity === 'low') {
     return 1;
   }
-  return answers.activity === 'high' && worst <= SLIGHT_PAIN && !pains.some(isRecent)
-    ? 3
-    : 2;
+  const isSettled = pains.every(({ durationWeeks }) => durationWeeks >= SETTLED_WEEKS);
+  return answers.activity === 'high' && worst <= SLIGHT_PAIN && isSettled ? 3 : 2;
 }
 
 /** A level that feedback has `earned` holds for the same places, unless they are clearly worse. */

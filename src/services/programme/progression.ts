@@ -3,6 +3,9 @@ import type { Exercise } from '@/types/exercise';
 
 import { comesAt } from './forms';
 import type { Options } from './guide';
+import { matches, type Needs } from './needs';
+import { scorerFor, type Candidate } from './score';
+import { candidatesFor } from './shortlist';
 
 const TOP_LEVEL = 5;
 const FEWEST_MOVED = 2;
@@ -12,6 +15,42 @@ const MOST_MOVED = 3;
 export interface Pair {
   old: Exercise;
   form?: Exercise;
+}
+
+/**
+ * A first-line movement that had to wait, while the part healed or was very sore, joins when
+ * the level rises. It takes the place of the least useful exercise for that pain.
+ */
+export function withFirstLine(pairs: Pair[], catalogue: Catalogue, needs: Needs): Pair[] {
+  if (pairs.some(({ old }) => old.level >= needs.level)) {
+    return pairs;
+  }
+  const waiting = candidatesFor(catalogue, needs).filter(
+    ({ isFirstLine, exercise }) =>
+      isFirstLine && !pairs.some(({ old }) => old.movementId === exercise.movementId)
+  );
+  const worth = ({ values }: Candidate) => Math.max(...values);
+  const fillers = pairs
+    .flatMap(({ old, form }) => (form && form.level > old.level ? form : []))
+    .map(scorerFor(needs.pains, catalogue))
+    .filter(({ isFirstLine }) => !isFirstLine)
+    .sort((a, b) => worth(a) - worth(b));
+
+  const replaced = new Map<Exercise | undefined, Exercise>();
+  for (const { exercise: joining } of waiting.slice(0, FEWEST_MOVED)) {
+    const out = fillers.find(
+      ({ exercise }) =>
+        !replaced.has(exercise) &&
+        needs.pains.every(
+          ({ regionCode }) =>
+            matches(joining, regionCode) || !matches(exercise, regionCode)
+        )
+    );
+    if (out) {
+      replaced.set(out.exercise, joining);
+    }
+  }
+  return pairs.map(({ old, form }) => ({ old, form: replaced.get(form) ?? form }));
 }
 
 /** The variation after this one when the level has risen, or the one before when it has dropped. */

@@ -7,7 +7,7 @@ import { MIN_EXERCISES } from '@/types/programme';
 import { optionsFor, type Options } from './guide';
 import type { Needs } from './needs';
 import { inSessionOrder } from './order';
-import { movedOn } from './progression';
+import { movedOn, withFirstLine } from './progression';
 import { ranked, scorerFor } from './score';
 import { candidatesFor } from './shortlist';
 
@@ -56,11 +56,11 @@ export function reviewExercises(
   needs: Needs
 ) {
   const options = optionsFor(catalogue, needs);
-  const pairs = movedOn(
-    exercises.map((old) => ({ old, form: closestForm(old, catalogue, options) })),
-    catalogue,
-    options
-  );
+  const closest = exercises.map((old) => ({
+    old,
+    form: closestForm(old, catalogue, options),
+  }));
+  const pairs = movedOn(withFirstLine(closest, catalogue, needs), catalogue, options);
   const kept = pairs.flatMap(({ form }) => form ?? []);
   const wanted = Math.max(exercises.length, MIN_EXERCISES) - kept.length;
   const added = bestAdditions(kept, catalogue, needs, wanted).slice(0, wanted);

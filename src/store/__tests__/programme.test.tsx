@@ -9,7 +9,7 @@ import {
   storeWithProgramme,
 } from '../../../test/programme';
 import { acceptDraft, prepareDraft, regenerateDraft } from '../slices/generation';
-import { saveAnswers } from '../slices/health';
+import { checkIn, saveAnswers } from '../slices/health';
 import { savePainEntry } from '../slices/pain';
 import { recordExercise, selectCurrentExercise, startSession } from '../slices/session';
 
@@ -219,4 +219,44 @@ describe('sessions and feedback', () => {
       active: { intensityLevel: 2 },
     });
   });
+});
+
+test('a new programme keeps the level that was earned, for the same pain only', async () => {
+  const store = await storeWithProgramme({ unlocked: true });
+  for (const effort of ['easy', 'easy']) {
+    await playSession(store);
+    await giveFeedback(store, { effort });
+  }
+  const levels = [];
+  for (const pain of [
+    painIn('lower-back', { intensity: 3 }),
+    painIn('lower-back', { intensity: 7 }),
+    painIn('neck'),
+  ]) {
+    await store.dispatch(savePainEntry([pain]));
+    await store.dispatch(prepareDraft());
+    levels.push(stateOf(store).draft.intensityLevel);
+  }
+  expect(levels).toEqual([4, 1, 2]);
+});
+
+test('a pulled calf stays at level 1 for two weeks, however easy that is', async () => {
+  setClock('2027-02-01T09:00');
+  const calf = painIn('calf', {
+    painType: 'pulling',
+    durationWeeks: 0,
+    began: 'suddenly',
+  });
+  let store = await storeWithProgramme({ pains: [calf] });
+  await playSession(store);
+  await giveFeedback(store, { effort: 'easy' });
+  expect(stateOf(store).news.level).toEqual({ from: 1, to: 1, why: 'healing' });
+
+  setClock('2027-02-15T09:00');
+  store = await signedInStore();
+  await store.dispatch(checkIn({ redFlags: [], signs: [], reconfirmed: {} }));
+  await playSession(store);
+  await giveFeedback(store, { effort: 'easy' });
+  expect(stateOf(store).active.intensityLevel).toBe(2);
+  expect(movements(stateOf(store).active)).toContain('heel-raise');
 });

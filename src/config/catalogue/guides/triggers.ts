@@ -16,7 +16,8 @@ type Row = Guides['triggers'][number] & { triggers: TriggerId[] };
 export const TRIGGER_GUIDES: Row[] = [
   { triggers: ['sitting', 'driving'], regions: ['lower-back', 'sacrum', ...SEAT], spare: ['seated'] },
   { triggers: ['standing'], regions: [...BACK, ...SEAT], spare: ['standing'] },
-  { triggers: ['bending', 'coughing'], regions: [...BACK, 'buttock'], avoid: ['roll-down', 'belly-curl', 'knee-to-chest-double', 'long-back-stretch'], spare: ['knee-to-chest', 'rock-back'] },
+  { triggers: ['bending', 'coughing'], regions: [...BACK, 'buttock'], avoid: ['roll-down', 'belly-curl', 'knee-to-chest-double', 'long-back-stretch', 'cat-cow-standing'], spare: ['knee-to-chest', 'rock-back'] },
+  { triggers: ['standing', 'walking'], regions: ['lower-back', 'sacrum', ...SEAT, 'calf'], avoid: ['back-bend'], spare: ['back-lift'] },
   { triggers: ['arching'], regions: [...BACK, 'buttock'], avoid: ['back-bend', 'back-lift', 'backward-leg-lift-lying'] },
   { triggers: ['twisting'], regions: [...BACK, 'ribs'], avoid: ['trunk-turn-reach', 'diagonal-reach'], later: ['thread-the-needle'] },
   { triggers: ['twisting'], regions: KNEES, avoid: ['shin-turns'] },

@@ -26,7 +26,7 @@ export const TRUNK_GUIDES = {
     first: ['sciatic-glide', 'knee-rolls-lying', 'back-bend'],
     next: ['pelvic-tilt', 'belly-brace', 'bridge', 'bird-dog', 'belly-breathing', 'buttock-squeeze', 'ankle-pumps', 'clam', 'weight-shift'],
     later: ['hip-hinge'],
-    avoid: ['hamstring-stretch', 'roll-down', 'long-back-stretch', 'knee-across', 'belly-curl', 'knee-straightening-stretch', 'straight-leg-raise', 'knee-to-chest-double', 'calf-stretch'],
+    avoid: ['hamstring-stretch', 'roll-down', 'long-back-stretch', 'knee-across', 'belly-curl', 'knee-straightening-stretch', 'straight-leg-raise', 'knee-to-chest-double', 'calf-stretch', 'cat-cow-seated', 'cat-cow-standing'],
   },
   'spinal-stenosis': {
     first: ['knee-to-chest', 'roll-down-knees', 'knee-rolls'],
