@@ -21,8 +21,13 @@ let dataDir;
 
 beforeAll(async () => {
   dataDir = fs.mkdtempSync(path.join(os.tmpdir(), 'pain-test-'));
-  const app = createLocalApp({ dataDir, rateLimit: 10_000 });
+  const app = createLocalApp({ dataDir, filmedDir: dataDir, rateLimit: 10_000 });
   server = http.createServer((request, response) => {
+    // Each clip counts as filmed: a thread that rendered one would outlive the test.
+    const [, videoId] = request.url.match(/^\/video\/([\w-]+)/) ?? [];
+    if (videoId) {
+      fs.writeFileSync(path.join(dataDir, `${videoId}.mp4`), 'filmed');
+    }
     const pass = () => app(request, response);
     return backend.intercept ? backend.intercept(request, response, pass) : pass();
   });
@@ -36,10 +41,13 @@ beforeEach(() => {
   backend.intercept = undefined;
 });
 
-afterAll(() => {
+afterAll(async () => {
   server.closeAllConnections();
   server.close();
   fs.rmSync(dataDir, { recursive: true });
+  // RTK Query's last timer is as long as Jest waits for a worker to end.
+  jest.useRealTimers();
+  await new Promise((resolve) => setTimeout(resolve, 500));
 });
 
 const settle = (ms = 30) => act(() => new Promise((resolve) => setTimeout(resolve, ms)));

@@ -19,3 +19,8 @@ configure({ asyncUtilTimeout: 15_000 });
 // Real SQLite and a real backend answer in their own time, outside any `act`.
 const report = console.error;
 console.error = (...parts) => /not wrapped in act/.test(parts[0]) || report(...parts);
+
+// react-native-modal calls it. docs/phones.md says what that means for upgrades.
+const warn = console.warn;
+console.warn = (...parts) =>
+  /^InteractionManager has been/.test(parts[0]) || warn(...parts);
