@@ -1,8 +1,9 @@
 import { Group, Row, Screen } from '@/components/common';
 
-export function PrivacyScreen() {
+/** Before sign-in there is no stack, so Welcome gives the way back. */
+export function PrivacyScreen({ onBack }: { onBack?(): void }) {
   return (
-    <Screen title="Your data">
+    <Screen title="Your data" onBack={onBack}>
       <Group title="What leaves this device">
         <Row
           label="When you sign in"
@@ -10,7 +11,7 @@ export function PrivacyScreen() {
         />
         <Row
           label="When a programme is made"
-          value="Where it hurts, its kind and strength, your level and a list of exercises. No name, e-mail, note or health answer."
+          value="Where it hurts, its kind and strength, your level and a list of exercises. Our server may pass these to a language model (AI), which ranks the exercises. No name, e-mail, note or health answer."
         />
         <Row label="When a video plays" value="Which video you asked for." />
         <Row label="When you share a PDF" value="The PDF, and only to whom you choose." />

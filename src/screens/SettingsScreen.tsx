@@ -3,10 +3,12 @@ import { useState } from 'react';
 
 import { Card, Group, Notice, Row, Screen, Text } from '@/components/common';
 import { ConfirmDelete } from '@/components/common/ConfirmDelete';
+import { PolicyNote } from '@/components/settings/PolicyNote';
 import { Reminder } from '@/components/settings/Reminder';
 import { MESSAGES } from '@/constants/messages';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useAction } from '@/hooks/useAction';
+import { useServerConfig } from '@/hooks/useServerConfig';
 import { useSession } from '@/hooks/useSession';
 import { useStorePurchase } from '@/hooks/useStorePurchase';
 import { selectDraftsError, selectUnlocked } from '@/store/slices/account';
@@ -21,6 +23,7 @@ export function SettingsScreen() {
   const haptics = useAppSelector((state) => state.preferences.haptics);
   const draftsError = useAppSelector(selectDraftsError);
   const catalogue = useCatalogueMetaQuery();
+  const config = useServerConfig();
   const purchase = useStorePurchase();
   const leaving = useAction('We could not sign you out. Please try again.');
   const [deleting, setDeleting] = useState(false);
@@ -96,6 +99,10 @@ export function SettingsScreen() {
         />
       </Group>
       <Notice tint="danger">{leaving.error}</Notice>
+      <PolicyNote
+        address={config?.privacyUrl}
+        onSummary={() => navigation.navigate('Privacy')}
+      />
       <Card
         strip={{ tint: 'caution', icon: 'shield-alert-outline', label: 'Safety notice' }}
       >

@@ -3,23 +3,24 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Card, CheckRow, Notice, Screen, Stack, Text } from '@/components/common';
 import { AppMark } from '@/components/common/AppMark';
+import { PolicyNote } from '@/components/settings/PolicyNote';
 import { APP_NAME, MESSAGES } from '@/constants/messages';
 import { useAction } from '@/hooks/useAction';
 import { useLayoutRoom } from '@/hooks/useLayoutRoom';
-import { fetchServerConfig } from '@/platform/backend';
+import { useServerConfig } from '@/hooks/useServerConfig';
 import { stopReminder } from '@/platform/reminder';
 import { signIn } from '@/store/session';
 import { SPACE } from '@/theme';
-import type { ServerConfig } from '@/types/auth';
+
+import { PrivacyScreen } from './PrivacyScreen';
 
 export function WelcomeScreen({ onSignedIn }: { onSignedIn(): void }) {
   const [agreed, setAgreed] = useState(false);
   const [reminded, setReminded] = useState(false);
   const { run, busy, error } = useAction(MESSAGES.signInFailed);
   const { short } = useLayoutRoom();
-  const [config, setConfig] = useState<ServerConfig>();
-  // Signing in asks again, and reports a failure.
-  useEffect(() => void fetchServerConfig().then(setConfig, () => undefined), []);
+  const [reading, setReading] = useState(false);
+  const config = useServerConfig();
   // Every way out of an account ends here. If this fails, the next start tries again.
   useEffect(() => void stopReminder().catch(() => undefined), []);
 
@@ -30,6 +31,9 @@ export function WelcomeScreen({ onSignedIn }: { onSignedIn(): void }) {
     }
   }
 
+  if (reading) {
+    return <PrivacyScreen onBack={() => setReading(false)} />;
+  }
   return (
     <Screen
       look="guided"
@@ -75,6 +79,7 @@ export function WelcomeScreen({ onSignedIn }: { onSignedIn(): void }) {
           onChange={setAgreed}
         />
       </Card>
+      <PolicyNote address={config?.privacyUrl} onSummary={() => setReading(true)} />
       {config?.mode === 'local' && (
         <Text variant="caption" centred>
           This is a local run. The button signs you in to a test account, with no Google

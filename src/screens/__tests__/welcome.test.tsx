@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import {
   backend,
@@ -45,4 +46,19 @@ test('a reinstall wipes what the iOS keychain kept, and shows Welcome', async ()
   launch();
   expect(await screen.findByRole('button', { name: CONTINUE })).toBeOnTheScreen();
   expect(device.keychain.size).toBe(0);
+});
+
+test('the privacy policy is the operator’s page, or else the app’s summary', async () => {
+  launch();
+  await press('Privacy policy');
+  expect(screen.getByText(/may pass these to a language model/)).toBeOnTheScreen();
+  await press('Back');
+  expect(screen.getByText(/language model .* may rank your exercises/)).toBeOnTheScreen();
+
+  const config = { mode: 'local', privacyUrl: 'https://example.org/privacy' };
+  backend.intercept = (_, response) => response.end(JSON.stringify(config));
+  await relaunch();
+  await screen.findByText(/This is a local run/);
+  await press('Privacy policy');
+  expect(Linking.openURL).toHaveBeenCalledWith(config.privacyUrl);
 });
