@@ -1,1 +1,4 @@
-module.exports = { getCountry: jest.fn(() => 'GB') };
+module.exports = {
+  getCountry: jest.fn(() => 'GB'),
+  getTimeZone: jest.fn(() => 'Europe/London'),
+};

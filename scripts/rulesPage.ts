@@ -7,13 +7,7 @@ import { blocks } from '@/services/health/urgency';
 import { URGENCIES } from '@/types/health';
 import type { Rule } from '@/types/healthRule';
 
-const table = (head: string[], rows: string[][]) =>
-  [head, head.map(() => '---'), ...rows]
-    .map((row) => `| ${row.join(' | ')} |`)
-    .join('\n');
-
-const code = (id: string) => `\`${id}\``;
-const bare = (text: string) => text.replace(/^\((.*)\)$/, '$1');
+import { bare, code, table } from './markdown';
 
 const ruleRow = (rule: Rule) => [
   `${code(rule.id)}<br>**${rule.urgency}**${rule.reassuring ? ' †' : ''}`,

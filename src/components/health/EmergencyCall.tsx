@@ -4,7 +4,7 @@ import { Button, Notice, Stack, Text } from '@/components/common';
 import { emergencyNumberIn } from '@/config/emergencyNumbers';
 import { useAppSelector } from '@/hooks/store';
 import { useAction } from '@/hooks/useAction';
-import { deviceCountry } from '@/platform/country';
+import { deviceCountry, deviceTimeZone } from '@/platform/country';
 import { selectUrgency } from '@/store/slices/health';
 
 /** Shows only in an emergency. */
@@ -13,7 +13,7 @@ export function EmergencyCall() {
   if (useAppSelector(selectUrgency) !== 'emergency') {
     return null;
   }
-  const number = emergencyNumberIn(deviceCountry());
+  const number = emergencyNumberIn(deviceTimeZone(), deviceCountry());
   if (!number) {
     return <Notice tint="danger">Call your local emergency number now.</Notice>;
   }

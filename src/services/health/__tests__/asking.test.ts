@@ -1,14 +1,17 @@
 import fc from 'fast-check';
 
 import { WHEN_NEEDED_QUESTIONS } from '@/config/health/questions/whenNeeded';
+import { RULES } from '@/config/health/rules';
 import { SIGNS } from '@/config/health/signs';
+import { triggersFor } from '@/config/triggers';
 import { PLACES } from '@/services/pain/places';
 import { isPersonSign } from '@/types/health';
 import { unique } from '@/utils/collections';
 
 import { findingsFor } from '../findings';
 import { signLists, signsIn } from '../signLists';
-import { compareUrgency, highestUrgency } from '../urgency';
+import { unknownsOf } from '../unknowns';
+import { blocks, compareUrgency, highestUrgency } from '../urgency';
 import { questionsWorthAsking } from '../worthAsking';
 import { RUNS, SIGN_IDS, anyPerson, pain } from './people';
 
@@ -149,4 +152,19 @@ test('further questions are asked when they could raise the urgency, and not oth
     }),
     RUNS
   );
+});
+
+test('wherever a warning rule reads triggers, the sheet offers one of them', () => {
+  const warnings = RULES.filter(({ urgency }) => blocks(urgency)).map(({ when }) => when);
+  const missing = PLACES.flatMap((place) =>
+    unknownsOf(
+      warnings,
+      { answers: {}, pains: [pain(place)] },
+      (shape) => shape?.kind !== 'place'
+    )
+      .flatMap(({ shape }) => (shape?.kind === 'triggers' ? [shape.triggers] : []))
+      .filter((read) => !read.some((id) => triggersFor(place.regionCode).includes(id)))
+      .map((read) => `${place.regionCode}: ${read}`)
+  );
+  expect(unique(missing)).toEqual([]);
 });
