@@ -8,6 +8,7 @@ import { z } from 'zod';
 
 import { PICTURE } from '@/services/demo/camera';
 import { checkDemo } from '@/services/demo/check';
+import { viewFaults } from '@/services/demo/clarity';
 import { drawMoment } from '@/services/demo/draw';
 import { still } from '@/services/demo/poses';
 import { stageOf } from '@/services/demo/stage';
@@ -51,9 +52,9 @@ async function main([table, out, pattern = '']: string[]) {
     throw new Error('No export named ...DEMOS holds such a demonstration.');
 
   const cells = demos.flatMap(([id, demo]) => {
-    const faults = checkDemo(demo);
-    faults.forEach((fault) => console.log(`${id}: ${fault}`));
     const stage = stageOf(demo);
+    const faults = [...checkDemo(demo), ...viewFaults(stage)];
+    faults.forEach((fault) => console.log(`${id}: ${fault}`));
     return stage.keys.map(
       (key, index) =>
         `<text y="44" font-size="36" font-family="DejaVu Sans, Arial" fill="${

@@ -15,6 +15,8 @@ export interface Variation {
   contraRegions?: RegionCode[];
   /** Three to six, with no counts or seconds: the dose gives those. */
   steps: string[];
+  /** In place of the movement's warning, where that does not fit these steps. */
+  avoid?: string;
 }
 
 /** What the content team writes. The variations' levels add up to ten exercises. */

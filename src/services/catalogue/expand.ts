@@ -37,7 +37,7 @@ export function exercisesOf(movement: Movement): Exercise[] {
       videoId: `${movement.id}-${variation.key}`,
       steps: variation.steps,
       feel: movement.feel,
-      avoid: movement.avoid,
+      avoid: variation.avoid ?? movement.avoid,
     };
     return variation.levels.map((level) => ({
       id: ++id,

@@ -3,15 +3,18 @@ import fc from 'fast-check';
 import { SEATED, STANDING } from '@/config/catalogue/demos/base';
 import { LIMB_JOINTS } from '@/types/demo';
 
+import { pressedPoints } from '../arrows';
 import { PICTURE } from '../camera';
 import { checkDemo } from '../check';
 import { drawAt, drawThumbnail } from '../draw';
+import { PALETTE } from '../palette';
 import { loopSeconds, momentAt } from '../poses';
 import { ARM, LEG, ballOf, soleHeight } from '../skeleton';
 import { solve } from '../solve';
 import { distance, point } from '../space';
 import { surfaceAt } from '../spots';
 import { stageOf } from '../stage';
+import { doublesBack } from '../trail';
 import { EXAMPLE_DEMOS } from './examples';
 
 function bodiesOf(demo) {
@@ -72,12 +75,42 @@ test('a hand stays on the part of the body that it was put on', () => {
 });
 
 test('only the part that moves is amber, and its path stays in the picture', () => {
-  const { working, trail } = stageOf(EXAMPLE_DEMOS['leg-raise']);
+  const {
+    working,
+    trails: [trail],
+  } = stageOf(EXAMPLE_DEMOS['leg-raise']);
   expect([...working].sort()).toEqual(['footR', 'shinR', 'thighR']);
   expect(trail.length).toBeGreaterThan(2);
   for (const { x, y } of trail) {
     expect(Math.min(x, y, PICTURE.width - x, PICTURE.height - y)).toBeGreaterThan(0);
   }
+});
+
+test('a path that would double back is drawn one passage at a time', () => {
+  const { trails } = stageOf({ ...STANDING, poses: [{}, { hipR: 60 }, { hipR: -30 }] });
+  expect(trails.map((trail) => trail.length > 2 && !doublesBack(trail))).toEqual([
+    true,
+    true,
+  ]);
+});
+
+test('a push has no arrow on a hand that the body hides', () => {
+  const arrowsFrom = (view) => {
+    const demo = { ...STANDING, view, poses: [{ press: { wrist: 'down' } }] };
+    return pressedPoints(bodiesOf(demo)[0], 'wrist', /./, stageOf(demo).camera).length;
+  };
+  expect(['front', 'side'].map(arrowsFrom)).toEqual([2, 1]);
+});
+
+test('the neck or the jaw muscle is amber, and never the face', () => {
+  const amber = (pose) =>
+    drawThumbnail({ ...SEATED, zoom: 'head', poses: [{}, pose] })
+      .map(({ fill }) => fill)
+      .filter((fill) => [PALETTE.working, PALETTE.workingTrunk].includes(fill));
+  expect([{ neck: 40 }, { jaw: 1 }].map(amber)).toEqual([
+    [PALETTE.workingTrunk],
+    [PALETTE.working],
+  ]);
 });
 
 test('the loop moves, and ends where it began', () => {

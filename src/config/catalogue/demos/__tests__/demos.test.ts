@@ -1,6 +1,8 @@
 import { buildCatalogue } from '@/services/catalogue/build';
 import { checkDemo } from '@/services/demo/check';
+import { viewFaults } from '@/services/demo/clarity';
 import { keyPose } from '@/services/demo/poses';
+import { stageOf } from '@/services/demo/stage';
 import { demoSchema } from '@/types/demo';
 
 import { DEMOS } from '..';
@@ -21,6 +23,13 @@ test('they travel as JSON with nothing lost', () => {
 test('no pose is below the floor, beyond a joint’s range or out of reach', () => {
   const faults = Object.entries(DEMOS).flatMap(([id, demo]) =>
     checkDemo(demo).map((fault) => `${id}: ${fault}`)
+  );
+  expect(faults).toEqual([]);
+});
+
+test('every movement and push can be seen from its view', () => {
+  const faults = Object.entries(DEMOS).flatMap(([id, demo]) =>
+    viewFaults(stageOf(demo, true)).map((fault) => `${id}: ${fault}`)
   );
   expect(faults).toEqual([]);
 });

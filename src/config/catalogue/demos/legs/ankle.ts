@@ -57,7 +57,7 @@ export const ANKLE_DEMOS: Record<string, Demo> = {
     ...SEATED,
     view: [90, 5],
     zoom: 'feet',
-    set: { lean: 15, hand: 'knee' },
+    set: { lean: 8, hand: 'knee' },
     work: ['foot'],
     poses: [
       { ankleIn: 30, shinTurn: 18 },
@@ -68,7 +68,7 @@ export const ANKLE_DEMOS: Record<string, Demo> = {
     ...FOOT_RAISED,
     view: [85, 10],
     zoom: 'shins',
-    set: { hipOut: 10, hipR: 102, kneeR: 85, ankleR: -15 },
+    set: { hipOut: 10, hipR: 98, kneeR: 70, ankleR: -15 },
     work: ['footR'],
     poses: [{ ankleInR: 38 }, { ankleInR: -24 }],
   },

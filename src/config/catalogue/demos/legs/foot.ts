@@ -27,11 +27,11 @@ export const FOOT_DEMOS: Record<string, Demo> = {
   },
   'toe-curls-heel': {
     ...SEATED,
-    view: [12, 15],
+    view: [50, 5],
     zoom: 'foot',
-    set: { hipR: 85, kneeR: 58, footLooseR: 1 },
+    set: { hipR: 85, kneeR: 58, footLooseR: 1, ankleR: 20 },
     work: ['footR'],
-    poses: [{ toesR: -55 }, { toesR: 35, toeSpreadR: 18 }],
+    poses: [{ toesR: -55 }, { toesR: 25, toeSpreadR: 20 }],
   },
   'toe-lifts-seated': {
     ...SEATED,
@@ -53,7 +53,7 @@ export const FOOT_DEMOS: Record<string, Demo> = {
     keep: ['footR'],
     set: { hipR: 80, kneeR: 115 },
     work: ['footR'],
-    poses: [{}, { ankleR: -65, hold: 3 }],
+    poses: [{}, { ankleR: -58, hold: 3 }],
   },
   'sole-stretch-wall': {
     ...WALL_AHEAD,

@@ -25,12 +25,18 @@ export const CHEST_DEMOS: Record<string, Demo> = {
   'chest-opener-clasp': {
     ...SEATED,
     gap: 14,
-    view: [-50, 8],
+    view: [-75, 8],
     work: ['chest'],
     set: { hand: 'lowBack', shoulder: -30 },
     poses: [
       { upperBack: 12, squeeze: -0.3 },
-      { upperBack: -18, squeeze: 1, ribs: 0.6, press: { chest: 'up' }, ...HELD },
+      {
+        upperBack: -18,
+        squeeze: 1,
+        ribs: 0.6,
+        press: { bladeR: 'left', bladeL: 'right' },
+        ...HELD,
+      },
     ],
   },
   'chest-opener-standing': {

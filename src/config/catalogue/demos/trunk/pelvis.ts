@@ -16,7 +16,7 @@ export const PELVIS_DEMOS: Record<string, Demo> = {
     ...SEATED,
     view: [60, 12],
     work: ['pelvis', 'waist'],
-    set: { lean: 12, hipOut: 12 },
+    set: { lean: 8, hipOut: 10 },
     poses: [{ kneeOut: -6 }, { belly: 1, kneeOut: 16, ...FULL_BREATH }],
   },
   'pelvic-floor-release-lying': {
@@ -24,7 +24,7 @@ export const PELVIS_DEMOS: Record<string, Demo> = {
     view: [55, 30],
     work: ['pelvis', 'waist'],
     set: { hand: 'belly', hipOut: -2 },
-    poses: [{}, { belly: 1, kneeOut: 38, ...FULL_BREATH }],
+    poses: [{}, { belly: 1, kneeOut: 28, ...FULL_BREATH }],
   },
   'pelvic-floor-lift-seated': {
     ...SEATED,

@@ -16,7 +16,7 @@ export const UPPER_SPINE_DEMOS: Record<string, Demo> = {
     view: [95, 18],
     work: ['chest', 'waist', 'upperArm'],
     set: ARMS_CROSSED,
-    poses: [{}, { twist: 50, neckTurn: 20 }],
+    poses: [{}, { twist: 42, neckTurn: 20 }],
   },
   'trunk-turn-standing': {
     ...STANDING,
@@ -28,6 +28,7 @@ export const UPPER_SPINE_DEMOS: Record<string, Demo> = {
   'trunk-turn-reach': {
     ...STANDING,
     view: [25, 18],
+    work: ['chest', 'waist', 'upperArmR', 'forearmR', 'handR'],
     set: { hipOut: 6, shoulder: 85 },
     poses: [{}, { twist: 60, neckTurn: 50, shoulderAcrossR: -95, shoulderAcrossL: -50 }],
   },
@@ -67,14 +68,15 @@ export const UPPER_SPINE_DEMOS: Record<string, Demo> = {
   },
   'open-book-standing': {
     ...STANDING,
-    view: [20, 22],
+    view: [15, 50],
+    zoom: 'upper',
     work: ['chest', 'upperArmR', 'forearmR', 'handR'],
     set: { hipOut: 6, shoulder: 85, shoulderOut: 0, shoulderAcross: 12 },
     poses: [
       {},
       {
-        twist: 50,
-        shoulderAcrossL: -45,
+        twist: 42,
+        shoulderAcrossL: -37,
         shoulderR: 65,
         shoulderAcrossR: -95,
         shoulderTurnR: -65,

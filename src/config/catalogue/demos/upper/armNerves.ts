@@ -6,11 +6,11 @@ import { LOOSE_FIST, RIGHT_ARM } from './starts';
 export const ARM_NERVE_DEMOS: Record<string, Demo> = {
   'median-nerve-glide-wrist': {
     ...HAND_UP,
-    view: [30, 0],
+    view: [170, 0],
     poses: [
-      { ...LOOSE_FIST },
-      { spread: 5, thumbOut: 20 },
-      { wristR: -50, spread: 5, thumbOut: 30 },
+      LOOSE_FIST,
+      { spread: 5, thumbLift: 20 },
+      { wristR: -50, spread: 5, thumbLift: 20 },
     ],
   },
   'median-nerve-glide-arm': {

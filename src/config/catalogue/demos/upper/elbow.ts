@@ -10,6 +10,15 @@ import {
 } from '../base';
 import { BOTH_ARMS, LOOSE_FIST } from './starts';
 
+const HAND_ON_OWN_SHOULDER = {
+  shoulderOutR: 0,
+  elbowR: 152,
+  forearmR: 88,
+  wristR: 55,
+  knucklesR: 60,
+  fingersR: 45,
+};
+
 export const ELBOW_DEMOS: Record<string, Demo> = {
   'elbow-bend-hanging': {
     ...BOTH_ARMS,
@@ -165,15 +174,11 @@ export const ELBOW_DEMOS: Record<string, Demo> = {
   'triceps-stretch-front': {
     ...BOTH_ARMS,
     view: [15, 5],
-    work: ['upperArmR', 'forearmR', 'handR'],
+    work: ['upperArmR'],
+    set: HAND_ON_OWN_SHOULDER,
     poses: [
       {
         shoulderR: 40,
-        shoulderOutR: -5,
-        elbowR: 148,
-        forearmR: 80,
-        wristR: 60,
-        knucklesR: 40,
         shoulderL: 16,
         shoulderOutL: -6,
         shoulderTurnL: -66,
@@ -186,10 +191,6 @@ export const ELBOW_DEMOS: Record<string, Demo> = {
       },
       {
         shoulderR: 82,
-        shoulderOutR: -5,
-        elbowR: 148,
-        forearmR: 80,
-        wristR: 25,
         shoulderL: 30,
         shoulderOutL: -20,
         shoulderTurnL: -41,
@@ -207,19 +208,10 @@ export const ELBOW_DEMOS: Record<string, Demo> = {
     ...STANDING,
     wall: 'front',
     zoom: 'upper',
-    work: ['upperArmR', 'forearmR', 'handR'],
-    poses: [
-      { shoulderR: 90, shoulderOutR: -5, elbowR: 148, forearmR: 80, wristR: 25 },
-      {
-        shoulderR: 128,
-        shoulderOutR: -5,
-        elbowR: 148,
-        forearmR: 80,
-        wristR: 25,
-        pitch: 2.5,
-        hold: 2.5,
-      },
-    ],
+    view: [-25, 5],
+    work: ['upperArmR'],
+    set: HAND_ON_OWN_SHOULDER,
+    poses: [{ shoulderR: 90 }, { shoulderR: 118, pitch: 1.5, hold: 2.5 }],
   },
   'triceps-stretch-overhead': {
     ...BOTH_ARMS,

@@ -284,7 +284,7 @@ export const SHOULDER_DEMOS: Record<string, Demo> = {
   },
   'cross-body-stretch-bent': {
     ...BOTH_ARMS,
-    view: [55, 8],
+    view: [85, 25],
     work: ['upperArmR', 'forearmR', 'handR'],
     poses: [
       {
@@ -327,7 +327,7 @@ export const SHOULDER_DEMOS: Record<string, Demo> = {
   },
   'cross-body-stretch-straight': {
     ...BOTH_ARMS,
-    view: [85, 10],
+    view: [85, 25],
     work: ['upperArmR', 'forearmR', 'handR'],
     poses: [
       {

@@ -84,11 +84,11 @@ export const SHOULDER_BLADE_DEMOS: Record<string, Demo> = {
   'blade-squeeze-seated': {
     ...SEATED,
     zoom: 'upper',
-    view: [-60, 20],
+    view: [-85, 15],
     work: ['chest'],
     poses: [
       { squeeze: -0.5 },
-      { squeeze: 1, press: { shoulderR: 'left', shoulderL: 'right' } },
+      { squeeze: 1, press: { bladeR: 'left', bladeL: 'right' } },
     ],
   },
   'blade-squeeze-palms-forward': {
@@ -256,10 +256,11 @@ export const SHOULDER_BLADE_DEMOS: Record<string, Demo> = {
   },
   'seat-press-seat': {
     ...SEATED,
-    view: [55, 8],
+    view: [88, 12],
+    zoom: 'upper',
     work: ['chest', 'upperArm'],
-    set: { hand: 'seat', shoulderOut: 10 },
-    poses: [{ shrug: 0.5 }, { shrug: -0.3, press: { wrist: 'down' } }],
+    set: { hand: 'seat', shoulderOut: 16 },
+    poses: [{ shrug: 0.8 }, { shrug: -0.5, press: { wrist: 'down' } }],
   },
   'seat-press-wall': {
     ...STANDING,

@@ -108,7 +108,7 @@ export const HIP_MOVEMENTS: Movement[] = [
         position: 'lying-side',
         levels: [3, 4, 5],
         eachSide: true,
-        tags: ['tendon-load', 'pelvic-strain'],
+        tags: ['deep-hip-bend', 'tendon-load', 'pelvic-strain'],
         contraRegions: ['hip', 'buttock', 'shoulder'],
         steps: [
           'Lie on your side with your head on your arm and your knees bent.',
@@ -151,6 +151,7 @@ export const HIP_MOVEMENTS: Movement[] = [
           'Lift one foot just off the floor and step it out to the side, knee and foot together.',
           'Step it back to the middle.',
         ],
+        avoid: 'Do not lean away or let your knee lag behind your foot.',
       },
       {
         key: 'wall',
@@ -207,6 +208,7 @@ export const HIP_MOVEMENTS: Movement[] = [
           'Reach one foot a short way behind you and tap your toes on the floor.',
           'Bring it back beside the other foot.',
         ],
+        avoid: 'Do not arch your lower back to reach further.',
       },
       {
         key: 'wall',

@@ -116,6 +116,7 @@ export const KNEE_MOVEMENTS: Movement[] = [
           'Slide your other leg out long and let it go heavy.',
           'Let the back of that knee sink towards the floor, and hold.',
         ],
+        avoid: 'Do not force your knee down or stay in sharp pain.',
       },
     ],
   },

@@ -34,7 +34,7 @@ export const NERVE_MOVEMENTS: Movement[] = [
         position: 'lying-back',
         levels: [1, 2, 3, 4, 5],
         eachSide: true,
-        tags: ['nerve-tension', 'long-lying-back'],
+        tags: ['deep-hip-bend', 'nerve-tension', 'long-lying-back'],
         steps: [
           'Lie on your back with your knees bent and hold behind one thigh.',
           'Straighten that knee as far as is easy while you point your toes.',
@@ -135,7 +135,7 @@ export const NERVE_MOVEMENTS: Movement[] = [
         position: 'lying-back',
         levels: [1, 2, 3, 4, 5],
         eachSide: true,
-        tags: ['nerve-tension', 'long-lying-back'],
+        tags: ['deep-hip-bend', 'nerve-tension', 'long-lying-back'],
         steps: [
           'Lie on your back with your knees bent and hold behind one thigh.',
           'Lift your foot until the knee is loosely bent, and keep it there.',

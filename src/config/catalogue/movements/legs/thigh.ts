@@ -137,7 +137,7 @@ export const THIGH_MOVEMENTS: Movement[] = [
         position: 'lying-back',
         levels: [3, 4, 5],
         eachSide: true,
-        tags: ['pelvic-strain'],
+        tags: ['long-lying-back', 'pelvic-strain'],
         contraRegions: [
           'sacrum',
           'thigh-front',
@@ -244,6 +244,7 @@ export const THIGH_MOVEMENTS: Movement[] = [
           'Lift one leg and hold behind the thigh with both hands.',
           'Straighten that knee until you feel a stretch, and hold.',
         ],
+        avoid: 'Do not lift your head or hips, and ease off if you feel tingling.',
       },
       {
         key: 'standing',
@@ -354,6 +355,7 @@ export const THIGH_MOVEMENTS: Movement[] = [
           'Bend the knee of the leg underneath, while the top leg presses lightly against it.',
           'Lower both legs slowly, keeping your hips on the floor.',
         ],
+        avoid: 'Do not arch your back or let your hips lift.',
       },
     ],
   },

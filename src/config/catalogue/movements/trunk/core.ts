@@ -328,6 +328,7 @@ export const CORE_MOVEMENTS: Movement[] = [
           'Slide one hand up the wall as you reach the opposite foot back onto its toes.',
           'Keep your back still, then bring both back.',
         ],
+        avoid: 'Do not reach so far that your back arches.',
       },
       {
         key: 'leg',

@@ -33,6 +33,7 @@ export const LOWER_BACK_MOVEMENTS: Movement[] = [
           'Sway both knees a little to one side, keeping your chest facing forward.',
           'Sway them slowly to the other side.',
         ],
+        avoid: 'Do not swing your knees or go further than feels easy.',
       },
       {
         key: 'lying',
@@ -247,6 +248,7 @@ export const LOWER_BACK_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [1, 2, 3, 4, 5],
         eachSide: true,
+        tags: ['deep-hip-bend'],
         steps: [
           'Stand with your back lightly against a wall, feet apart and hands on your hips.',
           'Slide your hips to one side, keeping your shoulders level.',

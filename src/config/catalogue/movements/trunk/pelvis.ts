@@ -167,6 +167,7 @@ export const PELVIS_MOVEMENTS: Movement[] = [
           'Draw one hip up towards your ribs, as if making that leg shorter.',
           'Let go and do the same with the other hip, keeping both legs on the floor.',
         ],
+        avoid: 'Do not lift your hips off the floor or bend your knees.',
       },
     ],
   },

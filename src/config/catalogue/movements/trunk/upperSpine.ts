@@ -33,7 +33,7 @@ export const UPPER_SPINE_MOVEMENTS: Movement[] = [
         position: 'standing',
         levels: [2, 3, 4],
         eachSide: true,
-        tags: ['unsupported-balance'],
+        tags: ['deep-spinal-bend', 'unsupported-balance'],
         steps: [
           'Stand with your feet apart and your arms crossed over your chest.',
           'Turn your chest and head slowly to one side, keeping your hips still.',
@@ -202,6 +202,7 @@ export const UPPER_SPINE_MOVEMENTS: Movement[] = [
         levels: [2, 3, 4],
         eachSide: true,
         contraRegions: ['shoulder', 'wrist'],
+        tags: ['deep-spinal-bend'],
         steps: [
           'Face a wall with both hands on it at shoulder height.',
           'Take one hand off and reach it under your other arm, letting your chest turn.',
@@ -214,7 +215,7 @@ export const UPPER_SPINE_MOVEMENTS: Movement[] = [
         position: 'kneeling',
         levels: [4, 5],
         eachSide: true,
-        tags: ['deep-spinal-bend'],
+        tags: ['deep-hip-bend', 'deep-spinal-bend'],
         contraRegions: [...ON_ALL_FOURS, 'neck'],
         steps: [
           'Kneel on all fours.',
@@ -268,7 +269,7 @@ export const UPPER_SPINE_MOVEMENTS: Movement[] = [
         position: 'kneeling',
         levels: [4, 5],
         eachSide: false,
-        tags: ['deep-spinal-bend'],
+        tags: ['deep-hip-bend', 'deep-spinal-bend'],
         contraRegions: ON_ALL_FOURS,
         steps: [
           'Kneel on all fours, with hands under shoulders and knees under hips.',

@@ -178,6 +178,7 @@ export const ELBOW_MOVEMENTS: Movement[] = [
           'Keep your body straight and your elbows pointing down.',
           'Push through your hands to straighten your arms.',
         ],
+        avoid: 'Do not let your hips sag or snap your elbows straight.',
       },
     ],
   },
@@ -302,6 +303,7 @@ export const ELBOW_MOVEMENTS: Movement[] = [
           'Stop before your palms part, and hold.',
           'Raise your hands to let go.',
         ],
+        avoid: 'Do not force your hands lower, and ease off if your fingers tingle.',
       },
       {
         key: 'straight',

@@ -388,6 +388,7 @@ export const NECK_MOVEMENTS: Movement[] = [
           'Keep your nose facing forward and hold.',
           'Bring your head slowly upright.',
         ],
+        avoid: 'Do not let your shoulder lift, and ease off if your arm tingles.',
       },
       {
         key: 'hand-behind',
@@ -403,6 +404,7 @@ export const NECK_MOVEMENTS: Movement[] = [
           'Hold, breathing slowly.',
           'Bring your head slowly upright.',
         ],
+        avoid: 'Do not let your shoulder lift, and ease off if your arm tingles.',
       },
       {
         key: 'assisted',
@@ -430,7 +432,7 @@ export const NECK_MOVEMENTS: Movement[] = [
     contraRegions: ['neck'],
     chainIds: ['back-line', 'spiral', 'arm-back'],
     feel: 'A stretch from the back of your neck to the top corner of your shoulder blade.',
-    avoid: 'Do not hunch your shoulder or tug your head down.',
+    avoid: 'Do not hunch your shoulder or force your head down.',
     variations: [
       {
         key: 'seated',

@@ -78,6 +78,7 @@ export const SHOULDER_MOVEMENTS: Movement[] = [
           'Take them on over your head as far as is comfortable.',
           'Bring them slowly back.',
         ],
+        avoid: 'Do not arch your back or lift into a sharp pain: a small lift is enough.',
       },
       {
         key: 'overhead',
@@ -184,6 +185,7 @@ export const SHOULDER_MOVEMENTS: Movement[] = [
           'Keep your elbows still and turn your hands up towards the ceiling.',
           'Lower them slowly until they point forward.',
         ],
+        avoid: 'Do not shrug, and lower your elbows if your shoulders pinch.',
       },
     ],
   },
