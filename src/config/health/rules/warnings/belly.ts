@@ -3,7 +3,7 @@ import { all, answerFrom, any, askedIf, at, scoreFrom, weeks } from '../conditio
 import { GENERAL_PRACTICE, emergency, thisWeek } from '../levels';
 import { ACTIVE, ONE_SIDE, QUICKLY_WORSE, UNDER_A_WEEK, aged } from '../terms';
 import { LIE_STILL } from './advice';
-import { AROUND_BIRTH, SUDDEN_AGONY, TESTICLE_PAIN } from './risks';
+import { AROUND_BIRTH, NO_TRIGGER, SUDDEN_AGONY, TESTICLE_PAIN } from './risks';
 
 const ANEURYSM = 'nidirect advice on aortic aneurysm';
 
@@ -21,6 +21,8 @@ export const BELLY_RULES = [
           'heart-disease',
           'high-blood-pressure',
           'sweaty-or-sick',
+          all(scoreFrom(8), NO_TRIGGER),
+          'unchanged-by-movement',
           AROUND_BIRTH
         )
       )

@@ -6,6 +6,7 @@ import {
   askedIf,
   at,
   atLeast,
+  feels,
   not,
   scoreFrom,
   weeks,
@@ -31,6 +32,10 @@ const STRESS = 'Ask about a stress fracture. An early X-ray can miss one.';
 const SPORT = named(
   'trains',
   any('more-training', worseWith('running', 'sport'), answerIs('activity', 'high'))
+);
+const LIKE_THE_JOINT = any(
+  feels('stiff'),
+  worseWith('socks', 'sitting', 'kneeling', 'twisting', 'turning-in-bed')
 );
 const BONE_MEDICINE = all(
   at(HIP, THIGH),
@@ -109,6 +114,15 @@ export const BONE_RULES = [
           'hurts-each-step',
           atLeast(2, 'bone-tender', 'getting-worse', 'swollen'),
           any('more-training', THIN_BONES)
+        ),
+        all(
+          at('groin'),
+          DEEP,
+          weeks(1),
+          // In the young, pain on both sides is nearly always the pubic joint.
+          any(ONE_SIDE, aged(40)),
+          worseWith('walking', 'running'),
+          any('hurts-each-step', not(LIKE_THE_JOINT))
         ),
         all(
           at(HIP),

@@ -1,4 +1,4 @@
-import { HEAD, HEAD_AND_NECK, HIP, NECK, SHOULDER } from '../../zones';
+import { AROUND_HIP, HEAD, HEAD_AND_NECK, HIP, NECK, SHOULDER } from '../../zones';
 import {
   all,
   anotherPain,
@@ -29,10 +29,16 @@ import {
 import { HEADACHE, HEAD_WARNING } from './advice';
 import { AROUND_BIRTH, FAMILIAR_HEADACHE, THIN_BONES } from './risks';
 
-// Stiff shoulders or hips over 50 can go with an inflamed temple artery.
+// Aching shoulders, arms or hips over 50 can go with an inflamed temple artery.
 const NEAR_TEMPLES = named(
   'temples in doubt',
-  any(at(HEAD_AND_NECK), all(at(SHOULDER, 'upper-arm', HIP), onSide('both'), aged(50)))
+  any(
+    at(HEAD_AND_NECK),
+    all(
+      aged(50),
+      any(at(SHOULDER, 'upper-arm', 'forearm'), all(at(AROUND_HIP), onSide('both')))
+    )
+  )
 );
 const SIGHT_CHANGED = named(
   'sight changed',

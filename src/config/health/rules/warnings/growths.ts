@@ -2,6 +2,7 @@ import {
   AROUND_HIP,
   BACK,
   BIG_MUSCLES,
+  CHEST_SPINE,
   FOOT,
   HAND,
   KNEE,
@@ -102,7 +103,10 @@ export const GROWTH_RULES = [
         'getting-worse',
         ACHES_AT_NIGHT,
         'bone-tender',
-        all(UP_TO_6_MONTHS, any(at(LONG_BONES, AROUND_HIP), scoreFrom(7)))
+        all(
+          UP_TO_6_MONTHS,
+          any(at(LONG_BONES, AROUND_HIP), scoreFrom(7), all(weeks(2), NO_TRIGGER))
+        )
       )
     ),
     why: 'After cancer, a pain like this should be examined.',
@@ -142,7 +146,7 @@ export const GROWTH_RULES = [
           not(aged(40)),
           not(worseWith('reaching', 'gripping')),
           ACHES_AT_NIGHT,
-          any('getting-worse', 'swollen', easedBy('painkillers'))
+          any('getting-worse', 'swollen', easedBy('painkillers'), NO_TRIGGER)
         ),
         all(
           at(KNEE, SHOULDER, AROUND_HIP),
@@ -169,6 +173,43 @@ export const GROWTH_RULES = [
       'Say whether it hurts at rest or at night.',
     ],
     guideline: BONE_PAIN,
+  }),
+  thisWeek('unexplained-deep-pain', {
+    when: all(
+      DEEP,
+      not(NERVE_LIKE),
+      UP_TO_6_MONTHS,
+      any(
+        all(
+          NO_TRIGGER,
+          scoreFrom(6),
+          any(
+            all(at(TRUNK, CHEST_SPINE), weeks(0, 13)),
+            all(at(LONG_BONES, AROUND_HIP), weeks(2), not(onSide('both')))
+          )
+        ),
+        all(
+          at('lower-back', 'sacrum'),
+          weeks(2),
+          any(aged(60), ACHES_AT_NIGHT),
+          atLeast(
+            3,
+            NO_TRIGGER,
+            scoreFrom(7),
+            aged(60),
+            'getting-worse',
+            CONSTANT,
+            ACHES_AT_NIGHT
+          )
+        )
+      )
+    ),
+    why: 'This does not behave like a simple strain, so it should be examined first.',
+    steps: [
+      'Note what you were doing when it began, and what changes it.',
+      'Get help the same day if you feel unwell, or it turns severe.',
+    ],
+    guideline: 'IFOMPT red flags framework (2020)',
   }),
   thisWeek('pain-when-run-down', {
     when: 'run-down',

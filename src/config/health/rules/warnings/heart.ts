@@ -170,7 +170,7 @@ export const HEART_RULES = [
         at(NEAR_HEART, NECK, TRUNK, 'mid-back'),
         UNDER_A_WEEK,
         NO_TRIGGER,
-        atLeast(2, scoreFrom(6), SUDDEN, HEART_RISK)
+        any(scoreFrom(7), atLeast(2, scoreFrom(6), SUDDEN, HEART_RISK))
       )
     ),
     why: 'Muscle and joint pain changes as you move. This may come from inside the body.',

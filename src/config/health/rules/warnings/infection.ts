@@ -85,7 +85,7 @@ export const INFECTION_RULES = [
     when: all(
       ACTIVE,
       any(
-        all(at(LIMB), 'fever'),
+        all(at(LIMB), any('fever', all(scoreFrom(6), 'sweaty-or-sick'))),
         all('skin-broken', any('swollen', 'getting-worse', scoreFrom(7))),
         all('getting-worse', any('weak-immunity', 'recent-infection')),
         all('run-down', any(UNDER_A_WEEK, 'getting-worse', scoreFrom(7), INFECTION_RISK))

@@ -1,5 +1,5 @@
 import { LINKS } from '../../links';
-import { NECK, SHOULDER, zone } from '../../zones';
+import { BACK, NECK, SHOULDER, zone } from '../../zones';
 import {
   all,
   anotherPain,
@@ -111,7 +111,7 @@ export const LUNG_RULES = [
 
   thisWeek('lung-check', {
     when: any(
-      all(at(LUNG_TOP, NECK, 'mid-back'), 'lasting-cough'),
+      all(at(LUNG_TOP, NECK, BACK), 'lasting-cough'),
       all(
         at(LUNG_TOP),
         ONE_SIDE,

@@ -1,4 +1,4 @@
-import { ARM, HAND, SPINE_OR_BUTTOCK } from '../../zones';
+import { ARM, BIG_MUSCLES, HAND, SHOULDER, SPINE_OR_BUTTOCK } from '../../zones';
 import {
   all,
   anotherPain,
@@ -80,7 +80,10 @@ export const NERVE_RULES = [
     guideline: 'NHS 111 Wales advice on neck problems',
   }),
   thisWeek('slow-nerve-change', {
-    when: any('limb-weakness', askedIf('unsteady', NERVES_IN_DOUBT)),
+    when: any(
+      'limb-weakness',
+      askedIf('unsteady', NERVES_IN_DOUBT, at(SHOULDER, BIG_MUSCLES, 'hand'))
+    ),
     why: 'Your strength, feeling and balance should be tested.',
     steps: ['Ask whether you need nerve tests or a specialist.'],
     guideline: NERVE_ROOT,
