@@ -1,4 +1,4 @@
-import { DOSES } from '@/config/catalogue/doses';
+import { doseFor } from '@/config/catalogue/doses';
 import type { Exercise, ExerciseTag, Position } from '@/types/exercise';
 import type { Movement } from '@/types/movement';
 import { unique } from '@/utils/collections';
@@ -43,7 +43,7 @@ export function exercisesOf(movement: Movement): Exercise[] {
       id: ++id,
       ...shared,
       level,
-      ...DOSES[movement.kind][level],
+      ...doseFor(movement, level),
     }));
   });
 }

@@ -62,7 +62,7 @@ const HARD_BELLY_WORK = ['belly-curl', 'front-plank', 'hand-knee-press', 'dead-b
 // prettier-ignore
 const AVOIDED_WITH: Partial<Record<YesNoId, string[]>> = {
   'knee-replaced': ['kneeling', 'shin-turns', 'wall-sit-low', 'lunge-back', 'front-thigh-stretch-wall', 'front-plank-knees'],
-  osteoporosis: ['thread-the-needle', 'knee-to-chest', 'belly-curl', 'upper-back-stretch', 'trunk-turn', 'side-reach', 'upper-back-arch-head', 'upper-back-arch-reach'],
+  osteoporosis: ['thread-the-needle', 'knee-to-chest', 'belly-curl', 'upper-back-stretch', 'trunk-turn', 'side-reach', 'upper-back-arch-head', 'upper-back-arch-reach', 'back-lift-seated', 'back-breathing-seated', 'long-back-stretch'],
   'recent-surgery': [...HARD_BELLY_WORK, 'back-bend', 'pelvic-circles', 'trunk-turn'],
   pregnant: HARD_BELLY_WORK,
   'recent-birth': HARD_BELLY_WORK,

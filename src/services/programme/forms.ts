@@ -1,3 +1,4 @@
+import { isNerveLike } from '@/config/health/nerve';
 import { REGIONS, type BodyArea } from '@/config/regions';
 import { formsOf } from '@/services/catalogue/lookup';
 import type { Catalogue } from '@/types/catalogue';
@@ -9,7 +10,7 @@ import type { Needs } from './needs';
 
 const MILD_PAIN = 5;
 const SETTLED: PainType[] = ['dull', 'stiff', 'pulling'];
-/** Most programmes start at this level or below, before we know what the person can do. */
+/** Most programmes start at this level or below, before we know what a less fit person can do. */
 const UNTRIED_LEVEL = 2;
 const FULLEST_FROM_LEVEL = 4;
 const DEMANDING: ExerciseTag[] = ['tendon-load', 'nerve-tension'];
@@ -30,10 +31,10 @@ function preferring(forms: Exercise[], passes: (form: Exercise) => boolean) {
 /** Gives the function that picks the variation in which a movement joins a programme. */
 export function formPickerFor(
   catalogue: Catalogue,
-  { pains, level }: Needs,
+  { pains, level, isFit }: Needs,
   options: Options
 ) {
-  const isUntried = level <= UNTRIED_LEVEL;
+  const isUntried = level <= UNTRIED_LEVEL && (!isFit || pains.some(isNerveLike));
   const isMild = pains.every(
     ({ intensity, painType }) =>
       intensity <= MILD_PAIN && (!isUntried || SETTLED.includes(painType))

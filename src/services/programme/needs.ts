@@ -25,6 +25,8 @@ export interface Needs {
   /** Those that it does not treat, and must not stir up either. */
   otherPains?: readonly PainNeeds[];
   level: Level;
+  /** Strong enough that the easiest variations would do little. */
+  isFit?: boolean;
   severeRegions: readonly RegionCode[];
   excludedTags: readonly ExerciseTag[];
   /** Movements that hurt twice. They stay out at every level. */

@@ -9,7 +9,7 @@ import {
 import { overlaps } from '@/services/pain/places';
 import { leadingPattern } from '@/services/patterns/rank';
 import type { Level } from '@/types/exercise';
-import type { HealthInput, SignedPain } from '@/types/health';
+import type { Answers, HealthInput, SignedPain } from '@/types/health';
 import type { PatternId } from '@/types/pattern';
 import type { Programme } from '@/types/programme';
 import type { PainSummary } from '@/types/rank';
@@ -25,7 +25,9 @@ import {
 
 const HEALING_WEEKS = 2;
 const SETTLED_WEEKS = 6;
-const SLIGHT_PAIN = 3;
+const SLIGHT_PAIN = 4;
+const FIT_UNDER = 60;
+const FRAIL_FROM = 75;
 // prettier-ignore
 const INJURIES: PatternId[] = [
   'whiplash', 'wrist-sprain', 'rib-strain', 'groin-strain', 'hamstring-strain',
@@ -44,16 +46,32 @@ function isFreshInjury(pain: SignedPain, pattern?: PatternId) {
   );
 }
 
+/** What this person needs beside the pattern's own, where it matches the place. */
+function firstLineFor(answers: Answers, mayWork: boolean) {
+  const mustNotFall =
+    answers.osteoporosis || answers.falls || (answers.age ?? 0) >= FRAIL_FROM;
+  return [
+    ...(answers.pregnant || answers['recent-birth'] ? ['pelvic-floor-lift'] : []),
+    ...(mustNotFall && mayWork ? ['sit-to-stand', 'narrow-stance'] : []),
+  ];
+}
+
+const isFit = (answers: Answers) =>
+  !startsAtLevelOne(answers) &&
+  answers.activity !== 'low' &&
+  (answers.age ?? FIT_UNDER) < (answers.activity === 'high' ? FRAIL_FROM : FIT_UNDER);
+
 function painNeedsOf(pain: SignedPain, person: HealthInput): PainNeeds {
   const { answers } = person;
   const pattern = leadingPattern(pain, person);
   const wasOperated = answers['recent-surgery'] && answers['surgery-here'] !== false;
+  const isHealing = wasOperated || isFreshInjury(pain, pattern);
   return {
     ...pain,
     pattern,
     triggers: pain.triggers.filter((trigger) => trigger in TRIGGERS),
-    first: answers.pregnant || answers['recent-birth'] ? ['pelvic-floor-lift'] : [],
-    isHealing: wasOperated || isFreshInjury(pain, pattern),
+    first: firstLineFor(answers, !isHealing && pain.intensity < STRONG_PAIN),
+    isHealing,
   };
 }
 
@@ -71,6 +89,9 @@ export function needsFor(
     pains,
     otherPains: present.filter((pain) => !pains.includes(pain)),
     level: pains.some(({ isHealing }) => isHealing) ? 1 : level,
+    isFit:
+      isFit(person.answers) &&
+      person.pains.every(({ durationWeeks }) => durationWeeks >= HEALING_WEEKS),
     severeRegions: severeRegionsOf(treated, person.pains),
     excludedTags: excludedTags(person.answers, person.pains),
     retiredMovements: [],

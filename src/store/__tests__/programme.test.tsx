@@ -160,16 +160,18 @@ describe('sessions and feedback', () => {
     expect(await rows(store, 'Session')).toHaveLength(1);
   });
 
-  test('a new answer takes floor work out before the next session', async () => {
+  test('a new answer takes floor and balance work out before the next session', async () => {
     const store = await storeWithProgramme();
-    const onFloor = () =>
-      stateOf(store).active.exercises.filter(({ tags }) => tags.includes('floor'));
-    const { length } = onFloor();
+    const unsteady = () =>
+      stateOf(store).active.exercises.filter(
+        ({ tags }) => tags.includes('floor') || tags.includes('unsupported-balance')
+      );
+    const { length } = unsteady();
     await store.dispatch(saveAnswers({ 'floor-difficult': true }));
     await store.dispatch(startSession());
 
     expect(length).toBeGreaterThan(0);
-    expect(onFloor()).toEqual([]);
+    expect(unsteady()).toEqual([]);
     expect(stateOf(store).news.swaps).toHaveLength(length);
   });
 

@@ -31,7 +31,7 @@ export const LEG_GUIDES = {
   },
   'hamstring-strain': {
     first: ['heel-dig', 'hamstring-curl', 'bridge-floor'],
-    next: ['backward-leg-lift', 'knee-swing', 'hip-hinge', 'marching', 'sit-to-stand', 'heel-slide', 'squat'],
+    next: ['hip-hinge', 'knee-swing-lying', 'backward-leg-lift', 'squat', 'bird-dog', 'marching', 'sit-to-stand', 'heel-slide'],
     later: ['hamstring-stretch', 'knee-straightening-stretch', 'lunge'],
   },
   'hamstring-tendon': {
@@ -101,7 +101,7 @@ export const LEG_GUIDES = {
   },
   'achilles-tendon': {
     first: ['calf-hold-both', 'heel-raise-wall'],
-    next: ['ankle-pumps', 'one-leg-stand', 'arch-lift', 'toe-raise', 'bridge-floor', 'ankle-side-press', 'weight-shift', 'ankle-circles'],
+    next: ['one-leg-stand', 'squat', 'ankle-pumps', 'bridge-floor', 'clock-taps', 'toe-raise', 'lunge', 'arch-lift', 'ankle-side-press', 'weight-shift'],
     avoid: ['calf-stretch', 'low-calf-stretch', 'sole-stretch-wall', 'sole-stretch-kneeling'],
   },
   'ankle-sprain': {

@@ -26,7 +26,7 @@ export const TRIGGER_GUIDES: Row[] = [
   { triggers: ['reaching'], regions: SHOULDER, avoid: ['triceps-stretch', 'side-reach'], later: ['arm-angel', 'arm-raise-straight', 'wall-slide-forearms'] },
   { triggers: ['reaching-across'], regions: SHOULDER, avoid: ['cross-body-stretch', 'upper-back-stretch-hug', 'thread-the-needle'] },
   { triggers: ['looking-up'], regions: NECK, avoid: ['neck-front-stretch', 'upper-back-arch-reach'] },
-  { triggers: ['gripping', 'pinching'], regions: [...HAND, 'elbow-outer', 'elbow-inner'], spare: ['grip-hold'] },
+  { triggers: ['gripping', 'pinching'], regions: HAND, spare: ['grip-hold'] },
   { triggers: ['leaning'], regions: HAND, avoid: ['kneeling', 'wall-push-up', 'seat-press-seat', 'back-bend-press'] },
   { triggers: ['leaning'], regions: ['elbow-outer', 'elbow-inner'], avoid: ['front-plank', 'side-plank', 'back-bend-elbows', 'rock-back-forearms'] },
 ];

@@ -6,7 +6,7 @@ export const TRUNK_GUIDES = {
   'rib-strain': {
     first: ['rib-breathing', 'one-side-breathing'],
     next: ['shoulder-roll', 'blade-squeeze', 'upper-back-arch', 'arm-sweep-breathing', 'side-bend', 'belly-breathing', 'chest-fly', 'slow-out-breath'],
-    later: ['trunk-turn', 'open-book', 'thread-the-needle', 'diagonal-reach', 'side-reach', 'side-plank'],
+    later: ['upper-back-arch-head', 'trunk-turn', 'open-book', 'thread-the-needle', 'diagonal-reach', 'side-reach', 'side-plank'],
     avoid: ['belly-curl'],
   },
   'upper-back-simple': {
@@ -19,8 +19,8 @@ export const TRUNK_GUIDES = {
     later: ['roll-down', 'belly-curl', 'front-plank', 'side-plank', 'back-lift', 'hip-hinge'],
   },
   'back-persistent': {
-    first: ['bird-dog', 'bridge-floor', 'side-plank', 'dead-bug', 'hip-hinge'],
-    next: ['knee-rolls-lying', 'cat-cow', 'pelvic-tilt', 'sit-to-stand', 'back-lift', 'rock-back', 'belly-brace'],
+    first: ['bird-dog', 'knee-rolls-lying', 'bridge-floor', 'side-plank', 'dead-bug', 'hip-hinge'],
+    next: ['cat-cow', 'pelvic-tilt', 'sit-to-stand', 'back-lift', 'rock-back', 'belly-brace'],
   },
   sciatica: {
     first: ['sciatic-glide', 'knee-rolls-lying', 'back-bend'],

@@ -35,7 +35,7 @@ export const UPPER_GUIDES = {
     avoid: ['neck-side-stretch', 'neck-diagonal-stretch', 'neck-front-stretch', 'skull-base-stretch', 'deep-neck-nod-lift'],
   },
   'neck-nerve': {
-    first: ['chin-tuck', 'deep-neck-nod', 'median-nerve-glide'],
+    first: ['chin-tuck', 'deep-neck-nod', 'median-nerve-glide-arm'],
     next: ['blade-squeeze', 'shoulder-roll', 'neck-turn', 'elbow-row', 'slow-out-breath', 'trunk-turn', 'shoulder-shrug'],
     later: ['neck-press-back', 'neck-press-side', 'neck-press-forward'],
     avoid: ['neck-side-stretch', 'neck-front-stretch', 'neck-diagonal-stretch', 'neck-tilt', 'neck-bend-half-circle', 'upper-back-arch-head', 'upper-back-arch-reach', 'wall-chest-stretch'],
@@ -52,7 +52,7 @@ export const UPPER_GUIDES = {
   },
   'rotator-cuff': {
     first: ['shoulder-press-out', 'shoulder-turn-out', 'arm-raise', 'wall-slide'],
-    next: ['elbow-row', 'blade-squeeze', 'assisted-arm-lift', 'shoulder-press-in', 'blade-reach', 'pendulum', 'wall-push-up'],
+    next: ['elbow-row', 'blade-squeeze', 'blade-reach', 'shoulder-press-in', 'assisted-arm-lift', 'pendulum', 'wall-push-up'],
     later: ['arm-angel-w-to-y', 'hand-behind-back', 'elbow-row-wide'],
     avoid: ['triceps-stretch', 'seat-press-seat'],
   },
@@ -76,11 +76,11 @@ export const UPPER_GUIDES = {
   },
   'tennis-elbow': {
     first: ['wrist-lift-press', 'forearm-turn', 'forearm-top-stretch'],
-    next: ['wrist-bend', 'grip-hold', 'elbow-bend', 'elbow-row', 'shoulder-turn-out', 'finger-spread', 'blade-squeeze', 'wrist-side-bend'],
+    next: ['grip-hold-fist', 'biceps-curl-thumb-up', 'wrist-bend', 'elbow-row', 'triceps-straighten', 'shoulder-turn-out', 'wrist-curl-press', 'blade-squeeze', 'finger-spread'],
   },
   'golfers-elbow': {
     first: ['wrist-curl-press', 'forearm-turn', 'forearm-under-stretch'],
-    next: ['wrist-bend', 'grip-hold', 'elbow-bend', 'elbow-row', 'shoulder-turn-out', 'biceps-curl', 'blade-squeeze', 'fist-open'],
+    next: ['grip-hold-fist', 'biceps-curl', 'wrist-bend', 'elbow-row', 'wrist-lift-press', 'shoulder-turn-out', 'triceps-straighten', 'blade-squeeze'],
   },
   'ulnar-nerve': {
     first: ['ulnar-nerve-glide'],
@@ -105,7 +105,7 @@ export const UPPER_GUIDES = {
   },
   'thumb-arthritis': {
     first: ['thumb-away', 'thumb-touch', 'grip-hold'],
-    next: ['finger-spread', 'thumb-bend-tip', 'fist-open', 'wrist-bend', 'finger-glide', 'forearm-turn', 'wrist-lift-press'],
+    next: ['finger-spread', 'thumb-bend-tip', 'wrist-lift-press', 'fist-open', 'wrist-bend', 'finger-glide', 'forearm-turn'],
     avoid: ['thumb-bend-across'],
   },
   'hand-arthritis': {

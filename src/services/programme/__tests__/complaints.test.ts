@@ -43,7 +43,7 @@ test('someone of 80 always has a wall or chair when standing', () => {
   expect(titles(unsupported)).toBe('');
 });
 
-test('nobody starts with unsupported standing', () => {
+test('only a fit person starts with unsupported standing', () => {
   const first = REGION_CODES.flatMap((region) => offered([pain(region, 2)], {}, [1, 2]));
   expect(titles(first.filter((e) => e.tags.includes('unsupported-balance')))).toBe('');
 });

@@ -177,6 +177,24 @@ test.each([
   }
 );
 
+test('load is given in sets, a fit person skips the frail forms, and thin bones get balance', () => {
+  const exercisesOf = (more, answers) =>
+    offlineProgramme(catalogue, withPain({ durationWeeks: 16, ...more }, answers))
+      .exercises;
+  const knee = { regionCode: 'knee-front', intensity: 5 };
+
+  expect(exercisesOf({ regionCode: 'achilles' }, { age: 47 })).toContainEqual(
+    expect.objectContaining({ title: 'Standing heel raises', sets: 2 })
+  );
+  expect(titles(exercisesOf(knee, { age: 29 }))).toContain(
+    'Sit to stand with arms crossed'
+  );
+  expect(titles(exercisesOf(knee, { age: 69 }))).toContain('Sit to stand with hands');
+  expect(
+    movementsOf(exercisesOf({ regionCode: 'mid-back' }, { age: 73, osteoporosis: true }))
+  ).toEqual(expect.arrayContaining(['sit-to-stand', 'narrow-stance']));
+});
+
 test('a catalogue from a backend with no guides keeps those that the app has', () => {
   const served = JSON.parse(JSON.stringify({ ...catalogue, guides: undefined }));
   expect(acceptUpdate(served, catalogue).guides).toEqual(catalogue.guides);
