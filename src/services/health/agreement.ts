@@ -9,7 +9,7 @@ import { blocks } from './urgency';
 // rules found, so neither a dismissal nor a clearance brings a contradiction back.
 
 /** A pain that comes and goes, or a tingling, can score 0 and still be there. */
-const isQuiet = (pain: SignedPain) =>
+export const isQuiet = (pain: SignedPain) =>
   pain.intensity === 0 &&
   pain.course !== 'comes-and-goes' &&
   !hasFeeling(pain, 'tingling');

@@ -55,8 +55,8 @@ function faceOf(title: string, { urgency, visit, clues, why }: Finding, steps: s
   const reasons = briefReasons(clues);
   const withWhy = reasons.slice(0, 2).map((reason) => `${reason} ${why}`);
 
-  // The rest of an urgent card's steps follow on a card of their own.
-  show(steps[0], blocks(urgency) ? undefined : safetyNetOf(steps));
+  // An urgent card has its first aid next. The rest of its steps follow on a card of their own.
+  show(steps[0], blocks(urgency) ? steps[1] : safetyNetOf(steps));
   // The why gets someone to a visit. At home, a second step is worth more.
   const reason = [...(visit ? withWhy : []), ...reasons].find(fits) ?? '';
   show(steps[1], visit ? undefined : why, steps[2]);
