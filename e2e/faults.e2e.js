@@ -64,7 +64,7 @@ test('full storage says so, keeps what was entered, and stores only what it repo
 
 test('a damaged database leads on to a fresh start', async () => {
   const page = await openToday({ width: 320, height: 568 });
-  await editDatabase(page, (db) => db.run("UPDATE PainEntry SET entries = '[{}]'"));
+  await editDatabase(page, (db) => db.run("UPDATE PainFact SET description = '{}'"));
   await see(page, 'Nothing was deleted');
   await control(page, 'Sign out').scrollIntoViewIfNeeded();
   await shoot(page, 'faults-cannot-open');

@@ -1,9 +1,9 @@
 const fs = require('node:fs');
 const path = require('node:path');
 
-const { putPainEntry } = require('../src/platform/database/tables/pain.ts');
 const { withDescriptor } = require('../src/services/pain/descriptors.ts');
 const { readPdf } = require('../test/pdf');
+const { painRows } = require('../test/progress');
 const {
   audit,
   control,
@@ -34,9 +34,8 @@ async function inPrevention(options) {
   const page = await openApp(options);
   await signIn(page);
   await completeQuestionnaire(page);
-  await editDatabase(page, (db, userId) => {
-    const createdAt = new Date().toISOString();
-    db.run(...putPainEntry({ id: 'entry', userId, createdAt, entries: PAINS }));
+  await editDatabase(page, (db) => {
+    painRows(new Date(), PAINS).forEach((row) => db.run(...row));
     db.run("UPDATE User SET phase = 'prevention'");
   });
   await unlock(page);

@@ -1,4 +1,4 @@
-const { dailyRows, daysAgo, EASED, mapRow } = require('../test/progress');
+const { dailyRows, daysAgo, EASED, mapRows } = require('../test/progress');
 const {
   audit,
   control,
@@ -21,7 +21,7 @@ async function personWith(scores, options) {
   await signIn(page);
   await completeQuestionnaire(page);
   const maps = scores.flatMap((score, day) =>
-    day % 30 === 0 ? [mapRow(daysAgo(scores.length - day + 1), score + 1)] : []
+    day % 30 === 0 ? [...mapRows(daysAgo(scores.length - day + 1), score + 1)] : []
   );
   await editDatabase(page, (db) =>
     [...maps, ...dailyRows(scores)].forEach((statement) => db.run(...statement))

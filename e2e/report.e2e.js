@@ -1,7 +1,6 @@
 const fs = require('node:fs');
 const path = require('node:path');
 
-const { putPainEntry } = require('../src/platform/database/tables/pain.ts');
 const { withDescriptor } = require('../src/services/pain/descriptors.ts');
 const {
   feedbackRows,
@@ -10,6 +9,7 @@ const {
   sidesOfScore,
   withoutSpaces,
 } = require('../test/pdf');
+const { painRows } = require('../test/progress');
 const {
   audit,
   control,
@@ -51,15 +51,9 @@ async function personWith(pains, { feedbacks = 0, answers, ...options } = {}) {
   const page = await openApp(options);
   await signIn(page);
   await completeQuestionnaire(page, answers);
-  await editDatabase(page, (db, userId) => {
-    const entry = {
-      id: 'entry',
-      userId,
-      createdAt: new Date().toISOString(),
-      entries: pains,
-    };
+  await editDatabase(page, (db) => {
     for (const statement of [
-      putPainEntry(entry),
+      ...painRows(new Date(), pains),
       ...feedbackRows(feedbacks, 'earlier'),
     ]) {
       db.run(...statement);

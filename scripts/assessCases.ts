@@ -1,20 +1,23 @@
 import { REGION_LINKS } from '@/config/catalogue/links';
 import { TRIGGERS } from '@/config/triggers';
-import { assess } from '@/services/health/assess';
+import { idOf } from '@/services/health/record/causes';
+import { isCheckInDue } from '@/services/health/record/checkInDue';
+import { personNow } from '@/services/health/record/person';
+import { standingOf } from '@/services/health/record/standing';
 import { descriptorId } from '@/services/pain/descriptors';
 import { detectLinks } from '@/services/pain/links';
 
-import { asInTheApp, withParentAnswers } from './asAsked';
 import { parseCase } from './caseFile';
+import { playStory } from './story';
 
 export function assessCase(given: unknown, label = 'Case') {
   const parsed = parseCase(given, label);
-  const { name, feedback } = parsed;
-  const answers = withParentAnswers(parsed.answers);
-  const { pains, notAsked } = asInTheApp(parsed.pains, answers);
-  const { urgency, blocked, measures } = assess({ answers, pains, feedback });
+  const { life, notAsked } = playStory(parsed, label);
+  const person = personNow(life);
+  const { pains } = person;
+  const { urgency, blocked, measures, inDoubt } = standingOf(life, person);
   return {
-    name,
+    name: parsed.name,
     descriptorIds: pains.map(descriptorId),
     links: detectLinks(pains, REGION_LINKS).map(({ fromRegion, toRegion, reason }) => ({
       fromRegion,
@@ -28,6 +31,8 @@ export function assessCase(given: unknown, label = 'Case') {
       rules: findings.map(({ code }) => code),
     })),
     notAsked,
+    checkInDue: isCheckInDue(life),
+    askAgain: inDoubt.map(idOf),
     ownWords: pains.flatMap(({ triggers }) => triggers.filter((id) => !(id in TRIGGERS))),
   };
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { EASERS } from '@/config/painWords';
 import { TRIGGERS } from '@/config/triggers';
-import { sidesOf } from '@/services/pain/places';
+import { overlaps, sidesOf } from '@/services/pain/places';
 import {
   answerIdSchema,
   answersSchema,
@@ -12,9 +12,10 @@ import {
 import { MAX_PAINS, painRegionSchema, painSchema } from '@/types/pain';
 import { listOf } from '@/utils/text';
 
+import { eventsSchema } from './caseEvents';
 import { idOrOwnWords } from './caseWords';
 
-export const casePainSchema = z
+const casePainSchema = z
   .strictObject({
     ...painSchema.shape,
     triggers: z.array(idOrOwnWords(TRIGGERS)).default([]),
@@ -41,8 +42,17 @@ export const casePainSchema = z
 
 const CASE_KEYS = {
   answers: answersSchema.strict().default({}),
-  pains: z.array(casePainSchema).max(MAX_PAINS).default([]),
+  pains: z
+    .array(casePainSchema)
+    .max(MAX_PAINS)
+    .refine(
+      (all) =>
+        all.every((pain, index) => all.findIndex((one) => overlaps(one, pain)) === index),
+      'two of them share a place'
+    )
+    .default([]),
   feedback: z.array(painFeedbackSchema).default([]),
+  events: eventsSchema(casePainSchema),
 };
 
 const bare = (key: string) =>
@@ -99,6 +109,9 @@ const caseSchema = z.looseObject(CASE_KEYS).superRefine((given, context) => {
     }
   }
 });
+
+export type Case = z.infer<typeof caseSchema>;
+export type CaseEvent = Case['events'][number];
 
 function describe(issue: z.core.$ZodIssue) {
   const path = z.core.toDotPath(issue.path) || 'the case';

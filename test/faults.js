@@ -10,12 +10,10 @@ import {
   checkIn,
   confirmClearance,
   dismissMeasure,
-  recordSigns,
   saveAnswers,
   selectFlags,
   selectMeasures,
 } from '../src/store/slices/health';
-import { deletePainEntry, savePainEntry } from '../src/store/slices/pain';
 import {
   recordExercise,
   selectCurrentExercise,
@@ -27,6 +25,7 @@ import { healthRecordSchema } from '../src/types/healthRecord';
 import { device } from './device';
 import { answerQuestionnaire } from './health';
 import { aPain } from './pain';
+import { deleteNewestFact, mapPains, markPain } from './record';
 
 const BACK = aPain({ note: 'Worse après ski <b>&</b>', triggers: ['sitting'] });
 const CALF = aPain({ regionCode: 'calf', intensity: 3 });
@@ -45,9 +44,8 @@ const JOURNEY = [
   ['the answers', (store) => answerQuestionnaire(store)],
   step('a changed answer', () => saveAnswers({ sleep: 'poor' })),
   step('the unlock', () => purchaseUnlock('test-unlock')),
-  step('an urgent sign', () => recordSigns(CALF, ['swollen', 'hot-or-red'], [])),
-  step('its pain', () => savePainEntry([CALF])),
-  step('deleting that entry', ({ pain }) => deletePainEntry(pain.latest.id)),
+  step('an urgent sign', () => markPain(CALF, ['swollen', 'hot-or-red'])),
+  step('deleting that entry', () => deleteNewestFact()),
   step('the clearance', (state) =>
     confirmClearance({
       flagIds: selectFlags(state).map(({ id }) => id),
@@ -55,13 +53,12 @@ const JOURNEY = [
       fresh: {},
     })
   ),
-  step('no signs', () => recordSigns(BACK, [], [])),
-  step('a pain', () => savePainEntry([BACK])),
+  step('a pain', () => mapPains([BACK])),
   step('a dismissal', (state) => dismissMeasure(selectMeasures(state).at(-1))),
   step('a draft', () => prepareDraft()),
   step('another draft', () => regenerateDraft()),
   step('the programme', () => acceptDraft()),
-  step('a check-in', () => checkIn({ redFlags: [], signs: [], reconfirmed: {} })),
+  step('a check-in', () => checkIn()),
   step('a session', () => startSession()),
   exercise('skipped'),
   exercise('hurt'),
@@ -89,12 +86,12 @@ const restore = ({ disk, keychain }) =>
   });
 
 /** The part of the state that thunks report as saved. */
-const savedPart = ({ account, health, pain, programme }) =>
+const savedPart = ({ account, health, programme }) =>
   JSON.parse(
     JSON.stringify({
       user: account.user,
       record: healthRecordSchema.parse(health.record),
-      pain,
+      facts: health.facts,
       programme: { ...programme, news: undefined },
     })
   );

@@ -1,7 +1,7 @@
 // Lays down a programme and its sessions with the app's own thunks.
 import { submitFeedback } from '../src/store/slices/feedback';
 import { acceptDraft, prepareDraft } from '../src/store/slices/generation';
-import { savePainEntry } from '../src/store/slices/pain';
+import { checkIn, selectCheckInDue } from '../src/store/slices/health';
 import {
   recordExercise,
   selectSessionExercises,
@@ -10,6 +10,7 @@ import {
 import { signedInStore } from './app';
 import { answerQuestionnaire } from './health';
 import { aPain } from './pain';
+import { mapPains } from './record';
 
 const painIn = (regionCode, more) => aPain({ regionCode, ...more });
 
@@ -17,7 +18,7 @@ const painIn = (regionCode, more) => aPain({ regionCode, ...more });
 async function storeWithPain({ pains = [painIn('lower-back')], answers, unlocked } = {}) {
   const store = await signedInStore({ unlocked });
   await answerQuestionnaire(store, answers);
-  await store.dispatch(savePainEntry(pains));
+  await store.dispatch(mapPains(pains));
   return store;
 }
 
@@ -30,6 +31,9 @@ async function storeWithProgramme(person) {
 
 /** Starts a session. `outcomeAt(index)` gives each outcome, or nothing to stop there. */
 async function playSession(store, outcomeAt = () => 'completed') {
+  if (selectCheckInDue(store.getState(), new Date())) {
+    await store.dispatch(checkIn());
+  }
   await store.dispatch(startSession());
   for (const [index, { id }] of selectSessionExercises(store.getState()).entries()) {
     if (outcomeAt(index)) {

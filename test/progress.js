@@ -1,11 +1,12 @@
 const moment = require('moment');
 
-const { putPainEntry } = require('../src/platform/database/tables/pain.ts');
+const { factStatements } = require('../src/platform/database/tables/painFacts.ts');
 const {
   putFeedback,
   putSession,
 } = require('../src/platform/database/tables/programme.ts');
-const { withDescriptor } = require('../src/services/pain/descriptors.ts');
+const { descriptionOf } = require('../src/services/pain/changes.ts');
+const { stampOf } = require('../src/utils/dates.ts');
 
 const ACHE = {
   side: 'left',
@@ -43,22 +44,34 @@ const dailyRows = (scores) =>
     sessionRows(`day-${day}`, daysAgo(scores.length - day), score)
   );
 
+/** One entry that scores and describes these pains. */
+function painRows(time, pains) {
+  const at = stampOf(moment(time).toDate());
+  const put = pains.map((pain) => ({
+    id: `${at} ${pain.regionCode}`,
+    painId: pain.regionCode,
+    entryId: at,
+    at,
+    score: pain.intensity,
+    description: descriptionOf(pain, at),
+    note: pain.note ?? null,
+    ended: false,
+  }));
+  return factStatements({ put, drop: [] });
+}
+
 /** A map with one pain for each intensity. */
-const mapRow = (time, ...intensities) =>
-  putPainEntry({
-    id: `map-${moment(time).valueOf()}`,
-    userId: 'me',
-    createdAt: moment(time).toISOString(),
-    entries: intensities.map((intensity, index) =>
-      withDescriptor({
-        ...ACHE,
-        regionCode: ['lower-back', 'hip', 'neck'][index],
-        intensity,
-      })
-    ),
-  });
+const mapRows = (time, ...intensities) =>
+  painRows(
+    time,
+    intensities.map((intensity, index) => ({
+      ...ACHE,
+      regionCode: ['lower-back', 'hip', 'neck'][index],
+      intensity,
+    }))
+  );
 
 /** Ten sessions, of which the last seven are at 2 or less. */
 const EASED = [6, 5, 4, 2, 2, 2, 2, 1, 1, 1];
 
-module.exports = { dailyRows, daysAgo, EASED, mapRow, sessionRows };
+module.exports = { dailyRows, daysAgo, EASED, mapRows, painRows, sessionRows };

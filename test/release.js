@@ -11,13 +11,13 @@ import {
   regenerateDraft,
 } from '../src/store/slices/generation';
 import { saveAnswers } from '../src/store/slices/health';
-import { savePainEntry } from '../src/store/slices/pain';
 import { hapticsSwitched } from '../src/store/slices/preferences';
 import { saveCauseAnswers } from '../src/store/slices/prevention';
 import { device, setClock, signedInStore } from './app';
 import { JOURNEY } from './faults';
 import { aPain } from './pain';
 import { playSession } from './programme';
+import { mapPains } from './record';
 
 const fileOf = (version, name) => path.join(__dirname, 'fixtures', version, name);
 const accountFile = (credentials) =>
@@ -48,12 +48,12 @@ async function recordRelease(version) {
   for (const [, run] of JOURNEY) {
     await run(store);
   }
-  await store.dispatch(savePainEntry([aPain({ intensity: 2 }), FULL_PAIN]));
+  await store.dispatch(mapPains([aPain({ intensity: 2 }), FULL_PAIN]));
   await store.dispatch(prepareDraft());
   await store.dispatch(acceptDraft());
   await playSession(store, (index) => index < 3 && 'completed');
   await store.dispatch(regenerateDraft());
-  await store.dispatch(updateUser({ phase: 'prevention' }));
+  await store.dispatch(updateUser({ phase: 'prevention', preventionSince: RECORDED_AT }));
   await store.dispatch(saveCauseAnswers({ work: ['sitting'] }));
   await store.dispatch(saveAnswers({ 'weight-loss': true }));
   store.dispatch(hapticsSwitched(false));

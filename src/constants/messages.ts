@@ -4,6 +4,7 @@ export const MESSAGES = {
   safetyNotice:
     'This app is no substitute for a doctor, and it makes no diagnosis. If your pain is sudden and severe, or you feel very unwell, get medical help now.',
   regionLimit: 'Maximum three regions; remove one first',
+  noRoomOnMap: 'The map has no room for that pain. Remove another one first.',
   saveFailed:
     'That could not be saved. What you entered is still here. Check that your device has free space, then try again.',
   draftsUnsaved:

@@ -2,17 +2,15 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { reviewHealth } from '@/store/slices/health';
-import { selectLatestEntry } from '@/store/slices/pain';
 import { selectRecentFeedback } from '@/store/slices/programme';
 
 import { useAppDispatch, useAppSelector } from './store';
 
 const REVIEW_EVERY_MS = 3_600_000;
 
-/** Looks at the health record again as time passes, and after each entry and feedback. */
+/** Looks at the health record again as time passes, and after each feedback. */
 export function useHealthWatch() {
   const dispatch = useAppDispatch();
-  const entry = useAppSelector(selectLatestEntry);
   const feedback = useAppSelector(selectRecentFeedback);
   useEffect(() => {
     // If the write fails, the finding still blocks, and the next review saves it.
@@ -27,5 +25,5 @@ export function useHealthWatch() {
       clearInterval(timer);
       listener.remove();
     };
-  }, [dispatch, entry, feedback]);
+  }, [dispatch, feedback]);
 }

@@ -6,6 +6,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useReminder } from '@/hooks/useReminder';
 import { useSession } from '@/hooks/useSession';
 import { selectMustSignOut, tokenRefused } from '@/store/slices/account';
+import { selectUrgency } from '@/store/slices/health';
 
 /** A 401 must not take away a warning, or questions that may lead to one. */
 const SAFETY_ROUTES = ['CheckIn', 'Doctor', 'Question'];
@@ -16,8 +17,10 @@ export function StackLayout(props: { state: NavigationState; children: ReactNode
   const dispatch = useAppDispatch();
   const { signOut } = useSession();
   const route = props.state.routes[props.state.index];
-  const mustSignOut =
-    useAppSelector(selectMustSignOut) && !SAFETY_ROUTES.includes(route?.name ?? '');
+  const isWarning =
+    useAppSelector(selectUrgency) === 'emergency' ||
+    SAFETY_ROUTES.includes(route?.name ?? '');
+  const mustSignOut = useAppSelector(selectMustSignOut) && !isWarning;
 
   useEffect(() => {
     if (mustSignOut) {

@@ -11,17 +11,21 @@ import {
 } from '@/components/common';
 import { ClearanceForm } from '@/components/health/ClearanceForm';
 import { EmergencyCall } from '@/components/health/EmergencyCall';
+import { InDoubt } from '@/components/health/InDoubt';
 import { MeasureCard } from '@/components/health/MeasureCard';
 import { WrongAnswer } from '@/components/health/WrongAnswer';
+import { URGENCY_WORDS } from '@/config/health/urgency';
 import { useAppSelector } from '@/hooks/store';
-import { openFollowUps } from '@/services/health/record/answers';
-import { blocks } from '@/services/health/urgency';
+import { openFollowUps } from '@/services/health/record/openQuestions';
+import { blocks, highestUrgency } from '@/services/health/urgency';
 import {
   selectAnswers,
+  selectCausesInDoubt,
   selectFlags,
   selectMeasures,
   selectQuestionnaireDone,
 } from '@/store/slices/health';
+import { uncapitalise } from '@/utils/text';
 
 export function DoctorScreen() {
   const navigation = useNavigation();
@@ -29,6 +33,7 @@ export function DoctorScreen() {
   const done = useAppSelector(selectQuestionnaireDone);
   const ids = openFollowUps(useAppSelector(selectAnswers));
   const urgent = useAppSelector(selectMeasures).filter(({ urgency }) => blocks(urgency));
+  const inDoubt = useAppSelector(selectCausesInDoubt).length > 0;
   const emergency = urgent[0]?.urgency === 'emergency';
 
   if (urgent.length === 0) {
@@ -40,6 +45,17 @@ export function DoctorScreen() {
           message="Start gently. If anything is new or gets worse, stop and tell us from the Today screen."
           action={{ label: 'Continue', onPress: navigation.goBack }}
         />
+      </Screen>
+    );
+  }
+  if (flags.length === 0 && inDoubt) {
+    return (
+      <Screen title="One more question">
+        <Text>You told us this a while ago. With your pain now, it matters.</Text>
+        <InDoubt />
+        <Notice>{`If it is still true: ${uncapitalise(
+          URGENCY_WORDS[highestUrgency(urgent)].action
+        )}. Exercise is paused until you answer.`}</Notice>
       </Screen>
     );
   }
@@ -58,6 +74,7 @@ export function DoctorScreen() {
       }
     >
       <EmergencyCall />
+      <InDoubt />
       {done && !emergency && ids.length > 0 && (
         <Notice
           action={{

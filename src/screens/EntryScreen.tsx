@@ -3,27 +3,52 @@ import { useState } from 'react';
 
 import { Button, Card, Screen, Text } from '@/components/common';
 import { ConfirmDelete } from '@/components/common/ConfirmDelete';
+import { CorrectScore } from '@/components/pain/CorrectScore';
 import { PainFigure } from '@/components/pain/PainFigure';
 import { PainWords } from '@/components/pain/PainWords';
 import { useAppDispatch } from '@/hooks/store';
-import { deletePainEntry } from '@/store/slices/pain';
-import type { PainEntry } from '@/types/pain';
+import { useToday } from '@/hooks/useToday';
+import { toldLabel, type HistoryEntry } from '@/services/pain/history';
+import { placePhrase } from '@/services/pain/places';
+import { correctFact, deleteFacts } from '@/store/slices/pain';
 import { dayAndTime } from '@/utils/dates';
 
-export function EntryScreen({ route }: StaticScreenProps<{ entry: PainEntry }>) {
-  const { id, createdAt, entries } = route.params.entry;
+export function EntryScreen({ route }: StaticScreenProps<{ entry: HistoryEntry }>) {
+  const { at, told } = route.params.entry;
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const today = useToday().date;
   const [deleting, setDeleting] = useState(false);
+  const scored = told.filter(({ fact }) => fact.score !== null).map(({ pain }) => pain);
   return (
     <Screen title="Pain map">
       <Card>
         <Text variant="section" heading={2}>
-          {dayAndTime(createdAt)}
+          {dayAndTime(at, today)}
         </Text>
-        <PainFigure pains={entries} />
-        <PainWords pains={entries} full />
+        {scored.length > 0 && <PainFigure pains={scored} />}
       </Card>
+      {told.map(({ fact, pain }) => (
+        <Card key={fact.id}>
+          {fact.score === null ? (
+            <>
+              <Text variant="label">{toldLabel({ fact, pain })}</Text>
+              {!!fact.note && <Text tone="secondary">{fact.note}</Text>}
+            </>
+          ) : (
+            <>
+              <PainWords pains={[{ ...pain, note: fact.note ?? undefined }]} full />
+              <CorrectScore
+                of={`the pain in ${placePhrase(pain)}`}
+                score={fact.score}
+                onCorrect={(score) =>
+                  dispatch(correctFact({ ...fact, score })).then(navigation.goBack)
+                }
+              />
+            </>
+          )}
+        </Card>
+      ))}
       <Button
         variant="outline"
         tone="danger"
@@ -36,7 +61,9 @@ export function EntryScreen({ route }: StaticScreenProps<{ entry: PainEntry }>) 
           title="Delete this map?"
           message="It leaves your history for good. Any advice to see a doctor stays."
           label="Delete"
-          onDelete={() => dispatch(deletePainEntry(id)).then(navigation.goBack)}
+          onDelete={() =>
+            dispatch(deleteFacts(told.map(({ fact }) => fact))).then(navigation.goBack)
+          }
           onClose={() => setDeleting(false)}
         />
       )}

@@ -5,22 +5,32 @@ import { StyleSheet } from 'react-native';
 
 import { Button, EmptyState, Loading, Notice, Screen, Stack } from '@/components/common';
 import { EntryRow } from '@/components/pain/EntryRow';
+import { LastSessionScore } from '@/components/pain/LastSessionScore';
 import { RepeatSheet } from '@/components/pain/RepeatSheet';
-import { usePainHistory } from '@/components/pain/usePainHistory';
+import { useAppSelector } from '@/hooks/store';
+import { useToday } from '@/hooks/useToday';
+import type { HistoryEntry } from '@/services/pain/history';
+import { selectPains } from '@/store/slices/health';
+import { painApi } from '@/store/slices/pain';
 import { SPACE } from '@/theme';
-import type { PainEntry } from '@/types/pain';
 import { toggled } from '@/utils/collections';
 
 const TITLE = 'Pain history';
+const PAGE = 100;
 
 export function HistoryScreen() {
   const navigation = useNavigation();
-  const { entries, error, reload, loadMore } = usePainHistory();
+  const today = useToday().date;
+  const hasPains = useAppSelector(selectPains).length > 0;
+  // Only as much is read as the person scrolls to.
+  const [count, setCount] = useState(PAGE);
+  const { data, error, refetch } = painApi.useHistoryQuery(count);
+  const entries = data?.entries;
   const [picked, setPicked] = useState<string[]>();
   const [repeating, setRepeating] = useState(false);
   const latest = entries?.[0];
 
-  function press(entry: PainEntry) {
+  function press(entry: HistoryEntry) {
     if (!picked) {
       return navigation.navigate('Entry', { entry });
     }
@@ -35,8 +45,8 @@ export function HistoryScreen() {
   if (!latest) {
     return (
       <Screen title={TITLE}>
-        <Notice tint="danger" action={{ label: 'Try again', onPress: reload }}>
-          {error}
+        <Notice tint="danger" action={{ label: 'Try again', onPress: refetch }}>
+          {error?.message}
         </Notice>
         {!entries && !error && <Loading label="Reading your history" />}
         {entries && (
@@ -63,11 +73,12 @@ export function HistoryScreen() {
         renderItem={({ item }) => (
           <EntryRow
             entry={item}
+            today={today}
             picked={picked?.includes(item.id)}
             onPress={() => press(item)}
           />
         )}
-        onEndReached={loadMore}
+        onEndReached={() => data?.isWhole || setCount(count * 2)}
         onEndReachedThreshold={2}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
@@ -82,11 +93,14 @@ export function HistoryScreen() {
               </Notice>
             ) : (
               <>
-                <Button
-                  icon="repeat"
-                  label="Same places as last time"
-                  onPress={() => setRepeating(true)}
-                />
+                {hasPains && (
+                  <Button
+                    icon="repeat"
+                    label="Same places as last time"
+                    onPress={() => setRepeating(true)}
+                  />
+                )}
+                <LastSessionScore />
                 {entries.length > 1 && (
                   <Button
                     variant="outline"
@@ -100,7 +114,7 @@ export function HistoryScreen() {
           </Stack>
         }
       />
-      {repeating && <RepeatSheet entry={latest} onClose={() => setRepeating(false)} />}
+      {repeating && <RepeatSheet onClose={() => setRepeating(false)} />}
     </Screen>
   );
 }

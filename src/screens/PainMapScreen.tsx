@@ -13,8 +13,11 @@ import { PlaceSearch } from '@/components/pain/PlaceSearch';
 import { RepeatSheet } from '@/components/pain/RepeatSheet';
 import { DraftSheet } from '@/components/pain/sheet/DraftSheet';
 import { usePainMap } from '@/components/pain/usePainMap';
+import { useAppSelector } from '@/hooks/store';
 import { useLayoutRoom } from '@/hooks/useLayoutRoom';
-import { isAmendable } from '@/services/pain/entry';
+import { isSameSitting } from '@/services/pain/changes';
+import { selectLife } from '@/store/slices/health';
+import { lastOf } from '@/utils/collections';
 import { dayAndTime } from '@/utils/dates';
 
 const HELP =
@@ -24,10 +27,12 @@ export function PainMapScreen({
   route,
 }: StaticScreenProps<{ firstRun?: boolean } | undefined>) {
   const navigation = useNavigation();
-  const { entry, pains, view, setView, message, error, open, remove, clearMessage } =
+  const { pains, view, setView, message, error, open, remove, clearMessage } =
     usePainMap();
   const [mode, setMode] = useState<'map' | 'search' | 'repeat'>('map');
   const { short } = useLayoutRoom();
+  const life = useAppSelector(selectLife);
+  const newest = pains.length > 0 ? lastOf(life.facts) : undefined;
   const showMap = () => setMode('map');
   usePreventRemove(mode === 'search', showMap);
 
@@ -67,22 +72,25 @@ export function PainMapScreen({
           </Notice>
           <AnalyseButton
             ready={pains.length > 0}
-            onLater={route.params?.firstRun && !entry ? navigation.goBack : undefined}
+            onLater={route.params?.firstRun && !newest ? navigation.goBack : undefined}
           />
         </>
       }
     >
       {!short && figure}
-      {entry && (
+      {newest && (
         <PainChips
           pains={pains}
           onEdit={({ regionCode, side }) => open({ regionCode, side })}
           onRemove={remove}
         />
       )}
-      {entry && !isAmendable(entry, new Date()) && (
+      {newest && !isSameSitting(newest, life) && (
         <>
-          <Text variant="caption">{`Last marked: ${dayAndTime(entry.createdAt)}`}</Text>
+          <Text variant="caption">{`Last marked: ${dayAndTime(
+            newest.at,
+            life.now
+          )}`}</Text>
           <Inline wrap>
             <Pill
               icon="repeat"
@@ -97,7 +105,7 @@ export function PainMapScreen({
         </>
       )}
       {short && figure}
-      {entry && mode === 'repeat' && <RepeatSheet entry={entry} onClose={showMap} />}
+      {newest && mode === 'repeat' && <RepeatSheet onClose={showMap} />}
     </Screen>
   );
   return <DraftSheet pains={pains}>{screen}</DraftSheet>;

@@ -6,14 +6,14 @@ import { PreventionGate } from '@/components/progress/PreventionGate';
 import { WeeklySessions } from '@/components/progress/WeeklySessions';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/hooks/useToday';
-import { selectLatestEntry } from '@/store/slices/pain';
+import { selectLife } from '@/store/slices/health';
 import { selectActiveProgramme } from '@/store/slices/programme';
 
 export function ProgressScreen() {
   const navigation = useNavigation();
   const { date } = useToday();
   const hasBegun = useAppSelector((state) =>
-    Boolean(selectLatestEntry(state) ?? selectActiveProgramme(state))
+    Boolean(selectLife(state).facts[0] ?? selectActiveProgramme(state))
   );
 
   if (!hasBegun) {

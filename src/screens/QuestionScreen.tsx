@@ -9,7 +9,14 @@ import { single } from '@/config/health/steps';
 import type { AnswerId } from '@/types/health';
 import type { Step } from '@/types/question';
 
-type Props = StaticScreenProps<{ ids: AnswerId[] } | { steps: Step[] }>;
+type Props = StaticScreenProps<
+  | { ids: AnswerId[] }
+  | {
+      steps: Step[];
+      /** A flag was raised just before, and is shown after the questions. */
+      flagged?: boolean;
+    }
+>;
 
 /** Asks a few questions by themselves: one to change, follow-ups or an optional group. */
 export function QuestionScreen({ route: { params } }: Props) {
@@ -19,7 +26,11 @@ export function QuestionScreen({ route: { params } }: Props) {
       title="Your health"
       steps={'ids' in params ? params.ids.map(single) : params.steps}
       onDone={(flagged) =>
-        navigation.dispatch(flagged ? StackActions.popTo('Doctor') : StackActions.pop())
+        navigation.dispatch(
+          flagged || ('flagged' in params && params.flagged)
+            ? StackActions.popTo('Doctor')
+            : StackActions.pop()
+        )
       }
     />
   );

@@ -1,12 +1,25 @@
 import { configureStore } from '@reduxjs/toolkit';
-import { persistReducer, persistStore } from 'redux-persist';
+import {
+  createMigrate,
+  persistReducer,
+  persistStore,
+  type PersistedState,
+} from 'redux-persist';
 
 import type { Database } from '@/platform/database/types';
+import { pickBy } from '@/utils/collections';
 
 import { api } from './api';
 import { rootReducer } from './reducer';
 import { draftsWritten } from './slices/account';
 import type { Extra } from './types';
+
+/** Version 1 kept an owed check-in and an emptied map here. `upgradeAccount` has moved them. */
+const withoutMapState = (state?: PersistedState & { drafts?: Record<string, unknown> }) =>
+  state && {
+    ...state,
+    drafts: pickBy(state.drafts ?? {}, (name) => !name.startsWith('map-')),
+  };
 
 /** Preferences and drafts are kept by redux-persist. Thunks save everything else. */
 export async function createStore(extra: Extra) {
@@ -32,7 +45,8 @@ export async function createStore(extra: Extra) {
     reducer: persistReducer(
       {
         key: 'drafts',
-        version: 1,
+        version: 2,
+        migrate: createMigrate({ 2: withoutMapState }),
         storage,
         timeout: 0,
         whitelist: ['drafts', 'preferences'],

@@ -4,7 +4,6 @@ import { api } from './api';
 import { accountReducer } from './slices/account';
 import { draftsReducer } from './slices/drafts';
 import { healthReducer } from './slices/health';
-import { painReducer } from './slices/pain';
 import { preferencesReducer } from './slices/preferences';
 import { programmeReducer } from './slices/programme';
 
@@ -13,7 +12,6 @@ export const rootReducer = combineReducers({
   account: accountReducer,
   drafts: draftsReducer,
   health: healthReducer,
-  pain: painReducer,
   preferences: preferencesReducer,
   programme: programmeReducer,
 });

@@ -17,9 +17,9 @@ import { PlainError } from '@/utils/errors';
 import { createQueue } from '@/utils/queue';
 
 import { createStore } from './createStore';
+import { readRecord } from './readRecord';
 import { loadUser, tokenRefused } from './slices/account';
-import { loadHealth } from './slices/health';
-import { loadPain } from './slices/pain';
+import { loadLife } from './slices/health';
 import { loadProgramme } from './slices/programme';
 
 const CREDENTIALS = 'credentials';
@@ -75,9 +75,9 @@ async function openSession(first: Credentials) {
   try {
     const backend = signedInBackend(
       () => token,
-      () => store.dispatch(tokenRefused(true))
+      (): unknown => store.dispatch(tokenRefused(true))
     );
-    const { store, persistor } = await createStore({
+    const extra = {
       userId,
       db,
       backend,
@@ -85,11 +85,11 @@ async function openSession(first: Credentials) {
       billing: createBilling(own),
       now: () => new Date(),
       ...createCatalogueCache(),
-    });
+    };
+    const record = await readRecord(extra);
+    const { store, persistor } = await createStore(extra);
     await Promise.all(
-      [loadUser, loadHealth, loadPain, loadProgramme].map((load) =>
-        store.dispatch(load())
-      )
+      [loadUser(), loadLife(record), loadProgramme()].map((load) => store.dispatch(load))
     );
 
     // A renewal that arrives late must not sign the person in again.

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
 import { PAIN_TYPES, painTypeSchema, placeSchema } from './region';
+import { stampSchema } from './time';
 
 export const MAX_PAINS = 3;
+export const MAX_WEEKS = 6000;
 const MAX_NOTE_LENGTH = 4000;
 export const MAX_TRIGGER_LENGTH = 80;
 
@@ -25,10 +27,11 @@ export const painSchema = placeSchema.extend({
   painType: painTypeSchema,
   depth: depthSchema,
   intensity: painScoreSchema,
-  /** Whole weeks at the time of the entry; `painsAsOf` adds the time since. */
-  durationWeeks: z.number().int().min(0).max(6000),
-  /** Days on top of those weeks. They carry over when an entry is repeated. */
+  durationWeeks: z.number().int().min(0).max(MAX_WEEKS),
+  /** Days on top of those weeks. */
   durationDays: z.number().int().min(0).max(6).optional(),
+  /** The date on which it had lasted that long. Left out, it is today. */
+  durationOn: z.iso.date().optional(),
   /** Ids from `config/triggers`, or the person's own words. */
   triggers: z.array(z.string().min(1).max(MAX_TRIGGER_LENGTH)),
   qualities: z.array(qualitySchema).optional(),
@@ -50,10 +53,11 @@ export const painRegionSchema = painSchema.extend({
   descriptorId: z.number().int().min(1).max(960),
 });
 
+/** The map from which a programme was built. Nothing reads it as the pain of today. */
 export const painEntrySchema = z.object({
   id: z.string(),
   userId: z.string(),
-  createdAt: z.iso.datetime(),
+  createdAt: stampSchema,
   entries: z.array(painRegionSchema).min(1).max(MAX_PAINS),
 });
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { bodyViewSchema } from './figure';
+import { signAnswersSchema } from './healthRecord';
 import { painSchema, type Pain } from './pain';
 import { placeSchema } from './region';
 
@@ -37,6 +38,11 @@ export const painDraftSchema = z.object({
   point: z.tuple([z.number(), z.number()]).readonly().optional(),
   /** The saved pain that this one will replace. */
   editing: placeSchema.optional(),
+  /** What it replaces was a mistake, and is put right under its own date. */
+  isCorrection: z.boolean().optional(),
+  /** The ticks so far. Urgent ones are in the health record already, under `formId`. */
+  ticked: signAnswersSchema.optional(),
+  formId: z.string().optional(),
   /** What is typed in the box for a trigger of one's own, and not yet added. */
   typedTrigger: z.string().optional(),
 });

@@ -16,3 +16,28 @@ export const clamp = (value: number, min: number, max: number) =>
   Math.min(max, Math.max(min, value));
 
 export const toTenths = (value: number) => Math.round(value * 10) / 10;
+
+export const lastOf = <T>(items: readonly T[]) => items[items.length - 1];
+
+/** The groups, in the order of their first items. */
+export function groupBy<T>(items: readonly T[], keyOf: (item: T) => unknown) {
+  const groups = new Map<unknown, [T, ...T[]]>();
+  for (const item of items) {
+    const group = groups.get(keyOf(item));
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(keyOf(item), [item]);
+    }
+  }
+  return [...groups.values()];
+}
+
+/** For a table whose keys are all optional. */
+export const pickBy = <T extends object>(
+  table: T,
+  keep: (key: keyof T, value: Required<T>[keyof T]) => boolean
+) =>
+  Object.fromEntries(
+    Object.entries(table).filter(([key, value]) => keep(key as keyof T, value))
+  ) as T;

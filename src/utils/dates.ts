@@ -2,19 +2,6 @@ import moment from 'moment';
 
 import type { Stamp } from '@/types/time';
 
-/** "Today, 14:05" or "3 Jan 2027, 09:30", in local time. */
-export const dayAndTime = (time: string) =>
-  moment(time).calendar({
-    sameDay: '[Today], HH:mm',
-    lastDay: '[Yesterday], HH:mm',
-    ...Object.fromEntries(
-      ['nextDay', 'nextWeek', 'lastWeek', 'sameElse'].map((span) => [
-        span,
-        'D MMM YYYY, HH:mm',
-      ])
-    ),
-  });
-
 const DAY_MS = 86_400_000;
 
 export const daysSince = (time: string, now: Date) =>
@@ -32,3 +19,18 @@ export const daysBetween = (from: string, to: string) =>
 /** Dated after today by a wrong clock. Flying west puts the date ahead, but not the instant. */
 export const isAhead = (stamp: Stamp, now: Stamp) =>
   dayOf(stamp) > dayOf(now) && Date.parse(stamp) > Date.parse(now);
+
+export const addDays = (day: string, days: number) =>
+  dayOf(new Date(Date.parse(dayOf(day)) + days * DAY_MS).toISOString());
+
+/** Milliseconds from `b` to `a`, so it sorts the oldest first. */
+export const compareStamps = (a: Stamp, b: Stamp) => Date.parse(a) - Date.parse(b);
+
+/** "3 Jan 2027". */
+export const dateWords = (stamp: Stamp) => moment(dayOf(stamp)).format('D MMM YYYY');
+
+/** "Today, 14:05" or "3 Jan 2027, 09:30", as the person lived it. */
+export function dayAndTime(stamp: Stamp, today: string) {
+  const day = ['Today', 'Yesterday'][daysBetween(stamp, today)] ?? dateWords(stamp);
+  return `${day}, ${stamp.slice(11, 16)}`;
+}

@@ -2,52 +2,79 @@ import { useState } from 'react';
 
 import { Button, Card, CheckRow, Notice, Screen, Text } from '@/components/common';
 import { RED_FLAG_TICKS } from '@/config/checkIn';
-import { QUESTIONS } from '@/config/health/questions';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useAction } from '@/hooks/useAction';
-import { checkInSections } from '@/services/health/record/checkIn';
-import { anyTicked, tickedSigns } from '@/services/health/record/ticks';
+import { causeKey } from '@/services/health/record/causes';
+import { checkInSections, type CheckIn } from '@/services/health/record/checkIn';
+import { anyTicked, checkGroups, tickedSigns } from '@/services/health/record/ticks';
+import { samePlace } from '@/services/pain/places';
+import { newId } from '@/store/newId';
 import {
   checkIn,
-  selectAnswers,
-  selectAnswersToReconfirm,
-  selectSignedPains,
+  selectCausesToReconfirm,
+  selectPerson,
+  selectUrgency,
 } from '@/store/slices/health';
-import { RED_FLAG_IDS, type Answers, type RedFlagId } from '@/types/health';
+import { RED_FLAG_IDS, type RedFlagId } from '@/types/health';
 import { toggled } from '@/utils/collections';
 import { PlainError } from '@/utils/errors';
 
-import { RadioRow } from './RadioRow';
+import { EmergencyCall } from './EmergencyCall';
 import { SignChecklist } from './SignChecklist';
+import { StillTrue } from './StillTrue';
 
-const STILL_TRUE = [
-  { value: true, label: 'Yes' },
-  { value: false, label: 'No' },
-];
+interface Form {
+  redFlags: RedFlagId[];
+  ticks: string[];
+  stillTrue: Record<string, boolean>;
+}
 
 /** The red flags and the signs for this person's places, on one screen. */
 export function CheckInForm({ onDone }: { onDone(reported: boolean): void }) {
   const dispatch = useAppDispatch();
-  const answers = useAppSelector(selectAnswers);
-  const sections = checkInSections(useAppSelector(selectSignedPains), answers);
-  const dated = useAppSelector(selectAnswersToReconfirm);
-  const [redFlags, setRedFlags] = useState<RedFlagId[]>([]);
-  const [ticks, setTicks] = useState<string[]>([]);
-  const [reconfirmed, setReconfirmed] = useState<Answers>({});
+  // Each tick is saved at once, so the questions are kept as they were at the start.
+  const [{ pains, answers }] = useState(useAppSelector(selectPerson));
+  const [dated] = useState(useAppSelector(selectCausesToReconfirm));
+  const isEmergency = useAppSelector(selectUrgency) === 'emergency';
+  const [formId] = useState(newId);
+  const [form, setForm] = useState<Form>({ redFlags: [], ticks: [], stillTrue: {} });
   const { run, busy, error } = useAction();
-  const reported =
-    redFlags.length > 0 ||
-    sections.some(({ items, title }) => anyTicked(items, title, ticks));
+  const sections = checkInSections(pains, answers);
+  const ticked =
+    form.redFlags.length > 0 ||
+    sections.some(({ items, title }) => anyTicked(items, title, form.ticks));
+
+  const toCheckIn = ({ redFlags, ticks, stillTrue }: Form): CheckIn => ({
+    formId,
+    redFlags,
+    signs: sections.flatMap(({ items, title, place }) => {
+      const painId = pains.find((pain) => samePlace(pain, place))?.id;
+      return tickedSigns(items, title, ticks).signs.map((sign) => ({ sign, painId }));
+    }),
+    reconfirmed: dated.flatMap((cause) => {
+      const isTrue = stillTrue[causeKey(cause)];
+      return isTrue === undefined ? [] : { cause, isTrue };
+    }),
+  });
+
+  function change(part: Partial<Form>) {
+    const next = { ...form, ...part };
+    setForm(next);
+    // If this save fails, the one on Continue says so.
+    dispatch(checkIn({ ...toCheckIn(next), isUnfinished: true })).catch(() => undefined);
+  }
 
   async function submit() {
-    if (dated.some((id) => reconfirmed[id] === undefined)) {
+    const whole = toCheckIn(form);
+    const isOpen = whole.reconfirmed?.length !== dated.length;
+    if (!isEmergency) {
+      sections.forEach(({ items, title }) => checkGroups(items, title, form.ticks));
+    }
+    const raised = await dispatch(checkIn({ ...whole, isUnfinished: isOpen }));
+    if (isOpen && !isEmergency) {
       throw new PlainError('First answer the questions under “Is this still true?”.');
     }
-    const signs = sections.flatMap(({ items, title, place }) =>
-      tickedSigns(items, title, ticks).map((sign) => ({ ...place, sign }))
-    );
-    const raised = await dispatch(checkIn({ redFlags, signs, reconfirmed }));
-    onDone(reported || raised);
+    onDone(ticked || raised || Object.values(form.stillTrue).includes(true));
   }
 
   return (
@@ -55,23 +82,22 @@ export function CheckInForm({ onDone }: { onDone(reported: boolean): void }) {
       look="guided"
       title="Quick check"
       help="Warning signs can appear weeks after a pain begins, so we ask again from time to time. Tick only what is new, or has got worse, since we last asked."
+      pinFooter
+      footer={
+        isEmergency && (
+          <Card>
+            <EmergencyCall />
+          </Card>
+        )
+      }
     >
-      {dated.length > 0 && (
-        <Card>
-          <Text variant="section" heading={2}>
-            Is this still true?
-          </Text>
-          {dated.map((id) => (
-            <RadioRow
-              key={id}
-              label={QUESTIONS[id].label}
-              choices={STILL_TRUE}
-              value={reconfirmed[id]}
-              onChange={(value) => setReconfirmed({ ...reconfirmed, [id]: value })}
-            />
-          ))}
-        </Card>
-      )}
+      <StillTrue
+        causes={dated}
+        answers={form.stillTrue}
+        onAnswer={(cause, isTrue) =>
+          change({ stillTrue: { ...form.stillTrue, [causeKey(cause)]: isTrue } })
+        }
+      />
       <Text variant="title" heading={2} centred>
         Is any of this new, or worse?
       </Text>
@@ -80,8 +106,8 @@ export function CheckInForm({ onDone }: { onDone(reported: boolean): void }) {
           <CheckRow
             key={id}
             label={RED_FLAG_TICKS[id]}
-            checked={redFlags.includes(id)}
-            onChange={() => setRedFlags(toggled(redFlags, id))}
+            checked={form.redFlags.includes(id)}
+            onChange={() => change({ redFlags: toggled(form.redFlags, id) })}
           />
         ))}
       </Card>
@@ -93,15 +119,15 @@ export function CheckInForm({ onDone }: { onDone(reported: boolean): void }) {
           <SignChecklist
             items={items}
             path={title}
-            ticks={ticks}
-            onToggle={(tick) => setTicks(toggled(ticks, tick))}
+            ticks={form.ticks}
+            onToggle={(tick) => change({ ticks: toggled(form.ticks, tick) })}
           />
         </Card>
       ))}
       {/* Not a footer: nobody should deny what they have not scrolled past. */}
       <Notice tint="danger">{error}</Notice>
       <Button
-        label={reported ? 'Continue' : 'None of these'}
+        label={ticked ? 'Continue' : 'None of these'}
         busy={busy}
         onPress={() => run(submit)}
       />

@@ -7,7 +7,7 @@ import { causeKey } from '@/services/health/record/causes';
 import {
   freshQuestions,
   needsExamination,
-  type Statement,
+  type ClearanceClaim,
 } from '@/services/health/record/clearance';
 import { confirmClearance } from '@/store/slices/health';
 import type { Flag } from '@/types/healthRecord';
@@ -25,11 +25,11 @@ const FRESH_ANSWERS = [
 export function ClearanceForm({ flags }: { flags: Flag[] }) {
   const dispatch = useAppDispatch();
   const [stated, setStated] = useState(false);
-  const [fresh, setFresh] = useState<Statement['fresh']>({});
+  const [fresh, setFresh] = useState<ClearanceClaim['fresh']>({});
   const { run, busy, error } = useAction();
   const examined = needsExamination(flags);
   const questions = stated ? freshQuestions(flags) : [];
-  const statement = { flagIds: flags.map(({ id }) => id), examined, fresh };
+  const claim = { flagIds: flags.map(({ id }) => id), examined, fresh };
   return (
     <Card>
       <Text variant="section" heading={2}>
@@ -65,7 +65,7 @@ export function ClearanceForm({ flags }: { flags: Flag[] }) {
         label="Confirm clearance"
         disabled={!stated}
         busy={busy}
-        onPress={() => run(() => dispatch(confirmClearance(statement)))}
+        onPress={() => run(() => dispatch(confirmClearance(claim)))}
       />
     </Card>
   );

@@ -3,13 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { Group, Row } from '@/components/common';
 import { useAppSelector } from '@/hooks/store';
 import { deeperGroupsFor, nextStep } from '@/services/health/questionnaire';
-import { selectAnswers, selectSignedPains } from '@/store/slices/health';
+import { selectAnswers, selectPains } from '@/store/slices/health';
 
 /** The optional groups that are not yet answered, each with what it may add. */
 export function DeeperQuestions() {
   const navigation = useNavigation();
   const answers = useAppSelector(selectAnswers);
-  const groups = deeperGroupsFor(answers, useAppSelector(selectSignedPains)).filter(
+  const groups = deeperGroupsFor(answers, useAppSelector(selectPains)).filter(
     ({ steps }) => nextStep(answers, steps)
   );
   return groups.length === 0 ? null : (

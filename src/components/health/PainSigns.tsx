@@ -1,86 +1,82 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, Notice, Prompt, SheetPage } from '@/components/common';
-import { useAppDispatch, useAppSelector } from '@/hooks/store';
+import { useAppSelector } from '@/hooks/store';
 import { useAction } from '@/hooks/useAction';
-import { useAppStore } from '@/hooks/useAppStore';
-import { cannotWait, urgencyOfSigns } from '@/services/health/record/signs';
-import { anyTicked, tickedSigns } from '@/services/health/record/ticks';
-import { placeOf, signLists, signsIn } from '@/services/health/signLists';
-import { blocks } from '@/services/health/urgency';
 import {
-  correctSigns,
-  recordSigns,
-  selectAnswers,
-  selectPresent,
-  selectRecord,
-} from '@/store/slices/health';
-import type { SignId } from '@/types/health';
+  anyTicked,
+  checkGroups,
+  tickedSigns,
+  ticksFor,
+} from '@/services/health/record/ticks';
+import { signLists, signsIn } from '@/services/health/signLists';
+import { selectAnswers } from '@/store/slices/health';
+import type { SignAnswers, Ticked } from '@/types/healthRecord';
 import type { Pain } from '@/types/pain';
 import { toggled, unique } from '@/utils/collections';
 
+import { EmergencyCall } from './EmergencyCall';
 import { SignChecklist } from './SignChecklist';
 
 interface Props {
   pain: Pain;
-  /** The entry's other pains: what they asked about the person is not asked again. */
+  /** The map's other pains: what they asked about the person is not asked again. */
   otherPains: readonly Pain[];
-  onDone(signs: SignId[], urgent: boolean): void;
+  /** Gives what is ticked at the start. */
+  ticked(): Ticked;
+  /** What is ticked so far is an emergency. */
+  isEmergency: boolean;
+  onChange(answers: SignAnswers): void;
+  onDone(answers: SignAnswers): void;
 }
 
 /** The safety lists that end the descriptor sheet. */
-export function PainSigns({ pain, otherPains, onDone }: Props) {
-  const dispatch = useAppDispatch();
-  const store = useAppStore();
+export function PainSigns(props: Props) {
+  const { pain, otherPains, ticked, isEmergency, onChange, onDone } = props;
   const lists = signLists(pain, useAppSelector(selectAnswers), otherPains);
   const [index, setIndex] = useState(0);
-  const [ticks, setTicks] = useState<string[]>([]);
-  const savedEarly = useRef<SignId[]>([]);
+  const [ticks, setTicks] = useState(() =>
+    lists.flatMap(({ items, about }) => ticksFor(items, about, ticked()))
+  );
   const { run, busy, error } = useAction();
 
-  async function advance() {
-    const signs = unique(
-      lists
-        .slice(0, index + 1)
-        .flatMap(({ items, about }) => tickedSigns(items, about, ticks))
-    );
-    const takenBack = savedEarly.current.filter((sign) => !signs.includes(sign));
-    if (takenBack.length > 0) {
-      await dispatch(correctSigns(takenBack.map((sign) => ({ ...placeOf(pain), sign }))));
-      savedEarly.current = [];
-    }
+  function answersOf(chosen: string[]): SignAnswers {
+    const each = lists.map(({ items, about }) => tickedSigns(items, about, chosen));
+    return {
+      signs: unique(each.flatMap(({ signs }) => signs)),
+      newSigns: unique(each.flatMap(({ newSigns }) => newSigns)),
+      asked: lists.slice(0, index + 1).flatMap(({ items }) => signsIn(items)),
+    };
+  }
 
-    const record = selectRecord(store.getState());
-    const { now } = selectPresent(store.getState());
-    const report = { pain, signs, otherPains };
-    const urgent = signs.length > 0 && blocks(urgencyOfSigns(record, report, now));
-    const unasked = lists.slice(index + 1).flatMap(({ items }) => signsIn(items));
-    if (unasked.length === 0 || (urgent && cannotWait(record, report, unasked, now))) {
-      return onDone(signs, urgent);
-    }
-    if (urgent) {
-      // Closing the sheet on the next list must not lose the flag.
-      await dispatch(recordSigns(pain, signs, otherPains));
-      savedEarly.current = signs;
-    }
-    setIndex(index + 1);
+  function toggle(tick: string) {
+    setTicks(toggled(ticks, tick));
+    onChange(answersOf(toggled(ticks, tick)));
   }
 
   const list = lists[index];
   if (!list) {
     return null;
   }
+  const advance = async () => {
+    if (!isEmergency) {
+      checkGroups(list.items, list.about, ticks);
+    }
+    return isEmergency || index === lists.length - 1
+      ? onDone(answersOf(ticks))
+      : setIndex(index + 1);
+  };
   const denial = list.items.length === 1 ? 'No' : 'None of these';
   return (
-    <SheetPage key={index}>
+    <SheetPage key={index} footer={isEmergency && <EmergencyCall />}>
       <Prompt question={list.title} variant="section" />
       <View>
         <SignChecklist
           items={list.items}
           path={list.about}
           ticks={ticks}
-          onToggle={(tick) => setTicks(toggled(ticks, tick))}
+          onToggle={toggle}
         />
       </View>
       {/* Not a footer: nobody should deny what they have not scrolled past. */}

@@ -13,7 +13,6 @@ import {
 } from '@/components/common';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useAction } from '@/hooks/useAction';
-import { toAssessment } from '@/services/health/assess';
 import { restoreMeasure, selectClearances, selectDismissed } from '@/store/slices/health';
 
 export function DismissedMeasures() {
@@ -49,14 +48,12 @@ export function ClearedMeasures() {
   const clearances = useAppSelector(selectClearances);
   return clearances.length === 0 ? null : (
     <Group title="Checked by a clinician">
-      {clearances.map(({ clearedAt, findings }, index) => (
+      {clearances.map(({ clearedAt, cards }, index) => (
         <Row
           key={index}
           icon="check-circle-outline"
-          label={`Cleared on ${moment(clearedAt).format('D MMMM YYYY')}`}
-          value={toAssessment(findings)
-            .measures.map(({ reason }) => reason)
-            .join(' ')}
+          label={`Cleared on ${moment.parseZone(clearedAt).format('D MMMM YYYY')}`}
+          value={cards.map(({ reason }) => reason).join(' ')}
         />
       ))}
     </Group>

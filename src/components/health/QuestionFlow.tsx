@@ -7,9 +7,9 @@ import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useAction } from '@/hooks/useAction';
 import { useAppStore } from '@/hooks/useAppStore';
 import { nextStep, stepsFor } from '@/services/health/questionnaire';
-import { contradictsFlag } from '@/services/health/record/answers';
+import { contradictsFlag } from '@/services/health/record/corrections';
 import {
-  correctAnswers,
+  saveCorrectedAnswers,
   saveAnswers,
   selectAnswers,
   selectBlocked,
@@ -119,7 +119,7 @@ export function QuestionFlow({ title, steps, resume, onDone }: Props) {
         >
           <Button
             label="Yes, it was a mistake"
-            onPress={() => run(() => save(doubted, correctAnswers))}
+            onPress={() => run(() => save(doubted, saveCorrectedAnswers))}
           />
           <Button
             variant="outline"

@@ -6,36 +6,51 @@ import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useAction } from '@/hooks/useAction';
 import { useAppStore } from '@/hooks/useAppStore';
 import { causeKey, causesOf, distinctCauses } from '@/services/health/record/causes';
-import { placeKey, placePhrase } from '@/services/pain/places';
+import { tickOf } from '@/services/health/record/corrections';
+import { findingsOfFlag, findingsOfFlags } from '@/services/health/record/flagFindings';
+import { painsBehind } from '@/services/health/record/situation';
+import { placePhrase } from '@/services/pain/places';
 import {
-  correctPain,
-  correctSigns,
   selectFlags,
-  selectSignedPains,
+  selectPains,
+  selectRecord,
+  takeBack,
+  takeBackPain,
 } from '@/store/slices/health';
-import type { PlacedSign } from '@/types/health';
-import type { Flag } from '@/types/healthRecord';
-import type { Place } from '@/types/region';
+import type { Cause, Flag, Situation } from '@/types/healthRecord';
 import { PlainError } from '@/utils/errors';
 
 import { causeWords } from './causeWords';
 
-/** The places whose pain raised a flag by itself, with no answer or sign. */
-const placesBehind = (flags: Flag[]) =>
+type FlaggedPain = Situation['pains'][number];
+
+/** The pains that raised a flag by themselves, with no answer or sign. */
+const painsAlone = (flags: Flag[]) =>
   new Map(
-    flags
-      .filter(({ finding }) => causesOf(finding).length === 0)
-      .flatMap(({ finding }) => finding.places.map((place) => [placeKey(place), place]))
+    flags.flatMap((flag) =>
+      findingsOfFlag(flag)
+        .filter((finding) => causesOf(finding).length === 0)
+        .flatMap((finding) => painsBehind(finding, flag.situation.pains))
+        .map((pain) => [pain.id, pain])
+    )
   );
+
+/** "Getting worse" can raise a flag again without being part of its rule. */
+const worsenings = ({ situation: { reports, pains } }: Flag) =>
+  reports
+    .filter(({ seen, signs }) => !seen && signs.includes('getting-worse'))
+    .flatMap(({ painId }) => pains.filter(({ id }) => id === painId))
+    .map((pain) => ({ ...pain, sign: 'getting-worse' as const }));
 
 /** Leads to each answer, sign or pain that a flag rests on, so that a mistake can be put right. */
 export function WrongAnswer({ flags }: { flags: Flag[] }) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const store = useAppStore();
-  const mapped = useAppSelector(selectSignedPains).map(placeKey);
+  const record = useAppSelector(selectRecord);
+  const mapped = useAppSelector(selectPains);
   const [open, setOpen] = useState(false);
-  const [doubted, setDoubted] = useState<PlacedSign | Place>();
+  const [doubted, setDoubted] = useState<Cause | FlaggedPain>();
   const { run, busy, error } = useAction();
 
   if (!open) {
@@ -47,27 +62,21 @@ export function WrongAnswer({ flags }: { flags: Flag[] }) {
       />
     );
   }
-  const causes = distinctCauses(
-    flags.flatMap(({ finding: { answers, signs } }) => [
-      ...answers.map((answer) => ({ answer })),
-      ...signs.filter((sign) => 'side' in sign),
-    ])
-  );
-  const places = placesBehind(flags);
+  const causes = distinctCauses([
+    ...findingsOfFlags(flags).flatMap((finding) => [
+      ...finding.answers.map((answer) => ({ answer })),
+      ...causesOf(finding),
+    ]),
+    ...causesOf({ answers: [], signs: flags.flatMap(worsenings) }),
+  ]);
   const close = () => setDoubted(undefined);
   const stillMapped =
-    doubted && !('sign' in doubted) && mapped.includes(placeKey(doubted));
+    doubted && 'id' in doubted && mapped.some(({ id }) => id === doubted.id);
 
-  async function correct(wrong: PlacedSign | Place) {
-    if ('sign' in wrong) {
-      await dispatch(correctSigns([wrong]));
-    } else {
-      await dispatch(correctPain(wrong));
-      if (placesBehind(selectFlags(store.getState())).has(placeKey(wrong))) {
-        throw new PlainError(
-          'As it is marked on the map, this pain still needs checking.'
-        );
-      }
+  async function correct(wrong: Cause | FlaggedPain) {
+    await dispatch('id' in wrong ? takeBackPain(wrong.id) : takeBack(wrong));
+    if ('id' in wrong && painsAlone(selectFlags(store.getState())).has(wrong.id)) {
+      throw new PlainError('As it is marked on the map, this pain still needs checking.');
     }
     close();
   }
@@ -80,17 +89,17 @@ export function WrongAnswer({ flags }: { flags: Flag[] }) {
             key={causeKey(cause)}
             label={causeWords(cause)}
             onPress={() =>
-              'answer' in cause
+              'answer' in cause && !tickOf(record, cause.answer)
                 ? navigation.navigate('Question', { ids: [cause.answer] })
                 : setDoubted(cause)
             }
           />
         ))}
-        {[...places].map(([key, place]) => (
+        {[...painsAlone(flags)].map(([id, pain]) => (
           <Row
-            key={key}
-            label={`The pain in ${placePhrase(place)}`}
-            onPress={() => setDoubted(place)}
+            key={id}
+            label={`The pain in ${placePhrase(pain)}`}
+            onPress={() => setDoubted(pain)}
           />
         ))}
       </Group>

@@ -1,6 +1,5 @@
 import { QUESTIONS } from '@/config/health/questions';
 import { SIGNS } from '@/config/health/signs';
-import { isPersonSign } from '@/services/health/signLists';
 import { placeLabel } from '@/services/pain/places';
 import type { Cause } from '@/types/healthRecord';
 import { capitalise } from '@/utils/text';
@@ -12,5 +11,5 @@ export function causeWords(cause: Cause) {
     return question.kind === 'yes-no' ? capitalise(question.said) : question.label;
   }
   const { said } = SIGNS[cause.sign];
-  return isPersonSign(cause.sign) ? capitalise(said) : `${placeLabel(cause)}: ${said}`;
+  return cause.place ? `${placeLabel(cause.place)}: ${said}` : capitalise(said);
 }

@@ -1,22 +1,22 @@
 import { StyleSheet } from 'react-native';
 
 import { Card, CheckRow, Row } from '@/components/common';
-import { chipLabel } from '@/services/pain/words';
+import { toldLabel, type HistoryEntry } from '@/services/pain/history';
 import { SPACE } from '@/theme';
-import type { PainEntry } from '@/types/pain';
 import { dayAndTime } from '@/utils/dates';
 
 interface Props {
-  entry: PainEntry;
+  entry: HistoryEntry;
+  today: string;
   /** Set while two entries are being picked. */
   picked?: boolean;
   onPress(): void;
 }
 
-export function EntryRow({ entry, picked, onPress }: Props) {
+export function EntryRow({ entry, today, picked, onPress }: Props) {
   const [when, what] = [
-    dayAndTime(entry.createdAt),
-    entry.entries.map(chipLabel).join('\n'),
+    dayAndTime(entry.at, today),
+    entry.told.map(toldLabel).join('\n'),
   ];
   return (
     <Card flush style={[styles.card, picked !== undefined && styles.picking]}>

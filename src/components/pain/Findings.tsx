@@ -5,9 +5,8 @@ import { useAppSelector } from '@/hooks/store';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useLayoutRoom } from '@/hooks/useLayoutRoom';
 import { drawCropped } from '@/services/figure/drawings';
-import { painsAsOf } from '@/services/pain/duration';
 import { detectLinks } from '@/services/pain/links';
-import { selectLatestEntry } from '@/store/slices/pain';
+import { selectPains } from '@/store/slices/health';
 import { useColours } from '@/theme';
 
 import { LinkCards } from './LinkCards';
@@ -19,15 +18,14 @@ const NARROW_CROP = { width: 100, height: 150 };
 
 /** What Analyse found: the pains on the figure, and how they may be linked. */
 export function Findings() {
-  const entry = useAppSelector(selectLatestEntry);
+  const pains = useAppSelector(selectPains);
   const catalogue = useCatalogue();
   const colours = useColours();
   const { largeText, narrow } = useLayoutRoom();
   const [full, setFull] = useState(false);
-  if (!entry) {
+  if (pains.length === 0) {
     return null;
   }
-  const pains = painsAsOf(entry, new Date());
   const links = catalogue && detectLinks(pains, catalogue.links);
   const crop = narrow ? NARROW_CROP : CROP;
   const cropped =

@@ -5,12 +5,12 @@ import { GRADIENT } from '@/constants/colours';
 import { placeKey, placeLabel } from '@/services/pain/places';
 import { chipLabel } from '@/services/pain/words';
 import { RADIUS, SPACE } from '@/theme';
-import type { Pain } from '@/types/pain';
+import type { TrackedPain } from '@/types/painFact';
 
 interface Props {
-  pains: readonly Pain[];
-  onEdit(pain: Pain): void;
-  onRemove(pain: Pain): void;
+  pains: readonly TrackedPain[];
+  onEdit(pain: TrackedPain): void;
+  onRemove(pain: TrackedPain): void;
 }
 
 export function PainChips({ pains, onEdit, onRemove }: Props) {

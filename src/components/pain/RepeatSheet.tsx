@@ -10,20 +10,19 @@ import {
   SheetBar,
   SheetPage,
 } from '@/components/common';
-import { useAppDispatch } from '@/hooks/store';
+import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useAction } from '@/hooks/useAction';
-import { painsAsOf } from '@/services/pain/duration';
 import { placePhrase } from '@/services/pain/places';
-import { saveNewEntry, takeCheckIn } from '@/store/slices/painMap';
-import type { PainEntry } from '@/types/pain';
+import { selectPains } from '@/store/slices/health';
+import { saveScores } from '@/store/slices/pain';
 
 /** "Same places as last time": one score for each pain makes a new entry. */
-export function RepeatSheet({ entry, onClose }: { entry: PainEntry; onClose(): void }) {
+export function RepeatSheet({ onClose }: { onClose(): void }) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { run, error } = useAction();
   const [scores, setScores] = useState<number[]>([]);
-  const pains = painsAsOf(entry, new Date());
+  const pains = useAppSelector(selectPains);
   const pain = pains[scores.length];
   const back = scores.length > 0 ? () => setScores(scores.slice(0, -1)) : undefined;
 
@@ -33,17 +32,9 @@ export function RepeatSheet({ entry, onClose }: { entry: PainEntry; onClose(): v
       return setScores(all);
     }
     void run(async () => {
-      // A note tells of the day on which it was written.
       await dispatch(
-        saveNewEntry(
-          pains.map((each, index) => ({
-            ...each,
-            intensity: all[index] ?? score,
-            note: undefined,
-          }))
-        )
+        saveScores(pains.map(({ id }, index) => ({ painId: id, score: all[index] })))
       );
-      await dispatch(takeCheckIn());
       onClose();
       navigation.navigate('CheckIn');
     });

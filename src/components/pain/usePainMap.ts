@@ -1,18 +1,18 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { MESSAGES } from '@/constants/messages';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useAction } from '@/hooks/useAction';
 import { bestView } from '@/services/figure/areas';
 import { startDraft } from '@/services/pain/draft';
-import { painsAsOf } from '@/services/pain/duration';
 import { isFull } from '@/services/pain/entry';
 import { placeLabel } from '@/services/pain/places';
 import type { PlaceMatch } from '@/services/pain/search';
 import { draftChanged } from '@/store/slices/drafts';
-import { removeFromMap, selectMapEntry } from '@/store/slices/painMap';
+import { selectPains } from '@/store/slices/health';
+import { removePain } from '@/store/slices/pain';
 import type { Point } from '@/types/drawing';
-import type { Pain } from '@/types/pain';
+import type { TrackedPain } from '@/types/painFact';
 
 export const PAIN_DRAFT = 'pain';
 
@@ -24,8 +24,7 @@ interface Message {
 /** What is on the map, and what a tap on a place or a chip does. */
 export function usePainMap() {
   const dispatch = useAppDispatch();
-  const entry = useAppSelector(selectMapEntry);
-  const pains = useMemo(() => (entry ? painsAsOf(entry, new Date()) : []), [entry]);
+  const pains = useAppSelector(selectPains);
   const [view, setView] = useState(() => bestView(pains));
   const [message, setMessage] = useState<Message>();
   const { run, error } = useAction();
@@ -48,9 +47,9 @@ export function usePainMap() {
     dispatch(draftChanged({ name: PAIN_DRAFT, value: draft }));
   }
 
-  const remove = (pain: Pain) =>
+  const remove = (pain: TrackedPain) =>
     run(async () => {
-      const undo = await dispatch(removeFromMap(pain));
+      const { undo } = await dispatch(removePain(pain.id));
       setMessage({
         text: `${placeLabel(pain)} removed`,
         action: {
@@ -61,7 +60,6 @@ export function usePainMap() {
     });
 
   return {
-    entry,
     pains,
     view,
     setView,

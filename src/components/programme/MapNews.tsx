@@ -4,7 +4,7 @@ import { Notice } from '@/components/common';
 import { useAppSelector } from '@/hooks/store';
 import { painRose } from '@/services/programme/intensity';
 import { highestIntensity } from '@/services/programme/needs';
-import { selectLatestEntry } from '@/store/slices/pain';
+import { selectPains } from '@/store/slices/health';
 import {
   selectActiveProgramme,
   selectFeedbackSinceEntry,
@@ -17,17 +17,16 @@ import { News } from './News';
 /** Whether the map shows a place that is new, or a clear rise since the last session. */
 function selectOutgrown(state: RootState) {
   const programme = selectActiveProgramme(state);
-  const entry = selectLatestEntry(state);
-  if (!programme || !entry) {
+  const pains = selectPains(state);
+  if (!programme || pains.length === 0) {
     return false;
   }
   const [last] = selectRecentFeedback(state).slice(-1);
   const before = last?.programmeId === programme.id ? last.painNow : programme.startPain;
   const treated = programme.pains.map(({ regionCode }) => regionCode);
   return (
-    (!selectFeedbackSinceEntry(state) &&
-      painRose(highestIntensity(entry.entries), before)) ||
-    entry.entries.some(({ regionCode }) => !treated.includes(regionCode))
+    (!selectFeedbackSinceEntry(state) && painRose(highestIntensity(pains), before)) ||
+    pains.some(({ regionCode }) => !treated.includes(regionCode))
   );
 }
 

@@ -75,6 +75,9 @@ export function StillNeeded({ readiness }: { readiness: Readiness }) {
           status={painStatus(readiness)}
           met={painIsLow}
         />
+        {painIsLow && readiness.hurtsNow && (
+          <Text>Your newest score is 4 or more, so prevention waits until it eases.</Text>
+        )}
       </Stack>
     </Card>
   );

@@ -4,15 +4,15 @@ import { chipLabel } from '@/services/pain/words';
 import {
   selectFlagReport,
   selectMeasures,
+  selectPains,
   selectQuestionnaireDone,
 } from '@/store/slices/health';
-import { selectLatestEntry } from '@/store/slices/pain';
 import { selectActiveProgramme, selectCurrentPain } from '@/store/slices/programme';
 import { countOf } from '@/utils/text';
 
 /** What the PDF will hold, so that nobody shares more than they meant to. */
 export function ReportContents() {
-  const entry = useAppSelector(selectLatestEntry);
+  const pains = useAppSelector(selectPains);
   const flags = useAppSelector(selectFlagReport);
   const answered = useAppSelector(selectQuestionnaireDone);
   const measures = useAppSelector(selectMeasures);
@@ -27,7 +27,7 @@ export function ReportContents() {
       <Row
         icon="human"
         label="Your pain map and notes"
-        value={entry?.entries.map(chipLabel).join('\n') ?? 'No pain marked yet'}
+        value={pains.map(chipLabel).join('\n') || 'No pain is marked'}
       />
       <Row
         icon="flag-outline"

@@ -1,11 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { fetchPainEntries } from '@/store/slices/pain';
-
 import { launch, press, settle, signedInStore } from '../../../test/app';
 import { reopened } from '../../../test/faults';
 import { describePain, openMap, tapBody } from '../../../test/map';
 import { storeWithPain, storeWithProgramme } from '../../../test/programme';
+import { readHistory } from '../../../test/record';
 
 /** Both taps arrive before the screen is drawn again, as on a busy phone. */
 async function pressTwice(name, role = 'button') {
@@ -38,8 +37,8 @@ test('the last button of the sheet makes one entry', async () => {
   while (screen.queryByText('None of these')) {
     await pressTwice('None of these');
   }
-  const entries = await (await signedInStore()).dispatch(fetchPainEntries(9));
-  expect(entries).toMatchObject([{ entries: [{ regionCode: 'wrist' }] }]);
+  const entries = await (await signedInStore()).dispatch(readHistory());
+  expect(entries).toMatchObject([{ map: [{ regionCode: 'wrist' }] }]);
 });
 
 test('Analyse, Regenerate, Accept, Start and Skip each count once', async () => {

@@ -3,13 +3,13 @@ import { AppState } from 'react-native';
 
 import { deleteAllData, resumeSession } from '@/store/session';
 import { saveAnswers } from '@/store/slices/health';
-import { savePainEntry } from '@/store/slices/pain';
 
 import { backend, device, launch, press, relaunch, settle } from '../../../test/app';
 import { failWrites, mendWrites, personalData, reopened } from '../../../test/faults';
 import { describePain, openMap, tapBody } from '../../../test/map';
 import { aPain } from '../../../test/pain';
 import { storeWithPain } from '../../../test/programme';
+import { mapPains } from '../../../test/record';
 
 const welcome = () => screen.findByRole('button', { name: 'Continue with Google' });
 const today = () => screen.findByRole('heading', { name: 'Today' });
@@ -92,8 +92,8 @@ describe('a 401', () => {
     await press('None of these');
     await screen.findByRole('heading', { name: 'See a doctor before starting' });
     await settle(100);
-    const { pain, record } = await reopened();
-    expect(pain.latest.entries).toMatchObject([{ regionCode: 'calf' }]);
+    const { facts, record } = await reopened();
+    expect(facts).toMatchObject([{ description: { regionCode: 'calf' } }]);
     expect(record.flags).not.toEqual([]);
 
     await press('Back');
@@ -149,7 +149,7 @@ describe('deleting all data', () => {
     await deleteAllData();
     await early;
     await expect(store.dispatch(saveAnswers({ sleep: 'poor' }))).rejects.toThrow();
-    await expect(store.dispatch(savePainEntry([aPain()]))).rejects.toThrow();
+    await expect(store.dispatch(mapPains([aPain({ intensity: 2 })]))).rejects.toThrow();
     expect(personalData()).toEqual([]);
   });
 });

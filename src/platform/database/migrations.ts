@@ -1,4 +1,5 @@
 import { PAIN_TABLES } from './tables/pain';
+import { PAIN_FACT_TABLES } from './tables/painFacts';
 import { PREVENTION_TABLES } from './tables/prevention';
 import { PROGRAMME_TABLES } from './tables/programme';
 import { PROGRAMME_UPGRADE } from './tables/programmeUpgrade';
@@ -14,5 +15,5 @@ export const ACCOUNT_MIGRATIONS: Migrations = [
     ...PREVENTION_TABLES,
     ...TREND_INDEXES,
   ],
-  [...PROGRAMME_UPGRADE],
+  [...PAIN_FACT_TABLES, ...PROGRAMME_UPGRADE],
 ];

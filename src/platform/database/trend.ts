@@ -3,41 +3,33 @@ import { trendPointSchema } from '@/types/trend';
 
 import type { Database } from './types';
 
-const AT = 'unixepoch(createdAt)';
-
-// A map's score is that of its worst pain. An index can hold no subquery, so no json_each.
 const WORST = `max(${Array.from(
   { length: MAX_PAINS },
   (_, index) => `ifnull(entries ->> '$[${index}].intensity', 0)`
 ).join(', ')})`;
 
-/** They hold all that the query needs, so it parses no date and no JSON. */
 export const TREND_INDEXES = [
-  `CREATE INDEX SessionScores ON SessionFeedback (${AT}, painNow)`,
-  `CREATE INDEX MapScores ON PainEntry (${AT}, ${WORST})`,
+  'CREATE INDEX SessionScores ON SessionFeedback (unixepoch(createdAt), painNow)',
+  `CREATE INDEX MapScores ON PainEntry (unixepoch(createdAt), ${WORST})`,
 ];
 
-const edge = (end: 'min' | 'max') => `(SELECT ${end}(at) FROM (
-  SELECT ${end}(${AT}) AS at FROM SessionFeedback WHERE ${AT} >= ?1
-  UNION ALL SELECT ${end}(${AT}) FROM PainEntry WHERE ${AT} >= ?1
-))`;
-
-const averaged = (kind: string, table: string, score: string) => `
-  SELECT '${kind}' AS kind, avg(${AT}) * 1000 AS time, min(${AT}) * 1000 AS firstTime,
-    max(${AT}) * 1000 AS lastTime, avg(${score}) AS score, count(*) AS count
-  FROM stretch CROSS JOIN ${table} ON ${AT} >= start AND ${AT} < start + seconds
-  GROUP BY start`;
-
+// A day counts once, at its noon, under the date on which it was lived.
 const TREND = `
-  WITH RECURSIVE span AS (SELECT ${edge('min')} AS first, ${edge('max')} AS last),
-  stretch AS (
-    SELECT first AS start, CAST((last - first) / ?2 AS INTEGER) + 1 AS seconds, last FROM span
-    UNION ALL SELECT start + seconds, seconds, last FROM stretch WHERE start + seconds <= last
-  )
-  ${averaged('session', 'SessionFeedback', 'painNow')}
-  UNION ALL ${averaged('map', 'PainEntry', WORST)}
-  ORDER BY time`;
+  WITH day AS (
+    SELECT kind, unixepoch(date || ' 12:00', 'utc') * 1000 AS time, score FROM (
+      SELECT 'session' AS kind, date, avg(painNow) AS score FROM SessionFeedback GROUP BY 2
+      UNION ALL SELECT 'map', date, max(score) FROM (
+        SELECT substr(at, 1, 10) AS date, avg(score) AS score FROM PainFact
+        WHERE score IS NOT NULL GROUP BY 1, painId
+      ) GROUP BY 2
+    ) WHERE date BETWEEN ?1 AND ?2
+  ),
+  span AS (SELECT min(time) AS first, max(time) - min(time) + 1 AS length FROM day)
+  SELECT kind, avg(time) AS time, min(time) AS firstTime, max(time) AS lastTime,
+    avg(score) AS score, count(*) AS count
+  FROM day, span GROUP BY kind, CAST((day.time - first) * ?3 / length AS INTEGER)
+  ORDER BY 2`;
 
-/** The pain scores from a time on, oldest first, averaged to at most `most` of each kind. */
-export const readTrend = async (db: Database, from = 0, most = 80) =>
-  trendPointSchema.array().parse(await db.read(TREND, [Math.floor(from / 1000), most]));
+/** The pain scores between two dates, oldest first, averaged to at most `most` of each kind. */
+export const readTrend = async (db: Database, from: string, today: string, most = 80) =>
+  trendPointSchema.array().parse(await db.read(TREND, [from, today, most]));

@@ -3,7 +3,6 @@ import { BackHandler } from 'react-native';
 
 import { doseText } from '@/services/programme/dose';
 import { acceptDraft, prepareDraft } from '@/store/slices/generation';
-import { savePainEntry } from '@/store/slices/pain';
 
 import {
   backend,
@@ -19,6 +18,7 @@ import {
   playSession,
   storeWithProgramme,
 } from '../../../test/programme';
+import { mapPains } from '../../../test/record';
 
 const see = (text) => screen.findByText(text);
 const stored = async () => (await signedInStore()).getState().programme;
@@ -139,7 +139,7 @@ test('the day stays done, at the doses that were done, after a new level and a l
 
 test("a new place stays on offer after another session, and Today names the programme's", async () => {
   const store = await storeWithProgramme({ unlocked: true });
-  await store.dispatch(savePainEntry([painIn('lower-back'), painIn('wrist')]));
+  await store.dispatch(mapPains([painIn('lower-back'), painIn('wrist')]));
   setClock('2027-02-02T09:00');
   await playSession(store);
   await giveFeedback(store);

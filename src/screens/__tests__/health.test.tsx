@@ -4,17 +4,12 @@ import { Linking } from 'react-native';
 import { QUESTIONS } from '@/config/health/questions';
 import { painIn } from '@/services/health/record/__tests__/support';
 import { resumeSession } from '@/store/session';
-import {
-  recordSigns,
-  saveAnswers,
-  selectAnswers,
-  selectBlocked,
-} from '@/store/slices/health';
-import { deletePainEntry, savePainEntry } from '@/store/slices/pain';
+import { saveAnswers, selectAnswers, selectBlocked } from '@/store/slices/health';
 import type { RootState } from '@/store/types';
 
 import { device, launch, press, relaunch, signedInStore } from '../../../test/app';
 import { answerQuestionnaire } from '../../../test/health';
+import { deleteNewestFact, mapPains, markPain } from '../../../test/record';
 
 const DOCTOR = 'See a doctor before starting';
 const FEVER = { fever: true, 'fever-back-pain': true, 'fever-very-unwell': false };
@@ -109,7 +104,7 @@ describe('the questionnaire', () => {
 async function withBackPain(answers = {}) {
   const store = await signedInStore();
   await answerQuestionnaire(store, answers);
-  await store.dispatch(savePainEntry([painIn('lower-back')]));
+  await store.dispatch(mapPains([painIn('lower-back')]));
   return store;
 }
 
@@ -155,7 +150,7 @@ describe('the block', () => {
 
     screen.unmount();
     const store = await signedInStore();
-    await store.dispatch(deletePainEntry(store.getState().pain.latest?.id ?? ''));
+    await store.dispatch(deleteNewestFact());
     launch();
     await press('Why exercise is paused');
     await press(/has examined me/, 'checkbox');
@@ -166,11 +161,11 @@ describe('the block', () => {
     await screen.findByText('Exercise is no longer paused');
   });
 
-  it('loses no change among several at once, and stands for a pain that was never saved', async () => {
+  it('loses no change among several at once', async () => {
     const store = await withBackPain();
-    const [, raised] = await Promise.all([
+    const [, { raised }] = await Promise.all([
       store.dispatch(saveAnswers({ smoker: true })),
-      store.dispatch(recordSigns(painIn('calf'), ['swollen', 'hot-or-red'], [])),
+      store.dispatch(markPain(painIn('calf'), ['swollen', 'hot-or-red'])),
       store.dispatch(saveAnswers({ sleep: 'poor' })),
     ]);
     const state = await storedState();

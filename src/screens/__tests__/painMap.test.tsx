@@ -6,7 +6,6 @@ import { toFigure, visibleBox, WHOLE_BODY } from '@/services/figure/camera';
 import { CLOSE_UP, closeUpBox } from '@/services/figure/closeUp';
 import { areaAt } from '@/services/figure/hitTest';
 import { resumeSession } from '@/store/session';
-import { fetchPainEntries } from '@/store/slices/pain';
 
 import { device, press, relaunch, setClock } from '../../../test/app';
 import { failWrites } from '../../../test/faults';
@@ -20,12 +19,13 @@ import {
   tapAt,
   tapBody,
 } from '../../../test/map';
+import { readHistory } from '../../../test/record';
 
 const chips = () =>
   screen
     .queryAllByRole('button', { name: /^Edit / })
     .map((chip) => chip.props.accessibilityLabel.slice(5));
-const stored = async () => (await resumeSession()).store.dispatch(fetchPainEntries(10));
+const stored = async () => (await resumeSession()).store.dispatch(readHistory());
 const type = (label, text) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
@@ -128,9 +128,9 @@ test('keeps further qualities, where it travels, own words and a long note', asy
   await press('Next');
   await denySigns();
 
-  expect((await stored())[0].entries).toMatchObject([
+  expect((await stored())[0].map).toMatchObject([
     {
-      descriptorId: 107,
+      painType: 'burning',
       triggers: ['turning-head', 'my violin'],
       qualities: ['tingling'],
       travelsTo: [{ regionCode: 'forearm', side: 'left' }],
@@ -168,7 +168,7 @@ test('an unfinished pain survives the app being killed', async () => {
   await press('Nothing special');
   await denySigns();
 
-  expect((await stored())[0].entries).toMatchObject([
+  expect((await stored())[0].map).toMatchObject([
     { regionCode: 'hip', painType: 'stiff', intensity: 6, durationWeeks: 52 },
   ]);
 });
@@ -211,7 +211,7 @@ test('a chip can be edited, removed and brought back', async () => {
   await press('Edit Left heel · 5');
   await press(/^Strength/);
   await press(/^8 of 10/);
-  await press('Save');
+  await press('Save: I made a mistake before');
   await denySigns();
   await press('Remove Left heel');
   await screen.findByText('Left heel removed');
@@ -226,7 +226,7 @@ test('the free tier offers the unlock for a second region, and then saves it', a
   await openMap({ unlocked: false });
   await markPain('neck', 'left');
   await markPain('shoulder', 'left');
-  expect((await stored())[0].entries).toHaveLength(1);
+  expect((await stored())[0].map).toHaveLength(1);
 
   await press('Unlock three places');
   await press('Unlock for free');
@@ -267,5 +267,5 @@ test('morning and evening are two entries, which can be compared and deleted', a
   await press('Delete this map');
   await press('Delete');
   await screen.findByText('Pain history');
-  expect((await stored()).map(({ entries }) => entries[0].intensity)).toEqual([7]);
+  expect((await stored()).map(({ map }) => map[0].intensity)).toEqual([7]);
 });

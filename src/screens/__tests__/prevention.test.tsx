@@ -2,16 +2,18 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { updateUser } from '@/store/slices/account';
-import { deletePainEntry, savePainEntry, selectLatestEntry } from '@/store/slices/pain';
 import { preventionApi, saveCauseAnswers } from '@/store/slices/prevention';
 
-import { device, launch, press, relaunch } from '../../../test/app';
+import { device, launch, press, relaunch, setClock } from '../../../test/app';
 import { readPdf } from '../../../test/pdf';
 import { painIn, storeWithPain } from '../../../test/programme';
+import { deleteNewestFact, mapPains } from '../../../test/record';
 
 async function inPrevention(person = {}) {
   const store = await storeWithPain({ unlocked: true, ...person });
-  await store.dispatch(updateUser({ phase: 'prevention' }));
+  await store.dispatch(
+    updateUser({ phase: 'prevention', preventionSince: new Date().toISOString() })
+  );
   return store;
 }
 
@@ -35,9 +37,10 @@ test('sees the chains at once, from every pain ever recorded', async () => {
     pains: [painIn('wrist', { intensity: 9, triggers: ['gripping'] })],
   });
   await store.dispatch(
-    savePainEntry([painIn('wrist', { intensity: 3, triggers: ['typing', '"], x'] })])
+    mapPains([painIn('wrist', { intensity: 3, triggers: ['typing', '"], x'] })])
   );
-  await store.dispatch(savePainEntry([painIn('heel', { intensity: 1 })]));
+  setClock(Date.now() + 86_400_000);
+  await store.dispatch(mapPains([painIn('heel', { intensity: 1 })]));
   await openTab();
   expect(await diagramOf('Front arm chain')).toBeTruthy();
   expect(
@@ -125,7 +128,7 @@ test('still reads and shares a result without the unlock', async () => {
 
 test('is told of a return to relief, and can still look at the chains', async () => {
   const store = await inPrevention();
-  await store.dispatch(savePainEntry([painIn('lower-back', { intensity: 4 })]));
+  await store.dispatch(mapPains([painIn('lower-back', { intensity: 4 })]));
   await openTab();
   await screen.findByText(/we are back to easing it/);
   expect(screen.queryByLabelText(/^Muscle chains/)).toBeNull();
@@ -136,7 +139,7 @@ test('is told of a return to relief, and can still look at the chains', async ()
 
 test('is sent to the map when every pain has been deleted', async () => {
   const store = await inPrevention();
-  await store.dispatch(deletePainEntry(selectLatestEntry(store.getState()).id));
+  await store.dispatch(deleteNewestFact());
   await openTab();
   expect(await screen.findByRole('button', { name: 'Open the pain map' })).toBeTruthy();
 });

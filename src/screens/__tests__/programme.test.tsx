@@ -171,7 +171,7 @@ test('sciatica that gains a bladder change in week three stops the programme', a
     pains: [painIn('lower-back', { painType: 'radiating', travelsTo })],
   });
   setClock('2027-02-09T09:00');
-  await store.dispatch(checkIn({ redFlags: [], signs: [], reconfirmed: {} }));
+  await store.dispatch(checkIn());
   await playSession(store);
   await giveFeedback(store);
 

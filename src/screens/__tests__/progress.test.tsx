@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { selectUser, updateUser } from '@/store/slices/account';
-import { savePainEntry } from '@/store/slices/pain';
 import { fetchReadiness, moveToPrevention } from '@/store/slices/progress';
 
 import { device, launch, press, setClock, signedInStore } from '../../../test/app';
@@ -13,7 +12,8 @@ import {
   storeWithPain,
   storeWithProgramme,
 } from '../../../test/programme';
-import { dailyRows, daysAgo, EASED, mapRow, sessionRows } from '../../../test/progress';
+import { dailyRows, daysAgo, EASED, mapRows, sessionRows } from '../../../test/progress';
+import { mapPains } from '../../../test/record';
 
 const MOVE = 'Move to prevention';
 const see = (text) => screen.findByText(text);
@@ -21,9 +21,12 @@ const seeImage = (name) => screen.findByRole('img', { name });
 const moveButton = () => screen.queryByRole('button', { name: MOVE });
 const storedUser = async () => selectUser((await signedInStore()).getState());
 
-/** The store of someone with a pain mapped, and these rows of history. */
+/** The store of someone who mapped a pain 25 days ago, and these rows of history. */
 async function personWith(rows, options) {
+  const now = Date.now();
+  setClock(daysAgo(25));
   const store = await storeWithPain(options);
+  setClock(now);
   await store.dispatch((_, __, { db }) => db.write(rows));
   return signedInStore();
 }
@@ -74,8 +77,11 @@ test('after a relapse, ten new sessions lead back to prevention', async () => {
   setClock('2027-02-01T09:00');
   const store = await storeWithProgramme({ unlocked: true });
   await store.dispatch((_, __, { db }) => db.write(dailyRows(EASED)));
-  await store.dispatch(updateUser({ phase: 'prevention' }));
-  await store.dispatch(savePainEntry([aPain({ intensity: 4 })]));
+  setClock('2027-02-01T09:30');
+  await store.dispatch(
+    updateUser({ phase: 'prevention', preventionSince: new Date().toISOString() })
+  );
+  await store.dispatch(mapPains([aPain({ intensity: 4 })]));
   setClock('2027-02-01T10:00');
   for (let sessionsToGo = 10; sessionsToGo > 0; sessionsToGo--) {
     expect(await store.dispatch(fetchReadiness())).toMatchObject({
@@ -112,7 +118,7 @@ test('a switch that cannot be saved says so, and works on the next try', async (
 
 test('looks at 30 days, 7 days and all of the history', async () => {
   setClock('2027-01-06T12:00');
-  await personWith([mapRow(daysAgo(100), 8), ...dailyRows(EASED)]);
+  await personWith([...mapRows(daysAgo(100), 8), ...dailyRows(EASED)]);
   await openProgress();
 
   await see(/after exercise went down, from about 4.3 to 1.3/);
@@ -126,7 +132,7 @@ test('looks at 30 days, 7 days and all of the history', async () => {
   await press('7 days', 'radio');
   await see('Dots: pain after exercise (6 sessions)');
   await press('All', 'radio');
-  await seeImage('Chart of your pain from 28 Sep to 6 Jan');
+  await seeImage('Chart of your pain from 28 Sep to 5 Jan');
   expect(await see('Diamonds: worst pain on a map (2 maps)')).toBeOnTheScreen();
 });
 

@@ -4,13 +4,7 @@ import { generatePDF } from 'react-native-html-to-pdf';
 import AndroidShare from 'react-native-share';
 
 import { removeReports } from '@/platform/reportFiles';
-import {
-  confirmClearance,
-  recordSigns,
-  saveAnswers,
-  selectFlags,
-} from '@/store/slices/health';
-import { savePainEntry } from '@/store/slices/pain';
+import { confirmClearance, saveAnswers, selectFlags } from '@/store/slices/health';
 import { selectActiveProgramme } from '@/store/slices/programme';
 import { createReport } from '@/store/slices/report';
 
@@ -36,6 +30,7 @@ import {
   storeWithPain,
   storeWithProgramme,
 } from '../../../test/programme';
+import { mapPains, markPain } from '../../../test/record';
 
 const NECK_AND_SHOULDER = [
   painIn('neck', { side: 'right', painType: 'stiff', intensity: 4 }),
@@ -80,7 +75,7 @@ test('check 8: PDF export', async () => {
     'No red flags reported',
     'Right cervical pain, with stiffness',
     'ICD-10 M54.2',
-    '7/10, deep, for about 3 weeks',
+    '7/10 on 4 Mar 2027; deep, for about 3 weeks',
     'Worse with: Sitting',
     'Neck and shoulder, same side',
     'Sleep quality Good',
@@ -143,7 +138,7 @@ test('someone sent to a doctor part-way through the questions has a report', asy
   expect(text).toMatch(
     /Denied Unremitting night pain .* Not answered New or progressive/
   );
-  expect(text).toContain('No pain has been marked');
+  expect(text).toContain('No pain is marked');
   expect(text).toContain('No programme has been started');
 });
 
@@ -154,7 +149,7 @@ test('gives the dates on which a flag was raised and cleared, and each pain’s 
     pains: [knee],
     answers: { 'weight-loss': true, 'weight-loss-spine': false },
   });
-  await store.dispatch(recordSigns(knee, ['swollen'], []));
+  await store.dispatch(markPain(knee, ['swollen']));
   expect((await reportOf(store)).text).toContain(
     'PRESENT Unexplained weight loss (reported 4 Mar 2027)'
   );
@@ -173,14 +168,12 @@ test('prints what was typed as text, and both of a day’s entries', async () =>
   const store = await storeWithPain({ pains: [painIn('calf', { intensity: 7 })] });
   const trigger = '<img src=x onerror=alert(1)>';
   await store.dispatch(
-    savePainEntry([
-      painIn('calf', { intensity: 3, note: LONG_NOTE, triggers: [trigger] }),
-    ])
+    mapPains([painIn('calf', { intensity: 3, note: LONG_NOTE, triggers: [trigger] })])
   );
   const { text } = await reportOf(store);
   expect(withoutSpaces(text)).toContain(withoutSpaces(LONG_NOTE));
   expect(text).toContain(`Worse with: ${trigger}`);
-  expect(text).toMatch(/3\/10, deep.*Left calf: Dull, deep, 7 of 10/);
+  expect(text).toMatch(/3\/10 on .*; deep.*Left calf: Dull, deep, 7 of 10/);
 });
 
 test.each([0, 1, 400])('makes a short report from %i feedbacks', async (count) => {

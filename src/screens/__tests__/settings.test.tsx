@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { trigger } from 'react-native-haptic-feedback';
 
-import { deletePainEntry, savePainEntry } from '@/store/slices/pain';
 import { createReport } from '@/store/slices/report';
 
 import {
@@ -17,13 +16,14 @@ import { failWrites, mendWrites } from '../../../test/faults';
 import { answerQuestionnaire } from '../../../test/health';
 import { aPain } from '../../../test/pain';
 import { giveFeedback, playSession, storeWithProgramme } from '../../../test/programme';
+import { deleteNewestFact, mapPains } from '../../../test/record';
 
 const CONTINUE = 'Continue with Google';
 
 async function withData() {
   const store = await signedInStore();
   await answerQuestionnaire(store, { sleep: 'poor' });
-  await store.dispatch(savePainEntry([aPain({ note: 'a private note' })]));
+  await store.dispatch(mapPains([aPain({ note: 'a private note' })]));
 }
 
 async function signIn(account?: string) {
@@ -77,7 +77,7 @@ test('a deleted entry leaves none of its text in the file', async () => {
     );
   expect(holdsNote()).toBe(true);
   const store = await signedInStore();
-  await store.dispatch(deletePainEntry(store.getState().pain.latest.id));
+  await store.dispatch(deleteNewestFact());
   expect(holdsNote()).toBe(false);
 });
 

@@ -1,7 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { savePainEntry } from '@/store/slices/pain';
-
 import { launch, press, setClock } from '../../../test/app';
 import { denySigns, describePain, markPain, openMap, tapBody } from '../../../test/map';
 import {
@@ -10,6 +8,7 @@ import {
   playSession,
   storeWithProgramme,
 } from '../../../test/programme';
+import { mapPains } from '../../../test/record';
 
 test('after an urgent sign in a second region, a free user is not asked the signs again', async () => {
   await openMap({ unlocked: false });
@@ -66,7 +65,7 @@ test.each([
   await playSession(store);
   await giveFeedback(store, { painNow: 1 });
   setClock('2027-03-01T20:00');
-  await store.dispatch(savePainEntry([pain]));
+  await store.dispatch(mapPains([pain]));
   launch();
   await screen.findByText('Do it again');
 

@@ -72,7 +72,11 @@ function findingOf(
 }
 
 /** One finding for each rule that fires, in the table's order. */
-export function findingsFor(given: HealthInput): Finding[] {
+export function findingsFor(
+  given: HealthInput,
+  reword = (evidence: Evidence) => evidence,
+  rules = RULES
+): Finding[] {
   // The strongest pain leads each reason, whatever order the pains were marked in.
   const pains = [...given.pains].sort(
     (a, b) => b.intensity - a.intensity || descriptorId(a) - descriptorId(b)
@@ -80,7 +84,7 @@ export function findingsFor(given: HealthInput): Finding[] {
   const input = { ...given, pains };
   const focuses = pains.length > 0 ? pains : [undefined];
   const maySpeak = maySpeakFor(input);
-  const fired = RULES.flatMap((rule) => {
+  const fired = rules.flatMap((rule) => {
     const evidence: Evidence[] = [];
     const about = focuses.filter((pain) => {
       const found = rule.when.test(input, pain);
@@ -92,7 +96,7 @@ export function findingsFor(given: HealthInput): Finding[] {
     const steps = rule.steps
       .filter(({ when }) => !when || about.some((pain) => when.test(input, pain)))
       .map(({ text }) => text);
-    return { rule, finding: findingOf(rule, evidence, steps, input.answers) };
+    return { rule, finding: findingOf(rule, evidence.map(reword), steps, input.answers) };
   });
   const allClear = !fired.some(({ finding }) => asksForADoctor(finding));
   return fired

@@ -14,19 +14,24 @@ import { daysSince } from '@/utils/dates';
 
 const ANSWER_IDS = keysOf(QUESTIONS);
 
-/** The follow-ups that this answer has opened, in the order to ask them. */
-export const followUpsOf = (id: AnswerId, answers: Answers) =>
+/** The follow-ups that this answer has opened, alone or with others, in the order to ask them. */
+const followUpsOf = (id: AnswerId, answers: Answers) =>
   ANSWER_IDS.filter((other) => {
     const { followUp } = QUESTIONS[other];
-    return followUp?.of === id && followUp.when(answers);
+    return (
+      followUp?.when(answers) &&
+      (followUp.of === id || !followUp.when({ ...answers, [id]: undefined }))
+    );
   });
 
-/** The screens for these answers, each followed by the follow-ups that it has opened. */
+/** The screens for these answers. A follow-up comes after the last one that opens it. */
 export const stepsFor = (answers: Answers, steps: readonly Step[] = QUESTIONNAIRE) =>
-  steps.flatMap((step) => [
-    step,
-    ...step.questions.flatMap((id) => followUpsOf(id, answers)).map(single),
-  ]);
+  steps
+    .flatMap((step) => [
+      step,
+      ...step.questions.flatMap((id) => followUpsOf(id, answers)).map(single),
+    ])
+    .filter((step, index, all) => !all.slice(index + 1).some(({ id }) => id === step.id));
 
 /** The first screen that still waits for an answer; none when all are answered. */
 export const nextStep = (answers: Answers, steps: readonly Step[] = QUESTIONNAIRE) =>

@@ -1,46 +1,52 @@
-import type { Pain } from '@/types/pain';
-import type { Place } from '@/types/region';
+import type { TrackedPain } from '@/types/painFact';
+import { unique } from '@/utils/collections';
 
-import { placeKey, samePlace, sitesOf } from './places';
+import { samePlace, sitesOf } from './places';
 
 export interface Change {
-  place: Place;
-  kind: 'worse' | 'new' | 'same' | 'better' | 'gone';
-  before?: number;
-  after?: number;
+  /** As it was last described. */
+  pain: TrackedPain;
+  kind: 'worse' | 'spread' | 'new' | 'moved' | 'same' | 'not scored' | 'better' | 'gone';
+  before?: TrackedPain;
+  after?: TrackedPain;
 }
 
-const ORDER: Change['kind'][] = ['worse', 'new', 'same', 'better', 'gone'];
+// prettier-ignore
+const ORDER: Change['kind'][] = ['worse', 'spread', 'new', 'moved', 'same', 'not scored', 'better', 'gone'];
 
-function kindOf(before = 0, after = 0): Change['kind'] {
-  if (before === after) {
-    return 'same';
+const extentOf = (pain: TrackedPain) =>
+  [pain, ...(pain.travelsTo ?? [])].flatMap(sitesOf).length;
+
+function kindOf(before?: TrackedPain, after?: TrackedPain): Change['kind'] {
+  if (!before || !after) {
+    return before ? 'gone' : 'new';
   }
-  if (before === 0 || after === 0) {
-    return before === 0 ? 'new' : 'gone';
+  if (after.intensity > before.intensity) {
+    return 'worse';
   }
-  return after > before ? 'worse' : 'better';
+  if (extentOf(after) > extentOf(before)) {
+    return 'spread';
+  }
+  if (after.intensity < before.intensity) {
+    return after.intensity === 0 ? 'gone' : 'better';
+  }
+  if (!samePlace(before, after)) {
+    return 'moved';
+  }
+  return before.scoredAt === after.scoredAt ? 'not scored' : 'same';
 }
 
-/** Compares side by side, so "both knees" then "left knee" reads as the right one gone. */
-export function compareEntries(
-  earlier: readonly Pain[],
-  later: readonly Pain[]
-): Change[] {
-  const sites = new Map(
-    [...later, ...earlier].flatMap(sitesOf).map((site) => [placeKey(site), site])
-  );
-  const scoreAt = (pains: readonly Pain[], site: Place) =>
-    pains.find((pain) => sitesOf(pain).some((own) => samePlace(own, site)))?.intensity;
-
-  const changes = new Map<string, Change>();
-  for (const site of sites.values()) {
-    const [before, after] = [scoreAt(earlier, site), scoreAt(later, site)];
-    const key = [site.regionCode, site.side === 'centre', before, after].join();
-    const place: Place = changes.has(key) ? { ...site, side: 'both' } : site;
-    changes.set(key, { place, kind: kindOf(before, after), before, after });
-  }
-  return [...changes.values()].sort(
-    (a, b) => ORDER.indexOf(a.kind) - ORDER.indexOf(b.kind)
-  );
-}
+/** Follows each pain from one map to a later one, wherever it has moved. */
+export const compareMaps = (
+  earlier: readonly TrackedPain[],
+  later: readonly TrackedPain[]
+): Change[] =>
+  unique([...later, ...earlier].map(({ id }) => id))
+    .flatMap((id) => {
+      const [before, after] = [earlier, later].map((map) =>
+        map.find((one) => one.id === id)
+      );
+      const pain = after ?? before;
+      return pain ? { pain, kind: kindOf(before, after), before, after } : [];
+    })
+    .sort((a, b) => ORDER.indexOf(a.kind) - ORDER.indexOf(b.kind));

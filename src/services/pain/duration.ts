@@ -1,25 +1,26 @@
-import moment from 'moment';
-
-import type { Pain, PainEntry, PainRegion } from '@/types/pain';
+import { MAX_WEEKS, type Pain } from '@/types/pain';
+import type { Stamp } from '@/types/time';
+import { clamp } from '@/utils/collections';
+import { addDays, daysBetween } from '@/utils/dates';
 import { countOf } from '@/utils/text';
 
 type Duration = Pick<Pain, 'durationWeeks' | 'durationDays'>;
 
 const WEEKS_IN_MONTH = 52 / 12;
 
-/** An entry's pains with their durations grown to `now`. A clock set back takes nothing off. */
-export function painsAsOf(entry: PainEntry, now: Date): PainRegion[] {
-  // Calendar days, so that entries less than 24 hours apart still add up.
-  const since = moment(now)
-    .startOf('day')
-    .diff(moment(entry.createdAt).startOf('day'), 'days');
-  if (since < 1) {
-    return entry.entries;
-  }
-  return entry.entries.map((pain) => {
-    const days = pain.durationWeeks * 7 + (pain.durationDays ?? 0) + since;
-    return { ...pain, durationWeeks: Math.floor(days / 7), durationDays: days % 7 };
-  });
+/** The date on which a pain began. */
+export const onsetOf = (
+  { durationWeeks, durationDays = 0, durationOn }: Duration & Pick<Pain, 'durationOn'>,
+  now: Stamp
+) => addDays(durationOn ?? now, -(durationWeeks * 7 + durationDays));
+
+export function durationSince(onset: string, now: Stamp) {
+  const days = clamp(daysBetween(onset, now), 0, MAX_WEEKS * 7);
+  return {
+    durationWeeks: Math.floor(days / 7),
+    durationDays: days % 7,
+    durationOn: addDays(onset, days),
+  };
 }
 
 /** "since today", "for less than a week", "for about 4 months". */

@@ -1,15 +1,10 @@
-import { MAX_PAINS, type Pain, type PainEntry } from '@/types/pain';
+import { EASERS } from '@/config/painWords';
+import { TRIGGERS } from '@/config/triggers';
+import { MAX_PAINS, painSchema, type Pain } from '@/types/pain';
 import type { Place } from '@/types/region';
 
+import { withDescriptor } from './descriptors';
 import { overlaps, samePlace } from './places';
-
-const AMENDABLE_MS = 60 * 60_000;
-
-/** For an hour a change corrects the entry. After that it is news, and starts another. */
-export function isAmendable(entry: PainEntry, now: Date) {
-  const age = now.getTime() - Date.parse(entry.createdAt);
-  return age >= 0 && age < AMENDABLE_MS;
-}
 
 /** A new pain takes the place of the one being edited, and of any that it covers. */
 export const displacedBy = (pains: readonly Pain[], place: Place, editing?: Place) =>
@@ -29,3 +24,15 @@ export const isFull = (pains: readonly Pain[]) => pains.length >= MAX_PAINS;
 /** The free tier holds one region. Someone who lost the unlock may still edit what they have. */
 export const needsUnlock = (before: readonly Pain[], after: readonly Pain[]) =>
   after.length > Math.max(1, before.length);
+
+/** For a copy of a pain: what the person typed stays in its facts alone, and goes with them. */
+export const withoutOwnWords = <T extends Pain>(pain: T): T => ({
+  ...pain,
+  note: undefined,
+  triggers: pain.triggers.filter((trigger) => Object.hasOwn(TRIGGERS, trigger)),
+  easedBy: pain.easedBy?.filter((easer) => Object.hasOwn(EASERS, easer)),
+});
+
+/** The pains as a `PainEntry` holds them. */
+export const entryPains = (pains: readonly Pain[]) =>
+  pains.map((pain) => withDescriptor(painSchema.parse(withoutOwnWords(pain))));

@@ -1,22 +1,28 @@
-import type { PainEntry } from '@/types/pain';
+import { painIsBack } from '@/services/programme/intensity';
+import type { PainFact } from '@/types/painFact';
 import type { User } from '@/types/user';
-import { mean } from '@/utils/collections';
+import { groupBy, mean } from '@/utils/collections';
+import { compareStamps } from '@/utils/dates';
 
-const RELAPSE_AVERAGE = 4;
+/** A pain that has healed to 0 must not hide a new one behind the average. */
+const isRelapse = (entry: PainFact[]) =>
+  painIsBack(mean(entry.flatMap(({ score }) => score || [])));
 
-/** An entry is saved pain by pain, so its average can cross the line and come back. */
-export function phaseAfterEntry(user: User, entry: PainEntry): User {
-  const relapse = mean(entry.entries.map((pain) => pain.intensity)) >= RELAPSE_AVERAGE;
-  if (relapse && user.phase === 'prevention') {
-    return {
-      ...user,
-      phase: 'relief',
-      reliefSince: entry.createdAt,
-      reliefEntryId: entry.id,
-    };
+/** The phase that these facts, which hold whole entries, leave someone in who reached prevention. */
+export function phaseAfter(user: User, facts: readonly PainFact[]): User {
+  const since = user.preventionSince;
+  if (!since) {
+    return user;
   }
-  if (!relapse && user.reliefEntryId === entry.id) {
-    return { ...user, phase: 'prevention', reliefEntryId: null };
-  }
-  return user;
+  const [relapse] =
+    groupBy(
+      facts.filter(({ at }) => compareStamps(at, since) >= 0),
+      ({ entryId }) => entryId
+    ).find(isRelapse) ?? [];
+  return {
+    ...user,
+    phase: relapse ? 'relief' : 'prevention',
+    reliefSince: relapse?.at ?? null,
+    reliefEntryId: relapse?.entryId ?? null,
+  };
 }

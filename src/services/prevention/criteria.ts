@@ -1,32 +1,48 @@
+import { painIsBack } from '@/services/programme/intensity';
+import type { TrackedPain } from '@/types/painFact';
 import type { SessionFeedback } from '@/types/programme';
-import { mean } from '@/utils/collections';
+import type { Stamp } from '@/types/time';
+import { lastOf, mean } from '@/utils/collections';
+import { compareStamps } from '@/utils/dates';
 
 export const CRITERIA = { sessions: 10, scores: 7, highestAverage: 2 } as const;
 
 interface History {
-  /** Sessions with the status `done` since `reliefSince`. */
+  /** Sessions with the status `done` from `since` on. */
   sessionsDone: number;
   /** Oldest first. */
   feedback: readonly Pick<SessionFeedback, 'createdAt' | 'painNow'>[];
-  reliefSince: string | null;
+  since: Stamp | null;
+  currentPain?: number;
 }
 
-/** How near the person is to prevention. After a relapse, only what came later counts. */
-export function readinessOf({ sessionsDone, feedback, reliefSince }: History) {
+/** A relapse starts the count afresh, and so does a new place that hurts as much. */
+export const countedSince = (reliefSince: Stamp | null, pains: readonly TrackedPain[]) =>
+  lastOf(
+    [
+      ...(reliefSince ? [reliefSince] : []),
+      ...pains.flatMap((pain) => (painIsBack(pain.firstScore) ? pain.markedAt : [])),
+    ].sort(compareStamps)
+  ) ?? null;
+
+/** How near the person is to prevention. */
+export function readinessOf({ sessionsDone, feedback, since, currentPain = 0 }: History) {
   const scores = feedback
-    .filter(({ createdAt }) => createdAt > (reliefSince ?? ''))
+    .filter(({ createdAt }) => !since || compareStamps(createdAt, since) > 0)
     .slice(-CRITERIA.scores)
     .map(({ painNow }) => painNow);
   const average = scores.length > 0 ? mean(scores) : undefined;
   const sessionsToGo = Math.max(0, CRITERIA.sessions - sessionsDone);
   const scoresToGo = CRITERIA.scores - scores.length;
   const painIsLow = scoresToGo === 0 && mean(scores) <= CRITERIA.highestAverage;
+  const hurtsNow = painIsBack(currentPain);
   return {
     sessionsToGo,
     scoresToGo,
     average,
     painIsLow,
-    ready: sessionsToGo === 0 && painIsLow,
+    hurtsNow,
+    ready: sessionsToGo === 0 && painIsLow && !hurtsNow,
   };
 }
 

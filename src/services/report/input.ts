@@ -1,17 +1,19 @@
 import type { FlagStatus } from '@/services/health/record/report';
-import type { Answers, Measure, SignedPain } from '@/types/health';
+import type { HistoryEntry, Told } from '@/services/pain/history';
+import type { Answers, Measure } from '@/types/health';
 import type { Clearance } from '@/types/healthRecord';
 import type { DetectedLink } from '@/types/link';
-import type { PainEntry } from '@/types/pain';
+import type { PainNow } from '@/types/person';
 import type { Programme, SessionFeedback } from '@/types/programme';
 import type { TrendPoint } from '@/types/trend';
 
 export interface ReportInput {
   now: Date;
-  /** The newest few, newest first. */
-  entries: PainEntry[];
-  /** Those of the newest entry, with their durations grown to `now`. */
-  pains: readonly SignedPain[];
+  /** Those of the last weeks, newest first. */
+  entries: HistoryEntry[];
+  /** Newest first. */
+  notes: Told[];
+  pains: readonly PainNow[];
   links: DetectedLink[];
   answers: Answers;
   flags: readonly FlagStatus[];

@@ -34,7 +34,7 @@ function answerPhrase(id: AnswerId, answers: Answers) {
     : `${clinical}: ${clinicalAnswer(id, value)}`;
 }
 
-const basisOf = ({ findings }: Pick<Measure, 'findings'>, answers: Answers) =>
+const basisOf = ({ findings }: Measure, answers: Answers) =>
   unique([
     ...findings
       .flatMap((finding) => finding.answers)
@@ -92,7 +92,7 @@ export const reasonSection = ({ measures, dismissed }: ReportInput) =>
     )
   );
 
-export const clearanceSection = ({ clearances, answers }: ReportInput) =>
+export const clearanceSection = ({ clearances }: ReportInput) =>
   clearances.length > 0 &&
   section(
     'Medical clearance, as the person stated it',
@@ -103,7 +103,16 @@ export const clearanceSection = ({ clearances, answers }: ReportInput) =>
         .map((clearance) => [
           quiet(dayOf(clearance.clearedAt)),
           clearance.examined ? 'Examined by a clinician' : 'Cleared to exercise',
-          basisOf(clearance, answers),
+          unique(
+            clearance.cards.flatMap(({ causes, places }) => [
+              ...causes.map((cause) =>
+                'sign' in cause
+                  ? SIGNS[cause.sign].clinical
+                  : QUESTIONS[cause.answer].clinical
+              ),
+              ...places.map(placeLabel),
+            ])
+          ).join('; '),
         ])
     )
   );

@@ -4,16 +4,18 @@ import { COLOURS } from '@/constants/colours';
 import { drawPainMap } from '@/services/figure/drawings';
 import { descriptorOf } from '@/services/pain/descriptors';
 import { durationPhrase } from '@/services/pain/duration';
+import { toldLabel, type Told } from '@/services/pain/history';
 import { linkPattern } from '@/services/pain/links';
 import { placeLabel } from '@/services/pain/places';
 import { painDetails, painSummary } from '@/services/pain/words';
-import type { SignedPain } from '@/types/health';
 import type { DetectedLink } from '@/types/link';
+import type { PainNow } from '@/types/person';
 
 import type { ReportInput } from './input';
 import { INK } from './look';
 import {
   columns,
+  dayOf,
   figure,
   heading,
   labelled,
@@ -30,6 +32,8 @@ import {
 } from './parts';
 
 const MAP_PERCENT = 42;
+const ENTRIES_LISTED = 7;
+const NOTES_LISTED = 12;
 /** A longer note may run over a page break. */
 const SHORT_NOTE = { characters: 2000, lines: 20 };
 
@@ -41,7 +45,7 @@ const EVIDENCE: Record<DetectedLink['evidence'], string> = {
   anatomical: 'based on anatomy',
 };
 
-function painBlock({ note, signs, ...pain }: SignedPain, index: number) {
+function painBlock({ note, signs, ...pain }: PainNow, index: number) {
   const { id, clinicalLabel, icdCode } = descriptorOf(pain);
   const depth = DEPTH_WORDS[pain.depth].short;
   return [
@@ -50,7 +54,13 @@ function painBlock({ note, signs, ...pain }: SignedPain, index: number) {
       `${placeLabel(pain)} · ICD-10 ${icdCode} · descriptor ${id}`,
       note && ' · note overleaf',
     ]),
-    line([strong(`${pain.intensity}/10`), `, ${depth}, ${durationPhrase(pain)}`], 1),
+    line(
+      [
+        strong(`${pain.intensity}/10`),
+        ` on ${dayOf(pain.scoredAt)}; ${depth}, ${durationPhrase(pain)}`,
+      ],
+      1
+    ),
     painDetails(pain).map(labelled),
     line([
       quiet('Signs: '),
@@ -61,9 +71,9 @@ function painBlock({ note, signs, ...pain }: SignedPain, index: number) {
   ];
 }
 
-export function painSection({ entries: [entry], pains, links }: ReportInput) {
-  if (!entry) {
-    return section('Pain', line('No pain has been marked on the body map yet.', 4));
+export function painSection({ now, pains, links }: ReportInput) {
+  if (pains.length === 0) {
+    return section('Pain', line('No pain is marked on the body map.', 4));
   }
   const key = [
     'Numbers are intensity, from 0 to 10. Left and right are the person’s own.',
@@ -71,7 +81,7 @@ export function painSection({ entries: [entry], pains, links }: ReportInput) {
     links.length > 0 && ' Dark dots: a possible link.',
   ];
   return [
-    heading(`Pain, as marked on ${minuteOf(entry.createdAt)}`),
+    heading(`Pain, as it stands on ${dayOf(now)}`),
     columns(
       [MAP_PERCENT, 100 - MAP_PERCENT],
       [
@@ -109,30 +119,35 @@ export const linkReasonSection = ({ links }: ReportInput) =>
     )
   );
 
-export const noteSection = ({ pains }: ReportInput) =>
-  pains
-    .flatMap(({ note, ...pain }) => (note ? [{ note, pain }] : []))
-    .map(({ note, pain }, index) => {
-      const block = [
-        index === 0 && heading('In their own words'),
-        line(strong(placeLabel(pain)), 5),
-        typed(note),
-      ];
-      const isShort =
-        note.length <= SHORT_NOTE.characters &&
-        note.split('\n').length <= SHORT_NOTE.lines;
-      return isShort ? together(block) : block;
-    });
+export const noteSection = ({ notes }: ReportInput) =>
+  notes.slice(0, NOTES_LISTED).map(({ fact, pain }, index) => {
+    const note = fact.note ?? '';
+    const block = [
+      index === 0 && heading('In their own words'),
+      line([strong(placeLabel(pain)), quiet(`, ${dayOf(fact.at)}`)], 5),
+      typed(note),
+    ];
+    const isShort =
+      note.length <= SHORT_NOTE.characters && note.split('\n').length <= SHORT_NOTE.lines;
+    return isShort ? together(block) : block;
+  });
 
-export const earlierSection = ({ entries: [, ...earlier] }: ReportInput) =>
-  earlier.length > 0 &&
+function toldLine({ fact, pain }: Told) {
+  if (fact.score === null) {
+    return line(toldLabel({ fact, pain }));
+  }
+  const said = fact.description ? painSummary(pain) : `${fact.score} of 10`;
+  return line([strong(placeLabel(pain)), `: ${said}`]);
+}
+
+export const earlierSection = ({ entries, pains }: ReportInput) =>
+  entries.length > (pains.length > 0 ? 1 : 0) &&
   section(
-    'The pain maps before this one',
+    'The latest entries',
     table(
       [22, 78],
-      earlier.map(({ createdAt, entries }) => [
-        quiet(minuteOf(createdAt)),
-        entries.map((pain) => line([strong(placeLabel(pain)), `: ${painSummary(pain)}`])),
-      ])
+      entries
+        .slice(0, ENTRIES_LISTED)
+        .map(({ at, told }) => [quiet(minuteOf(at)), told.map(toldLine)])
     )
   );

@@ -6,11 +6,16 @@ import { localDate } from '@/services/programme/days';
 import type { Drawing } from '@/types/drawing';
 import { A4, type Fact, type PdfDocument } from '@/types/report';
 
+import type { Stamp } from '@/types/time';
+import { dateWords, stampOf } from '@/utils/dates';
 import { markup, picture, type Content } from './html';
 import { CELL, INK, TEXT_WIDTH, TYPE } from './look';
 
-export const dayOf = (time: string | number | Date) => moment(time).format('D MMM YYYY');
-export const minuteOf = (time: string) => moment(time).format('D MMM YYYY, HH:mm');
+/** A stamp keeps the date on which it was lived. */
+export const dayOf = (time: Stamp | number | Date) =>
+  dateWords(typeof time === 'string' ? time : stampOf(new Date(time)));
+export const minuteOf = (time: Stamp) =>
+  moment.parseZone(time).format('D MMM YYYY, HH:mm');
 
 export const line = (content: Content, spaceAbove = 0) =>
   markup`<div style="margin:${spaceAbove}pt 0 0 0">${content}</div>`;

@@ -12,14 +12,13 @@ import {
   saveAnswers,
   selectBlocked,
   selectCheckInDue,
-  selectPresent,
+  selectPerson,
 } from '../slices/health';
-import { fetchPainEntries, savePainEntry } from '../slices/pain';
-import { saveMap } from '../slices/painMap';
 import { selectCurrentPain } from '../slices/programme';
+import { mapPains, markPain } from '../../../test/record';
 
 const TODAY = '2026-03-10T10:00:00Z';
-const nothingNew = () => checkIn({ redFlags: [], signs: [], reconfirmed: {} });
+const nothingNew = () => checkIn();
 const isDue = (store) => selectCheckInDue(store.getState(), new Date());
 
 beforeEach(() => setClock(TODAY));
@@ -42,14 +41,17 @@ describe.each([
     expect(selectBlocked((await restartAt(TODAY)).getState())).toBe(true);
   });
 
-  test('a new pain is the newest, and replaces no entry', async () => {
+  test('a new pain replaces no other, and shows once its date has come', async () => {
     await storeWithProgramme();
-    await (await restartAt(wrong)).dispatch(saveMap([painIn('calf')]));
-    const entries = await (await restartAt(TODAY)).dispatch(fetchPainEntries(9));
-    expect(entries.map((entry) => entry.entries[0].regionCode)).toEqual([
-      'calf',
-      'lower-back',
-    ]);
+    await (await restartAt(wrong)).dispatch(markPain(painIn('calf')));
+    const regionsAt = async (time) =>
+      selectPerson((await restartAt(time)).getState())
+        .pains.map((pain) => pain.regionCode)
+        .sort();
+    expect(await regionsAt(TODAY)).toEqual(
+      wrong < TODAY ? ['calf', 'lower-back'] : ['lower-back']
+    );
+    expect(await regionsAt('2027-03-11T10:00:00Z')).toEqual(['calf', 'lower-back']);
   });
 
   test('one check-in after a bad day is enough, then and once it is put right', async () => {
@@ -69,15 +71,16 @@ describe.each([
     let store = await restartAt(wrong);
     await playSession(store);
     await giveFeedback(store, { painNow: 6 });
-    expect(selectPresent(store.getState()).feedback).toMatchObject([{ painNow: 6 }]);
+    expect(selectPerson(store.getState()).feedback).toMatchObject([{ painNow: 6 }]);
     expect(selectCurrentPain(store.getState())).toBe(6);
 
     store = await restartAt(TODAY);
-    expect(selectPresent(store.getState()).feedback).toHaveLength(1);
-    await store.dispatch(savePainEntry([painIn('calf', { intensity: 4 })]));
+    expect(selectPerson(store.getState()).feedback).toHaveLength(wrong < TODAY ? 1 : 0);
+    expect(selectCurrentPain(store.getState())).toBe(5);
+    await store.dispatch(mapPains([painIn('calf', { intensity: 4 })]));
     expect(selectCurrentPain(store.getState())).toBe(4);
     await store.dispatch(prepareDraft());
     await store.dispatch(acceptDraft());
-    expect(selectPresent(store.getState()).feedback).toEqual([]);
+    expect(selectPerson(store.getState()).feedback).toEqual([]);
   });
 });

@@ -32,7 +32,7 @@ class Life {
 
   async start(kind) {
     if (selectCheckInDue(this.state, new Date())) {
-      await this.store.dispatch(checkIn({ redFlags: [], signs: [], reconfirmed: {} }));
+      await this.store.dispatch(checkIn({ redFlags: [], signs: [] }));
     }
     await this.store.dispatch(startSession(kind));
   }

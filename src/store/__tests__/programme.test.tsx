@@ -10,8 +10,8 @@ import {
 } from '../../../test/programme';
 import { acceptDraft, prepareDraft, regenerateDraft } from '../slices/generation';
 import { checkIn, saveAnswers } from '../slices/health';
-import { savePainEntry } from '../slices/pain';
 import { recordExercise, selectCurrentExercise, startSession } from '../slices/session';
+import { mapPains } from '../../../test/record';
 
 const stateOf = (store) => store.getState().programme;
 const restarted = async () => stateOf(await signedInStore());
@@ -92,7 +92,7 @@ describe('making a programme', () => {
     }
 
     store = await signedInStore();
-    await store.dispatch(savePainEntry([painIn('neck')]));
+    await store.dispatch(mapPains([painIn('neck')]));
     await store.dispatch(prepareDraft());
     await expect(store.dispatch(regenerateDraft())).rejects.toThrow(/three times a day/);
     setClock('2027-03-09T12:00');
@@ -235,7 +235,7 @@ test('a new programme keeps the level that was earned, for the same pain only', 
     painIn('lower-back', { intensity: 7 }),
     painIn('neck'),
   ]) {
-    await store.dispatch(savePainEntry([pain]));
+    await store.dispatch(mapPains([pain]));
     await store.dispatch(prepareDraft());
     levels.push(stateOf(store).draft.intensityLevel);
   }
@@ -256,7 +256,7 @@ test('a pulled calf stays at level 1 for two weeks, however easy that is', async
 
   setClock('2027-02-15T09:00');
   store = await signedInStore();
-  await store.dispatch(checkIn({ redFlags: [], signs: [], reconfirmed: {} }));
+  await store.dispatch(checkIn({ redFlags: [], signs: [] }));
   await playSession(store);
   await giveFeedback(store, { effort: 'easy' });
   expect(stateOf(store).active.intensityLevel).toBe(2);

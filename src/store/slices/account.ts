@@ -72,6 +72,7 @@ export const loadUser =
         createdAt: now().toISOString(),
         phase: 'relief',
         unlocked: false,
+        preventionSince: null,
         reliefSince: null,
         reliefEntryId: null,
       };

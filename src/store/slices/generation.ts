@@ -1,12 +1,13 @@
 import { nanoid } from '@reduxjs/toolkit';
 
+import { DROP_UNUSED_ENTRIES, putPainEntry } from '@/platform/database/tables/pain';
 import {
   DROP_DRAFT,
   putProgramme,
   putRegenerations,
 } from '@/platform/database/tables/programme';
 import { askForRanking } from '@/platform/rank';
-import { samePlace } from '@/services/pain/places';
+import { entryPains } from '@/services/pain/entry';
 import { choiceFor } from '@/services/programme/choose';
 import { localDate, regenerationsLeft, regenerationsOn } from '@/services/programme/days';
 import { movementsOf } from '@/services/programme/hurts';
@@ -24,8 +25,7 @@ import { PlainError } from '@/utils/errors';
 
 import type { AppThunk, RootState } from '../types';
 import { selectUnlocked } from './account';
-import { selectBlocked } from './health';
-import { selectLatestEntry } from './pain';
+import { selectBlocked, selectPains } from './health';
 import { selectLastFeedback, selectLastTried } from './programme';
 import {
   closeSession,
@@ -36,25 +36,23 @@ import {
   save,
 } from './programmeSteps';
 
-/** What a programme for the newest entry starts from. */
+/** What a programme for the map starts from. */
 function basisOf(state: RootState) {
   refuseIfBlocked(state);
-  const entry = selectLatestEntry(state);
-  if (!entry) {
+  const mapped = selectPains(state);
+  if (mapped.length === 0) {
     throw new PlainError('Map your pain first.');
   }
-  const pains = summaryOf(entry.entries);
+  const pains = summaryOf(mapped);
   const person = personOf(state);
   const { active, draft } = state.programme;
   const earned = active && selectLastFeedback(state) ? active : undefined;
-  const mapped = person.pains.filter((pain) => pains.some((one) => samePlace(one, pain)));
   const needs = needsFor(
     person,
     pains,
     startingLevel({ ...person, pains: mapped }, earned)
   );
   return {
-    painEntryId: entry.id,
     pains,
     startPain: highestIntensity(pains),
     intensityLevel: needs.level,
@@ -75,12 +73,11 @@ export function draftNeedsOf(state: RootState): Needs {
   return { ...needs, avoid: movementsOf(sore ?? []).concat(needs.avoid ?? []) };
 }
 
-/** Whether a draft still suits the newest entry and answers. */
+/** Whether a draft still suits the map and answers. */
 function fits(draft: Programme, state: RootState) {
   const basis = basisOf(state);
   const needs = draftNeedsOf(state);
   return (
-    draft.painEntryId === basis.painEntryId &&
     draft.intensityLevel === basis.intensityLevel &&
     draft.shapedBy === basis.shapedBy &&
     JSON.stringify(draft.pains) === JSON.stringify(basis.pains) &&
@@ -90,7 +87,10 @@ function fits(draft: Programme, state: RootState) {
 
 export function selectFittingDraft(state: RootState) {
   const { draft } = state.programme;
-  return draft && selectLatestEntry(state) && !selectBlocked(state) && fits(draft, state)
+  return draft &&
+    selectPains(state).length > 0 &&
+    !selectBlocked(state) &&
+    fits(draft, state)
     ? draft
     : null;
 }
@@ -126,11 +126,17 @@ const makeDraft =
       }
       const { date, count } = regenerationsOn(used, localDate(now()));
       const regenerations = { date, count: retry ? count + 1 : count };
+      const made = { userId, createdAt: now().toISOString() };
+      const entry = {
+        ...made,
+        id: nanoid(),
+        entries: entryPains(selectPains(getState())),
+      };
       const draft: Programme = {
         ...basis,
+        ...made,
         id: nanoid(),
-        userId,
-        createdAt: now().toISOString(),
+        painEntryId: entry.id,
         status: 'draft',
         ...choice,
         refused,
@@ -140,16 +146,25 @@ const makeDraft =
         throw new PlainError(OUT_OF_DATE);
       }
       await dispatch(
-        save([DROP_DRAFT, putProgramme(draft), putRegenerations(regenerations)], {
-          draft,
-          regenerations,
-        })
+        save(
+          [
+            DROP_DRAFT,
+            putPainEntry(entry),
+            putProgramme(draft),
+            DROP_UNUSED_ENTRIES,
+            putRegenerations(regenerations),
+          ],
+          {
+            draft,
+            regenerations,
+          }
+        )
       );
     };
     await dispatch(inTurn(keep));
   };
 
-/** Makes a draft for the newest entry. An unchanged entry keeps the one that it has. */
+/** Makes a draft for the map. An unchanged entry keeps the one that it has. */
 export const prepareDraft = (): AppThunk => async (dispatch, getState) => {
   if (!selectFittingDraft(getState())) {
     await dispatch(makeDraft());

@@ -1,75 +1,103 @@
-import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
-
-import {
-  dropPainEntry,
-  putPainEntry,
-  readPainEntries,
-} from '@/platform/database/tables/pain';
-import { withDescriptor } from '@/services/pain/descriptors';
-import { phaseAfterEntry } from '@/services/pain/phase';
-import type { Pain, PainEntry } from '@/types/pain';
+import { readFactsOfPain, readNewestFacts } from '@/platform/database/tables/painFacts';
+import { correctFacts, withdrawForm } from '@/services/health/record/corrections';
+import { applySheet, type Sheet } from '@/services/health/record/sheet';
+import * as changes from '@/services/pain/changes';
+import { entriesIn } from '@/services/pain/history';
+import type { FactChange, PainFact } from '@/types/painFact';
+import type { Life, LifeChange } from '@/types/person';
+import type { Stamp } from '@/types/time';
 
 import { api, storedQuery } from '../api';
-import type { AppThunk, RootState } from '../types';
-import { changeUser } from './account';
+import { newId } from '../newId';
+import type { AppThunk } from '../types';
+import { changeLife } from './health/changeLife';
 
-const initialState: { latest: PainEntry | null } = { latest: null };
+export interface SavedChange {
+  /** Whether it raised a flag. */
+  raised: boolean;
+  /** Puts the facts back as they were. Any flag stays. */
+  undo: AppThunk<unknown>;
+}
 
-const slice = createSlice({
-  name: 'pain',
-  initialState,
-  reducers: {
-    latestEntryChanged(state, { payload }: PayloadAction<PainEntry | null>) {
-      state.latest = payload;
-    },
-  },
-});
-
-export const painReducer = slice.reducer;
-const { latestEntryChanged } = slice.actions;
-
-export const selectLatestEntry = (state: RootState) => state.pain.latest;
-
-export const loadPain =
-  (): AppThunk =>
-  async (dispatch, _, { db }) => {
-    const [latest = null] = await readPainEntries(db, 1);
-    dispatch(latestEntryChanged(latest));
-  };
-
-/** Saves a new entry, or amends the one given. */
-export const savePainEntry =
-  (pains: Pain[], amended?: PainEntry): AppThunk<PainEntry> =>
-  async (dispatch, _, { userId, now }) => {
-    const entry = {
-      id: amended?.id ?? nanoid(),
-      userId,
-      createdAt: amended?.createdAt ?? now().toISOString(),
-      entries: pains.map(withDescriptor),
-    };
-    await dispatch(
-      changeUser((user) => phaseAfterEntry(user, entry), [putPainEntry(entry)])
+const changeWithUndo =
+  (apply: (life: Life) => Required<LifeChange>): AppThunk<SavedChange> =>
+  async (dispatch) => {
+    const reverse: FactChange = { put: [], drop: [] };
+    const raised = await dispatch(
+      changeLife((life) => {
+        const change = apply(life);
+        for (const fact of [...change.facts.put, ...change.facts.drop]) {
+          const was = life.facts.find(({ id }) => id === fact.id);
+          (was ? reverse.put : reverse.drop).push(was ?? fact);
+        }
+        return change;
+      })
     );
-    dispatch(latestEntryChanged(entry));
-    return entry;
+    return { raised, undo: changeLife(({ record }) => ({ record, facts: reverse })) };
   };
 
-export const deletePainEntry =
-  (id: string): AppThunk =>
-  async (dispatch, _, { db }) => {
-    await db.write([dropPainEntry(id)]);
-    await dispatch(loadPain());
-  };
+/** A finished sheet. */
+export const savePain = (sheet: Sheet) =>
+  changeWithUndo((life) => applySheet(life, sheet));
 
-export const { usePainEntriesQuery } = api.injectEndpoints({
+/**
+ * For a sheet that is still open, or waits at the paywall: its signs are kept if they raise a
+ * flag. What it kept before, and is now unticked, is taken back.
+ */
+export const keepUrgentSigns = (sheet: Sheet) =>
+  changeLife((life) => {
+    const { record } = applySheet(life, { ...sheet, asked: [], isCorrection: false });
+    const isUrgent = record.flags.some(({ id }) => id === sheet.formId);
+    return { record: isUrgent ? record : withdrawForm(life.record, sheet.formId) };
+  });
+
+/** Scores, or "gone", for pains on the map: now, or for an earlier time. */
+export const saveScores = (scores: readonly changes.Scored[], at?: Stamp) =>
+  changeWithUndo((life) => ({
+    record: life.record,
+    facts: changes.scorePains(life, newId(), scores, at),
+  }));
+
+export const removePain = (painId: string) =>
+  changeWithUndo((life) => ({
+    record: life.record,
+    facts: changes.removePain(life, newId(), painId),
+  }));
+
+/** Puts a fact right under its own date. */
+export const correctFact = (fact: PainFact) =>
+  changeLife(({ record }) => ({
+    record: correctFacts(record, [fact]),
+    facts: { put: [fact], drop: [] },
+  }));
+
+/** Each must be of a different pain. Any flag that they raised stays. */
+export const deleteFacts =
+  (facts: readonly PainFact[]): AppThunk<boolean> =>
+  (dispatch, _, { db }) =>
+    dispatch(
+      changeLife(async ({ record }) => {
+        const parts = await Promise.all(
+          facts.map(async (fact) =>
+            changes.deleteFact(await readFactsOfPain(db, fact.painId), fact)
+          )
+        );
+        return {
+          record,
+          facts: {
+            put: parts.flatMap(({ put }) => put),
+            drop: parts.flatMap(({ drop }) => drop),
+          },
+        };
+      })
+    );
+
+export const painApi = api.injectEndpoints({
   endpoints: (build) => ({
-    painEntries: storedQuery(build, ({ db }, limit: number) =>
-      readPainEntries(db, limit)
-    ),
+    /** The entries that hold the newest `count` facts, newest first. */
+    history: storedQuery(build, async ({ db }, count: number) => {
+      const { facts, from } = await readNewestFacts(db, count);
+      return { entries: entriesIn(facts, from), isWhole: from === 0 };
+    }),
   }),
 });
-
-export const fetchPainEntries =
-  (limit: number, offset = 0): AppThunk<PainEntry[]> =>
-  (_, __, { db }) =>
-    readPainEntries(db, limit, offset);

@@ -13,9 +13,11 @@ import type {
   SessionFeedback,
   StreakDay,
 } from '@/types/programme';
-import { daysSince } from '@/utils/dates';
+import { lastOf } from '@/utils/collections';
+import { compareStamps, isAhead } from '@/utils/dates';
 
 import type { AppThunk, RootState } from '../types';
+import { selectPains } from './health/selectors';
 
 export interface ProgrammeState {
   active: Programme | null;
@@ -86,26 +88,25 @@ export function selectUnratedSession(state: RootState) {
   return isRated || session.feedbackDeclined ? null : session;
 }
 
-/** The newest feedback, unless a pain has been mapped since. */
+/** The newest feedback, unless a pain has been scored or removed since. */
 export function selectFeedbackSinceEntry(state: RootState) {
-  const feedback = selectLastFeedback(state);
-  const entry = state.pain.latest;
-  if (!feedback || !entry) {
-    return feedback;
-  }
-  // What is dated well ahead came before the clock was set back, so it is the older.
-  const isAhead = (time: string) => daysSince(time, new Date(state.health.time)) < -1;
-  const isNewer =
-    isAhead(feedback.createdAt) === isAhead(entry.createdAt)
-      ? Date.parse(feedback.createdAt) >= Date.parse(entry.createdAt)
-      : isAhead(entry.createdAt);
-  return isNewer ? feedback : undefined;
+  const { facts, now } = state.health;
+  const feedback = lastOf(
+    state.programme.feedback.filter(({ createdAt }) => !isAhead(createdAt, now))
+  );
+  const isOvertaken = facts.some(
+    ({ at, score, ended }) =>
+      (score !== null || ended) &&
+      !isAhead(at, now) &&
+      compareStamps(at, feedback?.createdAt ?? at) > 0
+  );
+  return isOvertaken ? undefined : feedback;
 }
 
 export function selectCurrentPain(state: RootState) {
-  const entry = state.pain.latest;
+  const pains = selectPains(state);
   return (
     selectFeedbackSinceEntry(state)?.painNow ??
-    (entry ? highestIntensity(entry.entries) : undefined)
+    (pains.length > 0 ? highestIntensity(pains) : undefined)
   );
 }

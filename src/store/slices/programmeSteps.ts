@@ -15,7 +15,7 @@ import { PlainError } from '@/utils/errors';
 import { createQueue } from '@/utils/queue';
 
 import type { AppThunk, RootState } from '../types';
-import { selectAnswers, selectBlocked, selectSignedPains } from './health';
+import { selectAnswers, selectBlocked, selectExercisedPains } from './health';
 import { programmeSaved, selectLastTried, type ProgrammeState } from './programme';
 
 const queues = new WeakMap<Database, ReturnType<typeof createQueue>>();
@@ -77,7 +77,7 @@ export function refuseIfBlocked(state: RootState) {
 
 export const personOf = (state: RootState) => ({
   answers: selectAnswers(state),
-  pains: selectSignedPains(state),
+  pains: selectExercisedPains(state),
 });
 
 export const needsOf = (

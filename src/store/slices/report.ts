@@ -2,27 +2,28 @@ import { readTrend } from '@/platform/database/trend';
 import { NotDownloaded, notDownloaded } from '@/platform/failures';
 import { makePdf } from '@/platform/pdf';
 import { sharePdf } from '@/platform/share';
-import { withSigns } from '@/services/health/record/record';
-import { painsAsOf } from '@/services/pain/duration';
+import { entriesIn } from '@/services/pain/history';
 import { detectLinks } from '@/services/pain/links';
 import type { ChainReportInput } from '@/services/report/chainReport';
 import type { Delivery, PdfFile } from '@/types/report';
+import { dayOf, isAhead, stampOf } from '@/utils/dates';
 import { PlainError } from '@/utils/errors';
 
 import type { AppThunk } from '../types';
 import {
+  reviewHealth,
   selectAnswers,
   selectClearances,
   selectDismissed,
   selectFlagReport,
+  selectLife,
   selectMeasures,
-  selectRecord,
+  selectPains,
 } from './health';
-import { fetchPainEntries } from './pain';
 import { selectActiveProgramme, selectRecentFeedback } from './programme';
 
 /** The chart covers the rest, so the report does not grow with the years. */
-const ENTRIES_LISTED = 7;
+const LISTED_MS = 56 * 86_400_000;
 
 const loadTemplates = () =>
   import(/* webpackChunkName: "pdf" */ '@/services/report').catch(notDownloaded);
@@ -44,19 +45,26 @@ export const share = (pdf: PdfFile) =>
 const buildReport =
   (): AppThunk<PdfFile> =>
   async (dispatch, getState, { catalogue, db, now }) => {
-    const [{ painReport }, entries, trend] = await Promise.all([
+    const [{ painReport }, trend] = await Promise.all([
       loadTemplates(),
-      dispatch(fetchPainEntries(ENTRIES_LISTED)),
-      readTrend(db),
+      readTrend(db, '', dayOf(stampOf(now()))),
+      // Every date in it is worked out for today, even if the disk is full.
+      dispatch(reviewHealth()).catch(() => undefined),
     ]);
     const state = getState();
-    const pains = entries[0] ? painsAsOf(entries[0], now()) : [];
+    const pains = selectPains(state);
+    const facts = selectLife(state).facts.filter(
+      ({ at }) => !isAhead(at, stampOf(now()))
+    );
     return makePdf(
       painReport({
         now: now(),
-        entries,
+        entries: entriesIn(facts, now().getTime() - LISTED_MS),
+        notes: entriesIn(facts).flatMap(({ told }) =>
+          told.filter(({ fact }) => fact.note)
+        ),
         trend,
-        pains: withSigns(selectRecord(state), pains),
+        pains,
         links: pains.length > 1 ? detectLinks(pains, (await catalogue()).links) : [],
         answers: selectAnswers(state),
         flags: selectFlagReport(state),

@@ -19,7 +19,7 @@ import { PlainError } from '@/utils/errors';
 
 import type { AppThunk, RootState } from '../types';
 import { draftNeedsOf } from './generation';
-import { selectBlocked } from './health';
+import { selectBlocked, selectCheckInDue } from './health';
 import { programmeSaved } from './programme';
 import {
   closeSession,
@@ -85,6 +85,9 @@ export const startSession = (kind: Session['kind'] = 'daily'): AppThunk =>
     await dispatch(review);
     const state = getState();
     refuseIfBlocked(state);
+    if (selectCheckInDue(state, now())) {
+      throw new PlainError('Please answer the quick check before you exercise.');
+    }
     const { active, session, news } = state.programme;
     const exercises =
       kind === 'gentle'

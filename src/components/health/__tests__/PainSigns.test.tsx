@@ -1,71 +1,90 @@
-import { render, screen } from '@testing-library/react-native';
-import { Provider } from 'react-redux';
+import { screen } from '@testing-library/react-native';
 
-import { painIn } from '@/services/health/record/__tests__/support';
-import { selectBlocked } from '@/store/slices/health';
-import type { Pain } from '@/types/pain';
+import { selectBlocked, selectPains } from '@/store/slices/health';
 
-import { press, signedInStore } from '../../../../test/app';
-import { answerQuestionnaire } from '../../../../test/health';
-import { PainSigns } from '../PainSigns';
+import { press, relaunch, settle, signedInStore } from '../../../../test/app';
+import { describePain, markPain, openMap, tapBody } from '../../../../test/map';
 
-async function open(pain: Pain, otherPains: Pain[] = []) {
-  const store = await signedInStore();
-  await answerQuestionnaire(store);
-  const onDone = jest.fn();
-  render(
-    <Provider store={store}>
-      <PainSigns pain={pain} otherPains={otherPains} onDone={onDone} />
-    </Provider>
-  );
-  return { onDone, blocked: () => selectBlocked(store.getState()) };
+const stored = async (select) => select((await signedInStore()).getState());
+const box = (name) => screen.findByRole('checkbox', { name });
+
+async function reachSigns(regionCode, answers, side = 'left') {
+  await tapBody(regionCode, side);
+  await describePain(answers);
+  await press('Nothing special');
 }
 
-it('takes one tap for each list when nothing applies', async () => {
-  const { onDone } = await open(painIn('knee-inner'));
+it('takes one tap for each list, and asks about the person only once', async () => {
+  await openMap();
+  await reachSigns('knee-inner');
   await press('None of these');
   await press('None of these');
-  expect(onDone.mock.calls).toEqual([[[], false]]);
-});
-
-it('does not ask about the person again for a second pain', async () => {
-  const { onDone } = await open(painIn('knee-inner', { side: 'right' }), [
-    painIn('knee-inner'),
-  ]);
+  await screen.findByText('Left inner knee · 5');
+  await reachSigns('knee-inner', {}, 'right');
   await press('None of these');
-  expect(onDone).toHaveBeenCalledWith([], false);
+  expect(await screen.findByText('Right inner knee · 5')).toBeOnTheScreen();
 });
 
 it('words a list of one sign as one question', async () => {
-  const { onDone } = await open(painIn('knee-back'), [painIn('foot')]);
+  await openMap();
+  await markPain('foot', 'left');
+  await reachSigns('knee-back');
   await press('None of these');
   await screen.findByText('Is this true as well?');
   await press('No');
-  expect(onDone).toHaveBeenCalledWith([], false);
+  expect(await stored(selectPains)).toHaveLength(2);
 });
 
-it('ends at once on an emergency, and never takes a ticked group as a no', async () => {
-  const { onDone } = await open(painIn('groin', { durationWeeks: 0 }));
+it('calls for help at the tick, and keeps the sign and its pain if the sheet is closed', async () => {
+  await openMap();
+  await reachSigns('groin', { duration: 'Since today' });
   await press(/keep that part still/, 'checkbox');
   await press('Continue');
   await screen.findByText(/Tick which one you mean/);
+
+  await press(/looks or feels different/, 'checkbox');
   await press(/out of the blue/, 'checkbox');
-  await press('Continue');
-  expect(onDone).toHaveBeenCalledWith(['sudden-severe'], true);
+  await screen.findByRole('button', { name: /^Call \d+ now/ });
+  await press('Close');
+  await screen.findByText('Call the emergency number now');
+  expect(screen.queryByText(/will not be saved/)).toBeNull();
+  expect(await stored(selectPains)).toMatchObject([{ signs: ['sudden-severe'] }]);
 });
 
-it('saves an urgent sign while it asks what could be worse, and lets it be taken back', async () => {
-  const { onDone, blocked } = await open(painIn('calf'));
+it('keeps ticks through Back and a restart, and takes back an urgent one that is unticked', async () => {
+  await openMap();
+  await reachSigns('calf');
   await press(/looks or feels different/, 'checkbox');
   await press('It is swollen', 'checkbox');
-  await press(/hot to touch/, 'checkbox');
-  await press('Continue');
-  await screen.findByText('Do you have any of these as well?');
-  expect([onDone.mock.calls, blocked()]).toEqual([[], true]);
+  await press('Back');
+  await relaunch();
+  await press('Pain Map');
+  await press('Nothing special');
+  expect(await box('It is swollen')).toBeChecked();
+  expect(await stored(selectBlocked)).toBe(true);
 
-  await press('Previous question');
-  await press(/looks or feels different/, 'checkbox');
+  await press('It is swollen', 'checkbox');
+  await settle();
+  expect(await stored(selectBlocked)).toBe(false);
+});
+
+it('shows a pain’s saved signs when its score is edited, and keeps them', async () => {
+  await openMap();
+  await reachSigns('knee-front', { duration: '2 years' });
+  await press(/followed a/, 'checkbox');
+  await press('Continue');
   await press('None of these');
-  await screen.findByText('Do you have any of these as well?');
-  expect(blocked()).toBe(false);
+  for (const name of [
+    /^Edit Left kneecap/,
+    /^Strength/,
+    /^4 of 10/,
+    'Save: it has changed',
+  ]) {
+    await press(name);
+  }
+  expect(await box(/followed a/)).toBeChecked();
+  await press('Continue');
+  await press('None of these');
+  await screen.findByText('Left kneecap · 4');
+  expect(await stored(selectPains)).toMatchObject([{ signs: ['after-injury'] }]);
 });

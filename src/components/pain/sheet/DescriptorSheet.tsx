@@ -20,7 +20,7 @@ import {
   stepAfter,
   stepBefore,
 } from '@/services/pain/draft';
-import { displacedBy, withPain } from '@/services/pain/entry';
+import { displacedBy } from '@/services/pain/entry';
 import { placeTitle, samePlace } from '@/services/pain/places';
 import { SPACE } from '@/theme';
 import { painSchema, type Pain } from '@/types/pain';
@@ -52,14 +52,14 @@ export function DescriptorSheet({ open, start, pains, onDraft, onClose }: Props)
   const { step, editing } = position;
   const pager = useRef<PagerHandle>(null);
   const [leaving, setLeaving] = useState(false);
-  const { error, unlocked, othersThan, saveAs, finish } = useSavePain({
+  const { error, unlocked, hasFlag, finish, keepOnly, signsProps } = useSavePain({
     pains,
-    editing,
+    position,
     onSaved: onClose,
-    onLocked() {
-      move({ step: 'locked' });
+    remember(change) {
+      move(change);
       // A flag opens the doctor screen at once, which closes the sheet before its next effect.
-      onDraft({ ...position, step: 'locked', values });
+      onDraft({ ...position, ...change, values });
     },
   });
   const pain = painSchema.safeParse(values).data;
@@ -68,9 +68,7 @@ export function DescriptorSheet({ open, start, pains, onDraft, onClose }: Props)
     ? displacedBy(pains, place).filter((other) => !editing || !samePlace(other, editing))
     : [];
 
-  const saveWaiting = useEffectEvent(
-    () => pain && step === 'locked' && saveAs(withPain(pains, pain, editing))
-  );
+  const saveWaiting = useEffectEvent(() => pain && step === 'locked' && finish(pain));
   useEffect(() => void (unlocked && saveWaiting()), [unlocked]);
 
   function go(to: SheetStep, answers?: Partial<Pain>) {
@@ -94,14 +92,32 @@ export function DescriptorSheet({ open, start, pains, onDraft, onClose }: Props)
           (saved) => JSON.stringify(painSchema.parse(saved)) === JSON.stringify(pain)
         )
       : values.intensity === undefined && !position.route;
-  const close = () =>
-    untouched() && !position.typedTrigger ? onClose() : setLeaving(true);
+  function close() {
+    if (pain && hasFlag && step !== 'locked') {
+      // An urgent sign saves its pain, however the sheet is left.
+      return finish(pain);
+    }
+    return untouched() && !position.typedTrigger && !position.ticked
+      ? onClose()
+      : setLeaving(true);
+  }
 
   function page(at: SheetStep) {
     const goOn: StepProps['go'] = (to = stepAfter({ ...position, step: at }), answers) =>
       go(to, answers);
     if (pain && at === 'review') {
-      return <ReviewStep key={at} pain={pain} go={goOn} />;
+      return (
+        <ReviewStep
+          key={at}
+          pain={pain}
+          go={goOn}
+          isChanged={editing !== undefined && !untouched()}
+          onSave={(isCorrection) => {
+            move({ isCorrection });
+            goOn();
+          }}
+        />
+      );
     }
     if (pain && at === 'signs') {
       return (
@@ -109,8 +125,7 @@ export function DescriptorSheet({ open, start, pains, onDraft, onClose }: Props)
           {/* Other answers bring other signs, so the lists then start afresh. */}
           <PainSigns
             key={JSON.stringify(pain)}
-            pain={pain}
-            otherPains={othersThan(pain)}
+            {...signsProps(pain)}
             onDone={(signs) => finish(pain, signs)}
           />
         </Fragment>
@@ -121,7 +136,7 @@ export function DescriptorSheet({ open, start, pains, onDraft, onClose }: Props)
         <LockedStep
           key={at}
           pain={pain}
-          onReplace={() => saveAs([pain])}
+          onReplace={() => keepOnly(pain)}
           onDiscard={onClose}
         />
       );
@@ -176,7 +191,11 @@ export function DescriptorSheet({ open, start, pains, onDraft, onClose }: Props)
       {leaving && (
         <LeaveStep
           title={editing ? 'Leave without saving?' : 'Leave this pain out?'}
-          message="What you just entered will not be saved."
+          message={
+            hasFlag
+              ? 'It stays off the map. The advice to see a doctor stays.'
+              : 'What you just entered will not be saved.'
+          }
           onStay={stay}
           onDiscard={onClose}
         />

@@ -8,13 +8,36 @@ import { capitalise } from '@/utils/text';
 
 import type { StepProps } from './steps';
 
+interface Props extends Pick<StepProps, 'go'> {
+  pain: Pain;
+  /** It differs from the saved pain, which is either news or a correction. */
+  isChanged: boolean;
+  onSave(isCorrection: boolean): void;
+}
+
 /** The whole pain, where each answer can be changed by itself. */
-export function ReviewStep({ pain, go }: { pain: Pain } & Pick<StepProps, 'go'>) {
+export function ReviewStep({ pain, go, isChanged, onSave }: Props) {
   const details = painDetails({ ...pain, triggers: [] }).map(
     ({ label, value }) => `${label}: ${value}`
   );
   return (
-    <SheetPage footer={<Button label="Save" onPress={() => go()} />}>
+    <SheetPage
+      footer={
+        <>
+          <Button
+            label={isChanged ? 'Save: it has changed' : 'Save'}
+            onPress={() => onSave(false)}
+          />
+          {isChanged && (
+            <Button
+              variant="link"
+              label="Save: I made a mistake before"
+              onPress={() => onSave(true)}
+            />
+          )}
+        </>
+      }
+    >
       <Prompt question="Is this right?" hint="Tap what you want to change." />
       <Group>
         <Row

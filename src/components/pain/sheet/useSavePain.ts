@@ -1,41 +1,90 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useAction } from '@/hooks/useAction';
+import { useAppStore } from '@/hooks/useAppStore';
 import { useHaptics } from '@/hooks/useHaptics';
+import { heldSigns } from '@/services/health/record/sheet';
 import { displacedBy, needsUnlock, withPain } from '@/services/pain/entry';
+import { newId } from '@/store/newId';
 import { selectDraftsError, selectUnlocked } from '@/store/slices/account';
-import { recordSigns } from '@/store/slices/health';
-import { saveMap, takeCheckIn } from '@/store/slices/painMap';
-import type { SignId } from '@/types/health';
+import {
+  selectBlocked,
+  selectCausesInDoubt,
+  selectCheckInDue,
+  selectFlags,
+  selectLife,
+} from '@/store/slices/health';
+import { keepUrgentSigns, savePain } from '@/store/slices/pain';
+import type { SignAnswers } from '@/types/healthRecord';
 import type { Pain } from '@/types/pain';
-import type { Place } from '@/types/region';
+import type { PainDraft } from '@/types/painDraft';
+
+const NOTHING_ASKED: SignAnswers = { signs: [], newSigns: [], asked: [] };
+
+type Position = Omit<PainDraft, 'values'>;
 
 interface Options {
   pains: readonly Pain[];
-  editing?: Place;
+  position: Position;
+  /** Keeps this in the draft. */
+  remember(change: Partial<Position>): void;
   onSaved(): void;
-  onLocked(): void;
 }
 
-export function useSavePain({ pains, editing, onSaved, onLocked }: Options) {
+export function useSavePain({ pains, position, remember, onSaved }: Options) {
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const navigation = useNavigation();
   const playHaptic = useHaptics();
   const unlocked = useAppSelector(selectUnlocked);
   const draftsError = useAppSelector(selectDraftsError);
   const { run, error } = useAction();
 
-  const othersThan = (pain: Pain) => {
-    const displaced = displacedBy(pains, pain, editing);
-    return pains.filter((other) => !displaced.includes(other));
-  };
+  const [freshId] = useState(newId);
+  const { formId = freshId, editing, isCorrection, ticked } = position;
+  const flag = useAppSelector((state) =>
+    selectFlags(state).find(({ id }) => id === formId)
+  );
+  const sheetOf = (pain: Pain, answers = ticked ?? NOTHING_ASKED) => ({
+    formId,
+    pain,
+    editing,
+    isCorrection,
+    ...answers,
+  });
 
-  async function save(next: Pain[], flagged = false) {
-    await dispatch(saveMap(next));
-    playHaptic('success');
-    onSaved();
-    if (!flagged && (await dispatch(takeCheckIn()))) {
+  /** A warning shows even if the pain could not be saved, or waits at the paywall. */
+  function showWarning({ signs }: SignAnswers, raised: boolean) {
+    const state = store.getState();
+    const isNews =
+      raised ||
+      signs.length > 0 ||
+      selectFlags(state).some(({ id }) => id === formId) ||
+      selectCausesInDoubt(state).length > 0;
+    if (selectBlocked(state) && isNews) {
+      navigation.navigate('Doctor');
+    }
+  }
+
+  async function save(pain: Pain, answers?: SignAnswers, alone = false) {
+    const sheet = { ...sheetOf(pain, answers), alone };
+    const isLocked =
+      !unlocked && !alone && needsUnlock(pains, withPain(pains, pain, editing));
+    let raised = false;
+    try {
+      if (isLocked) {
+        await dispatch(keepUrgentSigns(sheet));
+        return remember({ formId, ticked: answers, step: 'locked' });
+      }
+      ({ raised } = await dispatch(savePain(sheet)));
+      playHaptic('success');
+      onSaved();
+    } finally {
+      showWarning(sheet, raised);
+    }
+    if (!selectBlocked(store.getState()) && selectCheckInDue(store.getState())) {
       navigation.navigate('CheckIn');
     }
   }
@@ -43,22 +92,20 @@ export function useSavePain({ pains, editing, onSaved, onLocked }: Options) {
   return {
     error: error ?? draftsError,
     unlocked,
-    othersThan,
-    saveAs: (next: Pain[]) => run(() => save(next)),
-    /** The signs go first, so that neither a kill, a failed save nor the paywall loses a flag. */
-    finish: (pain: Pain, signs: SignId[]) =>
-      run(async () => {
-        const flagged = await dispatch(recordSigns(pain, signs, othersThan(pain)));
-        const next = withPain(pains, pain, editing);
-        try {
-          await (unlocked || !needsUnlock(pains, next)
-            ? save(next, flagged)
-            : onLocked());
-        } finally {
-          if (flagged) {
-            navigation.navigate('Doctor');
-          }
-        }
-      }),
+    /** What was ticked has raised a flag, which stays whatever becomes of the sheet. */
+    hasFlag: flag !== undefined,
+    finish: (pain: Pain, answers = ticked) => run(() => save(pain, answers)),
+    keepOnly: (pain: Pain) => run(() => save(pain, ticked, true)),
+    signsProps: (pain: Pain) => ({
+      pain,
+      otherPains: pains.filter((one) => !displacedBy(pains, pain, editing).includes(one)),
+      isEmergency: Object.values(flag?.rules ?? {}).includes('emergency'),
+      ticked: () => ticked ?? heldSigns(selectLife(store.getState()), sheetOf(pain)),
+      onChange(answers: SignAnswers) {
+        remember({ formId, ticked: answers });
+        // If this save fails, the one at the end of the sheet says so.
+        dispatch(keepUrgentSigns(sheetOf(pain, answers))).catch(() => undefined);
+      },
+    }),
   };
 }

@@ -5,6 +5,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { revised } from '@/services/pain/revise';
 import { painSchema, type Pain } from '@/types/pain';
 import type { PainDraft } from '@/types/painDraft';
+import { dayOf, stampOf } from '@/utils/dates';
 
 const resolver = zodResolver(painSchema);
 
@@ -38,7 +39,16 @@ export function useSheetForm(
     position,
     move: (change: typeof moves) => setMoves((current) => ({ ...current, ...change })),
     change: (changed: Partial<Pain>) =>
-      reset(revised({ ...given, ...getValues() }, changed), { keepErrors: true }),
+      reset(
+        revised(
+          { ...given, ...getValues() },
+          {
+            ...changed,
+            ...('durationWeeks' in changed && { durationOn: dayOf(stampOf(new Date())) }),
+          }
+        ),
+        { keepErrors: true }
+      ),
     /** The note is the one answer that can be wrong, and it is mended where it was typed. */
     canLeave() {
       const { success } = painSchema.shape.note.safeParse(getValues('note'));

@@ -1,7 +1,7 @@
 import { painEntrySchema, type PainEntry } from '@/types/pain';
 
-import { jsonColumn, upsert } from '../sql';
-import type { Database, Statement } from '../types';
+import { upsert } from '../sql';
+import type { Statement } from '../types';
 
 export const PAIN_TABLES = [
   // `seq` orders the entries, as a clock that was set back would not.
@@ -11,27 +11,9 @@ export const PAIN_TABLES = [
   )`,
 ];
 
-const rowSchema = painEntrySchema.extend({
-  entries: jsonColumn(painEntrySchema.shape.entries),
-});
-
 export const putPainEntry = (entry: PainEntry) =>
   upsert('PainEntry', painEntrySchema.parse(entry));
 
-export const dropPainEntry = (id: string): Statement => [
-  'DELETE FROM PainEntry WHERE id = ?',
-  [id],
+export const DROP_UNUSED_ENTRIES: Statement = [
+  'DELETE FROM PainEntry WHERE id NOT IN (SELECT painEntryId FROM Programme)',
 ];
-
-/** Newest first. */
-export async function readPainEntries(
-  db: Database,
-  limit: number,
-  offset = 0
-): Promise<PainEntry[]> {
-  const rows = await db.read(
-    'SELECT * FROM PainEntry ORDER BY seq DESC LIMIT ? OFFSET ?',
-    [limit, offset]
-  );
-  return rows.map((row) => rowSchema.parse(row));
-}

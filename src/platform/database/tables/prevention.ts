@@ -34,15 +34,20 @@ export async function readLatestResult(db: Database) {
   return row && resultRow.parse(row);
 }
 
-/** One row for each place that has ever hurt, however many entries there are. */
+/** One row for each place that has ever hurt, with the days on which it was scored. */
 export async function readPainTallies(db: Database): Promise<PainTally[]> {
   const rows = await db.read(
-    `SELECT json_extract(value, '$.regionCode') AS regionCode,
-       json_extract(value, '$.side') AS side,
-       count(*) AS times,
-       avg(json_extract(value, '$.intensity')) AS averageIntensity,
-       '[' || group_concat(DISTINCT json_extract(value, '$.triggers')) || ']' AS triggers
-     FROM PainEntry, json_each(entries) GROUP BY 1, 2`
+    `SELECT description ->> 'regionCode' AS regionCode, description ->> 'side' AS side,
+       max(days) AS times, avg(score) AS averageIntensity,
+       '[' || group_concat(DISTINCT description -> 'triggers') || ']' AS triggers
+     FROM (SELECT painId, description FROM PainFact WHERE description IS NOT NULL)
+     JOIN (
+       SELECT painId, count(*) AS days, avg(score) AS score FROM (
+         SELECT painId, avg(score) AS score FROM PainFact WHERE score IS NOT NULL
+         GROUP BY painId, substr(at, 1, 10)
+       ) GROUP BY painId
+     ) USING (painId)
+     GROUP BY 1, 2`
   );
   return rows.map((row) => tallyRow.parse(row));
 }

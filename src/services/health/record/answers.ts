@@ -1,59 +1,64 @@
-import { RED_FLAG_IDS, type AnswerId, type Answers } from '@/types/health';
-import type { Flag, HealthRecord } from '@/types/healthRecord';
-import { keysOf } from '@/utils/collections';
+import type { AnswerId, Answers } from '@/types/health';
+import type { HealthRecord } from '@/types/healthRecord';
+import type { Life } from '@/types/person';
+import { keysOf, lastOf, pickBy, unique } from '@/utils/collections';
 
-import { followUpsOf, nextStep, withAnswers } from '../questionnaire';
+import { nextStep, withAnswers } from '../questionnaire';
 import { bringsNewSigns } from '../signLists';
-import { withCorrectedFlags } from './flags';
-import type { Present } from './record';
+import { warningOf } from './causes';
+import { personNow } from './person';
 
-/** Records what is true now. Flags that earlier answers raised stay. */
-export function answered(
-  record: HealthRecord,
-  changes: Answers,
-  { pains, now }: Present
+/** Marks a red flag as told afresh, and keeps what it replaces. */
+export function tellWarning(
+  { record, now }: Life,
+  warning: AnswerId,
+  formId?: string
 ): HealthRecord {
-  const at = now.toISOString();
-  const answers = withAnswers(record.answers, changes);
-  const justCompleted = !record.completedAt && !nextStep(answers);
-  const changed = keysOf(changes).filter((id) => changes[id] !== record.answers[id]);
+  const isOwn = (id: AnswerId) => warningOf(id) === warning;
+  const before = {
+    answers: pickBy(record.answers, isOwn),
+    answeredAt: pickBy(record.answeredAt, isOwn),
+  };
+  const last = lastOf(record.tellings.filter((one) => one.warning === warning));
   return {
     ...record,
-    answers,
-    dismissals: Object.fromEntries(
-      Object.entries(record.dismissals).filter(
-        ([, dismissal]) => !dismissal.answers.some((id) => changed.includes(id))
-      )
-    ),
-    answeredAt: Object.fromEntries(
-      keysOf(answers).map((id) => [id, id in changes ? at : record.answeredAt[id] ?? at])
-    ),
-    ...(justCompleted && { completedAt: at, lastCheckIn: at }),
-    checkInAsked: record.checkInAsked || bringsNewSigns(record.answers, answers, pains),
+    tellings: [
+      ...record.tellings.filter((one) => one.warning !== warning || one === last),
+      { warning, ...(formId && { formId }), at: now, before },
+    ],
   };
 }
 
-const differs = (changes: Answers, { input }: Flag, id: AnswerId) =>
-  id in changes && input.answers[id] !== undefined && changes[id] !== input.answers[id];
+/** Records what is true now. Flags that earlier answers raised stay. */
+export function recordAnswers(life: Life, changes: Answers): HealthRecord {
+  const { now, record: before } = life;
+  const changed = keysOf(changes).filter((id) => changes[id] !== before.answers[id]);
+  const record = unique(
+    changed
+      .filter((id) => changes[id] && changes[id] !== 'no')
+      .flatMap((id) => warningOf(id) ?? [])
+  )
+    .filter((warning) => !before.tellings.some((one) => one.warning === warning))
+    .reduce((next, warning) => tellWarning({ ...life, record: next }, warning), before);
 
-/** Whether these answers go against one that a standing flag rests on. */
-export const contradictsFlag = (flags: Flag[], changes: Answers) =>
-  flags.some((flag) => flag.finding.answers.some((id) => differs(changes, flag, id)));
-
-/** The earlier answers were mistakes, so the flags are worked out again without them. */
-export const answersCorrected = (
-  record: HealthRecord,
-  changes: Answers,
-  present: Present
-) =>
-  withCorrectedFlags(
-    answered(record, changes, present),
-    (flag) => keysOf(changes).some((id) => differs(changes, flag, id)),
-    (input) => ({ ...input, answers: withAnswers(input.answers, changes) })
-  );
-
-/** The follow-ups to red flags that still wait for an answer. */
-export const openFollowUps = (answers: Answers) =>
-  RED_FLAG_IDS.flatMap((id) => followUpsOf(id, answers)).filter(
-    (id) => answers[id] === undefined
-  );
+  const answers = withAnswers(record.answers, changes);
+  const justCompleted = !record.completedAt && !nextStep(answers);
+  return {
+    ...record,
+    answers,
+    answeredAt: Object.fromEntries(
+      keysOf(answers).map((id) => [
+        id,
+        id in changes ? now : record.answeredAt[id] ?? now,
+      ])
+    ),
+    dismissals: pickBy(
+      record.dismissals,
+      (_, dismissal) => !changed.some((id) => id in dismissal.answers)
+    ),
+    ...(justCompleted && { completedAt: now, lastCheckIn: now }),
+    checkInOwed:
+      record.checkInOwed ||
+      bringsNewSigns(record.answers, answers, personNow(life).pains),
+  };
+}

@@ -1,53 +1,19 @@
-import { painRose } from '@/services/programme/intensity';
-import { placeTitle, samePlace } from '@/services/pain/places';
-import {
-  RED_FLAG_IDS,
-  type Answers,
-  type PlacedSign,
-  type RedFlagId,
-} from '@/types/health';
-import type { HealthRecord } from '@/types/healthRecord';
+import { PASSING } from '@/config/health/passing';
+import { placeTitle } from '@/services/pain/places';
+import type { Answers, RedFlagId, SignId } from '@/types/health';
+import type { Cause, HealthRecord } from '@/types/healthRecord';
 import type { Pain } from '@/types/pain';
+import type { Life } from '@/types/person';
 import type { SignItem } from '@/types/question';
-import { daysSince } from '@/utils/dates';
+import { groupBy, lastOf, pickBy, unique } from '@/utils/collections';
 
-import { expiredAnswers, followUpsOf } from '../questionnaire';
-import { checkInLists, isPersonSign } from '../signLists';
-import { answered } from './answers';
-import { causeKey, clearedAround, uncleared } from './causes';
-import { CLEARANCE_DAYS } from './flags';
-import { notedAt, type Present } from './record';
-import { noted } from './signs';
-
-const CHECK_IN_DAYS = 7;
-
-/** Dated answers that have run out, and red flags that were cleared a while ago. */
-export const answersToReconfirm = (record: HealthRecord, now: Date) => [
-  ...expiredAnswers(record.answers, record.answeredAt, now),
-  ...RED_FLAG_IDS.filter((id) =>
-    [record.answeredAt[id], record.cleared[id]?.at].every(
-      (at) => at && daysSince(at, now) >= CLEARANCE_DAYS
-    )
-  ),
-];
-
-export function isCheckInDue(record: HealthRecord, { feedback, now }: Present) {
-  const { lastCheckIn } = record;
-  if (!lastCheckIn) {
-    return false;
-  }
-  // A check-in dated in the future, by a wrong clock, must not put off the next.
-  const days = Math.abs(daysSince(lastCheckIn, now));
-  return (
-    record.checkInAsked ||
-    days >= CHECK_IN_DAYS ||
-    feedback.some(
-      ({ createdAt, painNow, startPain }) =>
-        createdAt > lastCheckIn && painRose(painNow, startPain)
-    ) ||
-    answersToReconfirm(record, now).length > 0
-  );
-}
+import { checkInLists } from '../signLists';
+import { recordAnswers, tellWarning } from './answers';
+import { tellsOf, warningOf } from './causes';
+import { withdrawForm } from './corrections';
+import { reviewLife } from './flags';
+import { withoutSigns, withReport } from './reports';
+import { situationNow } from './situation';
 
 const withoutAge = (items: SignItem[]): SignItem[] =>
   items
@@ -63,37 +29,76 @@ export const checkInSections = (pains: readonly Pain[], answers: Answers) =>
   }));
 
 export interface CheckIn {
+  formId: string;
   /** What is new, or has got worse. */
-  redFlags: RedFlagId[];
-  signs: PlacedSign[];
-  /** The answers to `answersToReconfirm`. */
-  reconfirmed: Answers;
+  redFlags?: RedFlagId[];
+  signs?: { sign: SignId; painId?: string }[];
+  /** For each of `causesToReconfirm`: whether it is still true. */
+  reconfirmed?: { cause: Cause; isTrue: boolean }[];
+  /** Any other answers that the form asked for. */
+  answers?: Answers;
+  /** The form is still open. Its ticks count, and the check-in stays owed. */
+  isUnfinished?: boolean;
 }
 
-/** What is ticked blocks again even if it was cleared. What is not ticked stays as it was. */
-export function checkedIn(
-  record: HealthRecord,
-  { redFlags, signs, reconfirmed }: CheckIn,
-  present: Present
-): HealthRecord {
-  const stale = redFlags.flatMap((id) => followUpsOf(id, record.answers));
-  const answers = { ...record.answers };
-  stale.forEach((id) => delete answers[id]);
+/** A new report of a red flag, whose follow-ups are then asked again. */
+function tickRedFlag(life: Life, warning: keyof Answers, formId: string) {
+  const record = tellWarning(life, warning, formId);
+  const answers = pickBy(record.answers, (id) => warningOf(id) !== warning);
+  return recordAnswers({ ...life, record: { ...record, answers } }, { [warning]: true });
+}
 
-  let next = answered(
-    uncleared({ ...record, answers }, [...redFlags, ...stale, ...signs.map(causeKey)]),
-    { ...reconfirmed, ...Object.fromEntries(redFlags.map((id) => [id, true])) },
-    present
+/** A passing fact that is still true is a new report. A lasting one only takes today's date. */
+function reconfirm(life: Life, cause: Cause, isTrue: boolean, formId: string) {
+  const { record, now } = life;
+  if ('answer' in cause) {
+    return isTrue && cause.answer in PASSING
+      ? tickRedFlag(life, cause.answer, formId)
+      : recordAnswers(life, { [cause.answer]: isTrue });
+  }
+  const told = record.reports.filter(tellsOf(cause, situationNow(life).pains));
+  const again = { formId, at: now, signs: [cause.sign], newSigns: [] };
+  return {
+    ...record,
+    reports: isTrue
+      ? withReport(record.reports, { ...again, painId: lastOf(told)?.painId })
+      : withoutSigns(
+          record.reports,
+          (sign, report) => sign === cause.sign && told.includes(report)
+        ),
+  };
+}
+
+/** What is ticked is a new report, even if it was cleared. What is not ticked stays as it was. */
+export function applyCheckIn(before: Life, checkIn: CheckIn): HealthRecord {
+  const { formId, redFlags = [], signs = [], reconfirmed = [], answers = {} } = checkIn;
+  const life = { ...before, record: withdrawForm(before.record, formId) };
+  // Leaving a red flag unticked denies it again, under today's date.
+  const denied = pickBy(
+    life.record.answers,
+    (id, value) => !checkIn.isUnfinished && warningOf(id) === id && value === false
   );
-  for (const pain of present.pains) {
-    const ticked = signs.filter((sign) => samePlace(sign, pain)).map(({ sign }) => sign);
-    const recent = ticked.every(isPersonSign) ? [] : (['new-or-worse'] as const);
-    const before = notedAt(next, pain)?.signs ?? [];
-    next = noted(next, pain, [...before, ...ticked, ...recent], present.now);
+  for (const { cause, isTrue } of reconfirmed) {
+    if (!redFlags.some((id) => 'answer' in cause && cause.answer === id)) {
+      life.record = reconfirm(life, cause, isTrue, formId);
+    }
   }
-  // A pain that a clinician has seen, and that has since got worse, needs to be seen again.
-  for (const worse of signs.filter(({ sign }) => sign === 'getting-worse')) {
-    next = uncleared(next, clearedAround(next, worse));
+  for (const id of redFlags) {
+    life.record = tickRedFlag(life, id, formId);
   }
-  return { ...next, lastCheckIn: present.now.toISOString(), checkInAsked: false };
+  life.record = recordAnswers(life, {
+    ...pickBy(denied, (id) => !life.record.answers[id]),
+    ...answers,
+  });
+  const reports = groupBy(signs, ({ painId }) => painId).reduce((all, ticks) => {
+    const ids = unique(ticks.map(({ sign }) => sign));
+    const [{ painId }] = ticks;
+    return withReport(all, { formId, at: life.now, painId, signs: ids, newSigns: ids });
+  }, life.record.reports);
+  life.record = {
+    ...life.record,
+    reports,
+    ...(!checkIn.isUnfinished && { lastCheckIn: life.now, checkInOwed: false }),
+  };
+  return reviewLife(life, situationNow(life), formId);
 }

@@ -1,12 +1,18 @@
-import type { AnswerId, SignId } from '@/types/health';
-import type { Cause, Flag, FreshAnswer, HealthRecord } from '@/types/healthRecord';
+import { placeKey } from '@/services/pain/places';
+import type { AnswerId, Finding, SignId } from '@/types/health';
+import type { Flag, FreshAnswer, HealthRecord } from '@/types/healthRecord';
+import type { Life } from '@/types/person';
 import { PlainError } from '@/utils/errors';
 
-import { highestUrgency } from '../urgency';
-import { answered } from './answers';
-import { causeKey, causesOf, distinctCauses, keysToClear } from './causes';
-import type { Present } from './record';
-import { withoutSigns } from './signs';
+import { toAssessment } from '../assess';
+import { compareUrgency, highestUrgency } from '../urgency';
+import { recordAnswers } from './answers';
+import { causeKey, causesOf, distinctCauses, idOf, tellsOf } from './causes';
+import { findingsOfFlags } from './flagFindings';
+import { personNow } from './person';
+import { withoutSigns } from './reports';
+import { situationWith } from './situation';
+import { standingOf } from './standing';
 
 const MAX_CLEARANCES = 20;
 
@@ -21,19 +27,16 @@ const MUST_BE_GONE = new Set<AnswerId | SignId>([
   'heavy-bleeding',
 ]);
 
-const mustBeGone = (cause: Cause) =>
-  MUST_BE_GONE.has('answer' in cause ? cause.answer : cause.sign);
-
 const emergencies = (flags: Flag[]) =>
-  flags.filter(({ finding }) => finding.urgency === 'emergency');
+  findingsOfFlags(flags).filter(({ urgency }) => urgency === 'emergency');
 
 export const needsExamination = (flags: Flag[]) => emergencies(flags).length > 0;
 
 /** What is asked afresh before an emergency is cleared. */
 export const freshQuestions = (flags: Flag[]) =>
-  distinctCauses(emergencies(flags).flatMap(({ finding }) => causesOf(finding)));
+  distinctCauses(emergencies(flags).flatMap(causesOf));
 
-export interface Statement {
+export interface ClearanceClaim {
   /** The flags that the person had before them. One raised since is not cleared. */
   flagIds: string[];
   examined: boolean;
@@ -41,57 +44,70 @@ export interface Statement {
   fresh: Record<string, FreshAnswer | undefined>;
 }
 
-function goneCauses(flags: Flag[], { examined, fresh }: Statement) {
-  if (needsExamination(flags) && !examined) {
+export const stillNeedsHelp = (flags: Flag[], { fresh }: ClearanceClaim) =>
+  freshQuestions(flags).some((cause) => {
+    const answer = fresh[causeKey(cause)];
+    return answer === 'worse' || (answer === 'same' && MUST_BE_GONE.has(idOf(cause)));
+  });
+
+function goneCauses(flags: Flag[], claim: ClearanceClaim) {
+  const causes = freshQuestions(flags);
+  if (needsExamination(flags) && !claim.examined) {
     throw new PlainError('A doctor or nurse needs to examine you first.');
   }
-  return freshQuestions(flags).filter((cause) => {
-    const answer = fresh[causeKey(cause)];
-    if (!answer) {
-      throw new PlainError('Please answer each question first.');
-    }
-    if (answer === 'worse' || (answer === 'same' && mustBeGone(cause))) {
-      throw new PlainError(
-        'This still needs help now, even though you have been seen. Call the emergency number. Exercise stays paused.'
-      );
-    }
-    return answer === 'gone';
-  });
+  if (stillNeedsHelp(flags, claim)) {
+    throw new PlainError(
+      'This still needs help now, even though you have been seen. Call the emergency number. Exercise stays paused.'
+    );
+  }
+  if (causes.some((cause) => !claim.fresh[causeKey(cause)])) {
+    throw new PlainError('Please answer each question first.');
+  }
+  return causes.filter((cause) => claim.fresh[causeKey(cause)] === 'gone');
 }
 
-/** Retires the flags to history. Throws, in words for the person, if the statement falls short. */
-export function cleared(
-  record: HealthRecord,
-  statement: Statement,
-  present: Present
-): HealthRecord {
-  const flags = record.flags.filter(({ id }) => statement.flagIds.includes(id));
-  if (flags.length === 0) {
-    return record;
-  }
-  const gone = goneCauses(flags, statement);
-  const at = present.now.toISOString();
-  const findings = flags.map(({ finding }) => finding);
+const cardsOf = (findings: Finding[]) =>
+  toAssessment(findings).measures.map(({ code, reason, findings: own }) => ({
+    code,
+    reason,
+    causes: distinctCauses(own.flatMap(causesOf)),
+    places: [
+      ...new Map(
+        own.flatMap(({ places }) => places).map((place) => [placeKey(place), place])
+      ).values(),
+    ],
+  }));
 
-  const keys = { ...record.cleared };
-  for (const finding of findings) {
-    for (const key of keysToClear(finding)) {
-      keys[key] = { urgency: highestUrgency([finding, keys[key] ?? finding]), at };
-    }
+/** Retires the flags to history. Throws, in words for the person, if the claim falls short. */
+export function applyClearance(life: Life, claim: ClearanceClaim): HealthRecord {
+  const flags = life.record.flags.filter(({ id }) => claim.flagIds.includes(id));
+  if (flags.length === 0) {
+    return life.record;
   }
-  const noLonger = gone.flatMap((cause) =>
+  const flagged = highestUrgency(findingsOfFlags(life.record.flags));
+  if (compareUrgency(standingOf(life).urgency, flagged) < 0) {
+    throw new PlainError('First tell us what is still true.');
+  }
+  const gone = goneCauses(flags, claim);
+  const denied = gone.flatMap((cause) =>
     'answer' in cause ? [[cause.answer, cause.answer === 'self-harm' && 'no']] : []
   );
-  const next = withoutSigns(
-    answered(record, Object.fromEntries(noLonger), present),
-    gone.flatMap((cause) => ('sign' in cause ? [cause] : []))
-  );
+  const record = recordAnswers(life, Object.fromEntries(denied));
+
+  const { pains } = personNow(life);
+  const known = [...pains, ...flags.flatMap(({ situation }) => situation.pains)];
+  const reports = withoutSigns(record.reports, (sign, report) =>
+    gone.some((cause) => idOf(cause) === sign && tellsOf(cause, known)(report))
+  ).map((report) => ({ ...report, seen: true }));
+  const cards = cardsOf(findingsOfFlags(flags, life.now));
   return {
-    ...next,
+    ...record,
+    reports,
+    tellings: [],
     flags: record.flags.filter((flag) => !flags.includes(flag)),
-    cleared: keys,
+    seen: situationWith(record, pains, life.now),
     clearances: [
-      { clearedAt: at, examined: statement.examined, findings },
+      { clearedAt: life.now, examined: claim.examined, cards },
       ...record.clearances,
     ].slice(0, MAX_CLEARANCES),
   };

@@ -1,19 +1,20 @@
 import { QUESTIONS } from '@/config/health/questions';
 import { SIGNS } from '@/config/health/signs';
 import { placeLabel } from '@/services/pain/places';
-import { RED_FLAG_IDS, type Finding } from '@/types/health';
+import { RED_FLAG_IDS } from '@/types/health';
 import type { Cause, HealthRecord } from '@/types/healthRecord';
+import type { Stamp } from '@/types/time';
 
-import { isPersonSign } from '../signLists';
 import { causeKey, causesOf, distinctCauses } from './causes';
+import { findingsOfFlag } from './flagFindings';
 
 export interface FlagStatus {
   key: string;
   /** In clinical words. */
   label: string;
   status: 'present' | 'cleared' | 'denied' | 'unanswered';
-  /** When it was raised, cleared or denied. */
-  at?: string;
+  /** When it was raised, cleared or last denied. */
+  at?: Stamp;
 }
 
 function clinicalLabel(cause: Cause) {
@@ -21,32 +22,33 @@ function clinicalLabel(cause: Cause) {
     return QUESTIONS[cause.answer].clinical;
   }
   const { clinical } = SIGNS[cause.sign];
-  return isPersonSign(cause.sign) ? clinical : `${clinical} (${placeLabel(cause)})`;
+  return cause.place ? `${clinical} (${placeLabel(cause.place)})` : clinical;
 }
 
 /** For a clinician: the six red flags, then whatever else has raised a flag. */
 export function flagReport(record: HealthRecord): FlagStatus[] {
-  const { answers, answeredAt, flags, clearances } = record;
-  const findings = [
-    ...flags.map(({ finding }) => finding),
-    ...clearances.flatMap((clearance) => clearance.findings),
+  const { answers, answeredAt } = record;
+  const told = [
+    ...record.flags.map((flag) => ({
+      status: 'present' as const,
+      at: flag.situation.at,
+      causes: findingsOfFlag(flag).flatMap(causesOf),
+    })),
+    ...record.clearances.map(({ clearedAt, cards }) => ({
+      status: 'cleared' as const,
+      at: clearedAt,
+      causes: cards.flatMap(({ causes }) => causes),
+    })),
   ];
   return distinctCauses([
     ...RED_FLAG_IDS.map((answer) => ({ answer })),
-    ...findings.flatMap(causesOf),
+    ...told.flatMap(({ causes }) => causes),
   ]).map((cause) => {
     const key = causeKey(cause);
     const row = { key, label: clinicalLabel(cause) };
-    const restsOnIt = (finding: Finding) => causesOf(finding).map(causeKey).includes(key);
-    const flag = flags.find(({ finding }) => restsOnIt(finding));
-    if (flag) {
-      return { ...row, status: 'present', at: flag.raisedAt };
-    }
-    const clearedAt =
-      clearances.find((clearance) => clearance.findings.some(restsOnIt))?.clearedAt ??
-      record.cleared[key]?.at;
-    if (clearedAt || !('answer' in cause)) {
-      return { ...row, status: 'cleared', at: clearedAt };
+    const last = told.find(({ causes }) => causes.map(causeKey).includes(key));
+    if (last || !('answer' in cause)) {
+      return { ...row, status: last?.status ?? 'cleared', at: last?.at };
     }
     const at = answeredAt[cause.answer];
     return {

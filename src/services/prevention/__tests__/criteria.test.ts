@@ -3,10 +3,10 @@ import fc from 'fast-check';
 import { readinessOf } from '../criteria';
 
 const timeOf = (day) => new Date(Date.UTC(2027, 0, 1 + day)).toISOString();
-const after = (sessionsDone, scores, reliefSince = null) =>
+const after = (sessionsDone, scores, since = null) =>
   readinessOf({
     sessionsDone,
-    reliefSince,
+    since,
     feedback: scores.map((painNow, day) => ({ painNow, createdAt: timeOf(day) })),
   });
 const TWOS = [2, 2, 2, 2, 2, 2, 2];

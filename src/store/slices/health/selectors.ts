@@ -1,17 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { findingsFor } from '@/services/health/assess';
 import { excludedTags } from '@/services/health/exclusions';
-import { answersToReconfirm, isCheckInDue } from '@/services/health/record/checkIn';
-import { measuresOf } from '@/services/health/record/measures';
-import {
-  inputOf,
-  watchedPains,
-  withSigns,
-  type Present,
-} from '@/services/health/record/record';
+import { causesToReconfirm, isCheckInDue } from '@/services/health/record/checkInDue';
+import { personNow } from '@/services/health/record/person';
 import { flagReport } from '@/services/health/record/report';
-import type { HealthRecord } from '@/types/healthRecord';
+import { standingOf } from '@/services/health/record/standing';
+import { overlaps } from '@/services/pain/places';
+import type { Life } from '@/types/person';
+import { stampOf } from '@/utils/dates';
 
 import type { RootState } from '../../types';
 
@@ -22,62 +18,60 @@ export const selectClearances = (state: RootState) => selectRecord(state).cleara
 export const selectQuestionnaireDone = (state: RootState) =>
   selectRecord(state).completedAt !== null;
 
-/** The entry and the programme as they stand at `now`. */
-export function presentAt(
-  state: Pick<RootState, 'pain' | 'programme'>,
-  record: HealthRecord,
-  now: Date
-): Present {
-  const { active, feedback } = state.programme;
-  return {
-    now,
-    pains: watchedPains(record, state.pain.latest, active?.pains ?? [], now),
-    feedback: feedback.filter(({ programmeId }) => programmeId === active?.id),
-  };
-}
-
-export const selectPresent = createSelector(
+export const selectLife = createSelector(
   [
-    (state: RootState) => state.pain,
-    (state: RootState) => state.programme,
     (state: RootState) => state.health,
+    (state: RootState) => state.programme.feedback,
+    (state: RootState) => state.programme.active?.id,
   ],
-  (pain, programme, { record, time }) =>
-    presentAt({ pain, programme }, record, new Date(time))
+  (health, feedback, activeId): Life => ({
+    ...health,
+    feedback: feedback.filter(({ programmeId }) => programmeId === activeId),
+  })
 );
 
-/** The pains on the map or in the programme, as they stand today, with their signs. */
-export const selectSignedPains = createSelector(
-  [selectRecord, selectPresent],
-  (record, { pains }) => withSigns(record, pains)
+export const selectPerson = createSelector([selectLife], personNow);
+
+/** The pains on the map, as they stand today, with their signs. */
+export const selectPains = (state: RootState) => selectPerson(state).pains;
+
+/** Those, then any that has left the map while the programme still exercises its place. */
+export const selectExercisedPains = createSelector(
+  [selectPerson, (state: RootState) => state.programme.active?.pains],
+  ({ pains, endedPains }, exercised = []) => [
+    ...pains,
+    ...endedPains.filter(
+      (ended) =>
+        exercised.some((place) => overlaps(place, ended)) &&
+        !pains.some((pain) => overlaps(pain, ended))
+    ),
+  ]
 );
 
-const selectAssessment = createSelector(
-  [selectRecord, selectPresent],
-  (record, present) => measuresOf(record, findingsFor(inputOf(record, present)))
-);
+const selectStanding = createSelector([selectLife, selectPerson], standingOf);
 
 /** The one rule under every screen: while true, no programme is made or played. */
-export const selectBlocked = (state: RootState) => selectAssessment(state).blocked;
-export const selectUrgency = (state: RootState) => selectAssessment(state).urgency;
+export const selectBlocked = (state: RootState) => selectStanding(state).blocked;
+export const selectUrgency = (state: RootState) => selectStanding(state).urgency;
 /** Most urgent first, without those dismissed or cleared. */
-export const selectMeasures = (state: RootState) => selectAssessment(state).measures;
-export const selectDismissed = (state: RootState) => selectAssessment(state).dismissed;
+export const selectMeasures = (state: RootState) => selectStanding(state).measures;
+export const selectDismissed = (state: RootState) => selectStanding(state).dismissed;
+export const selectIsDismissed = (state: RootState) => selectStanding(state).isDismissed;
+export const selectCausesInDoubt = (state: RootState) => selectStanding(state).inDoubt;
 
-export function selectCheckInDue(state: RootState, now = selectPresent(state).now) {
-  const { pains, feedback } = selectPresent(state);
-  // No check-in could ever come after a feedback that a wrong clock dated in the future.
-  const past = feedback.filter(({ createdAt }) => createdAt <= now.toISOString());
-  return isCheckInDue(selectRecord(state), { pains, feedback: past, now });
-}
-
-export const selectAnswersToReconfirm = createSelector(
-  [selectRecord, selectPresent],
-  (record, { now }) => answersToReconfirm(record, now)
+export const selectCausesToReconfirm = createSelector(
+  [selectLife, selectStanding],
+  causesToReconfirm
 );
 
+/** A screen may have been open since the record was last looked at, so it takes the time. */
+export const selectCheckInDue = (state: RootState, now?: Date) =>
+  now
+    ? isCheckInDue({ ...selectLife(state), now: stampOf(now) })
+    : isCheckInDue(selectLife(state), selectCausesToReconfirm(state));
+
 export const selectExcludedTags = createSelector(
-  [selectAnswers, selectSignedPains],
+  [selectAnswers, selectExercisedPains],
   excludedTags
 );
 

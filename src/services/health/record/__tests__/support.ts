@@ -1,21 +1,21 @@
-import type { Answers, SignId } from '@/types/health';
-import type { FreshAnswer, HealthRecord } from '@/types/healthRecord';
-import type { Pain } from '@/types/pain';
+import { removePain, scorePains } from '@/services/pain/changes';
+import { overlaps } from '@/services/pain/places';
+import { signIdSchema } from '@/types/health';
+import { healthRecordSchema } from '@/types/healthRecord';
 
-import { findingsFor } from '../../assess';
-import { answered } from '../answers';
+import { recordAnswers } from '../answers';
 import { causeKey } from '../causes';
-import { checkedIn, type CheckIn } from '../checkIn';
-import { cleared, freshQuestions } from '../clearance';
-import { reviewed } from '../flags';
-import { measuresOf } from '../measures';
-import { EMPTY_RECORD, inputOf, type Present } from '../record';
-import { described } from '../signs';
+import { applyCheckIn } from '../checkIn';
+import { causesToReconfirm, isCheckInDue } from '../checkInDue';
+import { applyClearance, freshQuestions } from '../clearance';
+import { dismissFindings } from '../dismissals';
+import { advanceLife } from '../life';
+import { personNow } from '../person';
+import { applySheet } from '../sheet';
+import { standingOf } from '../standing';
+import { EMPTY_RECORD } from '../stored';
 
-export const painIn = (
-  regionCode: Pain['regionCode'],
-  more: Partial<Pain> = {}
-): Pain => ({
+export const painIn = (regionCode, more = {}) => ({
   regionCode,
   side: 'left',
   painType: 'dull',
@@ -26,67 +26,146 @@ export const painIn = (
   ...more,
 });
 
-/** One person's record over time, reviewed after each change as the store does. */
+/** One person over time, through the functions that the store calls. */
 export class Person {
-  record = EMPTY_RECORD;
-  present: Present = { pains: [], feedback: [], now: new Date('2027-01-04T09:00:00Z') };
+  life = {
+    record: EMPTY_RECORD,
+    facts: [],
+    feedback: [],
+    now: '2027-01-04T09:00:00.000Z',
+  };
+  forms = 0;
 
-  constructor(answers: Answers = {}) {
+  constructor(answers = {}) {
     this.answers({ age: 45, ...answers });
   }
 
-  does(apply: (record: HealthRecord, present: Present) => HealthRecord) {
-    this.record = reviewed(apply(this.record, this.present), this.present);
+  changes(apply) {
+    const now = new Date(Date.parse(this.life.now) + 1000).toISOString();
+    const life = { ...this.life, now };
+    this.life = advanceLife(life, apply(life, `form-${++this.forms}`));
     return this;
   }
 
-  answers(changes: Answers) {
-    return this.does((record, present) => answered(record, changes, present));
+  does(apply, ...more) {
+    return this.changes((life) => ({ record: apply(life, ...more) }));
   }
 
-  marks(pain: Pain, signs: SignId[] = []) {
-    const otherPains = this.present.pains
-      .filter(({ regionCode }) => regionCode !== pain.regionCode)
-      .slice(-2);
-    this.present = { ...this.present, pains: [...otherPains, pain] };
-    return this.does((record, { now }) =>
-      described(record, { pain, signs, otherPains }, now)
+  answers(changes) {
+    return this.does(recordAnswers, changes);
+  }
+
+  painAt(place) {
+    return this.pains.find((pain) => overlaps(pain, place));
+  }
+
+  marks(pain, signs = [], more = {}) {
+    const sheet = { pain, signs, newSigns: [], asked: signIdSchema.options };
+    return this.changes((life, formId) =>
+      applySheet(life, { ...sheet, formId, editing: this.painAt(pain), ...more })
     );
   }
 
-  deletesEntry() {
-    this.present = { ...this.present, pains: [] };
-    return this.does((record) => record);
+  scores(place, score) {
+    return this.changes((life, formId) => ({
+      record: life.record,
+      facts: scorePains(life, formId, [{ painId: this.painAt(place).id, score }]),
+    }));
   }
 
-  waits(days: number) {
-    const now = new Date(this.present.now.getTime() + days * 86_400_000);
-    this.present = { ...this.present, now };
-    return this.does((record) => record);
+  removes(place) {
+    return this.changes((life, formId) => ({
+      record: life.record,
+      facts: removePain(life, formId, this.painAt(place).id),
+    }));
   }
 
-  checksIn(report: Partial<CheckIn> = {}) {
-    return this.does((record, present) =>
-      checkedIn(record, { redFlags: [], signs: [], reconfirmed: {}, ...report }, present)
-    );
+  waits(days) {
+    const now = new Date(Date.parse(this.life.now) + days * 86_400_000).toISOString();
+    this.life = { ...this.life, now };
+    return this.does(({ record }) => record);
   }
 
-  isCleared(answer: FreshAnswer = 'gone', examined = true) {
+  checksIn({ signs = [], stillTrue, ...more } = {}) {
+    const reconfirmed =
+      stillTrue === undefined
+        ? []
+        : causesToReconfirm(this.life).map((cause) => ({ cause, isTrue: stillTrue }));
+    const ticks = signs.map(([sign, place]) => ({
+      sign,
+      painId: place && this.painAt(place).id,
+    }));
+    return this.changes((life, formId) => ({
+      record: applyCheckIn(life, { formId, signs: ticks, reconfirmed, ...more }),
+    }));
+  }
+
+  isCleared(answer = 'gone', examined = true) {
     const { flags } = this.record;
     const fresh = Object.fromEntries(
       freshQuestions(flags).map((cause) => [causeKey(cause), answer])
     );
-    const flagIds = flags.map(({ id }) => id);
-    return this.does((record, present) =>
-      cleared(record, { flagIds, examined, fresh }, present)
-    );
+    return this.does(applyClearance, {
+      flagIds: flags.map(({ id }) => id),
+      examined,
+      fresh,
+    });
   }
 
-  get assessment() {
-    return measuresOf(this.record, findingsFor(inputOf(this.record, this.present)));
+  dismisses(code) {
+    const card = this.standing.measures.find(({ findings }) =>
+      findings.some((finding) => finding.code === code)
+    );
+    return this.does(dismissFindings, card.findings);
+  }
+
+  restarts() {
+    const stored = JSON.parse(JSON.stringify(this.life));
+    this.life = { ...stored, record: healthRecordSchema.parse(stored.record) };
+    return this;
+  }
+
+  copy() {
+    return Object.assign(new Person(), this);
+  }
+
+  get record() {
+    return this.life.record;
+  }
+
+  get pains() {
+    return personNow(this.life).pains;
+  }
+
+  get standing() {
+    return standingOf(this.life);
+  }
+
+  get urgency() {
+    return this.standing.urgency;
   }
 
   get blocked() {
-    return this.assessment.blocked;
+    return this.standing.blocked;
+  }
+
+  get rules() {
+    return this.standing.measures.flatMap(({ findings }) =>
+      findings.map(({ code }) => code)
+    );
+  }
+
+  /** All that the cards say the person told us. */
+  get quoted() {
+    return JSON.stringify(
+      this.standing.measures.map(({ reason, findings }) => [
+        reason,
+        findings.map(({ clues }) => clues),
+      ])
+    );
+  }
+
+  get owesCheckIn() {
+    return isCheckInDue(this.life);
   }
 }
