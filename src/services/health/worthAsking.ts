@@ -48,9 +48,9 @@ export function signsWorthAsking(
     isUnknown
   )) {
     if (shape && 'sign' in shape) {
-      (isPersonSign(shape.sign) ? person : byPain.get(pain))?.[shape.kind].add(
-        shape.sign
-      );
+      const toAsk = isPersonSign(shape.sign) ? person : byPain.get(pain);
+      toAsk?.sign.add(shape.sign);
+      toAsk?.[shape.kind].add(shape.sign);
     }
   }
   return { person, pains: [...byPain.values()] };

@@ -2,6 +2,7 @@ import { LINKS } from '../../links';
 import {
   BIG_MUSCLES,
   ELBOW,
+  HIP,
   LEG,
   LIMB,
   THIGH,
@@ -13,6 +14,7 @@ import {
   any,
   at,
   atLeast,
+  not,
   onSide,
   scoreFrom,
   worseWith,
@@ -22,17 +24,28 @@ import { GENERAL_PRACTICE, emergency, thisWeek, today } from '../levels';
 import {
   ACTIVE,
   CONSTANT,
+  DEEP,
+  FRESH,
   INJURED,
+  NERVE_LIKE,
   ONE_SIDE,
   QUICKLY_WORSE,
   RECENT,
+  SUDDEN,
   UNDER_3_MONTHS,
   UNDER_A_YEAR,
   aged,
   flaring,
   newly,
 } from '../terms';
-import { CLOT_RISK, CLOT_SIGNS, HIGH_CLOT_RISK, SMOKED } from './risks';
+import {
+  CLOT_RISK,
+  CLOT_SIGNS,
+  HIGH_CLOT_RISK,
+  INFECTION_RISK,
+  NO_TRIGGER,
+  SMOKED,
+} from './risks';
 
 const CLOT = { guideline: 'NHS advice on deep vein thrombosis', link: LINKS.clot };
 const CLOT_WARNING =
@@ -141,6 +154,30 @@ export const CIRCULATION_RULES = [
     guideline: GENERAL_PRACTICE,
   }),
 
+  today('unprovoked-limb-pain', {
+    when: all(
+      at(BIG_MUSCLES, HIP, 'knee-back'),
+      FRESH,
+      DEEP,
+      NO_TRIGGER,
+      scoreFrom(5),
+      not(NERVE_LIKE),
+      any(
+        'heart-disease',
+        'blood-thinners',
+        'cancer',
+        INFECTION_RISK,
+        all(any(scoreFrom(6), SUDDEN), aged(60)),
+        all(scoreFrom(6), QUICKLY_WORSE)
+      )
+    ),
+    why: 'In your case, the blood vessels and muscle should be checked before any exercise.',
+    steps: [
+      'Rest the limb, and name every medicine that you take.',
+      'Call the emergency number if it turns cold, pale, numb or weak.',
+    ],
+    guideline: GENERAL_PRACTICE,
+  }),
   today('leg-pain-at-rest', {
     when: all(
       at('calf', 'shin', 'foot'),

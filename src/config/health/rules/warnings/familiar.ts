@@ -1,9 +1,10 @@
 import { LINKS } from '../../links';
 import { BIG_MUSCLES, LIMB, LOW_BACK } from '../../zones';
-import { all, any, askedIf, at, onSide, weeks } from '../conditions';
+import { all, any, askedIf, at, markedNew, onSide, weeks } from '../conditions';
 import { GENERAL_PRACTICE, doctor } from '../levels';
 import { NETS } from '../safetyNets';
 import { DOWN_BOTH_LEGS, aged } from '../terms';
+import { SPRAINS } from './advice';
 import { FAMILIAR_HEADACHE, HEART_RISK, USUAL_ATTACK } from './risks';
 
 // Signs that alarm when new, and only need a planned visit once they are settled.
@@ -26,6 +27,18 @@ export const FAMILIAR_RULES = [
     topic: 'your legs',
     ask: 'Do my legs ache because of my back, or my circulation?',
     guideline: 'NICE NG59',
+  }),
+  doctor('new-injury-on-old-pain', {
+    when: all(weeks(3), markedNew('after-injury')),
+    title: 'Let the new injury settle first',
+    why: 'It may change which exercises suit you.',
+    steps: [
+      'Rest from exercise for two or three days.',
+      'See a doctor if it is no better in a week.',
+    ],
+    topic: 'the new injury',
+    ask: 'Is it safe to carry on with my exercises?',
+    guideline: SPRAINS,
   }),
   doctor('lasting-loss-of-power', {
     when: all(at(LIMB), 'lost-power'),

@@ -84,7 +84,14 @@ export const GENERAL_RULES = [
         FRESH,
         any(
           SELDOM_SEVERE,
-          all(UNDER_A_WEEK, any('getting-worse', aged(55), all(SUDDEN, NO_TRIGGER)))
+          all(
+            UNDER_A_WEEK,
+            any(
+              'getting-worse',
+              all(aged(55), any(NO_TRIGGER, not(NERVE_LIKE))),
+              all(SUDDEN, NO_TRIGGER)
+            )
+          )
         )
       ),
       all(at(LIMB), 'sudden-severe')

@@ -26,7 +26,7 @@ import {
   travelsTo,
 } from '../terms';
 import { HEADACHE, HEAD_WARNING, NOT_ALONE } from './advice';
-import { AROUND_BIRTH, CLOT_RISK, HEAD_INJURY, USUAL_ATTACK } from './risks';
+import { AROUND_BIRTH, CLOT_RISK, HEAD_INJURY, NO_TRIGGER, USUAL_ATTACK } from './risks';
 
 const SNNOOP = { guideline: 'SNNOOP10 list of headache red flags', link: LINKS.head };
 
@@ -55,7 +55,10 @@ export const HEADACHE_RULES = [
       any(
         scoreFrom(7),
         SUDDEN,
-        all(QUICKLY_WORSE, any(aged(50), 'blood-thinners', 'weak-immunity', CLOT_RISK))
+        all(
+          any(QUICKLY_WORSE, all(scoreFrom(6), NO_TRIGGER)),
+          any(aged(50), 'blood-thinners', 'weak-immunity', CLOT_RISK)
+        )
       )
     ),
     why: 'A new headache that is strong or building should be examined the same day.',

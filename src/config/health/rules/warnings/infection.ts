@@ -4,7 +4,7 @@ import { all, any, at, atLeast, not, scoreFrom } from '../conditions';
 import { GENERAL_PRACTICE, emergency, today } from '../levels';
 import { ACTIVE, FRESH, QUICKLY_WORSE, UNDER_A_WEEK, flaring } from '../terms';
 import { FEVER_WARNING } from './advice';
-import { INFECTION_RISK, REPLACED_JOINT } from './risks';
+import { INFECTION_RISK, NO_TRIGGER, REPLACED_JOINT } from './risks';
 
 const INFECTION = {
   guideline: 'NHS and NICE CKS advice on joint infection',
@@ -65,7 +65,13 @@ export const INFECTION_RULES = [
           flaring('swollen'),
           any('weak-immunity', 'steroids', 'diabetes', 'recent-infection', REPLACED_JOINT)
         ),
-        all(QUICKLY_WORSE, scoreFrom(7), any('swollen', INFECTION_RISK))
+        all(QUICKLY_WORSE, scoreFrom(7), any('swollen', INFECTION_RISK)),
+        all(
+          FRESH,
+          NO_TRIGGER,
+          scoreFrom(6),
+          any('weak-immunity', 'steroids', 'recent-infection')
+        )
       )
     ),
     why: 'A joint like this needs checking for infection or gout.',

@@ -76,7 +76,7 @@ export const MUSCLE_RULES = [
         onSide('both'),
         any(
           all(FRESH, 'more-training', any(scoreFrom(8), 'swollen')),
-          all(any('limb-weakness', all(ACTIVE, scoreFrom(7))), 'statin')
+          all(any('limb-weakness', all(ACTIVE, scoreFrom(5))), 'statin')
         )
       )
     ),

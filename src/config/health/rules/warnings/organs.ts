@@ -10,9 +10,18 @@ import {
   scoreFrom,
 } from '../conditions';
 import { GENERAL_PRACTICE, thisWeek, today } from '../levels';
-import { ACTIVE, FRESH, QUICKLY_WORSE, UNDER_A_YEAR, aged, travelsTo } from '../terms';
+import {
+  ACTIVE,
+  FRESH,
+  NERVE_LIKE,
+  QUICKLY_WORSE,
+  SUDDEN,
+  UNDER_A_YEAR,
+  aged,
+  travelsTo,
+} from '../terms';
 import { BELLY_WARNING } from './advice';
-import { SICK_WITH_IT, TESTICLE_PAIN } from './risks';
+import { HEART_RISK, NO_TRIGGER, SICK_WITH_IT, TESTICLE_PAIN } from './risks';
 
 const KIDNEY = 'NHS advice on kidney infection';
 
@@ -75,7 +84,8 @@ export const ORGAN_RULES = [
         any(
           travelsTo('belly or groin', 'abdomen', 'groin'),
           anotherPain(at('abdomen'), FRESH),
-          'belly-pulse'
+          'belly-pulse',
+          all(SUDDEN, NO_TRIGGER, not(NERVE_LIKE), HEART_RISK)
         )
       ),
       all(at(SHOULDER), FRESH, anotherPain(at('abdomen'), FRESH)),

@@ -15,6 +15,7 @@ export const PREGNANCY_RULES = [
   emergency('pregnancy-emergency', {
     when: any(
       all(AROUND_BIRTH, 'heavy-bleeding'),
+      all('pregnant', at(BACK, 'groin'), 'bleeding-or-fluid', scoreFrom(7)),
       all(
         'pregnant',
         at('abdomen'),
