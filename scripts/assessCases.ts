@@ -1,14 +1,28 @@
 import { REGION_LINKS } from '@/config/catalogue/links';
 import { TRIGGERS } from '@/config/triggers';
+import { buildCatalogue } from '@/services/catalogue/build';
 import { idOf } from '@/services/health/record/causes';
 import { isCheckInDue } from '@/services/health/record/checkInDue';
 import { personNow } from '@/services/health/record/person';
 import { standingOf } from '@/services/health/record/standing';
 import { descriptorId } from '@/services/pain/descriptors';
 import { detectLinks } from '@/services/pain/links';
+import { offlineProgramme } from '@/services/programme/offline';
+import type { Person } from '@/types/person';
 
 import { parseCase } from './caseFile';
 import { playStory } from './story';
+
+const catalogue = buildCatalogue();
+
+function programmeFor(person: Person) {
+  const { level, exercises } = offlineProgramme(catalogue, person);
+  return {
+    level,
+    exerciseIds: exercises.map(({ id }) => id),
+    titles: exercises.map(({ title }) => title),
+  };
+}
 
 export function assessCase(given: unknown, label = 'Case') {
   const parsed = parseCase(given, label);
@@ -30,6 +44,7 @@ export function assessCase(given: unknown, label = 'Case') {
       ...measure,
       rules: findings.map(({ code }) => code),
     })),
+    programme: blocked || pains.length === 0 ? null : programmeFor(person),
     notAsked,
     checkInDue: isCheckInDue(life),
     askAgain: inDoubt.map(idOf),

@@ -3,6 +3,7 @@ import { REGIONS, type BodyArea } from '@/config/regions';
 import type { ExerciseTag } from '@/types/exercise';
 import type { Answers, HealthInput, SignId, YesNoId } from '@/types/health';
 import type { Pain } from '@/types/pain';
+import type { Person } from '@/types/person';
 import type { RegionCode } from '@/types/region';
 import { keysOf } from '@/utils/collections';
 
@@ -21,9 +22,13 @@ const PELVIC_GIRDLE: RegionCode[] = [
 ];
 
 /** The kinds of exercise that this person should not be given. */
-export function excludedTags(answers: Answers, pains: readonly PainWithSigns[]) {
-  const has = (...signs: SignId[]) =>
-    pains.some((pain) => pain.signs?.some((sign) => signs.includes(sign)));
+export function excludedTags(
+  answers: Answers,
+  pains: readonly PainWithSigns[],
+  personSigns: readonly SignId[] = []
+) {
+  const told = pains.flatMap((pain) => pain.signs ?? []).concat(personSigns);
+  const has = (...signs: SignId[]) => signs.some((sign) => told.includes(sign));
   const excluded: Record<ExerciseTag, boolean | undefined> = {
     floor: answers['floor-difficult'] || answers['recent-surgery'],
     'unsupported-balance':
@@ -71,15 +76,23 @@ const AVOIDED_WITH: Partial<Record<YesNoId, string[]>> = {
 // prettier-ignore
 const AVOIDED_IF_IT_GIVES_WAY: Partial<Record<BodyArea, string[]>> = {
   shoulder: ['wall-chest-stretch', 'arm-angel', 'shoulder-turn-out-raised', 'triceps-stretch', 'chest-fly'],
-  knee: ['shin-turns', 'lunge', 'clock-taps-wide', 'standing-knee-straightening-single'],
-  foot: ['shin-stretch'],
+  hip: ['unsupported-balance'],
+  knee: ['unsupported-balance', 'shin-turns', 'lunge', 'clock-taps-wide', 'standing-knee-straightening-single'],
+  foot: ['unsupported-balance', 'shin-stretch'],
 };
 
 const WARY_OF_THE_FLOOR_FROM = 70;
 
-/** What no tag covers, in the terms of a `Guide`. */
-export function precautions({ answers, pains }: HealthInput) {
-  const unstable = pains.filter(({ signs }) => signs.includes('locks-or-gives-way'));
+/** Further precautions, in the terms of a `Guide`. */
+export function precautions({
+  answers,
+  pains,
+  endedPains = [],
+}: HealthInput & Partial<Pick<Person, 'endedPains'>>) {
+  // A joint that gave way may do so again, though it has stopped hurting.
+  const unstable = [...pains, ...endedPains].filter(({ signs }) =>
+    signs.includes('locks-or-gives-way')
+  );
   return {
     avoid: [
       ...keysOf(AVOIDED_WITH).flatMap((id) => (answers[id] && AVOIDED_WITH[id]) || []),

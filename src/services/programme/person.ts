@@ -93,7 +93,7 @@ export function needsFor(
       isFit(person.answers) &&
       person.pains.every(({ durationWeeks }) => durationWeeks >= HEALING_WEEKS),
     severeRegions: severeRegionsOf(treated, person.pains),
-    excludedTags: excludedTags(person.answers, person.pains),
+    excludedTags: excludedTags(person.answers, person.pains, person.signs),
     retiredMovements: [],
     ...precautions(person),
   };

@@ -1,5 +1,6 @@
 import { text } from 'node:stream/consumers';
 
+import { assessCase } from '../../../scripts/assessCases';
 import { backend, device, setClock, signedInStore } from '../../../test/app';
 import {
   giveFeedback,
@@ -9,7 +10,7 @@ import {
   storeWithProgramme,
 } from '../../../test/programme';
 import { acceptDraft, prepareDraft, regenerateDraft } from '../slices/generation';
-import { checkIn, saveAnswers } from '../slices/health';
+import { checkIn, saveAnswers, selectAnswers } from '../slices/health';
 import { recordExercise, selectCurrentExercise, startSession } from '../slices/session';
 import { mapPains } from '../../../test/record';
 
@@ -261,4 +262,19 @@ test('a pulled calf stays at level 1 for two weeks, however easy that is', async
   await giveFeedback(store, { effort: 'easy' });
   expect(stateOf(store).active.intensityLevel).toBe(2);
   expect(movements(stateOf(store).active)).toContain('heel-raise');
+});
+
+test('assess gives the programme that the app makes offline, and none while blocked', async () => {
+  const pains = [painIn('lower-back', { painType: 'radiating', triggers: ['sitting'] })];
+  const store = await storeWithPain({ pains, answers: { 'hip-replaced': true } });
+  onRank((request) => request.destroy());
+  await store.dispatch(prepareDraft());
+  const { intensityLevel, exercises } = stateOf(store).draft;
+  const answers = selectAnswers(store.getState());
+
+  expect(assessCase({ answers, pains }).programme).toMatchObject({
+    level: intensityLevel,
+    exerciseIds: exercises.map(({ id }) => id),
+  });
+  expect(assessCase({ answers: { fever: true }, pains }).programme).toBeNull();
 });

@@ -1,3 +1,4 @@
+import { DROP_UNUSED_ENTRIES } from '@/platform/database/tables/pain';
 import { DROP_DRAFT, putProgramme } from '@/platform/database/tables/programme';
 import { alternativesTo, withLeftOut, withSwap } from '@/services/programme/edit';
 import type { Needs } from '@/services/programme/needs';
@@ -54,7 +55,10 @@ const edit = (
       const programme = change(found, content);
       // A draft from before a change to the active programme would undo it.
       await dispatch(
-        save([DROP_DRAFT, putProgramme(programme)], { draft: null, [slot.of]: programme })
+        save([DROP_DRAFT, putProgramme(programme), DROP_UNUSED_ENTRIES], {
+          draft: null,
+          [slot.of]: programme,
+        })
       );
     }
   });

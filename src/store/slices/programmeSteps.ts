@@ -15,7 +15,7 @@ import { PlainError } from '@/utils/errors';
 import { createQueue } from '@/utils/queue';
 
 import type { AppThunk, RootState } from '../types';
-import { selectAnswers, selectBlocked, selectExercisedPains } from './health';
+import { selectBlocked, selectExercisedPains, selectPerson } from './health';
 import { programmeSaved, selectLastTried, type ProgrammeState } from './programme';
 
 const queues = new WeakMap<Database, ReturnType<typeof createQueue>>();
@@ -75,8 +75,9 @@ export function refuseIfBlocked(state: RootState) {
   }
 }
 
+/** A pain that has left the map still counts while the programme works its place. */
 export const personOf = (state: RootState) => ({
-  answers: selectAnswers(state),
+  ...selectPerson(state),
   pains: selectExercisedPains(state),
 });
 

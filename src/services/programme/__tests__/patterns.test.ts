@@ -133,14 +133,18 @@ test.each([
   expect(titles(all({ [answer]: true }).filter(isRisky))).toEqual([]);
 });
 
-test('a knee that gives way is never twisted or left without support', () => {
+test('a knee that gives way is never twisted or left without support, even once it has stopped hurting', () => {
   const person = withPain({
     regionCode: 'knee-front',
     durationWeeks: 200,
     signs: ['locks-or-gives-way'],
   });
-  const risky = [...offered(person), ...climb(person).flat()].filter((one) =>
-    isAmong(one, ['unsupported-balance', 'shin-turns', 'lunge'])
+  const later = {
+    ...withPain({ regionCode: 'hip', durationWeeks: 9 }),
+    endedPains: person.pains,
+  };
+  const risky = [...offered(person), ...offered(later), ...climb(person).flat()].filter(
+    (one) => isAmong(one, ['unsupported-balance', 'shin-turns', 'lunge'])
   );
   expect(titles(risky)).toEqual([]);
 });

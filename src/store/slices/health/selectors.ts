@@ -71,8 +71,8 @@ export const selectCheckInDue = (state: RootState, now?: Date) =>
     : isCheckInDue(selectLife(state), selectCausesToReconfirm(state));
 
 export const selectExcludedTags = createSelector(
-  [selectAnswers, selectExercisedPains],
-  excludedTags
+  [selectPerson, selectExercisedPains],
+  ({ answers, signs }, pains) => excludedTags(answers, pains, signs)
 );
 
 export const selectFlagReport = createSelector([selectRecord], flagReport);
