@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import moment from 'moment';
 import { useEffect, useReducer } from 'react';
 import { AppState } from 'react-native';
 
 import { localDay } from '@/services/programme/days';
+import { untilTomorrow } from '@/utils/dates';
 
 /** The local date. The screen is drawn again at midnight, and on each return to it. */
 export function useToday() {
@@ -12,7 +12,7 @@ export function useToday() {
   const today = localDay(new Date());
 
   useEffect(() => {
-    const midnight = setTimeout(redraw, moment().endOf('day').diff(moment()) + 1000);
+    const midnight = setTimeout(redraw, untilTomorrow());
     const listener = AppState.addEventListener('change', redraw);
     return () => {
       clearTimeout(midnight);

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
 import { Group, Row, Screen } from '@/components/common';
+import { ConfirmDelete } from '@/components/common/ConfirmDelete';
 import { QUESTIONS } from '@/config/health/questions';
 import { DEEPER_GROUPS, QUESTIONNAIRE } from '@/config/health/steps';
-import { useAppSelector } from '@/hooks/store';
+import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { answerLabel, stepsFor } from '@/services/health/questionnaire';
 import { isWarning } from '@/services/health/record/causes';
-import { selectAnswers } from '@/store/slices/health';
+import { saveAnswers, selectAnswers } from '@/store/slices/health';
+import type { AnswerId } from '@/types/health';
 
 const WARNING_STEPS = QUESTIONNAIRE.filter(({ questions }) => questions.some(isWarning));
 
@@ -22,6 +25,9 @@ const SECTIONS = [
 export function AnswersScreen() {
   const navigation = useNavigation();
   const answers = useAppSelector(selectAnswers);
+  const dispatch = useAppDispatch();
+  const [deleting, setDeleting] = useState<AnswerId[]>();
+  const close = () => setDeleting(undefined);
   return (
     <Screen
       title="Your answers"
@@ -45,9 +51,29 @@ export function AnswersScreen() {
                 />
               );
             })}
+            {index > 1 && (
+              <Row
+                icon="delete-outline"
+                label="Delete these answers"
+                onPress={() => setDeleting(ids)}
+              />
+            )}
           </Group>
         );
       })}
+      {deleting && (
+        <ConfirmDelete
+          title="Delete these answers?"
+          message="You can give them again later. Any advice to see a doctor stays."
+          label="Delete"
+          onDelete={() =>
+            dispatch(
+              saveAnswers(Object.fromEntries(deleting.map((id) => [id, undefined])))
+            ).then(close)
+          }
+          onClose={close}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,8 +1,7 @@
-import { DROP_UNUSED_ENTRIES, putPainEntry } from '@/platform/database/tables/pain';
+import { DROP_UNUSED_ENTRIES, UNUSED_ENTRIES } from '@/platform/database/tables/pain';
 import { factStatements, readFactsAround } from '@/platform/database/tables/painFacts';
 import type { Database } from '@/platform/database/types';
 import type { AccountSecrets } from '@/platform/secrets/account';
-import { entryPains } from '@/services/pain/entry';
 import { factsFromEntries } from '@/services/upgrade/entries';
 import { drafts1Schema, entry1Schema, record1Schema } from '@/services/upgrade/format1';
 import { upgradeRecord } from '@/services/upgrade/record';
@@ -12,13 +11,10 @@ import { stampOf } from '@/utils/dates';
 async function convertEntries(db: Database, wiped: string | undefined, now: Date) {
   const entries = entry1Schema
     .array()
-    .parse(await db.read('SELECT * FROM PainEntry ORDER BY seq'));
+    .parse(await db.read(`SELECT * ${UNUSED_ENTRIES} ORDER BY seq`));
   const newest = lastOf(entries)?.createdAt;
   await db.write([
     ...factStatements({ put: factsFromEntries(entries, wiped), drop: [] }),
-    ...entries.map((entry) =>
-      putPainEntry({ ...entry, entries: entryPains(entry.entries) })
-    ),
     DROP_UNUSED_ENTRIES,
     // The day of the move to prevention was not kept. No map up to the newest ended it.
     [

@@ -34,3 +34,6 @@ export function dayAndTime(stamp: Stamp, today: string) {
   const day = ['Today', 'Yesterday'][daysBetween(stamp, today)] ?? dateWords(stamp);
   return `${day}, ${stamp.slice(11, 16)}`;
 }
+
+/** In milliseconds. */
+export const untilTomorrow = () => moment().endOf('day').diff(moment()) + 1000;

@@ -84,3 +84,18 @@ test('raising a mood answer from the list of answers asks about self-harm', asyn
   await press(/^Nearly every day/);
   expect(await screen.findByText(/thoughts of harming yourself/)).toBeOnTheScreen();
 });
+
+test('optional answers can be deleted', async () => {
+  await storeWithPain({ answers: { 'phq-interest': 0, 'phq-mood': 1 } });
+  launch();
+  for (const name of [
+    'Settings',
+    'Change health answers',
+    'Delete these answers',
+    'Delete',
+  ]) {
+    await press(name);
+  }
+  await settle();
+  expect([...device.keychain.values()].join()).not.toContain('phq-');
+});

@@ -49,7 +49,6 @@ export const record1Schema = z.object({
 
 export const entry1Schema = z.object({
   id: z.string(),
-  userId: z.string(),
   createdAt: time,
   entries: json.pipe(z.array(painRegionSchema)),
 });

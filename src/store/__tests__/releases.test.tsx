@@ -54,9 +54,18 @@ describe('what 1.0.0 stored', () => {
     await reopened();
     const after = await contentsOf(file);
     // Its maps have become dated facts, which the next test reads.
-    expect(after.tables).toMatchObject({
+    const { Programme, PainEntry } = after.tables;
+    const withPains = Programme.map((row) => ({
+      ...row,
+      pains: PainEntry.find(({ id }) => id === row.painEntryId).entries,
+    }));
+    expect({ ...after.tables, Programme: withPains }).toMatchObject({
       ...before.tables,
-      PainEntry: expect.any(Array),
+      Programme: before.tables.Programme.map((row) => ({
+        ...row,
+        painEntryId: `for-${row.id}`,
+      })),
+      PainEntry,
     });
 
     // If this differs, a released migration was edited. Append a new one instead.

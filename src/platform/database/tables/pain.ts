@@ -14,6 +14,7 @@ export const PAIN_TABLES = [
 export const putPainEntry = (entry: PainEntry) =>
   upsert('PainEntry', painEntrySchema.parse(entry));
 
-export const DROP_UNUSED_ENTRIES: Statement = [
-  'DELETE FROM PainEntry WHERE id NOT IN (SELECT painEntryId FROM Programme)',
-];
+export const UNUSED_ENTRIES =
+  'FROM PainEntry WHERE id NOT IN (SELECT painEntryId FROM Programme)';
+
+export const DROP_UNUSED_ENTRIES: Statement = [`DELETE ${UNUSED_ENTRIES}`];

@@ -19,6 +19,11 @@ export const PAIN_FACT_TABLES = [
   'CREATE INDEX Endings ON PainFact (painId, time) WHERE ended = 1',
   'ALTER TABLE User ADD COLUMN preventionSince TEXT',
   'DROP INDEX MapScores',
+  // Release 1.0 could change or delete a programme's entry, so each gets its own.
+  `UPDATE Programme SET painEntryId = 'for-' || id`,
+  `INSERT INTO PainEntry (id, userId, createdAt, entries)
+    SELECT painEntryId, userId, createdAt, pains FROM Programme`,
+  'ALTER TABLE Programme DROP COLUMN pains',
 ];
 
 const RECENT_MS = 60 * 86_400_000;

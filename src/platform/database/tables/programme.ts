@@ -55,7 +55,7 @@ const RECENT_STREAK_DAYS = 14;
 const idsColumn = jsonColumn(sessionSchema.shape.exerciseIds);
 const programmeRow = programmeSchema.extend({
   exercises: jsonColumn(programmeSchema.shape.exercises),
-  pains: jsonColumn(programmeSchema.shape.pains),
+  pains: jsonColumn(programmeSchema.shape.pains.element.strip().array()),
   leftOut: jsonColumn(programmeSchema.shape.leftOut),
   refused: jsonColumn(programmeSchema.shape.refused),
 });
@@ -72,8 +72,13 @@ const feedbackRow = sessionFeedbackSchema.extend({
 });
 const hurtRow = z.object({ id: z.string(), times: z.number() });
 
+// The pains that it was made for stand once, in its entry.
+const storedProgramme = programmeSchema.omit({ pains: true });
+const PROGRAMMES = `SELECT *, (SELECT entries FROM PainEntry WHERE id = painEntryId) AS pains
+  FROM Programme`;
+
 export const putProgramme = (programme: Programme) =>
-  upsert('Programme', programmeSchema.parse(programme));
+  upsert('Programme', storedProgramme.parse(programme));
 
 export const DROP_DRAFT: Statement = [`DELETE FROM Programme WHERE status = 'draft'`];
 
@@ -106,7 +111,7 @@ export const putRegenerations = (used: Regenerations) =>
   upsert('Regenerations', { id: 'latest', ...used });
 
 export const readProgramme = async (db: Database, id: string) =>
-  programmeRow.parse((await db.read('SELECT * FROM Programme WHERE id = ?', [id]))[0]);
+  programmeRow.parse((await db.read(`${PROGRAMMES} WHERE id = ?`, [id]))[0]);
 
 export async function readRatedSession(db: Database, feedbackId: string) {
   const [row] = await db.read('SELECT * FROM SessionFeedback WHERE id = ?', [feedbackId]);
@@ -131,7 +136,7 @@ export async function readProgrammeState(db: Database) {
     z.array(row).parse(await db.read(sql));
   const [programmes, sessions, earlier, feedback, hurts, streakDays, regenerations] =
     await Promise.all([
-      read(programmeRow, `SELECT * FROM Programme WHERE status != 'archived'`),
+      read(programmeRow, `${PROGRAMMES} WHERE status != 'archived'`),
       read(sessionRow, 'SELECT * FROM Session ORDER BY seq DESC LIMIT 1'),
       read(sessionRow, EARLIER_SESSION),
       read(

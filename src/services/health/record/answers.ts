@@ -29,7 +29,7 @@ export function tellWarning(
   };
 }
 
-/** Records what is true now. Flags that earlier answers raised stay. */
+/** Records what is true now, and deletes an answer given as undefined. Flags that earlier answers raised stay. */
 export function recordAnswers(life: Life, changes: Answers): HealthRecord {
   const { now, record: before } = life;
   const changed = keysOf(changes).filter((id) => changes[id] !== before.answers[id]);
@@ -41,7 +41,10 @@ export function recordAnswers(life: Life, changes: Answers): HealthRecord {
     .filter((warning) => !before.tellings.some((one) => one.warning === warning))
     .reduce((next, warning) => tellWarning({ ...life, record: next }, warning), before);
 
-  const answers = withAnswers(record.answers, changes);
+  const answers = pickBy(
+    withAnswers(record.answers, changes),
+    (_, value) => value !== undefined
+  );
   const justCompleted = !record.completedAt && !nextStep(answers);
   return {
     ...record,

@@ -31,7 +31,8 @@ export function correctAnswers(life: Life, changes: Answers): HealthRecord {
   const record = recordAnswers(life, changes);
   const dates = pickBy(life.record.answeredAt, (id) => id in record.answers);
   return reworkFlags(
-    { ...record, answeredAt: { ...record.answeredAt, ...dates } },
+    record,
+    { answeredAt: { ...record.answeredAt, ...dates } },
     ({ situation }) =>
       keysOf(changes).some(
         (id) => id in situation.answers && changes[id] !== situation.answers[id]
@@ -46,8 +47,8 @@ function untell(record: HealthRecord, telling: Telling): HealthRecord {
     ...telling.before.answers,
   });
   return reworkFlags(
+    record,
     {
-      ...record,
       answers: restore(record.answers),
       answeredAt: { ...pickBy(record.answeredAt, isOther), ...telling.before.answeredAt },
       tellings: record.tellings.filter((other) => other !== telling),
@@ -62,7 +63,8 @@ function untell(record: HealthRecord, telling: Telling): HealthRecord {
 
 const untick = (record: HealthRecord, isWrong: Parameters<typeof withoutSigns>[1]) =>
   reworkFlags(
-    { ...record, reports: withoutSigns(record.reports, isWrong) },
+    record,
+    { reports: withoutSigns(record.reports, isWrong) },
     ({ situation }) =>
       situation.reports.some((report) =>
         report.signs.some((sign) => isWrong(sign, report))
@@ -106,7 +108,7 @@ export function withdrawForm(record: HealthRecord, formId: string): HealthRecord
 export const correctFacts = (record: HealthRecord, facts: readonly PainFact[]) =>
   facts.reduce(
     (next, { painId, at, score, description }) =>
-      reworkFlags(next, ({ situation }) => {
+      reworkFlags(next, {}, ({ situation }) => {
         const pain = situation.pains.find(({ id }) => id === painId);
         if (!pain || (pain.scoredAt !== at && pain.describedAt !== at)) {
           return false;
@@ -132,6 +134,7 @@ export function disownPain(life: Life, painId: string): HealthRecord {
   const mapped = situationNow(life).pains.filter(({ id }) => id === painId);
   return reworkFlags(
     life.record,
+    {},
     ({ situation }) =>
       situation.pains.some(({ id }) => id === painId) &&
       situationWith(

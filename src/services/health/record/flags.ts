@@ -41,16 +41,26 @@ export function withoutFlagged(flags: Flag[], findings: Finding[], situation: Si
   });
 }
 
+interface Raising {
+  id?: string;
+  lowest?: LowestScores;
+  /** These rules are flagged if they fire, cleared or not. */
+  kept?: string[];
+}
+
 /** Adds one flag for all that stops exercise in this situation and has none yet. */
-export function raiseFlag(
+function raiseFlag(
   record: HealthRecord,
   situation: Situation,
-  { id, lowest }: { id?: string; lowest?: LowestScores }
+  { id, lowest, kept }: Raising
 ): HealthRecord {
   const findings = findingsFor(inputOf(situation));
   const raised = withoutFlagged(
     record.flags,
-    unclearedFindings(record, situation, findings, lowest),
+    [
+      ...unclearedFindings(record, situation, findings, lowest),
+      ...findings.filter(({ code }) => kept?.includes(code)),
+    ],
     situation
   );
   if (raised.length === 0) {
@@ -71,20 +81,27 @@ export const reviewLife = (life: Life, situation = situationNow(life), id?: stri
     lowest: lowestScores(life),
   });
 
+/** The rules that were flagged for more than the situation shows, such as a return of the pain. */
+function rulesBeyond({ rules, situation }: Flag, record: HealthRecord) {
+  const shown = unclearedFindings(record, situation, findingsFor(inputOf(situation)));
+  return Object.keys(rules).filter((code) => !shown.some((one) => one.code === code));
+}
+
 /**
  * Works a flag out again wherever `correct` gives its situation with a mistake put right.
  * Besides clearance, this is the only way that a flag ends.
  */
 export const reworkFlags = (
-  record: HealthRecord,
+  before: HealthRecord,
+  change: Partial<HealthRecord>,
   correct: (flag: Flag) => Situation | false
 ) =>
-  record.flags.reduce<HealthRecord>(
+  before.flags.reduce<HealthRecord>(
     (next, flag) => {
       const situation = correct(flag);
       return situation
-        ? raiseFlag(next, situation, { id: flag.id })
+        ? raiseFlag(next, situation, { id: flag.id, kept: rulesBeyond(flag, before) })
         : { ...next, flags: [...next.flags, flag] };
     },
-    { ...record, flags: [] }
+    { ...before, ...change, flags: [] }
   );

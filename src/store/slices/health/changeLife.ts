@@ -78,6 +78,8 @@ export const changeLife =
       const isChanged = text !== JSON.stringify(before.record);
       if (isChanged) {
         await secrets.set('health', text).catch((error: unknown) => {
+          // What the new day has brought still stops exercise.
+          dispatch(lifeChanged({ now }));
           throw raised ? unsavedWarning(record) : error;
         });
       }

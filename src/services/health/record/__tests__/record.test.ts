@@ -66,6 +66,12 @@ describe('a flag', () => {
     expect(flagged().marks(mild, [], { isCorrection: true }).blocked).toBe(false);
   });
 
+  it('for a cleared pain that came back outlasts a correction of something else', () => {
+    const person = new Person({ age: 58, sleep: 'poor' }).marks(chest({ intensity: 7 }));
+    [2, 7, 2].reduce((one, score) => one.scores(chest(), score), person.isCleared());
+    expect(person.does(correctAnswers, { sleep: 'good' }).urgency).toBe('emergency');
+  });
+
   it('says nothing that time has made untrue', () => {
     const person = new Person(FEVER).marks({ ...KNEE, ...TODAY, intensity: 10 });
     expect(person.quoted).toMatch(/(since|began) today/);
