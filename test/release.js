@@ -10,7 +10,8 @@ import {
   prepareDraft,
   regenerateDraft,
 } from '../src/store/slices/generation';
-import { saveAnswers } from '../src/store/slices/health';
+import { saveAnswers, selectPains } from '../src/store/slices/health';
+import { savePatternFacts } from '../src/store/slices/patterns';
 import { hapticsSwitched } from '../src/store/slices/preferences';
 import { saveCauseAnswers } from '../src/store/slices/prevention';
 import { device, setClock, signedInStore } from './app';
@@ -49,6 +50,8 @@ async function recordRelease(version) {
     await run(store);
   }
   await store.dispatch(mapPains([aPain({ intensity: 2 }), FULL_PAIN]));
+  const facts = { followUps: { 'below-kneecap': false }, told: 'kneecap-pain' };
+  await store.dispatch(savePatternFacts(selectPains(store.getState())[1].id, facts));
   await store.dispatch(prepareDraft());
   await store.dispatch(acceptDraft());
   await playSession(store, (index) => index < 3 && 'completed');

@@ -2,6 +2,7 @@ import type { StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createElement } from 'react';
 
+import { lazyScreen } from '@/components/common/lazy';
 import { AnswersScreen } from '@/screens/AnswersScreen';
 import { CauseQuestionsScreen } from '@/screens/CauseQuestionsScreen';
 import { CheckInScreen } from '@/screens/CheckInScreen';
@@ -25,6 +26,9 @@ import { guardLateActions } from './lateActions';
 import { StackLayout } from './StackLayout';
 import { Tabs } from './Tabs';
 
+const patternScreens = () =>
+  import(/* webpackChunkName: "patterns" */ '@/screens/patterns');
+
 /** Each screen declares its own params, with `StaticScreenProps`. */
 export const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
@@ -35,6 +39,7 @@ export const RootStack = createNativeStackNavigator({
     Answers: AnswersScreen,
     CauseQuestions: CauseQuestionsScreen,
     CheckIn: CheckInScreen,
+    ClinicianWord: lazyScreen(async () => (await patternScreens()).ClinicianWordScreen),
     Compare: CompareScreen,
     Doctor: DoctorScreen,
     Entry: EntryScreen,
@@ -43,6 +48,11 @@ export const RootStack = createNativeStackNavigator({
     Measures: MeasuresScreen,
     // From iOS 26 a swipe anywhere would go back. Here it turns the body.
     PainMap: { screen: PainMapScreen, options: { fullScreenGestureEnabled: false } },
+    PainRelief: lazyScreen(async () => (await patternScreens()).PainReliefScreen),
+    Pattern: lazyScreen(async () => (await patternScreens()).PatternScreen),
+    PatternQuestions: lazyScreen(
+      async () => (await patternScreens()).PatternQuestionsScreen
+    ),
     Player: PlayerScreen,
     Preview: PreviewScreen,
     Privacy: PrivacyScreen,

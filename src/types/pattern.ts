@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import { regionCodeSchema } from './region';
+import { stampSchema } from './time';
+
 // The ids in this file are stored on people's phones, so none is ever renamed.
 
 export const PATTERN_IDS = [
@@ -135,7 +138,7 @@ export const FOLLOW_UP_IDS = [
 ] as const;
 
 export const patternIdSchema = z.enum(PATTERN_IDS);
-export const followUpIdSchema = z.enum(FOLLOW_UP_IDS);
+const followUpIdSchema = z.enum(FOLLOW_UP_IDS);
 
 /** What a person adds about one pain, after describing it. */
 export const patternFactsSchema = z.object({
@@ -145,7 +148,17 @@ export const patternFactsSchema = z.object({
   told: z.enum([...PATTERN_IDS, 'other']).optional(),
 });
 
+/** All of those facts, as they stood after one change. They hold while the pain is in that region. */
+export const patternEntrySchema = z.object({
+  id: z.string(),
+  painId: z.string(),
+  regionCode: regionCodeSchema,
+  at: stampSchema,
+  facts: patternFactsSchema,
+});
+
 export type PatternId = z.infer<typeof patternIdSchema>;
 export type FollowUpId = z.infer<typeof followUpIdSchema>;
 export type PatternFacts = z.infer<typeof patternFactsSchema>;
+export type PatternEntry = z.infer<typeof patternEntrySchema>;
 export type Told = NonNullable<PatternFacts['told']>;

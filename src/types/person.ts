@@ -1,6 +1,7 @@
 import type { HealthInput, PainFeedback, SignId } from './health';
 import type { HealthRecord, Ticked } from './healthRecord';
 import type { FactChange, PainFact, TrackedPain } from './painFact';
+import type { PatternEntry, PatternFacts } from './pattern';
 import type { Stamp } from './time';
 
 /** All that one person has told the app, and the time at which it is read. */
@@ -8,6 +9,8 @@ export interface Life {
   record: HealthRecord;
   /** Oldest first. */
   facts: readonly PainFact[];
+  /** The newest for each pain. */
+  patternEntries?: readonly PatternEntry[];
   /** After each session of the current programme, oldest first. */
   feedback: readonly { createdAt: Stamp; painNow: number }[];
   now: Stamp;
@@ -19,7 +22,7 @@ export interface LifeChange {
   facts?: FactChange;
 }
 
-export type PainNow = TrackedPain & Ticked;
+export type PainNow = TrackedPain & Ticked & PatternFacts;
 
 export interface Person extends HealthInput {
   now: Stamp;

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { Button, Card, DrawingView, Fill, Inline, Stack } from '@/components/common';
+import { PatternCards } from '@/components/patterns/PatternCards';
 import { useAppSelector } from '@/hooks/store';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useLayoutRoom } from '@/hooks/useLayoutRoom';
@@ -16,7 +17,7 @@ import { PainWords } from './PainWords';
 const CROP = { width: 132, height: 190 };
 const NARROW_CROP = { width: 100, height: 150 };
 
-/** What Analyse found: the pains on the figure, and how they may be linked. */
+/** What Analyse found: the pains on the figure, what they may be, and how they may be linked. */
 export function Findings() {
   const pains = useAppSelector(selectPains);
   const catalogue = useCatalogue();
@@ -54,6 +55,7 @@ export function Findings() {
           onPress={() => setFull(!full)}
         />
       </Card>
+      <PatternCards />
       {links && pains.length > 1 && <LinkCards links={links} />}
     </Stack>
   );

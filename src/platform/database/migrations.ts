@@ -1,5 +1,6 @@
 import { PAIN_TABLES } from './tables/pain';
 import { PAIN_FACT_TABLES } from './tables/painFacts';
+import { PATTERN_TABLES } from './tables/patternEntries';
 import { PREVENTION_TABLES } from './tables/prevention';
 import { PROGRAMME_TABLES } from './tables/programme';
 import { PROGRAMME_UPGRADE } from './tables/programmeUpgrade';
@@ -15,5 +16,5 @@ export const ACCOUNT_MIGRATIONS: Migrations = [
     ...PREVENTION_TABLES,
     ...TREND_INDEXES,
   ],
-  [...PAIN_FACT_TABLES, ...PROGRAMME_UPGRADE],
+  [...PAIN_FACT_TABLES, ...PROGRAMME_UPGRADE, ...PATTERN_TABLES],
 ];

@@ -1,9 +1,10 @@
 import { mappedPains, trackPains } from '@/services/pain/facts';
 import type { SignReport, Ticked } from '@/types/healthRecord';
+import type { TrackedPain } from '@/types/painFact';
 import type { Life, Person } from '@/types/person';
 import type { Stamp } from '@/types/time';
 import { unique } from '@/utils/collections';
-import { daysBetween, isAhead } from '@/utils/dates';
+import { compareStamps, daysBetween, isAhead } from '@/utils/dates';
 
 /** A sign that was said to be new stays so for this long. */
 const NEW_DAYS = 14;
@@ -23,11 +24,27 @@ export function signsOf(
   };
 }
 
+/** What was said of an earlier spell, or of another place, says nothing of this one. */
+const patternFactsOf = (pain: TrackedPain, entries: Life['patternEntries']) =>
+  entries?.find(
+    ({ painId, regionCode, at }) =>
+      painId === pain.id &&
+      regionCode === pain.regionCode &&
+      compareStamps(at, pain.markedAt) >= 0
+  )?.facts;
+
 /** The one reading of a life that the rules, the planner, the screens and the PDF share. */
-export function personNow({ record, facts, feedback, now }: Life): Person {
+export function personNow({
+  record,
+  facts,
+  patternEntries,
+  feedback,
+  now,
+}: Life): Person {
   const pains = trackPains(facts, now).map((pain) => ({
     ...pain,
     ...signsOf(record.reports, pain.id, now),
+    ...patternFactsOf(pain, patternEntries),
   }));
   return {
     now,

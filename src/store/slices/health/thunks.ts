@@ -1,4 +1,5 @@
 import { readRecentFacts } from '@/platform/database/tables/painFacts';
+import { readPatternEntries } from '@/platform/database/tables/patternEntries';
 import { recordAnswers } from '@/services/health/record/answers';
 import { applyCheckIn, type CheckIn } from '@/services/health/record/checkIn';
 import { applyClearance, type ClearanceClaim } from '@/services/health/record/clearance';
@@ -22,7 +23,8 @@ export const loadLife =
   (record: HealthRecord): AppThunk =>
   async (dispatch, _, { db, now }) => {
     const facts = await readRecentFacts(db, now());
-    dispatch(lifeChanged({ record, facts, now: stampOf(now()) }));
+    const patternEntries = await readPatternEntries(db);
+    dispatch(lifeChanged({ record, facts, patternEntries, now: stampOf(now()) }));
   };
 
 const changeRecord = (apply: (life: Life) => HealthRecord) =>

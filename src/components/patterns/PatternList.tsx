@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
+import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
+
+import { Button, Card, Inline, Stack, Text } from '@/components/common';
+import { useAppSelector } from '@/hooks/store';
+import { isQuiet } from '@/services/health/agreement';
+import { placeLabel } from '@/services/pain/places';
+import { headlineOf } from '@/services/patterns/headline';
+import { patternsAt } from '@/services/patterns/odds';
+import { nextFollowUp } from '@/services/patterns/questions';
+import { leadingPattern } from '@/services/patterns/rank';
+import { selectBlocked, selectPerson } from '@/store/slices/health';
+import { SPACE } from '@/theme';
+
+import type { AboutPain } from './ForPain';
+
+const STRIP = { tint: 'info', icon: 'magnify', label: 'What it may be' } as const;
+
+function Summary({ pain, person }: AboutPain) {
+  const navigation = useNavigation();
+  const id = leadingPattern(pain, person);
+  const { lead, name } = headlineOf(id, pain);
+  const place = placeLabel(pain);
+  const link = (label: string, route: 'Pattern' | 'PatternQuestions') => (
+    <Button
+      variant="link"
+      label={label}
+      spokenLabel={`${label}: ${place}`}
+      onPress={() => navigation.navigate(route, { painId: pain.id })}
+    />
+  );
+  return (
+    <Stack gap="xs">
+      <Text tone="secondary">
+        {place}. {lead}:
+      </Text>
+      <Text variant="section" heading={2}>
+        {name}
+      </Text>
+      <Inline wrap style={styles.links}>
+        {link(id && !pain.told ? 'Why, and what helps' : 'What helps', 'Pattern')}
+        {nextFollowUp(pain, person) && link('Narrow it down', 'PatternQuestions')}
+      </Inline>
+    </Stack>
+  );
+}
+
+/** What each pain may be. It is hidden beside anything urgent. */
+export function PatternList() {
+  const person = useAppSelector(selectPerson);
+  const blocked = useAppSelector(selectBlocked);
+  const pains = person.pains.filter(
+    (pain) => patternsAt(pain).length > 0 && !isQuiet(pain)
+  );
+  if (blocked || pains.length === 0) {
+    return null;
+  }
+  return (
+    <Card strip={STRIP}>
+      {pains.map((pain, index) => (
+        <Fragment key={pain.id}>
+          {index > 0 && <Divider />}
+          <Summary pain={pain} person={person} />
+        </Fragment>
+      ))}
+      {pains.some(({ told }) => !told) && (
+        <Text variant="caption" tone="secondary">
+          Only an examination can tell for sure.
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ links: { columnGap: SPACE.l, rowGap: 0 } });
