@@ -53,7 +53,8 @@ const traitsOf = ({ painType, qualities = [], depth, travelsTo = [] }: SeenPain)
 /** Where the description is itself the warning, it must be no worse than it was. */
 function isAsSeen(pain: SeenPain, finding: Finding, { seen }: Comparison) {
   const then = seen.pains.find(({ id }) => id === pain.id);
-  if (!then || !samePlace(then, pain) || pain.onset > then.onset) {
+  const beganSince = pain.onset !== then?.onset && pain.onset >= dayOf(seen.at);
+  if (!then || !samePlace(then, pain) || beganSince) {
     return false;
   }
   const isAlike = traitsOf(pain).every((trait) => traitsOf(then).includes(trait));

@@ -5,7 +5,7 @@ import {
   type HealthRecord,
 } from '@/types/healthRecord';
 import type { Life } from '@/types/person';
-import { pickBy } from '@/utils/collections';
+import { lastOf, pickBy } from '@/utils/collections';
 
 import { personNow } from './person';
 
@@ -34,13 +34,14 @@ const mergeFlags = (first: Flag, second = first): Flag => ({
   situation: { at: first.situation.at, answers: {}, reports: [], pains: [] },
 });
 
-/** Lets go of the least that matters: ended pains, then old history, then a flag's detail. */
+/** Lets go of the least that matters: ended pains, then the detail of old flags and clearances. */
 function lighten(record: HealthRecord, mapped: (string | undefined)[]) {
   const { reports, dismissals, clearances, flags } = record;
   const ended = reports.find(({ painId }) => !mapped.includes(painId));
   const idle = Object.entries(dismissals).find(([, { pains }]) =>
     Object.keys(pains).some((id) => !mapped.includes(id))
   );
+  const worded = lastOf(clearances.filter(({ cards }) => cards.length > 0));
   const [first, second, ...later] = flags;
   if (ended || idle) {
     return {
@@ -49,11 +50,14 @@ function lighten(record: HealthRecord, mapped: (string | undefined)[]) {
       dismissals: pickBy(dismissals, (code) => code !== idle?.[0]),
     };
   }
-  if (first && second && (later.length > 2 || clearances.length === 0)) {
+  if (first && second && (later.length > 2 || !worded)) {
     return { ...record, flags: [mergeFlags(first, second), ...later] };
   }
-  if (clearances.length > 0) {
-    return { ...record, clearances: clearances.slice(0, -1) };
+  if (worded) {
+    return {
+      ...record,
+      clearances: clearances.map((one) => (one === worded ? { ...one, cards: [] } : one)),
+    };
   }
   return first?.situation.pains[0] && { ...record, flags: [mergeFlags(first)] };
 }
