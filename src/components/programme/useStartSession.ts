@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 
 import { useAppDispatch } from '@/hooks/store';
 import { useAction } from '@/hooks/useAction';
-import { selectCheckInDue } from '@/store/slices/health';
+import { selectCheckInDue, selectRecord } from '@/store/slices/health';
 import { startSession } from '@/store/slices/session';
 import type { Session } from '@/types/programme';
 
@@ -13,14 +13,17 @@ export function useStartSession(kind: Session['kind']) {
   const dispatch = useAppDispatch();
   const { run, busy, error } = useAction();
 
-  const checkingIn = useRef(false);
+  /** What had been reported when the check-in was opened. */
+  const checkingIn = useRef<string>(undefined);
   const isCheckInDue = () =>
     dispatch((_, getState, { now }) => selectCheckInDue(getState(), now()));
+  const reports = () =>
+    dispatch((_, getState) => JSON.stringify(selectRecord(getState()).reports));
 
   const start = () =>
     run(async () => {
-      checkingIn.current = isCheckInDue();
-      if (checkingIn.current) {
+      if (isCheckInDue()) {
+        checkingIn.current = reports();
         return navigation.navigate('CheckIn');
       }
       await dispatch(startSession(kind));
@@ -30,10 +33,10 @@ export function useStartSession(kind: Session['kind']) {
   // A check-in that found nothing leads straight on to the session that was asked for.
   useEffect(() =>
     navigation.addListener('focus', () => {
-      if (checkingIn.current && !isCheckInDue()) {
+      if (checkingIn.current === reports() && !isCheckInDue()) {
         void start();
       }
-      checkingIn.current = false;
+      checkingIn.current = undefined;
     })
   );
 
