@@ -150,7 +150,7 @@ test('sciatica that gains a bladder change in week three stops the programme', a
   await tap(page, 'Start session');
   await tap(page, /trouble passing or holding/, 'checkbox');
   await tap(page, 'Continue');
-  await see(page, 'See a doctor before starting');
+  await see(page, 'Get help now');
   await control(page, /^Call 999/).waitFor();
 
   await page.reload();

@@ -5,6 +5,7 @@ import { applyCheckIn } from '@/services/health/record/checkIn';
 import { causesToReconfirm } from '@/services/health/record/checkInDue';
 import {
   applyClearance,
+  concernsOf,
   freshQuestions,
   stillNeedsHelp,
 } from '@/services/health/record/clearance';
@@ -52,7 +53,13 @@ function clear(life: Life, how: 'gone' | 'same', formId: string) {
   const fresh = Object.fromEntries(
     freshQuestions(flags).map((one) => [causeKey(one), how])
   );
-  const claim = { flagIds: flags.map(({ id }) => id), examined: true, fresh };
+  const selfHarm = how === 'same' ? asked.record.answers['self-harm'] ?? 'no' : 'no';
+  const claim = {
+    flagIds: flags.map(({ id }) => id),
+    examined: true,
+    fresh,
+    ...(concernsOf(flags).mind && { selfHarm }),
+  };
   return stillNeedsHelp(flags, claim) ? asked.record : applyClearance(asked, claim);
 }
 

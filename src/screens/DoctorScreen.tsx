@@ -13,6 +13,7 @@ import { ClearanceForm } from '@/components/health/ClearanceForm';
 import { EmergencyCall } from '@/components/health/EmergencyCall';
 import { InDoubt } from '@/components/health/InDoubt';
 import { MeasureCard } from '@/components/health/MeasureCard';
+import { pauseWords } from '@/components/health/pauseWords';
 import { WrongAnswer } from '@/components/health/WrongAnswer';
 import { URGENCY_WORDS } from '@/config/health/urgency';
 import { useAppSelector } from '@/hooks/store';
@@ -22,6 +23,7 @@ import {
   selectAnswers,
   selectCausesInDoubt,
   selectFlags,
+  selectIsFirstRun,
   selectMeasures,
   selectQuestionnaireDone,
 } from '@/store/slices/health';
@@ -35,6 +37,7 @@ export function DoctorScreen() {
   const urgent = useAppSelector(selectMeasures).filter(({ urgency }) => blocks(urgency));
   const inDoubt = useAppSelector(selectCausesInDoubt).length > 0;
   const emergency = urgent[0]?.urgency === 'emergency';
+  const words = pauseWords(urgent, useAppSelector(selectIsFirstRun));
 
   if (urgent.length === 0) {
     return (
@@ -61,8 +64,9 @@ export function DoctorScreen() {
   }
   return (
     <Screen
-      title="See a doctor before starting"
-      help="Some of your answers should be checked before you exercise. This is a precaution, not a diagnosis. You can still mark your pain and make a PDF to take with you."
+      title={words.title}
+      help={words.help}
+      scrollKey={urgent[0]?.urgency}
       footer={
         !done && (
           <Button
@@ -88,7 +92,7 @@ export function DoctorScreen() {
       {urgent.map((measure) => (
         <MeasureCard key={measure.code} measure={measure} />
       ))}
-      <Text tone="secondary">Exercise is paused until you have been seen.</Text>
+      <Text tone="secondary">{words.paused}</Text>
       <ClearanceForm key={flags.map(({ id }) => id).join()} flags={flags} />
       <WrongAnswer flags={flags} />
       <Group title="In the meantime">

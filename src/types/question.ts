@@ -42,13 +42,16 @@ export interface SignItem {
   hint?: string;
   /** What a tick stores. A group has none: it only opens its follow-ups. */
   sign?: SignId;
+  /** In a check-in: the pain that the sign is about. */
+  place?: Place;
+  /** Stands above the follow-ups. */
+  prompt?: string;
   followUps: SignItem[];
 }
 
 export interface SignList {
   about: 'pain' | 'person';
   title: string;
-  /** The pain that the ticked signs are stored with. */
-  place: Place;
+
   items: SignItem[];
 }

@@ -4,9 +4,10 @@ import { Button, Card, CheckRow, Notice, Screen, Text } from '@/components/commo
 import { RED_FLAG_TICKS } from '@/config/checkIn';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useAction } from '@/hooks/useAction';
+import { checkInLists } from '@/services/health/checkInLists';
 import { causeKey } from '@/services/health/record/causes';
-import { checkInSections, type CheckIn } from '@/services/health/record/checkIn';
-import { anyTicked, checkGroups, tickedSigns } from '@/services/health/record/ticks';
+import type { CheckIn } from '@/services/health/record/checkIn';
+import { anyTicked, checkGroups, tickedItems } from '@/services/health/record/ticks';
 import { samePlace } from '@/services/pain/places';
 import { newId } from '@/store/newId';
 import {
@@ -39,7 +40,7 @@ export function CheckInForm({ onDone }: { onDone(reported: boolean): void }) {
   const [formId] = useState(newId);
   const [form, setForm] = useState<Form>({ redFlags: [], ticks: [], stillTrue: {} });
   const { run, busy, error } = useAction();
-  const sections = checkInSections(pains, answers);
+  const [sections] = useState(() => checkInLists(pains, answers));
   const ticked =
     form.redFlags.length > 0 ||
     sections.some(({ items, title }) => anyTicked(items, title, form.ticks));
@@ -47,10 +48,13 @@ export function CheckInForm({ onDone }: { onDone(reported: boolean): void }) {
   const toCheckIn = ({ redFlags, ticks, stillTrue }: Form): CheckIn => ({
     formId,
     redFlags,
-    signs: sections.flatMap(({ items, title, place }) => {
-      const painId = pains.find((pain) => samePlace(pain, place))?.id;
-      return tickedSigns(items, title, ticks).signs.map((sign) => ({ sign, painId }));
-    }),
+    signs: sections
+      .flatMap(({ items, title }) => tickedItems(items, title, ticks))
+      .flatMap(({ sign, place }) =>
+        sign
+          ? { sign, painId: pains.find((pain) => !place || samePlace(pain, place))?.id }
+          : []
+      ),
     reconfirmed: dated.flatMap((cause) => {
       const isTrue = stillTrue[causeKey(cause)];
       return isTrue === undefined ? [] : { cause, isTrue };

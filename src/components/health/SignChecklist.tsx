@@ -31,7 +31,7 @@ export function SignChecklist({ items, path, ticks, onToggle }: Props) {
         {checked && item.followUps.length > 0 && (
           <View style={styles.followUps}>
             <Text variant="strong" tone="brand">
-              {item.sign ? 'Tick if also true' : 'Which of these?'}
+              {item.prompt ?? (item.sign ? 'Tick if also true' : 'Which of these?')}
             </Text>
             <SignChecklist
               items={item.followUps}

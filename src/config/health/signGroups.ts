@@ -118,3 +118,20 @@ const PREGNANCY = group('pregnancy', 'Something has changed in my pregnancy', [
 // Six each, so no list can outgrow six items.
 export const PAIN_SIGNS: SignNode[] = [INJURY, 'more-training', WORSE, LOOK, USE, STILL];
 export const PERSON_SIGNS: SignNode[] = [CHEST, UNWELL, NERVES, HEAD, BELLY, PREGNANCY];
+
+// Four each, to share one screen with the six red flags.
+export const CHECK_IN_PAIN_SIGNS: SignNode[] = [
+  INJURY,
+  WORSE,
+  LOOK,
+  group('behaviour', 'It behaves differently', [
+    { ...STILL, short: 'sudden agony, pain while still' },
+    { ...USE, short: 'harder to use' },
+  ]),
+];
+export const CHECK_IN_PERSON_SIGNS: SignNode[] = [
+  { ...UNWELL, parts: [...CHEST.parts, ...UNWELL.parts] },
+  NERVES,
+  HEAD,
+  { ...BELLY, key: 'below', parts: [BELLY, PREGNANCY] },
+];

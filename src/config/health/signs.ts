@@ -65,7 +65,7 @@ export const SIGNS: Record<SignId, Sign> = {
   'chest-pressure': sign('My chest feels tight, heavy or crushed', 'a tight chest', 'Chest pressure', 'your chest feels tight, heavy or crushed'),
   'sweaty-or-sick': sign('I am in a cold sweat, or feel like vomiting', 'clammy, sick', 'Sweating, nausea or vomiting', 'you are in a cold sweat or feel sick'),
 
-  'stroke-signs': sign('Suddenly my face droops, one side is weak, or it is hard to speak or swallow', 'slurred speech', 'Facial droop, dysarthria, dysphagia or hemiparesis', 'you have a drooping face, slurred speech, trouble swallowing or a weak side'),
+  'stroke-signs': sign('Suddenly my face droops, one side is weak, or it is hard to speak or swallow', 'a drooping face, slurred speech', 'Facial droop, dysarthria, dysphagia or hemiparesis', 'you have a drooping face, slurred speech, trouble swallowing or a weak side'),
   'limb-weakness': sign('An arm, hand, leg or foot is newly weak, and not just because it hurts', 'a weak limb', 'New or progressive limb weakness', 'a limb is newly weak or getting weaker'),
   unsteady: sign('I am newly unsteady or clumsy', 'poor balance', 'New gait disturbance or clumsiness', 'you are newly unsteady or clumsy'),
   'saddle-numbness': sign('I am newly numb between my legs, around my bottom or during sex', 'numbness between my legs', 'Saddle anaesthesia or sexual dysfunction', 'you are numb between your legs or around your bottom'),

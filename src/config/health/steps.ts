@@ -39,9 +39,9 @@ export const QUESTIONNAIRE: Step[] = [
   {
     kind: 'ticks',
     id: 'moving-about',
-    title: 'Is either of these true for you?',
+    title: 'Is any of these true for you?',
     why: 'We only choose exercises that you can do safely.',
-    questions: ['falls', 'floor-difficult'],
+    questions: ['falls', 'floor-difficult', 'hip-replaced', 'knee-replaced'],
   },
   single('activity'),
   single('job-posture'),

@@ -83,7 +83,7 @@ describe('Back, while a check-in is being saved,', () => {
   test('still shows the warning, over the screen before', async () => {
     await press(/pee or poo/, 'checkbox');
     await answerAndLeave('Continue');
-    await see('See a doctor before starting');
+    await see('Get help now');
     await press('Back');
     await press('Back');
     expect(await see('Today')).toBeOnTheScreen();

@@ -38,7 +38,7 @@ describe('the questionnaire', () => {
     for (const question of [/pee or poo/, /hard fall/, /lost weight/]) {
       await answer(question, 'No');
     }
-    for (const list of [/have any of these/, /apply to you/, /either of these/]) {
+    for (const list of [/have any of these/, /apply to you/, /true for you/]) {
       await answer(list, 'None of these');
     }
     for (const id of ['activity', 'job-posture', 'sleep'] as const) {

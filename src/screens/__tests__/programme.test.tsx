@@ -180,7 +180,7 @@ test('sciatica that gains a bladder change in week three stops the programme', a
   await press('Start session');
   await press(/trouble passing or holding/, 'checkbox');
   await press('Continue');
-  await see('See a doctor before starting');
+  await see('Get help now');
   expect(screen.getAllByText(/emergency/i).length).toBeGreaterThan(0);
 
   await relaunch();

@@ -64,11 +64,11 @@ const signItem = (sign: SignId, followUps: SignItem[] = []): SignItem => ({
   followUps,
 });
 
-/** The list for the signs in `first`. A tick opens those of its follow-ups that are in `then`. */
+/** The list for the signs in `first`. A tick opens those of its follow-ups that are in `later`. */
 export function signItems(
   nodes: SignNode[],
   first: SignsToAsk,
-  then = first,
+  later = first,
   limit = MAX_ITEMS
 ): SignItem[] {
   return spread(
@@ -81,14 +81,14 @@ export function signItems(
         key,
         label,
         hint: capitalise(hintOf(node)),
-        followUps: signItems(parts, first, then),
+        followUps: signItems(parts, first, later),
       };
     }
     const sign = signOf(node);
-    const newness = then.newness.has(sign) ? [signItem('new-or-worse')] : [];
+    const newness = later.newness.has(sign) ? [signItem('new-or-worse')] : [];
     const followUps = typeof node === 'string' ? [] : node.followUps;
     return signItem(sign, [
-      ...signItems(followUps, then, then, MAX_ITEMS - newness.length),
+      ...signItems(followUps, later, later, MAX_ITEMS - newness.length),
       ...newness,
     ]);
   });

@@ -31,6 +31,8 @@ export const BACKGROUND_QUESTIONS = {
 
   falls: yesNo('I have had a fall in the last year', 'Fall within a year', 'you have had a fall in the last year', 'We leave out balancing without support.', { expiresAfterDays: 365 }),
   'floor-difficult': yesNo('I cannot get down to the floor and up again', 'Unable to transfer to and from the floor', 'you cannot get down to the floor and up again', 'We choose exercises that you can do sitting or standing.'),
+  'hip-replaced': yesNo('I have had a hip replaced', 'Hip replacement', 'you have had a hip replaced', 'We leave out moves that strain it, and check a new pain in it sooner.'),
+  'knee-replaced': yesNo('I have had a knee replaced', 'Knee replacement', 'you have had a knee replaced', 'We leave out moves that strain it, and check a new pain in it sooner.'),
 
   activity: {
     kind: 'choice',

@@ -5,7 +5,6 @@ import { yesNo } from './build';
 
 const CLOTS = 'This makes a blood clot a little more likely.';
 const PAINKILLERS = 'Some painkillers are not safe with this.';
-const NEW_JOINT = 'A new pain in a replaced joint is checked sooner.';
 
 /** Asked only when the answer could change what the person is told. */
 // prettier-ignore
@@ -19,8 +18,6 @@ export const WHEN_NEEDED_QUESTIONS = {
   'recent-infection': yesNo('I have had an infection in the last month', 'Bacterial infection within a month', 'you recently had an infection', 'Rarely, an infection settles in a bone or a joint.', { hint: 'Such as a boil, a bad tooth or a urine infection. A cold does not count', expiresAfterDays: 28 }),
   statin: yesNo('I take a statin for cholesterol', 'Statin', 'you take a statin', 'Statins can sometimes make muscles ache.', { hint: 'Such as atorvastatin or simvastatin' }),
   'bone-medicine': yesNo('I have taken medicine for thin bones for a year or more', 'Long-term bisphosphonate or denosumab', 'you take medicine for thin bones', 'After years of it, a new thigh or jaw ache is checked sooner.', { hint: 'Such as alendronic acid, or denosumab injections' }),
-  'hip-replaced': yesNo('I have had a hip replaced', 'Hip replacement', 'you have had a hip replaced', NEW_JOINT),
-  'knee-replaced': yesNo('I have had a knee replaced', 'Knee replacement', 'you have had a knee replaced', NEW_JOINT),
   'heavy-drinking': yesNo('I drink heavily', 'Heavy alcohol use', 'you drink heavily', 'Alcohol affects the bones, the stomach and the liver.', { hint: 'Four drinks or more on most days' }),
   'sickle-cell': yesNo('I have sickle cell disease', 'Sickle cell disease', 'you have sickle cell disease', 'It can affect the blood supply to a bone.'),
   'kidney-disease': yesNo('I have kidney disease', 'Kidney disease', 'you have kidney disease', PAINKILLERS),

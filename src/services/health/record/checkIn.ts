@@ -1,32 +1,15 @@
 import { PASSING } from '@/config/health/passing';
-import { placeTitle } from '@/services/pain/places';
 import type { Answers, RedFlagId, SignId } from '@/types/health';
 import type { Cause, HealthRecord } from '@/types/healthRecord';
-import type { Pain } from '@/types/pain';
 import type { Life } from '@/types/person';
-import type { SignItem } from '@/types/question';
 import { groupBy, lastOf, pickBy, unique } from '@/utils/collections';
 
-import { checkInLists } from '../signLists';
 import { recordAnswers, tellWarning } from './answers';
 import { tellsOf, warningOf } from './causes';
 import { withdrawForm } from './corrections';
 import { reviewLife } from './flags';
 import { withoutSigns, withReport } from './reports';
 import { situationNow } from './situation';
-
-const withoutAge = (items: SignItem[]): SignItem[] =>
-  items
-    .filter(({ sign }) => sign !== 'new-or-worse')
-    .map((item) => ({ ...item, followUps: withoutAge(item.followUps) }));
-
-/** The check-in asks only about what is new or worse, so no item asks that again. */
-export const checkInSections = (pains: readonly Pain[], answers: Answers) =>
-  checkInLists(pains, answers).map(({ about, place, items }) => ({
-    title: about === 'person' ? 'How you feel' : placeTitle(place),
-    place,
-    items: withoutAge(items),
-  }));
 
 export interface CheckIn {
   formId: string;

@@ -1,5 +1,5 @@
 import { placeKey } from '@/services/pain/places';
-import type { AnswerId, Finding, SignId } from '@/types/health';
+import type { AnswerId, Answers, Finding, SignId } from '@/types/health';
 import type { Flag, FreshAnswer, HealthRecord } from '@/types/healthRecord';
 import type { Life } from '@/types/person';
 import { PlainError } from '@/utils/errors';
@@ -19,7 +19,6 @@ const MAX_CLEARANCES = 20;
 /** Nobody should exercise while one of these lasts, whoever has seen it. */
 const MUST_BE_GONE = new Set<AnswerId | SignId>([
   'fever-very-unwell',
-  'self-harm',
   'faint-or-confused',
   'breathless',
   'chest-pressure',
@@ -28,7 +27,16 @@ const MUST_BE_GONE = new Set<AnswerId | SignId>([
 ]);
 
 const emergencies = (flags: Flag[]) =>
-  findingsOfFlags(flags).filter(({ urgency }) => urgency === 'emergency');
+  findingsOfFlags(flags).filter(
+    ({ urgency, visit }) => urgency === 'emergency' && visit !== 'crisis'
+  );
+
+/** Thoughts of self-harm have a way back of their own. */
+export function concernsOf(flags: Flag[]) {
+  const visits = findingsOfFlags(flags).map(({ visit }) => visit);
+  const mind = visits.includes('crisis');
+  return { mind, body: !mind || visits.some((visit) => visit !== 'crisis') };
+}
 
 export const needsExamination = (flags: Flag[]) => emergencies(flags).length > 0;
 
@@ -42,9 +50,12 @@ export interface ClearanceClaim {
   examined: boolean;
   /** By `causeKey`. */
   fresh: Record<string, FreshAnswer | undefined>;
+  /** After thoughts of self-harm: how things are now. */
+  selfHarm?: Answers['self-harm'];
 }
 
-export const stillNeedsHelp = (flags: Flag[], { fresh }: ClearanceClaim) =>
+export const stillNeedsHelp = (flags: Flag[], { fresh, selfHarm }: ClearanceClaim) =>
+  selfHarm === 'unsafe' ||
   freshQuestions(flags).some((cause) => {
     const answer = fresh[causeKey(cause)];
     return answer === 'worse' || (answer === 'same' && MUST_BE_GONE.has(idOf(cause)));
@@ -60,7 +71,10 @@ function goneCauses(flags: Flag[], claim: ClearanceClaim) {
       'This still needs help now, even though you have been seen. Call the emergency number. Exercise stays paused.'
     );
   }
-  if (causes.some((cause) => !claim.fresh[causeKey(cause)])) {
+  if (
+    causes.some((cause) => !claim.fresh[causeKey(cause)]) ||
+    (concernsOf(flags).mind && !claim.selfHarm)
+  ) {
     throw new PlainError('Please answer each question first.');
   }
   return causes.filter((cause) => claim.fresh[causeKey(cause)] === 'gone');
@@ -90,9 +104,12 @@ export function applyClearance(life: Life, claim: ClearanceClaim): HealthRecord 
   }
   const gone = goneCauses(flags, claim);
   const denied = gone.flatMap((cause) =>
-    'answer' in cause ? [[cause.answer, cause.answer === 'self-harm' && 'no']] : []
+    'answer' in cause ? [[cause.answer, false]] : []
   );
-  const record = recordAnswers(life, Object.fromEntries(denied));
+  const record = recordAnswers(life, {
+    ...Object.fromEntries(denied),
+    ...(claim.selfHarm && { 'self-harm': claim.selfHarm }),
+  });
 
   const { pains } = personNow(life);
   const known = [...pains, ...flags.flatMap(({ situation }) => situation.pains)];

@@ -1,5 +1,4 @@
 import { QUESTIONS } from '@/config/health/questions';
-import { single } from '@/config/health/steps';
 import type { Answers } from '@/types/health';
 import { keysOf } from '@/utils/collections';
 
@@ -20,9 +19,3 @@ export const addedSteps = (answers: Answers) =>
       (id) => answers[id] === undefined && QUESTIONS[id].followUp === undefined
     )
   );
-
-/** What a check-in goes on to ask. */
-export const openSteps = (answers: Answers) => [
-  ...openFollowUps(answers).map(single),
-  ...addedSteps(answers),
-];

@@ -13,7 +13,7 @@ export const anyTicked = (items: SignItem[], path: string, ticks: string[]) =>
   items.some((item) => ticks.includes(tickPath(path, item)));
 
 /** The items that are ticked and in view, each with the way to it. */
-const tickedItems = (
+export const tickedItems = (
   items: SignItem[],
   path: string,
   ticks: string[]

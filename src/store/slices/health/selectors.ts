@@ -7,7 +7,7 @@ import { flagReport } from '@/services/health/record/report';
 import { standingOf } from '@/services/health/record/standing';
 import { overlaps } from '@/services/pain/places';
 import type { Life } from '@/types/person';
-import { stampOf } from '@/utils/dates';
+import { daysBetween, stampOf } from '@/utils/dates';
 
 import type { RootState } from '../../types';
 
@@ -17,6 +17,11 @@ export const selectFlags = (state: RootState) => selectRecord(state).flags;
 export const selectClearances = (state: RootState) => selectRecord(state).clearances;
 export const selectQuestionnaireDone = (state: RootState) =>
   selectRecord(state).completedAt !== null;
+
+/** The day of the first questions, before any programme. */
+export function selectIsFirstRun({ health: { record, now }, programme }: RootState) {
+  return !programme.active && daysBetween(record.completedAt ?? now, now) < 1;
+}
 
 export const selectLife = createSelector(
   [

@@ -131,6 +131,7 @@ export const BONE_RULES = [
             all('hurts-each-step', AROUND_BIRTH)
           )
         ),
+        all(at('shin', 'heel', 'foot'), ONE_SIDE, weeks(2), 'swollen', SPORT),
         all(
           at('buttock', 'sacrum'),
           'hurts-each-step',

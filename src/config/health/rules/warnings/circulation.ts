@@ -11,9 +11,11 @@ import {
 } from '../../zones';
 import {
   all,
+  anotherPain,
   any,
   at,
   atLeast,
+  feels,
   not,
   onSide,
   scoreFrom,
@@ -146,6 +148,8 @@ export const CIRCULATION_RULES = [
         'numbness',
         'diabetes',
         'wound',
+        'fever',
+        all(RECENT, ONE_SIDE),
         all(at(LEG), any('getting-worse', worstAt('night')))
       )
     ),
@@ -181,13 +185,17 @@ export const CIRCULATION_RULES = [
   today('leg-pain-at-rest', {
     when: all(
       at('calf', 'shin', 'foot'),
-      ONE_SIDE,
+      any(ONE_SIDE, not(any(NERVE_LIKE, feels('burning')))),
       UNDER_A_YEAR,
       aged(55),
       atLeast(
         2,
         any(CONSTANT, worstAt('night')),
-        any('walking-cramp', all(at('calf'), worseWith('walking'))),
+        any(
+          'walking-cramp',
+          all(at('calf'), worseWith('walking')),
+          anotherPain(at(WALKING_MUSCLES), worseWith('walking'))
+        ),
         scoreFrom(7),
         'wound'
       ),

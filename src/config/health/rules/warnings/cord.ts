@@ -1,5 +1,5 @@
 import { LINKS } from '../../links';
-import { ARM, BACK, BACK_DOWN, LEG, NECK, SPINE } from '../../zones';
+import { ARM, BACK, BACK_DOWN, CHEST_SPINE, LEG, NECK, SPINE } from '../../zones';
 import {
   all,
   anotherPain,
@@ -19,6 +19,7 @@ import {
   NERVE_LIKE,
   NO_PAIN,
   RECENT,
+  SUDDEN,
   aged,
   named,
 } from '../terms';
@@ -102,7 +103,8 @@ export const CORD_RULES = [
         'weak-immunity',
         'recent-surgery',
         'skin-broken',
-        'sudden-severe'
+        'sudden-severe',
+        all(at('neck', CHEST_SPINE), SUDDEN)
       )
     ),
     why: 'A bleed or an infection pressing on the nerves needs ruling out at once.',

@@ -53,7 +53,8 @@ export const GENERAL_RULES = [
         'diabetes',
         'recent-surgery',
         'rash',
-        'bladder-change'
+        'bladder-change',
+        'run-down'
       )
     ),
     why: 'In your case a fever should not wait, because an infection could spread quickly.',

@@ -183,6 +183,7 @@ export const GROWTH_RULES = [
         all(
           NO_TRIGGER,
           scoreFrom(6),
+          not(feels('stiff')),
           any(
             all(at(TRUNK, CHEST_SPINE), weeks(0, 13)),
             all(at(LONG_BONES, AROUND_HIP), weeks(2), not(onSide('both')))

@@ -93,7 +93,10 @@ export const INFECTION_RULES = [
       any(
         all(at(LIMB), any('fever', all(scoreFrom(6), 'sweaty-or-sick'))),
         all('skin-broken', any('swollen', 'getting-worse', scoreFrom(7))),
-        all('getting-worse', any('weak-immunity', 'recent-infection')),
+        all(
+          'getting-worse',
+          any('weak-immunity', all(any(scoreFrom(6), NO_TRIGGER), 'recent-infection'))
+        ),
         all('run-down', any(UNDER_A_WEEK, 'getting-worse', scoreFrom(7), INFECTION_RISK))
       )
     ),

@@ -86,7 +86,10 @@ export const JOINT_RULES = [
     icdCode: 'M25.6',
   }),
   thisWeek('pain-in-replaced-joint', {
-    when: all(any(UNDER_3_MONTHS, 'getting-worse'), REPLACED_JOINT),
+    when: all(
+      any(UNDER_A_YEAR, 'getting-worse', 'swollen', 'locks-or-gives-way'),
+      REPLACED_JOINT
+    ),
     why: 'A replaced joint that starts to hurt is checked for loosening and infection.',
     steps: [
       'Say when the joint was replaced, and ask about an X-ray.',
