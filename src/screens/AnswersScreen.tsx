@@ -4,12 +4,14 @@ import { useState } from 'react';
 import { Group, Row, Screen } from '@/components/common';
 import { ConfirmDelete } from '@/components/common/ConfirmDelete';
 import { QUESTIONS } from '@/config/health/questions';
-import { DEEPER_GROUPS, QUESTIONNAIRE } from '@/config/health/steps';
+import { WHEN_NEEDED_QUESTIONS } from '@/config/health/questions/whenNeeded';
+import { DEEPER_GROUPS, QUESTIONNAIRE, single } from '@/config/health/steps';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { answerLabel, stepsFor } from '@/services/health/questionnaire';
 import { isWarning } from '@/services/health/record/causes';
 import { saveAnswers, selectAnswers } from '@/store/slices/health';
 import type { AnswerId } from '@/types/health';
+import { keysOf } from '@/utils/collections';
 
 const WARNING_STEPS = QUESTIONNAIRE.filter(({ questions }) => questions.some(isWarning));
 
@@ -27,13 +29,18 @@ export function AnswersScreen() {
   const answers = useAppSelector(selectAnswers);
   const dispatch = useAppDispatch();
   const [deleting, setDeleting] = useState<AnswerId[]>();
+  const askedLater = keysOf(WHEN_NEEDED_QUESTIONS).filter((id) => id in answers);
+  const sections = [
+    ...SECTIONS,
+    { title: 'Asked when it mattered', steps: askedLater.map(single) },
+  ];
   const close = () => setDeleting(undefined);
   return (
     <Screen
       title="Your answers"
       help="Tap an answer to change it. Your measures and exercises follow your newest answers."
     >
-      {SECTIONS.map(({ title, steps }, index) => {
+      {sections.map(({ title, steps }, index) => {
         const ids = stepsFor(answers, steps).flatMap(({ questions }) => questions);
         const untouched = index > 1 && ids.every((id) => answers[id] === undefined);
         return untouched ? null : (

@@ -30,7 +30,9 @@ test('an injury and a worsening on day 8 are asked about, and advised on before 
   await press('Continue');
   await press('None of these');
   await heading('Before you exercise');
-  expect(screen.getByText(/Rest from exercise/)).toBeVisible();
+  expect(screen.getByText(/the new injury/)).toBeVisible();
+  await press('I have read this');
+  await settle();
   expect(screen.queryByText(/^Exercise 1 of/)).toBeNull();
 });
 
