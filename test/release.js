@@ -15,6 +15,7 @@ import { savePatternFacts } from '../src/store/slices/patterns';
 import { hapticsSwitched } from '../src/store/slices/preferences';
 import { saveCauseAnswers } from '../src/store/slices/prevention';
 import { device, setClock, signedInStore } from './app';
+import { saveBackup } from './backup';
 import { JOURNEY } from './faults';
 import { aPain } from './pain';
 import { playSession } from './programme';
@@ -76,6 +77,7 @@ async function recordRelease(version) {
   write('secrets.json', `${JSON.stringify(secrets, null, 2)}\n`);
   write('account.sqlite', device.disk.get(accountFile(secrets.credentials)));
   write('install.sqlite', device.disk.get('install.sqlite'));
+  write('account.painbackup', await saveBackup());
 }
 
 /** Puts a release's files on the device. Gives the database's name, and the secrets. */

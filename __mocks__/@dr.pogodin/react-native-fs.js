@@ -1,3 +1,5 @@
+const { Buffer } = require('node:buffer');
+
 const { device } = require('../../test/device');
 
 // As on iOS: two folders, and no file is moved over another.
@@ -6,9 +8,20 @@ module.exports = {
   TemporaryDirectoryPath: '/temporary/',
   async readDir(folder) {
     return [...device.disk.keys()]
-      .filter((path) => path.startsWith(folder))
+      .filter((path) =>
+        folder === '/Library/Databases'
+          ? path.endsWith('.sqlite')
+          : path.startsWith(folder)
+      )
       .map((path) => ({ path, name: path.split('/').pop() }));
   },
+  async writeFile(path, text, encoding) {
+    device.beforeWrite(path);
+    device.disk.set(path, Buffer.from(text, encoding));
+  },
+  readFile: async (path, encoding) =>
+    Buffer.from(device.disk.get(path)).toString(encoding),
+  stat: async (path) => ({ size: device.disk.get(path).length }),
   async unlink(path) {
     if (!device.disk.delete(path)) {
       throw new Error(`No such file: ${path}`);

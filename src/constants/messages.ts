@@ -10,6 +10,8 @@ export const MESSAGES = {
   draftsUnsaved:
     'Your latest changes will be lost if the app closes. Check that your device has free space.',
   readFailed: 'Your data could not be read just now. Nothing was deleted.',
+  keystoreFailed:
+    'This device’s secure storage could not be read. Nothing was deleted. Restarting the device often mends this.',
   newerData:
     'Your data was saved by a newer version of the app. Update the app to open it. Nothing was deleted.',
   otherTab: 'The app is open in another tab. Close that tab, then try again here.',

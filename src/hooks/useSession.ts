@@ -4,8 +4,10 @@ import { holdsChanged } from '@/store/slices/account';
 
 import { useAppDispatch } from './store';
 
-interface SessionControls {
+export interface SessionControls {
   signOut(): Promise<void>;
+  /** `lay` stores the new records in that slot. The app then starts again on them. */
+  replaceData(lay: (slot: string) => Promise<void>): Promise<void>;
   deleteAllData(): Promise<void>;
 }
 

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { Loading, Screen } from '@/components/common';
 import { MESSAGES } from '@/constants/messages';
 import { WelcomeScreen } from '@/screens/WelcomeScreen';
-import { resumeSession, type Session } from '@/store/session';
+import { resumeSession, type OpenAccount } from '@/store/session';
 import { messageOf } from '@/utils/errors';
 
 import { CannotOpen } from './CannotOpen';
@@ -11,7 +11,7 @@ import { SignedIn } from './SignedIn';
 import type { Relaunch, Step } from './types';
 
 function Launch({ first, relaunch }: { first?: Step; relaunch: Relaunch }) {
-  const [session, setSession] = useState<Session | null>();
+  const [session, setSession] = useState<OpenAccount | null>();
   const [error, setError] = useState<string>();
   useEffect(() => {
     Promise.resolve(first?.())

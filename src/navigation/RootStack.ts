@@ -18,7 +18,6 @@ import { PreviewScreen } from '@/screens/PreviewScreen';
 import { PrivacyScreen } from '@/screens/PrivacyScreen';
 import { QuestionnaireScreen } from '@/screens/QuestionnaireScreen';
 import { QuestionScreen } from '@/screens/QuestionScreen';
-import { ReportScreen } from '@/screens/ReportScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { UnlockScreen } from '@/screens/UnlockScreen';
 
@@ -46,6 +45,9 @@ export const RootStack = createNativeStackNavigator({
     Feedback: FeedbackScreen,
     History: HistoryScreen,
     Measures: MeasuresScreen,
+    OpenBackup: lazyScreen(
+      async () => (await import('@/screens/OpenBackupScreen')).OpenBackupScreen
+    ),
     // From iOS 26 a swipe anywhere would go back. Here it turns the body.
     PainMap: { screen: PainMapScreen, options: { fullScreenGestureEnabled: false } },
     PainRelief: lazyScreen(async () => (await patternScreens()).PainReliefScreen),
@@ -58,7 +60,10 @@ export const RootStack = createNativeStackNavigator({
     Privacy: PrivacyScreen,
     Question: QuestionScreen,
     Questionnaire: QuestionnaireScreen,
-    Report: ReportScreen,
+    Report: lazyScreen(async () => (await import('@/screens/ReportScreen')).ReportScreen),
+    SaveBackup: lazyScreen(
+      async () => (await import('@/screens/SaveBackupScreen')).SaveBackupScreen
+    ),
     Settings: SettingsScreen,
     Unlock: UnlockScreen,
   },

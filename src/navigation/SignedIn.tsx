@@ -11,9 +11,9 @@ import { Provider } from 'react-redux';
 import { APP_NAME } from '@/constants/messages';
 import { useAppSelector } from '@/hooks/store';
 import { useHealthWatch } from '@/hooks/useHealthWatch';
-import { SessionContext } from '@/hooks/useSession';
+import { SessionContext, type SessionControls } from '@/hooks/useSession';
 import { followSystemBack } from '@/platform/systemBack';
-import { deleteAllData, type Session } from '@/store/session';
+import { deleteAllData, type OpenAccount } from '@/store/session';
 import { refreshCatalogue } from '@/store/slices/catalogue';
 import { selectQuestionnaireDone } from '@/store/slices/health';
 import { refreshUnlock } from '@/store/slices/unlock';
@@ -49,12 +49,13 @@ export function SignedIn({
   session,
   relaunch,
 }: {
-  session: Session;
+  session: OpenAccount;
   relaunch: Relaunch;
 }) {
   const controls = useMemo(
-    () => ({
+    (): SessionControls => ({
       signOut: () => session.signOut().then(() => relaunch()),
+      replaceData: (lay) => session.replaceData(lay).then(() => relaunch()),
       // With the account closed first, a deletion that fails leaves no half-working app.
       deleteAllData: () => session.close().then(() => relaunch(deleteAllData)),
     }),

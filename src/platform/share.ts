@@ -1,12 +1,12 @@
 import { Platform, Share } from 'react-native';
 import AndroidShare from 'react-native-share';
 
-import type { Delivery, PdfFile } from '@/types/report';
+import type { Delivery, SharedFile } from '@/types/report';
 
-export async function sharePdf({ uri }: PdfFile): Promise<Delivery> {
+export async function shareFile({ uri }: SharedFile, type: string): Promise<Delivery> {
   if (Platform.OS === 'android') {
     // The built-in Share drops files on Android.
-    await AndroidShare.open({ url: uri, type: 'application/pdf', failOnCancel: false });
+    await AndroidShare.open({ url: uri, type, failOnCancel: false });
   } else {
     await Share.share({ url: uri });
   }

@@ -1,9 +1,11 @@
-import type { Delivery, PdfFile } from '@/types/report';
+import type { Delivery, SharedFile } from '@/types/report';
 
 /** A browser that has no share sheet, or refuses to open it, saves the file instead. */
-export async function sharePdf({ name, uri }: PdfFile): Promise<Delivery> {
-  const pdf = await (await fetch(uri)).blob();
-  const files = [new File([pdf], name, { type: pdf.type })];
+export async function shareFile(
+  { name, uri }: SharedFile,
+  type: string
+): Promise<Delivery> {
+  const files = [new File([await (await fetch(uri)).blob()], name, { type })];
   const opened =
     navigator.canShare?.({ files }) &&
     (await navigator.share({ files }).then(

@@ -15,6 +15,10 @@ export function PrivacyScreen({ onBack }: { onBack?(): void }) {
         />
         <Row label="When a video plays" value="Which video you asked for." />
         <Row label="When you share a PDF" value="The PDF, and only to whom you choose." />
+        <Row
+          label="When you save a backup"
+          value="All your records, locked with your passphrase, and only where you send them."
+        />
       </Group>
       <Group title="What stays here">
         <Row label="Your health answers" value="The app encrypts them." />
@@ -23,8 +27,8 @@ export function PrivacyScreen({ onBack }: { onBack?(): void }) {
           value="These rely on your device’s own encryption, so use a screen lock."
         />
         <Row
-          label="There is no backup"
-          value="If you remove the app or clear your browser’s data, all of it goes. Create a PDF to keep a copy."
+          label="Nothing is backed up by itself"
+          value="If you remove the app or clear your browser’s data, all of it goes. Save a backup in Settings to keep a copy."
         />
       </Group>
     </Screen>

@@ -1,24 +1,34 @@
 import { useState } from 'react';
 
-import { Button, Card, Notice, Screen, Text } from '@/components/common';
+import { Button, Card, CheckRow, Notice, Screen, Text } from '@/components/common';
 import { PdfPreview } from '@/components/report/PdfPreview';
 import { ReportContents } from '@/components/report/ReportContents';
-import { useAppDispatch } from '@/hooks/store';
+import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useAction } from '@/hooks/useAction';
+import { hasMood } from '@/services/health/mood';
+import { selectSharedHealth } from '@/store/slices/health/shared';
 import { createReport, share } from '@/store/slices/report';
-import type { Delivery, PdfFile } from '@/types/report';
+import type { Delivery, SharedFile } from '@/types/report';
 
 export function ReportScreen() {
   const dispatch = useAppDispatch();
   const { run, busy, error } = useAction();
-  const [pdf, setPdf] = useState<PdfFile>();
+  const [pdf, setPdf] = useState<SharedFile>();
   const [delivery, setDelivery] = useState<Delivery>();
+  // Each report is for someone else, so the choice is not remembered.
+  const [withMood, setWithMood] = useState(false);
+  const canChoose = useAppSelector((state) => hasMood(selectSharedHealth(state, true)));
+
+  function choose(checked: boolean) {
+    setWithMood(checked);
+    setPdf(undefined);
+  }
 
   const create = () =>
     run(async () => {
       setPdf(undefined);
       setDelivery(undefined);
-      const made = await dispatch(createReport());
+      const made = await dispatch(createReport({ withMood }));
       setPdf(made);
       setDelivery(await share(made));
     });
@@ -57,7 +67,17 @@ export function ReportScreen() {
           device, and you choose who gets it.
         </Text>
       )}
-      <ReportContents />
+      {canChoose && (
+        <Card>
+          <CheckRow
+            label="Include mood and self-harm answers"
+            description="They help a doctor. Without the tick, the PDF leaves out these answers and any advice that came of them."
+            checked={withMood}
+            onChange={choose}
+          />
+        </Card>
+      )}
+      <ReportContents withMood={withMood} />
     </Screen>
   );
 }

@@ -81,6 +81,17 @@ export function SettingsScreen() {
       <Notice tint="info">{purchase.outcome}</Notice>
       <Group title="Your data">
         <Row
+          icon="tray-arrow-up"
+          label="Save a backup"
+          value="For a new phone, or in case you lose this one"
+          onPress={() => navigation.navigate('SaveBackup')}
+        />
+        <Row
+          icon="folder-open-outline"
+          label="Open a backup"
+          onPress={() => navigation.navigate('OpenBackup')}
+        />
+        <Row
           icon="shield-lock-outline"
           label="What leaves this device"
           onPress={() => navigation.navigate('Privacy')}

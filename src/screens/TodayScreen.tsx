@@ -1,6 +1,7 @@
 // The home screen: the day's session, and the way to everything else.
 import { useNavigation } from '@react-navigation/native';
 
+import { BackupOffer } from '@/components/backup/BackupOffer';
 import { Card, EmptyState, IconButton, Notice, Screen } from '@/components/common';
 import { TopMeasure } from '@/components/health/TopMeasure';
 import { CareNotes } from '@/components/programme/CareNotes';
@@ -71,6 +72,7 @@ export function TodayScreen() {
       )}
       <Shortcuts />
       <HealthRows />
+      <BackupOffer />
       {programme && !blocked && (
         <>
           <CareNotes programme={programme} />

@@ -1,26 +1,20 @@
 import { z } from 'zod';
 
+import { MESSAGES } from '@/constants/messages';
 import { exchangeIdToken, fetchServerConfig, signedInBackend } from '@/platform/backend';
-import { createBilling } from '@/platform/billing';
-import { createCatalogueCache } from '@/platform/catalogue';
 import { claimStorage } from '@/platform/claimStorage';
-import { eraseFile } from '@/platform/database/file';
-import { ACCOUNT_MIGRATIONS } from '@/platform/database/migrations';
-import { openDatabase } from '@/platform/database/open';
+import { eraseDevice } from '@/platform/eraseDevice';
 import { noRoom } from '@/platform/failures';
-import { removeReports } from '@/platform/reportFiles';
+import { removeSharedFiles } from '@/platform/sharedFiles';
 import { secrets } from '@/platform/secrets';
-import { accountSecrets, eraseSecrets } from '@/platform/secrets/account';
 import { identity } from '@/platform/signIn';
+import { eraseSlots, slotInUse } from '@/platform/slots';
 import { credentialsSchema, type Credentials } from '@/types/auth';
 import { PlainError } from '@/utils/errors';
 import { createQueue } from '@/utils/queue';
 
-import { createStore } from './createStore';
-import { readRecord } from './readRecord';
-import { loadUser, tokenRefused } from './slices/account';
-import { loadLife } from './slices/health';
-import { loadProgramme } from './slices/programme';
+import { openSlot, replaceAccount } from './openSlot';
+import { tokenRefused } from './slices/account';
 
 const CREDENTIALS = 'credentials';
 const NOT_DELETED = 'Some of your data could not be deleted yet. Please try again.';
@@ -33,16 +27,18 @@ const keep = (credentials: z.infer<typeof storedSchema>) =>
 
 async function storedCredentials() {
   await claimStorage();
-  const stored = await secrets.get(CREDENTIALS);
-  return stored ? storedSchema.parse(JSON.parse(stored)) : null;
+  try {
+    const stored = await secrets.get(CREDENTIALS);
+    return stored ? storedSchema.parse(JSON.parse(stored)) : null;
+  } catch {
+    throw new PlainError(MESSAGES.keystoreFailed);
+  }
 }
-
-const fileOf = (userId: string) => `account-${userId}`;
 
 /** Keeps the data. It reads nothing, so it works when the account will not open. */
 export async function signOut() {
   await claimStorage();
-  await removeReports();
+  await removeSharedFiles();
   await secrets.remove(CREDENTIALS);
   // Signing out must work offline too.
   identity.forget().catch(() => undefined);
@@ -57,76 +53,59 @@ export async function deleteAllData() {
   // A full disk must not prevent a deletion.
   await keep({ ...stored, deleting: true }).catch(() => undefined);
   try {
-    await eraseFile(fileOf(stored.authSubject));
-    await eraseSecrets(stored.authSubject);
+    await eraseSlots(stored.authSubject);
     await signOut();
   } catch {
     throw new PlainError(NOT_DELETED);
   }
 }
 
-/** Each account has its own file, secrets and store, so none can see another's data. */
+/** The last way out: with a failed keystore, nothing can tell one account from another. */
+export async function resetApp() {
+  await removeSharedFiles();
+  await eraseDevice();
+}
+
 async function openSession(first: Credentials) {
   let { token } = first;
   const userId = first.authSubject;
-  const db = await openDatabase(fileOf(userId), ACCOUNT_MIGRATIONS);
-  const own = accountSecrets(userId);
-  const closeFiles = () => Promise.allSettled([own.close(), db.close()]);
-  try {
-    const backend = signedInBackend(
-      () => token,
-      (): unknown => store.dispatch(tokenRefused(true))
-    );
-    const extra = {
-      userId,
-      db,
-      backend,
-      secrets: own,
-      billing: createBilling(own),
-      now: () => new Date(),
-      ...createCatalogueCache(),
-    };
-    const record = await readRecord(extra);
-    const { store, persistor } = await createStore(extra);
-    await Promise.all(
-      [loadUser(), loadLife(record), loadProgramme()].map((load) => store.dispatch(load))
-    );
+  const backend = signedInBackend(
+    () => token,
+    (): unknown => store.dispatch(tokenRefused(true))
+  );
+  const { store, close } = await openSlot(await slotInUse(userId), userId, backend);
 
-    // A renewal that arrives late must not sign the person in again.
-    const inTurn = createQueue();
-    let open = true;
-    const end = (step?: () => Promise<void>) =>
-      inTurn(async () => {
-        if (open) {
-          await step?.();
-          open = false;
-          persistor.pause();
-          await persistor.flush();
-          await closeFiles();
-        }
-      });
-    return {
-      store,
-      async renewToken() {
-        const renewed = credentialsSchema.parse((await backend.post('/auth/renew')).data);
-        if (renewed.authSubject !== userId) {
-          throw new Error('The renewal names another account');
-        }
-        token = renewed.token;
-        await inTurn(async () => open && keep(renewed));
-      },
-      /** If it fails, the session stays open and whole. */
-      signOut: () => end(signOut),
-      /** Waits for the saves under way, and refuses later ones. */
-      close: () => end(),
-    };
-  } catch (error) {
-    await closeFiles();
-    throw error;
-  }
+  // A renewal that arrives late must not sign the person in again.
+  const inTurn = createQueue();
+  let open = true;
+  const end = (step?: () => Promise<void>) =>
+    inTurn(async () => {
+      if (open) {
+        await step?.();
+        open = false;
+        await close();
+      }
+    });
+  return {
+    store,
+    async renewToken() {
+      const renewed = credentialsSchema.parse((await backend.post('/auth/renew')).data);
+      if (renewed.authSubject !== userId) {
+        throw new Error('The renewal names another account');
+      }
+      token = renewed.token;
+      await inTurn(async () => open && keep(renewed));
+    },
+    /** If either of these fails, the account stays open and whole. */
+    signOut: () => end(signOut),
+    replaceData: (lay: (slot: string) => Promise<void>) =>
+      end(() => store.dispatch(replaceAccount(lay))),
+    /** Waits for the saves under way, and refuses later ones. */
+    close: () => end(),
+  };
 }
 
-export type Session = Awaited<ReturnType<typeof openSession>>;
+export type OpenAccount = Awaited<ReturnType<typeof openSession>>;
 
 /** Null when nobody is signed in. It needs no network. */
 export async function resumeSession() {

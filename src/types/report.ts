@@ -10,7 +10,7 @@ export interface PdfDocument {
   html: string;
 }
 
-export interface PdfFile {
+export interface SharedFile {
   name: string;
   /** `file:` on a phone, `blob:` in a browser. */
   uri: string;

@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { makeStyles, RADIUS, SIZE, SPACE, useColours } from '@/theme';
@@ -7,6 +8,7 @@ import { Notice } from './Notice';
 import { Text, textStyle } from './Text';
 
 interface Props extends TextInputProps {
+  ref?: Ref<TextInput>;
   label: string;
   error?: string;
 }

@@ -105,11 +105,19 @@ export function QuestionFlow({ title, steps, resume, onDone }: Props) {
       />
       {resume && !unshownFlag.current && <PausedNotice />}
       {resume && index === 0 && (
-        <Button
-          variant="link"
-          label="Settings"
-          onPress={() => navigation.navigate('Settings')}
-        />
+        <>
+          <Button
+            variant="link"
+            icon="folder-open-outline"
+            label="Open a backup"
+            onPress={() => navigation.navigate('OpenBackup')}
+          />
+          <Button
+            variant="link"
+            label="Settings"
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
       )}
       {doubted && (
         <Dialog

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import Pdf from 'react-native-pdf';
 
-import { A4, type PdfFile } from '@/types/report';
+import { A4, type SharedFile } from '@/types/report';
 
-export function PdfPreview({ pdf }: { pdf: PdfFile }) {
+export function PdfPreview({ pdf }: { pdf: SharedFile }) {
   return (
     <View
       accessible

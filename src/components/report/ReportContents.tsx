@@ -1,48 +1,61 @@
 import { Group, Row } from '@/components/common';
+import { BACKGROUND_QUESTIONS } from '@/config/health/questions/background';
 import { useAppSelector } from '@/hooks/store';
 import { chipLabel } from '@/services/pain/words';
-import {
-  selectFlagReport,
-  selectMeasures,
-  selectPains,
-  selectQuestionnaireDone,
-} from '@/store/slices/health';
+import { selectBlocked, selectPains } from '@/store/slices/health';
+import { selectSharedHealth } from '@/store/slices/health/shared';
 import { selectActiveProgramme, selectCurrentPain } from '@/store/slices/programme';
+import { keysOf } from '@/utils/collections';
 import { countOf } from '@/utils/text';
 
+const lines = (items: string[]) => items.join('\n');
+
 /** What the PDF will hold, so that nobody shares more than they meant to. */
-export function ReportContents() {
+export function ReportContents({ withMood }: { withMood: boolean }) {
   const pains = useAppSelector(selectPains);
-  const flags = useAppSelector(selectFlagReport);
-  const answered = useAppSelector(selectQuestionnaireDone);
-  const measures = useAppSelector(selectMeasures);
+  const { answers, flags, measures, dismissed } = useAppSelector((state) =>
+    selectSharedHealth(state, withMood)
+  );
+  const paused = useAppSelector(selectBlocked);
   const programme = useAppSelector(selectActiveProgramme);
   const hasScores = useAppSelector(selectCurrentPain) !== undefined;
   const warnings = flags.filter(
     ({ status }) => status === 'present' || status === 'cleared'
   );
+  const yeses = keysOf(BACKGROUND_QUESTIONS)
+    .filter((id) => answers[id] === true)
+    .map((id) => `Yes: ${BACKGROUND_QUESTIONS[id].clinical}`);
 
   return (
     <Group title="What goes in it">
       <Row
         icon="human"
         label="Your pain map and notes"
-        value={pains.map(chipLabel).join('\n') || 'No pain is marked'}
+        value={lines(pains.map(chipLabel)) || 'No pain is marked'}
       />
       <Row
         icon="flag-outline"
         label="Warning signs"
-        value={`${warnings.length || 'None'} reported`}
+        value={
+          lines([
+            ...warnings.map(({ label, status }) =>
+              status === 'cleared' ? `${label}, since cleared` : label
+            ),
+            ...(paused ? ['That exercise is paused'] : []),
+          ]) || 'None reported'
+        }
       />
       <Row
         icon="clipboard-check-outline"
         label="Measures"
-        value={`${measures.length || 'None'} suggested`}
+        value={
+          lines([...measures, ...dismissed].map(({ title }) => title)) || 'None suggested'
+        }
       />
       <Row
         icon="heart-pulse"
         label="Health answers"
-        value={answered ? 'All of them, with any about your mood' : 'Those given so far'}
+        value={lines([countOf(Object.keys(answers).length, 'answer'), ...yeses])}
       />
       <Row
         icon="run"

@@ -1,15 +1,18 @@
-import { IOS_LIBRARY_PATH, open } from '@op-engineering/op-sqlite';
+import { ANDROID_DATABASE_PATH, IOS_LIBRARY_PATH, open } from '@op-engineering/op-sqlite';
 import { Platform } from 'react-native';
 
 import { createQueue } from '@/utils/queue';
 
 import { SECURE_DELETE, type Database } from './types';
 
+// On iOS, the app delegate keeps this folder out of backups.
+export const DATABASE_FOLDER: string =
+  Platform.OS === 'ios' ? `${IOS_LIBRARY_PATH}/Databases` : ANDROID_DATABASE_PATH;
+
 const connect = (name: string) =>
   open({
     name: `${name}.sqlite`,
-    // The app delegate keeps this folder out of backups.
-    ...(Platform.OS === 'ios' && { location: `${IOS_LIBRARY_PATH}/Databases` }),
+    ...(Platform.OS === 'ios' && { location: DATABASE_FOLDER }),
   });
 
 /** For a file that is not open. It may be damaged, or gone already. */

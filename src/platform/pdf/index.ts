@@ -4,7 +4,7 @@ import { generatePDF } from 'react-native-html-to-pdf';
 import { A4, type PdfDocument } from '@/types/report';
 import { withTimeout } from '@/utils/timeout';
 
-import { keepReport } from '../reportFiles';
+import { keepToShare } from '../sharedFiles';
 
 // On iOS a web view that fails never answers.
 const PRINT_TIMEOUT_MS = 35_000;
@@ -13,7 +13,7 @@ const PRINT_TIMEOUT_MS = 35_000;
 const NO_CSS_MARGINS = '<style>@page { margin: 0 }</style></head>';
 
 export const makePdf = ({ html, fileName }: PdfDocument) =>
-  keepReport(`${fileName}.pdf`, async () => {
+  keepToShare(`${fileName}.pdf`, async () => {
     const printing = generatePDF({
       html: Platform.OS === 'ios' ? html.replace('</head>', NO_CSS_MARGINS) : html,
       fileName,

@@ -1,12 +1,12 @@
 import type { PdfDocument } from '@/types/report';
 
-import { keepReport } from '../reportFiles.web';
+import { keepToShare } from '../sharedFiles.web';
 
 const AFTER_FIRST_SCREEN_MS = 2000;
 const RETRY_MS = 15_000;
 
 export const makePdf = (pdf: PdfDocument) =>
-  keepReport(`${pdf.fileName}.pdf`, async () => {
+  keepToShare(`${pdf.fileName}.pdf`, async () => {
     const { print } = await import(/* webpackChunkName: "pdf" */ './print.web');
     return print(pdf);
   });

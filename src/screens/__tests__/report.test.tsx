@@ -3,7 +3,7 @@ import { Platform, Share } from 'react-native';
 import { generatePDF } from 'react-native-html-to-pdf';
 import AndroidShare from 'react-native-share';
 
-import { removeReports } from '@/platform/reportFiles';
+import { removeSharedFiles } from '@/platform/sharedFiles';
 import { confirmClearance, saveAnswers, selectFlags } from '@/store/slices/health';
 import { selectActiveProgramme } from '@/store/slices/programme';
 import { createReport } from '@/store/slices/report';
@@ -193,13 +193,53 @@ test('no PDF outlives a sign-out: not one being made, nor one that a kill left',
   const store = await storeWithPain();
   const removed = new Promise((resolve) => {
     device.beforeWrite = (path) =>
-      path.startsWith('/temporary') && resolve(removeReports());
+      path.startsWith('/temporary') && resolve(removeSharedFiles());
   });
   await store.dispatch(createReport());
   await removed;
   expect(pdfsOnDisk()).toEqual([]);
 
   device.disk.set('/temporary/Pain-report-2027-01-01.pdf', Buffer.from('%PDF'));
-  await removeReports();
+  await removeSharedFiles();
   expect(pdfsOnDisk()).toEqual([]);
+});
+
+describe('mood and self-harm', () => {
+  const MOOD =
+    /mood|PHQ|GAD|harm(ing)? yourself|self-harm|suicid|R45|mental|worry|felt down|stay safe/i;
+  const LOW = { 'phq-interest': 3, 'phq-mood': 3, 'gad-nervous': 3, 'gad-worry': 2 };
+  const lastPdf = () => pdfAt(shareSheet.mock.lastCall[0].url).text;
+
+  test('go in only with the tick, but the pause always does', async () => {
+    const store = await storeWithPain();
+    await store.dispatch(saveAnswers({ ...LOW, 'self-harm': 'thoughts' }));
+    await tapCreate();
+    await screen.findByText(/Your PDF is ready/);
+    expect(screen.queryByText(/Thoughts of self-harm/)).toBeNull();
+    expect(lastPdf()).not.toMatch(MOOD);
+    expect(lastPdf()).toMatch(/Needs medical review.*Exercise is paused/);
+
+    await press(/^Include mood/, 'checkbox');
+    expect(screen.getByText(/Thoughts of self-harm/)).toBeOnTheScreen();
+    await press('Create PDF');
+    await screen.findByText(/Your PDF is ready/);
+    expect(lastPdf()).toMatch(/Red flags present: Thoughts of self-harm.*PHQ-2: mood/);
+  });
+
+  test('leave a clearance and a card that they share with something else', async () => {
+    const store = await storeWithPain();
+    await store.dispatch(
+      saveAnswers({
+        ...LOW,
+        'self-harm': 'thoughts',
+        'weight-loss': true,
+        'painkiller-days': 25,
+      })
+    );
+    const flagIds = selectFlags(store.getState()).map(({ id }) => id);
+    await store.dispatch(confirmClearance({ flagIds, examined: true, fresh: {} }));
+    const { text } = await reportOf(store);
+    expect(text).not.toMatch(MOOD);
+    expect(text).toMatch(/Medical clearance.*weight loss.*painkillers on 25 days/);
+  });
 });

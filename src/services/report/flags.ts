@@ -23,20 +23,23 @@ const withStatus = (flags: ReportInput['flags'], status: FlagStatus['status']) =
 const labelsOf = (flags: FlagStatus[]) => flags.map(({ label }) => label).join('; ');
 
 /** A screening that is unfinished must never read as a clear one. */
-function verdict({ flags, measures: [first] }: ReportInput) {
+function verdict({ flags, paused, measures: [first] }: ReportInput) {
   const present = withStatus(flags, 'present');
   const urgent = first && blocks(first.urgency) ? first : undefined;
-  if (present.length > 0 || urgent) {
+  if (present.length > 0 || paused) {
     const finding =
       present.length > 0
         ? `Red flags present: ${labelsOf(present)}`
         : 'Needs medical review';
     return [
       line(lead(finding, INK.alarm)),
-      urgent &&
+      paused &&
         line([
-          strong(`Advice given: ${URGENCY_WORDS[urgent.urgency].action}.`),
-          ' Exercise is paused in the app.',
+          urgent && [
+            strong(`Advice given: ${URGENCY_WORDS[urgent.urgency].action}.`),
+            ' ',
+          ],
+          'Exercise is paused in the app.',
         ]),
     ];
   }
@@ -71,7 +74,11 @@ function history({ answers }: ReportInput) {
 export const summaryBox = (input: ReportInput) => [
   box(verdict(input), line(history(input), 1)),
   small(
-    'Everything here is self-reported. No clinician has checked it, and it is not a diagnosis. Codes name symptoms only.',
+    [
+      'Everything here is self-reported. No clinician has checked it, and it is not a diagnosis. Codes name symptoms only.',
+      // It is there whatever was answered, so it gives nothing away.
+      !input.withMood && ' Wellbeing questions are left out by default.',
+    ],
     3
   ),
 ];

@@ -1,13 +1,11 @@
-import type { FlagStatus } from '@/services/health/record/report';
+import type { SharedHealth } from '@/services/health/mood';
 import type { HistoryEntry, Told } from '@/services/pain/history';
-import type { Answers, Measure } from '@/types/health';
-import type { Clearance } from '@/types/healthRecord';
 import type { DetectedLink } from '@/types/link';
 import type { PainNow } from '@/types/person';
 import type { Programme, SessionFeedback } from '@/types/programme';
 import type { TrendPoint } from '@/types/trend';
 
-export interface ReportInput {
+export interface ReportInput extends SharedHealth {
   now: Date;
   /** Those of the last weeks, newest first. */
   entries: HistoryEntry[];
@@ -15,13 +13,10 @@ export interface ReportInput {
   notes: Told[];
   pains: readonly PainNow[];
   links: DetectedLink[];
-  answers: Answers;
-  flags: readonly FlagStatus[];
-  /** Newest first. */
-  clearances: readonly Clearance[];
-  /** Most urgent first. */
-  measures: readonly Measure[];
-  dismissed: readonly Measure[];
+  /** The person chose to share their answers on mood. */
+  withMood: boolean;
+  /** It holds even when the reason is left out. */
+  paused: boolean;
   programme: Programme | null;
   /** How often each movement has hurt. */
   hurts: Record<string, number>;

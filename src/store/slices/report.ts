@@ -1,25 +1,17 @@
 import { readTrend } from '@/platform/database/trend';
 import { NotDownloaded, notDownloaded } from '@/platform/failures';
 import { makePdf } from '@/platform/pdf';
-import { sharePdf } from '@/platform/share';
+import { shareFile } from '@/platform/share';
 import { entriesIn } from '@/services/pain/history';
 import { detectLinks } from '@/services/pain/links';
 import type { ChainReportInput } from '@/services/report/chainReport';
-import type { Delivery, PdfFile } from '@/types/report';
+import type { Delivery, SharedFile } from '@/types/report';
 import { dayOf, isAhead, stampOf } from '@/utils/dates';
 import { PlainError } from '@/utils/errors';
 
 import type { AppThunk } from '../types';
-import {
-  reviewHealth,
-  selectAnswers,
-  selectClearances,
-  selectDismissed,
-  selectFlagReport,
-  selectLife,
-  selectMeasures,
-  selectPains,
-} from './health';
+import { reviewHealth, selectBlocked, selectLife, selectPains } from './health';
+import { selectSharedHealth } from './health/shared';
 import { selectActiveProgramme, selectRecentFeedback } from './programme';
 
 /** The chart covers the rest, so the report does not grow with the years. */
@@ -37,13 +29,13 @@ function notMade(cause: unknown): never {
   );
 }
 
-export const share = (pdf: PdfFile) =>
-  sharePdf(pdf).catch(() => {
+export const share = (pdf: SharedFile) =>
+  shareFile(pdf, 'application/pdf').catch(() => {
     throw new PlainError('The PDF was made, but could not be shared. Please try again.');
   });
 
 const buildReport =
-  (): AppThunk<PdfFile> =>
+  (withMood: boolean): AppThunk<SharedFile> =>
   async (dispatch, getState, { catalogue, db, now }) => {
     const [{ painReport }, trend] = await Promise.all([
       loadTemplates(),
@@ -66,11 +58,9 @@ const buildReport =
         trend,
         pains,
         links: pains.length > 1 ? detectLinks(pains, (await catalogue()).links) : [],
-        answers: selectAnswers(state),
-        flags: selectFlagReport(state),
-        clearances: selectClearances(state),
-        measures: selectMeasures(state),
-        dismissed: selectDismissed(state),
+        ...selectSharedHealth(state, withMood),
+        withMood,
+        paused: selectBlocked(state),
         programme: selectActiveProgramme(state),
         hurts: state.programme.hurts,
         feedback: selectRecentFeedback(state),
@@ -78,8 +68,10 @@ const buildReport =
     );
   };
 
-export const createReport = (): AppThunk<PdfFile> => (dispatch) =>
-  dispatch(buildReport()).catch(notMade);
+export const createReport =
+  ({ withMood = false } = {}): AppThunk<SharedFile> =>
+  (dispatch) =>
+    dispatch(buildReport(withMood)).catch(notMade);
 
 export const shareChainPdf =
   (input: ChainReportInput): AppThunk<Delivery> =>
