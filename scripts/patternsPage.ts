@@ -64,6 +64,7 @@ function section(id: PatternId) {
     table(
       [code(id), `“${words.name}”`],
       [
+        ...(words.alsoCalled ? [['Also called', words.alsoCalled]] : []),
         ['In 100 pains at', numbered(places)],
         ['For', clueList(clues.filter(({ odds }) => odds > 1))],
         ['Against', clueList(clues.filter(({ odds }) => odds < 1))],
@@ -79,7 +80,10 @@ function section(id: PatternId) {
             : 'Long-term',
         ],
         ['Finding the cause', `${words.cause} ${words.tests ?? `${words.noTests} †`}`],
-        ['When to go', `${words.whenToGo}<br>**${words.sooner}**`],
+        [
+          'When to go',
+          bullets([words.whenToGo, ...(words.alsoGo ?? []), `**${words.sooner}**`]),
+        ],
         ['To ask at a visit', bullets(words.ask)],
         ['Pain relief', code(words.relief)],
         ['Source', PATTERN_SOURCES[id]],

@@ -26,7 +26,10 @@ export interface Advice {
   easesNow: Tip[];
   /** Who can find the cause, and how. */
   cause: string;
+  /** It gives way once a rule asks for the visit. */
   whenToGo: string;
+  /** Further reasons to be seen, which always stay. */
+  alsoGo?: Tip[];
   /** What must not wait. */
   sooner: string;
 }
@@ -35,6 +38,8 @@ export interface PatternWords extends Advice {
   /** In everyday words. It follows "Pain like this is often". */
   name: string;
   clinical: string;
+  /** Other names that a clinician may have used. */
+  alsoCalled?: string;
   /** One thing to tick each day in the plan, in at most six words. */
   daily: string;
   expect: string;

@@ -17,7 +17,7 @@ export function AdviceCards({ advice }: { advice: FittedAdvice }) {
         <Section title="What to expect" text={advice.expect} />
         {advice.expect && <Divider />}
         <Section title="Finding the cause" text={advice.cause} />
-        <Divider />
+        {advice.cause && <Divider />}
         <Section title="When to go" text={advice.whenToGo} warning={advice.sooner} />
       </Card>
     </>

@@ -27,7 +27,10 @@ export function ClinicianWord({ painId, onDone }: { painId: string; onDone(): vo
   return (
     <Stack gap="s">
       <Notice tint="danger">{error}</Notice>
-      {ids.map((id) => choice(id, PATTERN_WORDS[id].clinical, PATTERN_WORDS[id].name))}
+      {ids.map((id) => {
+        const { clinical, name, alsoCalled = name } = PATTERN_WORDS[id];
+        return choice(id, clinical, alsoCalled);
+      })}
       {choice('other', 'Something else')}
       {choice(undefined, 'No one has given it a name')}
     </Stack>

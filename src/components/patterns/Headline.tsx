@@ -1,9 +1,8 @@
 import { Divider } from 'react-native-paper';
 
-import { Card, DrawingView, Fill, Inline, Text } from '@/components/common';
+import { Card, DrawingView, Fill, Inline, Stack, Text } from '@/components/common';
 import { useLayoutRoom } from '@/hooks/useLayoutRoom';
 import { drawCropped } from '@/services/figure/drawings';
-import { placeLabel } from '@/services/pain/places';
 import { headlineOf } from '@/services/patterns/headline';
 import { whyItFits } from '@/services/patterns/reasons';
 import { useColours } from '@/theme';
@@ -22,23 +21,29 @@ export function Headline({
   person,
 }: AboutPain & { id?: PatternId; leads: boolean }) {
   const colours = useColours();
-  const { largeText } = useLayoutRoom();
+  const { largeText, narrow } = useLayoutRoom();
   const { lead, name, clinical, note } = headlineOf(id, pain, leads);
-  const figure = !largeText && drawCropped([pain], [], colours, CROP.width, CROP.height);
+  const figure =
+    !largeText && !narrow && drawCropped([pain], [], colours, CROP.width, CROP.height);
   return (
     <Card>
-      <Text tone="secondary">{placeLabel(pain)}</Text>
-      <Text variant="overline" tone="info">
-        {lead}
-      </Text>
       <Inline gap="m">
-        <Fill>
-          <Text variant="section" heading={2}>
-            {name}
-          </Text>
-          {clinical && <Text tone="secondary">{clinical}</Text>}
-        </Fill>
         {figure && <DrawingView drawing={figure} style={CROP} />}
+        <Fill>
+          <Stack gap="xs">
+            <Text variant="overline" tone="info">
+              {lead}
+            </Text>
+            <Text variant="section" heading={2}>
+              {name}
+            </Text>
+            {clinical && (
+              <Text variant="caption" tone="secondary">
+                {clinical}
+              </Text>
+            )}
+          </Stack>
+        </Fill>
       </Inline>
       <Divider />
       {id && id !== pain.told && (

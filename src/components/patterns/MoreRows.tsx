@@ -47,9 +47,7 @@ export function MoreRows({ pain, person, link }: AboutPain & Pick<FittedAdvice, 
         />
         <Row
           label={
-            pain.told
-              ? 'Change what the clinician said'
-              : 'A clinician told me what it is'
+            pain.told ? 'Change what the clinician said' : 'Add what a clinician said'
           }
           onPress={() => navigation.navigate('ClinicianWord', { painId })}
         />

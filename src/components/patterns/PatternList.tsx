@@ -1,9 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
-import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { Button, Card, Inline, Stack, Text } from '@/components/common';
+import {
+  Button,
+  Card,
+  Fill,
+  Icon,
+  Inline,
+  Stack,
+  Text,
+  Touchable,
+} from '@/components/common';
 import { useAppSelector } from '@/hooks/store';
 import { isQuiet } from '@/services/health/agreement';
 import { placeLabel } from '@/services/pain/places';
@@ -12,7 +20,6 @@ import { patternsAt } from '@/services/patterns/odds';
 import { nextFollowUp } from '@/services/patterns/questions';
 import { leadingPattern } from '@/services/patterns/rank';
 import { selectBlocked, selectPerson } from '@/store/slices/health';
-import { SPACE } from '@/theme';
 
 import type { AboutPain } from './ForPain';
 
@@ -23,26 +30,33 @@ function Summary({ pain, person }: AboutPain) {
   const id = leadingPattern(pain, person);
   const { lead, name } = headlineOf(id, pain);
   const place = placeLabel(pain);
-  const link = (label: string, route: 'Pattern' | 'PatternQuestions') => (
-    <Button
-      variant="link"
-      label={label}
-      spokenLabel={`${label}: ${place}`}
-      onPress={() => navigation.navigate(route, { painId: pain.id })}
-    />
-  );
+  const params = { painId: pain.id };
   return (
-    <Stack gap="xs">
-      <Text tone="secondary">
-        {place}. {lead}:
-      </Text>
-      <Text variant="section" heading={2}>
-        {name}
-      </Text>
-      <Inline wrap style={styles.links}>
-        {link(id && !pain.told ? 'Why, and what helps' : 'What helps', 'Pattern')}
-        {nextFollowUp(pain, person) && link('Narrow it down', 'PatternQuestions')}
-      </Inline>
+    <Stack gap="s">
+      <Touchable onPress={() => navigation.navigate('Pattern', params)}>
+        <Inline>
+          <Fill>
+            <Text tone="secondary">
+              {place}. {lead}:
+            </Text>
+            <Text variant="section">{name}</Text>
+            {pain.told !== 'other' && (
+              <Text variant="strong" tone="brand">
+                See what helps
+              </Text>
+            )}
+          </Fill>
+          <Icon name="chevron-right" />
+        </Inline>
+      </Touchable>
+      {nextFollowUp(pain, person) && (
+        <Button
+          variant="outline"
+          label="Narrow it down"
+          spokenLabel={`Narrow it down: ${place}`}
+          onPress={() => navigation.navigate('PatternQuestions', params)}
+        />
+      )}
     </Stack>
   );
 }
@@ -73,5 +87,3 @@ export function PatternList() {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ links: { columnGap: SPACE.l, rowGap: 0 } });

@@ -88,7 +88,7 @@ export const ages = (from: number, to = Infinity) =>
   painTest(
     `\`age\` ${from}${to === Infinity ? '+' : ` to ${to}`}`,
     (_, { age }) => age !== undefined && age >= from && age <= to,
-    () => 'it is common at your age'
+    () => 'this is common at your age'
   );
 
 export const under = (years: number) =>

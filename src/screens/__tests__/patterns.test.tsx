@@ -53,9 +53,9 @@ test('the questions change what it may be, can be taken back, and are kept', asy
   await see(/1 to 3 years in all/);
 
   await analyse(relaunch);
-  await see('A frozen shoulder');
+  await see('A shoulder joint that has tightened');
   expect(screen.queryByText('Narrow it down')).toBeNull();
-  await press(/^Why, and what helps/);
+  await press(/Pain like this is often/);
   await press('Answer the questions again');
   await press('Skip the questions');
   await see('Overloaded shoulder tendons');
@@ -64,8 +64,8 @@ test('the questions change what it may be, can be taken back, and are kept', asy
 test('what a clinician said leads, until it is taken back', async () => {
   await storeWith(SHOULDER);
   await analyse();
-  await press(/^Why, and what helps/);
-  await press('A clinician told me what it is');
+  await press(/Pain like this is often/);
+  await press('Add what a clinician said');
   await press(/^Acromioclavicular/);
   await see('A clinician said it is');
   await see('Avoid reaching across your chest, and push-ups');
@@ -92,7 +92,7 @@ test('a clinician’s word does not carry over to a later spell of pain', async 
 test('pain relief warns at once, and suggests only after its questions', async () => {
   await storeWith(SHOULDER, { 'heart-disease': true });
   await analyse();
-  await press(/^Why, and what helps/);
+  await press(/Pain like this is often/);
   await press(/^Pain relief/);
   await see('You said that you have a heart condition.');
   expect(screen.queryByText('Paracetamol')).toBeNull();

@@ -5,6 +5,7 @@ import { ForPain, type AboutPain } from '@/components/patterns/ForPain';
 import { MedicineCard } from '@/components/patterns/MedicineCard';
 import { Section } from '@/components/patterns/Section';
 import { MEDICINE_STEPS, SAFE_USE } from '@/config/patterns/words/relief';
+import { placeLabel } from '@/services/pain/places';
 import { leadingPattern } from '@/services/patterns/rank';
 import { reliefFor } from '@/services/patterns/relief';
 
@@ -19,6 +20,7 @@ function Relief({ pain, person }: AboutPain) {
   const isOffered = suggested.length + askFirst.length > 0;
   return (
     <Screen look="guided" title={TITLE} help={HELP}>
+      <Text centred>{placeLabel(pain)}</Text>
       <MedicineCard kind="avoid" medicines={avoid} />
       {toAsk.length > 0 && (
         <Card>

@@ -5,6 +5,7 @@ import { AdviceCards } from '@/components/patterns/AdviceCards';
 import { ForPain, type AboutPain } from '@/components/patterns/ForPain';
 import { Headline } from '@/components/patterns/Headline';
 import { MoreRows } from '@/components/patterns/MoreRows';
+import { placeLabel } from '@/services/pain/places';
 import { adviceFor } from '@/services/patterns/advice';
 import { nextFollowUp } from '@/services/patterns/questions';
 import { leadingPattern } from '@/services/patterns/rank';
@@ -24,10 +25,11 @@ function Pattern({ instead, ...about }: AboutPain & { instead?: PatternId }) {
   const advice = adviceFor(id, pain, person);
   return (
     <Screen look="guided" title={TITLE} help={HELP} scrollKey={`${id} ${pain.told}`}>
+      <Text centred>{placeLabel(pain)}</Text>
       <Headline id={id} leads={!instead} {...about} />
       {!instead && nextFollowUp(pain, person) && (
         <Card>
-          <Text>Other causes are close. Up to three questions help tell them apart.</Text>
+          <Text>Up to three quick questions can tell the causes apart.</Text>
           <Button
             label="Narrow it down"
             onPress={() => navigation.navigate('PatternQuestions', { painId: pain.id })}

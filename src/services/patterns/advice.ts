@@ -10,10 +10,10 @@ import { samePlace } from '@/services/pain/places';
 import type { HealthInput, SignedPain } from '@/types/health';
 import type { RuleStep } from '@/types/healthRule';
 import type { PatternId } from '@/types/pattern';
-import type { Tip } from '@/types/patternWords';
+import type { Advice, Tip } from '@/types/patternWords';
 
 import { patternsAt } from './odds';
-import { usualCourseWeeks } from './rank';
+import { usualCourseWeeks, whomToSee } from './rank';
 
 const MAX_TIPS = 3;
 
@@ -24,6 +24,8 @@ export const tipsFor = (tips: readonly Tip[], pain: SignedPain, input: HealthInp
     .map(({ text }) => text)
     .slice(0, MAX_TIPS);
 
+const ASK_ABOUT_TESTS = 'Ask whether it needs a test.';
+const GO_BACK = 'Go back if it gets worse, or does not ease as you were told it would.';
 const PAST_COURSE = 'Yours has lasted longer than most.';
 const WORSE =
   'Yours is getting worse, so have it examined. Do not wait for it to settle by itself.';
@@ -37,10 +39,38 @@ function outlookOf(id: PatternId, pain: SignedPain, input: HealthInput) {
   return isOverdue ? `${expect} ${PAST_COURSE}` : expect;
 }
 
-/**
- * The pattern's advice as it fits this person; with no pattern, that of the pain's place. Where
- * the rules already ask for a visit they lead, so it never says to wait or to go without a test.
- */
+/** Where the rules ask for a visit they lead, so this never says to wait or to skip a test. */
+function visitAdvice(
+  id: PatternId | undefined,
+  advice: Advice,
+  pain: SignedPain,
+  input: HealthInput
+) {
+  const words = id && PATTERN_WORDS[id];
+  const findings = findingsFor(input).filter(({ places }) =>
+    places.some((place) => samePlace(place, pain))
+  );
+  const needsDoctor = findings.some(asksForADoctor);
+  const usual = id ? whomToSee(id) : 'physiotherapist';
+  const visit = needsDoctor
+    ? 'doctor'
+    : findings.find((one) => one.visit === usual)?.visit;
+  const tests = words?.tests ?? (needsDoctor && words ? ASK_ABOUT_TESTS : words?.noTests);
+  const isNamed = id !== undefined && id === pain.told;
+  const unseen = visit
+    ? `From what you told us, it is time to see a ${visit}, if you have not yet.`
+    : advice.whenToGo;
+  return {
+    cause: isNamed ? undefined : [advice.cause, tests].filter(Boolean).join(' '),
+    whenToGo: [
+      isNamed && !needsDoctor ? GO_BACK : unseen,
+      ...tipsFor(advice.alsoGo ?? [], pain, input),
+    ].join(' '),
+    sooner: advice.sooner,
+  };
+}
+
+/** The pattern's advice as it fits this person. With no pattern, that of the pain's place. */
 export function adviceFor(
   id: PatternId | undefined,
   pain: SignedPain,
@@ -49,26 +79,13 @@ export function adviceFor(
   const { area } = REGIONS[pain.regionCode];
   const words = id && PATTERN_WORDS[id];
   const advice = words ?? (patternsAt(pain).length > 0 ? AREA_ADVICE[area] : UNEXPLAINED);
-  const findings = findingsFor(input).filter(({ places }) =>
-    places.some((place) => samePlace(place, pain))
-  );
-  const needsDoctor = findings.some(asksForADoctor);
-  const visit = needsDoctor ? 'doctor' : findings.find((finding) => finding.visit)?.visit;
-  const tests =
-    words?.tests ??
-    (words &&
-      (needsDoctor ? 'They will decide whether it needs a test.' : words.noTests));
   const maySelfTreat = MAY_LOAD.test(input, pain) && !WORSENING.test(input, pain);
   return {
     helps: tipsFor(advice.helps, pain, input),
     easesNow: tipsFor(advice.easesNow, pain, input),
     daily: maySelfTreat ? words?.daily : undefined,
     expect: id && outlookOf(id, pain, input),
-    cause: tests ? `${advice.cause} ${tests}` : advice.cause,
-    whenToGo: visit
-      ? `From what you told us, it is time to see a ${visit}, if you have not yet.`
-      : advice.whenToGo,
-    sooner: advice.sooner,
+    ...visitAdvice(id, advice, pain, input),
     link: words?.nhs
       ? {
           label: `NHS: ${words.clinical}`,

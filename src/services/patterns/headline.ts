@@ -8,7 +8,7 @@ const TOLD = {
 };
 const NOTHING_FITS = {
   lead: 'From what you told us',
-  name: 'No one cause fits well',
+  name: 'No single cause fits well',
   note: 'An examination can find out more. Until then, here is advice for pain in this place.',
 };
 

@@ -13,7 +13,7 @@ const MAX_REASONS = 4;
 const TELLING = 1.4;
 
 const WORSE_WITH = 'it is worse with ';
-const TRAVELS = 'it travels ';
+const TRAVELS = /^it (travels|spreads$)/;
 
 /** One line for all that makes it worse, and one for the most telling place that it reaches. */
 function merged(reasons: string[]) {
@@ -21,11 +21,11 @@ function merged(reasons: string[]) {
   const triggers = reasons
     .filter(isTrigger)
     .flatMap((said) => said.slice(WORSE_WITH.length).split(/, | and /));
-  const joined = WORSE_WITH + listOf(unique(triggers));
-  const travel = reasons.find((said) => said.startsWith(TRAVELS));
+  const joined = `it is worse ${listOf(unique(triggers).map((one) => `with ${one}`))}`;
+  const travel = reasons.find((said) => TRAVELS.test(said));
   return unique(
     reasons
-      .filter((said) => said === travel || !said.startsWith(TRAVELS))
+      .filter((said) => said === travel || !TRAVELS.test(said))
       .map((said) => (isTrigger(said) ? joined : said))
   );
 }
@@ -52,11 +52,8 @@ export function whyItFits(id: PatternId, pain: SignedPain, input: HealthInput) {
     .filter(({ odds }) => odds >= TELLING)
     .sort((a, b) => b.odds - a.odds)
     .flatMap(({ said }) => said ?? []);
-  const place =
-    patternsAt(pain)[0] === id
-      ? 'it is a common cause of pain in this place'
-      : 'it can be felt in this place';
-  return merged([...told, place])
-    .slice(0, MAX_REASONS)
-    .map(capitalise);
+  const common =
+    patternsAt(pain)[0] === id ? ['this is a common cause of pain here'] : [];
+  const reasons = merged([...told, ...common]).slice(0, MAX_REASONS);
+  return (reasons.length > 0 ? reasons : ['this can cause pain here']).map(capitalise);
 }

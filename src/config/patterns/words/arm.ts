@@ -20,6 +20,7 @@ const PILLOW_UNDER_ARM = 'Rest your arm on a pillow when you sit or lie down';
 export const ARM_WORDS = {
   'rotator-cuff': {
     name: 'Overloaded shoulder tendons', clinical: 'Rotator cuff related pain', relief: 'ache', nhs: 'shoulder-impingement-syndrome',
+    alsoCalled: 'Impingement, bursitis, tendinitis or a worn tendon',
     helps: [loading('Strengthen your shoulder, a little more each week'), 'Do less above shoulder height for now', 'Keep using the arm: full rest stiffens it'],
     daily: 'Keep heavy tasks below shoulder height',
     easesNow: [PILLOW_UNDER_ARM, ...HEAT_OR_COLD],
@@ -29,7 +30,7 @@ export const ARM_WORDS = {
     ask: ['Are the tendons sore, or could one be torn?', WHICH_EXERCISES, 'Would an injection help me to exercise?'],
   },
   'frozen-shoulder': {
-    name: 'A frozen shoulder', clinical: 'Adhesive capsulitis', relief: 'ache', nhs: 'frozen-shoulder',
+    name: 'A shoulder joint that has tightened', clinical: 'Frozen shoulder, or adhesive capsulitis', relief: 'ache', nhs: 'frozen-shoulder',
     helps: ['Move it gently each day, and never force it', 'Put the sore arm into a sleeve first, and take it out last', 'Ask early about an injection for the pain'],
     daily: 'Let the arm hang and swing',
     easesNow: [HEAT, PILLOW_UNDER_ARM],
@@ -55,12 +56,13 @@ export const ARM_WORDS = {
     easesNow: ['Keep your elbow by your side, and in front of you', COLD],
     expect: 'It takes 6 to 12 months of steady exercise to build a firmer shoulder.',
     cause: 'A physiotherapist or surgeon tests how far the joint slides.', tests: 'A specialist may ask for an X-ray or an MRI scan.',
-    whenToGo: 'See a physiotherapist soon. Ask about a surgeon if it came out in an injury, or keeps coming out.',
+    whenToGo: 'See a physiotherapist soon.', alsoGo: ['Ask about a surgeon if it came out in an injury, or keeps coming out.'],
     sooner: 'Get emergency help if it comes out and stays out. Do not try to push it back.',
     ask: ['In which direction is my shoulder loose?', 'Which positions should I avoid?', 'Should I see a shoulder surgeon?'],
   },
   'tennis-elbow': {
     name: 'An overloaded tendon at the outer elbow', clinical: 'Tennis elbow', relief: 'ache-near-skin', nhs: 'tennis-elbow',
+    alsoCalled: 'Lateral epicondylitis',
     helps: ['Grip more lightly, and take breaks from twisting tasks', loading('Strengthen your wrist slowly'), 'Try a forearm strap for heavier jobs'],
     daily: 'Take breaks from gripping',
     easesNow: [COLD, 'Carry things with both hands, close to your body'],
@@ -71,6 +73,7 @@ export const ARM_WORDS = {
   },
   'golfers-elbow': {
     name: 'An overloaded tendon at the inner elbow', clinical: 'Golfer’s elbow', relief: 'ache-near-skin',
+    alsoCalled: 'Medial epicondylitis',
     helps: ['Carry things close to your body, with a lighter grip', loading('Strengthen your wrist slowly'), 'Try a forearm strap for heavier jobs'],
     daily: 'Take breaks from gripping',
     easesNow: [COLD, 'Leave heavy gripping and twisting for another day'],
@@ -91,6 +94,7 @@ export const ARM_WORDS = {
   },
   'forearm-overuse': {
     name: 'An arm tired by repeated work', clinical: 'Repetitive strain', relief: 'ache', nhs: 'repetitive-strain-injury-rsi',
+    alsoCalled: 'RSI, or an overuse injury',
     helps: ['Take short, frequent breaks from the task', 'Swap between tasks, but do not rest the arm fully', 'If a job brings it on, tell your employer'],
     daily: 'Rest the hands every half hour',
     easesNow: ['Stop the task, and slowly open and close your hands', ...HEAT_OR_COLD],

@@ -1,4 +1,5 @@
 import { only } from '@/config/health/rules/levels';
+import { aged } from '@/config/health/rules/terms';
 import type { PatternId } from '@/types/pattern';
 import type { PatternWords } from '@/types/patternWords';
 
@@ -38,11 +39,12 @@ export const BACK_WORDS = {
     easesNow: [HEAT, 'Stand up, and walk about for a few minutes'],
     expect: 'It usually eases within about 6 weeks.',
     cause: 'A doctor or physiotherapist checks that movement changes it, since pain here can also come from inside the body.', noTests: NO_SCAN,
-    whenToGo: 'See a doctor if it is no better after a few weeks, or if it is new and you are over 50.', sooner: WARNINGS.chest,
+    whenToGo: 'See a doctor if it is no better after a few weeks.', alsoGo: [only(aged(50), 'At your age, a new pain here is worth a check by a doctor.')], sooner: WARNINGS.chest,
     ask: ['Does this come from my back, or from inside?', 'Should my bones be checked?', WHICH_EXERCISES],
   },
   'back-acute': {
     name: 'A strained lower back', clinical: 'Acute low back pain', relief: 'back', nhs: 'back-pain',
+    alsoCalled: 'A back strain, or lumbago',
     helps: ['Stay active: bed rest slows recovery', 'Take short walks, a little further each day', 'Go back to your usual tasks before the pain has fully gone'],
     daily: 'Two short walks',
     easesNow: [HEAT, KNEE_PILLOW],
@@ -53,16 +55,18 @@ export const BACK_WORDS = {
   },
   'back-persistent': {
     name: 'A lower back that has stayed sensitive', clinical: 'Persistent low back pain', relief: 'back', nhs: 'back-pain',
+    alsoCalled: 'Mechanical back pain, or wear in the discs or facet joints',
     helps: [loading('Build strength and fitness: stretching alone does little'), 'Do about the same on good days and bad ones', BREAKS],
     daily: 'Take a steady walk',
     easesNow: [HEAT, 'Do less today, but keep moving'],
-    expect: 'It tends to come in better and worse spells. On average the pain eases by about half over a year.',
+    expect: 'It tends to come in better and worse spells. Regular exercise usually eases it, over months.',
     cause: 'A physiotherapist looks at how you move, and asks about sleep, stress and work. Often no single part is to blame.', noTests: NO_SCAN,
     whenToGo: 'See a physiotherapist if it limits what you do.', sooner: WARNINGS.back,
     ask: ['What is keeping my back sore?', 'What should I do in a flare-up?', 'Is there an exercise group or pain programme for me?'],
   },
   sciatica: {
     name: 'An irritated nerve from the back to the leg', clinical: 'Sciatica', relief: 'sciatica', nhs: 'sciatica',
+    alsoCalled: 'A trapped nerve, slipped disc or lumbar radiculopathy',
     helps: ['Keep moving, with short walks', 'Do not sit or lie still for long', 'Stop any stretch that sends it further down your leg'],
     daily: 'Stand up every half hour',
     easesNow: [warming('Put a warm pack on your lower back for 15 minutes, wrapped in a towel'), KNEE_PILLOW],
@@ -93,6 +97,7 @@ export const BACK_WORDS = {
   },
   'pregnancy-pelvic': {
     name: 'Pelvic pain that comes with pregnancy', clinical: 'Pelvic girdle pain', relief: 'pregnancy',
+    alsoCalled: 'Symphysis pubis dysfunction',
     helps: ['Sit down to get dressed', 'Keep your knees together as you turn in bed or leave a car', 'Stay as active as the pain allows, with rests'],
     daily: 'Do pelvic floor squeezes',
     easesNow: [KNEE_PILLOW, 'Take smaller steps, and stairs one at a time'],
@@ -113,7 +118,8 @@ export const BACK_WORDS = {
     ask: ['Is it the tailbone itself?', 'Would pelvic floor physiotherapy help?', 'Would an injection help?'],
   },
   'inflammatory-back': {
-    name: 'Inflammation in the joints of the spine', clinical: 'Possible axial spondyloarthritis', relief: 'inflammatory', nhs: 'ankylosing-spondylitis',
+    name: 'Inflammation in the joints of the spine', clinical: 'Axial spondyloarthritis', relief: 'inflammatory', nhs: 'ankylosing-spondylitis',
+    alsoCalled: 'Ankylosing spondylitis',
     helps: ['Have it checked: there is treatment for the inflammation', 'Move and stretch your back every day', only('smoker', 'Ask for help to stop smoking')],
     daily: 'Stretch the back each morning',
     easesNow: ['Get up and move about', 'Take a warm shower'],

@@ -1,5 +1,6 @@
-import { weeks } from '@/config/health/rules/conditions';
+import { all, at, weeks } from '@/config/health/rules/conditions';
 import { only } from '@/config/health/rules/levels';
+import { FOOT } from '@/config/health/zones';
 import type { PatternId } from '@/types/pattern';
 import type { PatternWords } from '@/types/patternWords';
 
@@ -17,6 +18,10 @@ import {
 } from './shared';
 
 const RAISE_FOOT = 'Sit down, and raise your foot on a pillow';
+const WITH_DIABETES = only(
+  all('diabetes', at(FOOT)),
+  'With diabetes, have any foot pain checked soon.'
+);
 const SMALL_HEEL = 'Wear shoes with a small heel';
 
 // prettier-ignore
@@ -28,7 +33,7 @@ export const FOOT_WORDS = {
     easesNow: [COLD, 'Leave out running and jumping today'],
     expect: 'It tends to ease within weeks of cutting back. Getting back to full running can take about 3 months.',
     cause: 'A physiotherapist or doctor feels along the bone. One small sore spot can mean a crack instead.', tests: 'If so, it needs an MRI scan: an early X-ray can miss it.',
-    whenToGo: 'See a doctor or physiotherapist if it is no better after 6 weeks.', sooner: WARNINGS.footBone,
+    alsoGo: [WITH_DIABETES], whenToGo: 'See a doctor or physiotherapist if it is no better after 6 weeks.', sooner: WARNINGS.footBone,
     ask: ['Could it be a stress fracture?', 'How do I build up my running again?', 'Are my shoes right for me?'],
   },
   'calf-strain': {
@@ -38,7 +43,7 @@ export const FOOT_WORDS = {
     easesNow: [COLD, RAISE_FOOT, SMALL_HEEL],
     expect: 'A mild pull takes 1 to 3 weeks, and a moderate one 4 to 8. A bad one takes up to 3 months.',
     cause: 'A physiotherapist or doctor feels the muscle, tests the Achilles tendon, and checks for a clot.', tests: 'They can tell you whether it needs a scan.',
-    whenToGo: 'See a physiotherapist if it is not easing after a few weeks.', sooner: `${WARNINGS.clot} A pop, or being unable to rise on tiptoe, needs same-day advice too.`,
+    alsoGo: [WITH_DIABETES], whenToGo: 'See a physiotherapist if it is not easing after a few weeks.', sooner: `${WARNINGS.clot} A pop, or being unable to rise on tiptoe, needs same-day advice too.`,
     ask: ['Is my Achilles tendon whole?', 'Has a clot been ruled out?', BACK_TO_ACTIVITY],
   },
   'achilles-tendon': {
@@ -48,7 +53,7 @@ export const FOOT_WORDS = {
     easesNow: [SMALL_HEEL, COLD],
     expect: 'It usually takes 3 to 6 months of steady exercise.',
     cause: 'A physiotherapist can usually tell by pinching the tendon, and watching you rise on tiptoe.', noTests: NO_SCAN,
-    whenToGo: PHYSIO_AT_6_WEEKS, sooner: 'Get medical advice the same day if you feel a snap or a kick there, cannot push off, or take a “floxacin” antibiotic.',
+    alsoGo: [WITH_DIABETES], whenToGo: PHYSIO_AT_6_WEEKS, sooner: 'Get medical advice the same day if you feel a snap or a kick there, cannot push off, or take a “floxacin” antibiotic.',
     ask: ['Is it the middle of the tendon, or where it joins the bone?', WHICH_EXERCISES, 'How much can I walk or run meanwhile?'],
   },
   'ankle-sprain': {
@@ -58,7 +63,7 @@ export const FOOT_WORDS = {
     easesNow: [COLD, RAISE_FOOT],
     expect: 'It usually feels better in 2 weeks, and has healed in 6 to 8.',
     cause: 'A doctor, nurse or physiotherapist presses on the ankle bones, and watches you walk.', tests: 'An X-ray is only needed if a bone is sore, or you cannot walk.',
-    whenToGo: 'See a physiotherapist if it is not clearly better after 2 weeks.',
+    alsoGo: [WITH_DIABETES], whenToGo: 'See a physiotherapist if it is not clearly better after 2 weeks.',
     sooner: 'Get medical advice the same day if you cannot take four steps, or a bone is very sore to press.',
     ask: ['Do I need an X-ray?', 'Should I wear a brace?', 'How can I stop it happening again?'],
   },
@@ -69,7 +74,7 @@ export const FOOT_WORDS = {
     easesNow: ['Wear firm shoes, and keep to level ground', COLD],
     expect: 'Allow 3 months of balance work. Without it, the trouble can go on for years.',
     cause: 'A physiotherapist tests the ligaments, and your balance.', noTests: 'An MRI scan is mainly for when exercise has not helped.',
-    whenToGo: 'See a physiotherapist if it keeps giving way.',
+    alsoGo: [WITH_DIABETES], whenToGo: 'See a physiotherapist if it keeps giving way.',
     sooner: 'Get medical advice the same day if you cannot take four steps after a new twist, or cannot lift the front of your foot.',
     ask: ['Are the ligaments loose?', 'Which brace would suit me?', IF_NO_BETTER],
   },
@@ -80,18 +85,19 @@ export const FOOT_WORDS = {
     easesNow: [RAISE_FOOT, COLD],
     expect: 'It is slow to settle. Early care matters: without it, the arch can drop.',
     cause: 'A podiatrist or physiotherapist watches you rise on tiptoe on one leg.', tests: 'They can tell you whether it needs a scan.',
-    whenToGo: 'See a podiatrist or physiotherapist in the next weeks.',
+    alsoGo: [WITH_DIABETES], whenToGo: 'See a podiatrist or physiotherapist in the next weeks.',
     sooner: 'See a doctor within days if you can no longer rise on tiptoe, and the same day if the foot turns hot and swollen.',
     ask: ['Has my arch begun to drop?', 'Do I need insoles or a brace?', WHICH_EXERCISES],
   },
   'plantar-heel': {
     name: 'An overloaded band under the heel', clinical: 'Plantar fasciitis', relief: 'ache', nhs: 'plantar-fasciitis',
+    alsoCalled: 'Plantar heel pain, or a heel spur',
     helps: [loading('Stretch your sole and calf before you get up'), 'Wear cushioned shoes or heel pads, indoors too', loading('Strengthen it with slow heel raises')],
     daily: 'Stretch the sole before getting up',
     easesNow: [COLD, 'Sit down, and gently pull your toes towards you'],
     expect: 'It settles slowly. Most people are free of it in 6 to 12 months.',
     cause: 'A doctor, podiatrist or physiotherapist can usually tell by pressing under the heel.', noTests: 'An X-ray is rarely needed.',
-    whenToGo: 'See a doctor or podiatrist if 2 weeks of this care have not helped.', sooner: WARNINGS.footBone,
+    alsoGo: [WITH_DIABETES], whenToGo: 'See a doctor or podiatrist if 2 weeks of this care have not helped.', sooner: WARNINGS.footBone,
     ask: ['Is it the band under my foot, or the bone?', 'Would insoles or a night splint help?', IF_NO_BETTER],
   },
   forefoot: {
@@ -101,17 +107,18 @@ export const FOOT_WORDS = {
     easesNow: ['Take your shoes off, and raise your foot', COLD],
     expect: 'Allow about 3 months for better shoes and a pad to work.',
     cause: 'A podiatrist or doctor presses and squeezes the ball of your foot.', tests: 'An ultrasound scan can show a thickened nerve.',
-    whenToGo: 'See a podiatrist or doctor if better shoes do not help. With diabetes, have any foot pain checked soon.', sooner: WARNINGS.footBone,
+    alsoGo: [WITH_DIABETES], whenToGo: 'See a podiatrist or doctor if better shoes do not help.', sooner: WARNINGS.footBone,
     ask: ['Is it a nerve, a joint or a bone?', 'Would insoles help?', 'Would an injection help?'],
   },
   'big-toe': {
     name: 'A stiff or leaning big toe joint', clinical: 'Big toe arthritis, or a bunion', relief: 'arthritis', nhs: 'bunions',
+    alsoCalled: 'Hallux rigidus, or hallux valgus',
     helps: ['Wear low shoes with a stiff sole, and room for your toes', 'Do not force the toe upwards'],
     daily: 'Wear roomy, stiff-soled shoes',
     easesNow: ['Take your shoes off, and raise your foot', COLD],
     expect: 'It is long-term. The right shoes can make walking much easier.',
     cause: 'A podiatrist or doctor looks at the joint, and checks how far it bends.', tests: 'They can tell you whether it needs an X-ray.',
-    whenToGo: 'See a podiatrist or doctor if it limits your walking. With diabetes, have any foot pain checked soon.', sooner: WARNINGS.joint,
+    alsoGo: [WITH_DIABETES], whenToGo: 'See a podiatrist or doctor if it limits your walking.', sooner: WARNINGS.joint,
     ask: ['Is it arthritis, a bunion or gout?', 'Which shoes or insoles would help?', 'When would an operation be worth it?'],
   },
 } satisfies Partial<Record<PatternId, PatternWords>>;

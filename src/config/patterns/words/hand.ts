@@ -19,7 +19,7 @@ export const HAND_WORDS = {
     helps: ['At night, wear a splint that keeps your wrist straight', 'Cut down on hard gripping, and on holding your wrist bent'],
     daily: 'Wear a wrist splint at night',
     easesNow: ['Let your hand hang, and shake it gently', 'Hold your wrist straight'],
-    expect: 'A night splint often helps within 4 weeks, and it may clear in some months. In pregnancy, it tends to go within 3 months of the birth.',
+    expect: 'It may clear in some months, and a night splint often helps within 4 weeks. If it began in pregnancy, it tends to go within 3 months of the birth.',
     cause: 'A doctor tests the feeling in your fingers, and the strength of your thumb.', tests: 'A nerve test can help if it is unclear.',
     whenToGo: 'See a doctor if 6 weeks with a splint have not helped.', sooner: WARNINGS.handNerve,
     ask: ['Is the nerve squeezed at my wrist, or in my neck?', 'Has my thumb lost any strength?', 'Would an injection or an operation help?'],

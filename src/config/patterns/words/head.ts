@@ -1,8 +1,10 @@
+import { not } from '@/config/health/rules/conditions';
 import { MAY_RUB } from '@/config/health/rules/home/person';
 import { only } from '@/config/health/rules/levels';
 import type { PatternId } from '@/types/pattern';
 import type { PatternWords } from '@/types/patternWords';
 
+import { MAN } from '../matching/shared';
 import {
   BACK_TO_ACTIVITY,
   BREAKS,
@@ -49,11 +51,12 @@ export const HEAD_AND_NECK_WORDS = {
     easesNow: ['Lie down in a dark, quiet room', 'Leave exercise until the attack has passed'],
     expect: 'An attack lasts from 4 hours to 3 days. A doctor can offer medicines that shorten attacks, or prevent them.',
     cause: 'A doctor can usually tell from your story and your notes.', noTests: NO_SCAN,
-    whenToGo: 'See a doctor if attacks get worse, or began after the age of 50. Go too if you see flashes or zigzags and take the combined pill.', sooner: WARNINGS.head,
+    whenToGo: 'See a doctor if attacks get worse, or began after the age of 50.', alsoGo: [only(not(MAN), 'If you see flashes or zigzags and take the combined pill, tell a doctor soon.')], sooner: WARNINGS.head,
     ask: ['Is this migraine?', 'What should I take when an attack starts?', 'Would a medicine that prevents attacks suit me?'],
   },
   'jaw-joint': {
     name: 'An overworked jaw joint', clinical: 'Temporomandibular disorder', relief: 'ache', nhs: 'temporomandibular-disorder-tmd',
+    alsoCalled: 'TMJ or TMD',
     helps: ['Keep your teeth apart, except when you eat', 'Choose soft food while it is sore', 'Leave out chewing gum and wide yawns'],
     daily: 'Rest the jaw, with teeth apart',
     easesNow: [...HEAT_OR_COLD, only(MAY_RUB, 'Rub the muscles at the side of your jaw in small circles')],
@@ -65,7 +68,8 @@ export const HEAD_AND_NECK_WORDS = {
   },
   'neck-simple': {
     name: 'A stiff, sensitive neck', clinical: 'Non-specific neck pain', relief: 'ache-near-skin',
-    helps: ['Keep your neck moving, and do not wear a collar', 'Sleep on one firm pillow', BREAKS],
+    alsoCalled: 'Mechanical neck pain, or cervical spondylosis',
+    helps: ['Keep your neck moving, and do not wear a neck brace', 'Sleep on one firm pillow', BREAKS],
     daily: 'Turn and tilt the neck gently',
     easesNow: [HEAT, 'Turn your head slowly, only as far as is comfortable'],
     expect: 'It usually eases within a few weeks. It often comes back from time to time.',
@@ -86,6 +90,7 @@ export const HEAD_AND_NECK_WORDS = {
   },
   'neck-nerve': {
     name: 'An irritated nerve in the neck', clinical: 'Cervical radiculopathy', relief: 'nerve',
+    alsoCalled: 'A trapped nerve or slipped disc in the neck',
     helps: ['Stay active, and keep using the arm for light tasks', 'Avoid looking up for long', 'Stop any stretch that sends it further down your arm'],
     daily: 'Walk, with the shoulders relaxed',
     easesNow: ['Rest your forearm on a pillow', 'Try resting that hand on top of your head'],
@@ -96,16 +101,17 @@ export const HEAD_AND_NECK_WORDS = {
   },
   whiplash: {
     name: 'A neck strained by a jolt', clinical: 'Whiplash', relief: 'injury', nhs: 'whiplash',
-    helps: ['Once it has been checked, carry on with your usual day', 'Move your neck gently and often', 'Do not wear a collar, or rest for long'],
+    helps: ['Once it has been checked, carry on with your usual day', 'Move your neck gently and often', 'Do not wear a neck brace, or rest for long'],
     daily: 'Turn and tilt the neck gently',
     easesNow: [narrowed(FIRST_WEEK, COLD), narrowed(LATER, HEAT), 'Rest your head on a low, firm pillow for a short while'],
     expect: 'It is often worse on the second day. Most people are much better by 6 weeks, though it can take months.',
     cause: 'A doctor feels the bones of your neck, and checks its movement and nerves.', tests: 'An X-ray is only needed if a bone could be broken.',
-    whenToGo: 'Have it examined, if no one has yet. See a physiotherapist if it is no better after 2 to 4 weeks.', sooner: WARNINGS.neck,
+    whenToGo: 'See a physiotherapist if it is no better after 2 to 4 weeks.', alsoGo: ['A jolted neck should be examined once, even if it feels mild.'], sooner: WARNINGS.neck,
     ask: ['Is my neck safe to move?', WHICH_EXERCISES, BACK_TO_ACTIVITY],
   },
   'shoulder-tension': {
     name: 'A tired, tense shoulder muscle', clinical: 'Trapezius myalgia', relief: 'ache-near-skin',
+    alsoCalled: 'Muscle tension, or myofascial pain',
     helps: [loading('Strengthen your shoulders for a few minutes each day'), 'Let your shoulders drop whenever you notice them rise', BREAKS],
     daily: 'Two minutes of shrugs and raises',
     easesNow: [HEAT, 'Roll your shoulders slowly, and breathe out as they drop'],

@@ -32,6 +32,7 @@ export const HIP_WORDS = {
   },
   'outer-hip-tendon': {
     name: 'Overloaded tendons at the side of the hip', clinical: 'Gluteal tendinopathy', relief: 'ache',
+    alsoCalled: 'Trochanteric bursitis, or greater trochanteric pain',
     helps: ['Keep your legs uncrossed, and stand on both feet', loading('Strengthen your buttock muscles slowly'), 'Do not stretch the side of your hip: that squeezes the tendons'],
     daily: 'Sleep with a pillow between knees',
     easesNow: [only(ONE_LEG, 'Lie on your other side, with a pillow between your knees'), 'Sit on a higher chair, with your knees a little apart', ...HEAT_OR_COLD],
@@ -52,6 +53,7 @@ export const HIP_WORDS = {
   },
   'hip-impingement': {
     name: 'A hip that pinches when it bends', clinical: 'Femoroacetabular impingement', relief: 'ache',
+    alsoCalled: 'Hip impingement, or FAI',
     helps: ['Avoid deep squats and low seats for now', loading('Strengthen your hips and trunk'), 'Do not stretch into the pinch'],
     daily: 'Sit with hips above the knees',
     easesNow: ['Stand up, or move to a higher seat', 'Take a gentle walk on level ground'],
@@ -67,7 +69,7 @@ export const HIP_WORDS = {
     easesNow: [COLD, 'Take shorter steps'],
     expect: 'Athletes are often training again in about 3 weeks. A full tear takes over 2 months.',
     cause: 'A physiotherapist feels the muscle while you squeeze your knees together.', noTests: 'A scan adds little to that.',
-    whenToGo: 'See a physiotherapist if it is not easing after a few weeks, and a doctor if there is a lump.',
+    whenToGo: 'See a physiotherapist if it is not easing after a few weeks.', alsoGo: ['A lump needs a doctor.'],
     sooner: 'Get emergency help for sudden pain in a testicle, or a painful lump with vomiting. Get advice the same day if every step hurts more and more.',
     ask: ['Is it the muscle, my hip or a hernia?', WHICH_EXERCISES, BACK_TO_ACTIVITY],
   },
@@ -99,7 +101,7 @@ export const HIP_WORDS = {
     easesNow: [COLD, 'Raise your leg on a pillow'],
     expect: 'A mild pull often heals in 1 to 3 weeks. A worse one can take 2 months.',
     cause: 'A physiotherapist feels the muscle, and checks how far your knee bends.', tests: 'An X-ray is mainly for a hard lump that stays for weeks.',
-    whenToGo: 'See a physiotherapist if it is not healing, and a doctor if a lump stays.',
+    whenToGo: 'See a physiotherapist if it is not healing.', alsoGo: ['A lump that stays needs a doctor.'],
     sooner: 'Get medical advice the same day if you cannot lift your leg straight. Get emergency help if the thigh turns tight and the pain soars.',
     ask: ['How bad is the injury?', WHICH_EXERCISES, BACK_TO_ACTIVITY],
   },

@@ -17,6 +17,8 @@ import {
   WHICH_EXERCISES,
 } from './shared';
 
+const IF_IT_SWELLS = 'A knee that swells or locks needs a doctor.';
+
 // prettier-ignore
 export const KNEE_WORDS = {
   'knee-arthritis': {
@@ -31,20 +33,21 @@ export const KNEE_WORDS = {
   },
   'kneecap-pain': {
     name: 'An overloaded kneecap', clinical: 'Patellofemoral pain', relief: 'ache',
+    alsoCalled: 'Runner’s knee, or chondromalacia',
     helps: [loading('Strengthen your hips and thighs'), only(DOES_SPORT, 'Run and jump less for now, then build up slowly'), 'Keep squats shallow while it is sore'],
     daily: 'Do side leg lifts',
     easesNow: ['Straighten your leg when you sit', COLD],
     expect: 'Exercise helps over 2 people in 3. It takes months, and for some it lingers or returns.',
     cause: 'A physiotherapist watches you squat, and feels around the kneecap.', noTests: 'An X-ray is only needed if treatment fails.',
-    whenToGo: 'See a physiotherapist if it is no better after 6 weeks, and a doctor if the knee swells.', sooner: WARNINGS.joint,
+    whenToGo: PHYSIO_AT_6_WEEKS, alsoGo: [IF_IT_SWELLS], sooner: WARNINGS.joint,
     ask: [WHICH_EXERCISES, 'Would taping help?', 'How much activity is all right meanwhile?'],
   },
   'patellar-tendon': {
     name: 'An overloaded tendon below the kneecap', clinical: 'Patellar tendinopathy, or jumper’s knee', relief: 'ache',
-    helps: [loading('Load it with slow strength work, a little more each week'), 'Jump and sprint less for now', 'Do not rest it fully'],
+    helps: [loading('Strengthen it slowly, a little more each week'), 'Jump and sprint less for now', 'Do not rest it fully'],
     daily: 'Hold a shallow wall sit',
     easesNow: [COLD, 'Swap jumping for a walk today'],
-    expect: 'It is slow to settle. When it has lasted long, under half of people are back in sport after 6 months of exercise.',
+    expect: 'It is slow to settle. Once it has lasted for months, getting back to sport often takes over 6 months of exercise.',
     cause: 'A physiotherapist presses the tendon, and watches you squat on one leg.', tests: 'A scan is sometimes used to confirm it.',
     whenToGo: PHYSIO_AT_6_WEEKS, sooner: 'Get medical advice the same day if you felt a pop, or cannot lift your leg straight.',
     ask: ['Is it the tendon, or the kneecap?', WHICH_EXERCISES, 'How much sport is all right meanwhile?'],
@@ -56,17 +59,18 @@ export const KNEE_WORDS = {
     easesNow: [COLD, 'Avoid going downhill today'],
     expect: 'About half of people are better after 6 weeks of treatment. Others need up to 5 months.',
     cause: 'A physiotherapist presses the outer knee as it bends, and may watch you run.', noTests: NO_SCAN,
-    whenToGo: 'See a physiotherapist if it is no better after 6 weeks, and a doctor if the knee swells or locks.', sooner: WARNINGS.joint,
+    whenToGo: PHYSIO_AT_6_WEEKS, alsoGo: [IF_IT_SWELLS], sooner: WARNINGS.joint,
     ask: ['Is it the band, or something inside the knee?', 'Should I change how I run or ride?', 'How fast can I build up again?'],
   },
   meniscus: {
     name: 'A worn or torn cushion in the knee', clinical: 'Meniscus tear', relief: 'injury',
+    alsoCalled: 'A torn cartilage',
     helps: [loading('Strengthen your thigh, and keep the knee moving'), 'Avoid twisting on it and deep squats for now', LOSE_WEIGHT],
     daily: 'Bend and straighten the knee gently',
     easesNow: [COLD, 'Raise your leg on a pillow'],
     expect: 'Allow about 3 months. For a tear that comes with age, 12 weeks of exercise works as well as an operation.',
     cause: 'A physiotherapist or doctor presses along the joint, and gently twists the knee.', tests: 'Over the age of 45, an X-ray may come first. A specialist decides on any scan.',
-    whenToGo: 'See a physiotherapist in the next weeks. If it followed an injury, ask whether you need a surgeon.',
+    whenToGo: 'See a physiotherapist in the next weeks.', alsoGo: ['If it followed an injury, ask whether you need a surgeon.'],
     sooner: 'Get medical advice the same day if the knee locks and will not straighten.',
     ask: ['Is it a fresh tear, or wear?', WHICH_EXERCISES, 'Would an operation do better than exercise for me?'],
   },

@@ -68,7 +68,7 @@ export const WARNINGS = {
   joint:
     'Get medical advice the same day if it turns hot, red or very swollen, or you have a fever.',
   handNerve:
-    'See a doctor within days if your hand gets weak or thin, or stays numb all the time.',
+    'See a doctor within days if your hand gets weak, loses muscle or stays numb all the time.',
   clot: 'Get medical advice the same day if your calf swells, or turns warm or red. If you are also short of breath, call the emergency number.',
   hipBone:
     'Keep your weight off the leg and get medical advice the same day if every step hurts more and more, or you have had a fall.',

@@ -25,7 +25,9 @@ test.each(PATTERN_IDS)(
   (id) => {
     const input = TEXTBOOK[id];
     const { helps, easesNow, daily } = advice(id);
-    expect(whyItFits(id, input.pains[0], input).length).toBeGreaterThan(1);
+    expect(whyItFits(id, input.pains[0], input)).not.toContain(
+      'This can cause pain here'
+    );
     expect(helps.length).toBeGreaterThan(1);
     expect(easesNow.length).toBeGreaterThan(0);
     expect(daily.split(' ').length).toBeLessThanOrEqual(6);
@@ -44,10 +46,10 @@ test('no two patterns give the same advice', () => {
 test('the reasons are the person’s own, the strongest first', () => {
   const input = TEXTBOOK['plantar-heel'];
   expect(whyItFits('plantar-heel', input.pains[0], input)).toEqual([
-    'It is worse with first steps of the day and standing',
+    'It is worse with first steps of the day and with standing',
     'It stabs',
     'You stand for most of the day',
-    'It is a common cause of pain in this place',
+    'This is a common cause of pain here',
   ]);
 });
 
@@ -94,6 +96,15 @@ test.each(PATTERN_IDS)('a worsening %s is never told to wait or to skip a test',
   expect(given.cause).not.toContain(String(noTests));
   expect(given.whenToGo).toMatch(/time to see a doctor/);
   expect(given.daily).toBeUndefined();
+});
+
+test('a pattern that needs a doctor is not talked down to a physiotherapist', () => {
+  expect(advice('frozen-shoulder').whenToGo).toMatch(/see a doctor/i);
+  expect(advice('rotator-cuff').whenToGo).toMatch(/time to see a physiotherapist/);
+});
+
+test('a pattern’s own reason to be seen stays when a rule asks for the visit', () => {
+  expect(advice('migraine').whenToGo).toMatch(/time to see a doctor.*combined pill/);
 });
 
 test('with no pattern, the place’s own advice is given', () => {
