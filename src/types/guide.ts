@@ -13,6 +13,8 @@ const guideSchema = z.object({
   next: names,
   /** Not before level 3. */
   later: names,
+  /** First-line once the pain is old and mild. Its `later` then need not wait. */
+  settled: names,
   /** Never. */
   avoid: names,
   /** Only when nothing else is as good. */

@@ -28,8 +28,8 @@ const LOADING = [
 
 // prettier-ignore
 const LOADING_DOSES: Partial<typeof DOSES> = {
-  strength: { 1: times(8), 2: times(10, 2), 3: times(8, 3), 4: times(10, 3), 5: times(12, 3) },
-  isometric: { 1: holds(5, 5), 2: holds(4, 15), 3: holds(4, 20), 4: holds(3, 30), 5: holds(3, 40) },
+  strength: { 1: times(8, 2), 2: times(10, 2), 3: times(8, 3), 4: times(10, 3), 5: times(12, 3) },
+  isometric: { 1: holds(4, 10), 2: holds(4, 15), 3: holds(4, 20), 4: holds(3, 30), 5: holds(3, 40) },
 };
 
 export const doseFor = ({ id, kind }: Movement, level: Level) =>

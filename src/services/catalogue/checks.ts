@@ -44,7 +44,7 @@ function movementProblems(catalogue: Catalogue, movementId: string) {
 
 function guideProblems({ guides, exercises }: Catalogue) {
   const names = [...Object.values(guides.patterns), ...guides.regions, ...guides.triggers]
-    .flatMap(({ first, next, later, avoid, spare }) => [first, next, later, avoid, spare])
+    .flatMap((g) => [g.first, g.next, g.later, g.settled, g.avoid, g.spare])
     .concat(guides.regions.map(({ healing }) => healing))
     .flatMap((list) => list ?? []);
   return unique(names)

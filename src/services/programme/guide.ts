@@ -16,7 +16,7 @@ const LATER_LEVEL = 3;
 const FIRST_WHILE_HEALING = 3;
 
 /** What the catalogue says for one pain: from its pattern, its place and what makes it worse. */
-export function guideFor({ guides }: Catalogue, pain: PainNeeds): Required<Guide> {
+export function guideFor({ guides }: Catalogue, pain: PainNeeds) {
   const pattern = pain.pattern && guides.patterns[pain.pattern];
   const region = guides.regions.find(({ regions }) => regions.includes(pain.regionCode));
   const provoked = guides.triggers.filter(
@@ -26,15 +26,18 @@ export function guideFor({ guides }: Catalogue, pain: PainNeeds): Required<Guide
   );
   const all = (list: keyof Guide) =>
     [pattern, region, ...provoked].flatMap((guide) => guide?.[list] ?? []);
+  const settled = pain.isSettled && pattern?.settled;
   const gentle = region?.healing ?? [];
-  const first = pain.isHealing ? gentle.slice(0, FIRST_WHILE_HEALING) : all('first');
+  const first = pain.isHealing
+    ? gentle.slice(0, FIRST_WHILE_HEALING)
+    : settled || all('first');
   return {
     first: first.concat(pain.first ?? []),
     next: [
       ...(pain.isHealing || pain.intensity >= SEVERE_PAIN ? gentle : []),
       ...(pain.isHealing ? [] : all('next')),
     ],
-    later: all('later'),
+    later: settled ? [] : all('later'),
     avoid: all('avoid'),
     spare: all('spare'),
   };

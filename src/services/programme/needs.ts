@@ -17,6 +17,8 @@ export interface PainNeeds
   first?: string[];
   /** Freshly injured, or operated on. */
   isHealing?: boolean;
+  /** Old and mild, so not easily stirred up. */
+  isSettled?: boolean;
 }
 
 /** What a programme must do for one person, and what it must leave out. */

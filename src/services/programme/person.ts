@@ -34,6 +34,9 @@ const INJURIES: PatternId[] = [
   'thigh-strain', 'knee-sprain', 'calf-strain', 'ankle-sprain',
 ];
 
+const isSettled = ({ intensity, durationWeeks }: SignedPain) =>
+  intensity <= SLIGHT_PAIN && durationWeeks >= SETTLED_WEEKS;
+
 /** Few people call a pulled muscle an injury, so its pattern or its sudden start counts too. */
 function isFreshInjury(pain: SignedPain, pattern?: PatternId) {
   const isInjury =
@@ -72,6 +75,7 @@ function painNeedsOf(pain: SignedPain, person: HealthInput): PainNeeds {
     triggers: pain.triggers.filter((trigger) => trigger in TRIGGERS),
     first: firstLineFor(answers, !isHealing && pain.intensity < STRONG_PAIN),
     isHealing,
+    isSettled: !isHealing && isSettled(pain),
   };
 }
 
@@ -104,8 +108,7 @@ function usualLevel({ answers, pains }: HealthInput): Level {
   if (startsAtLevelOne(answers) || worst >= STRONG_PAIN || answers.activity === 'low') {
     return 1;
   }
-  const isSettled = pains.every(({ durationWeeks }) => durationWeeks >= SETTLED_WEEKS);
-  return answers.activity === 'high' && worst <= SLIGHT_PAIN && isSettled ? 3 : 2;
+  return answers.activity === 'high' && pains.every(isSettled) ? 3 : 2;
 }
 
 /** A level that feedback has `earned` holds for the same places, unless they are clearly worse. */

@@ -28,11 +28,13 @@ export const LEG_GUIDES = {
     first: ['inner-thigh-squeeze', 'inner-thigh-lift'],
     next: ['bridge-floor', 'side-leg-lift-wall', 'marching', 'hip-turns', 'side-steps', 'side-plank', 'one-leg-stand', 'squat'],
     later: ['inner-thigh-stretch', 'hip-flexor-stretch', 'lunge'],
+    settled: ['inner-thigh-squeeze', 'inner-thigh-lift', 'lunge'],
   },
   'hamstring-strain': {
     first: ['heel-dig', 'hamstring-curl', 'bridge-floor'],
     next: ['hip-hinge', 'knee-swing-lying', 'backward-leg-lift', 'squat', 'bird-dog', 'marching', 'sit-to-stand', 'heel-slide'],
     later: ['hamstring-stretch', 'knee-straightening-stretch', 'lunge'],
+    settled: ['hamstring-curl', 'bridge-floor', 'hip-hinge', 'heel-dig', 'hamstring-stretch'],
   },
   'hamstring-tendon': {
     first: ['heel-dig', 'bridge-floor', 'hamstring-curl'],
@@ -44,6 +46,7 @@ export const LEG_GUIDES = {
     first: ['thigh-tightening', 'heel-slide', 'knee-extension'],
     next: ['straight-leg-raise', 'sit-to-stand', 'bridge-floor', 'standing-knee-straightening', 'squat', 'marching', 'knee-swing'],
     later: ['front-thigh-stretch', 'hip-flexor-stretch', 'lunge', 'wall-sit'],
+    settled: ['knee-extension', 'squat', 'lunge', 'front-thigh-stretch'],
   },
   'thigh-nerve': {
     first: ['femoral-glide'],
@@ -98,6 +101,7 @@ export const LEG_GUIDES = {
     first: ['ankle-pumps', 'calf-hold', 'heel-raise'],
     next: ['ankle-circles', 'weight-shift', 'one-leg-stand', 'toe-raise', 'standing-knee-straightening', 'narrow-stance', 'hamstring-curl'],
     later: ['calf-stretch', 'low-calf-stretch', 'sole-stretch', 'hamstring-stretch', 'calf-hold-both'],
+    settled: ['heel-raise-wall', 'calf-hold-both', 'calf-stretch-wall', 'ankle-pumps'],
   },
   'achilles-tendon': {
     first: ['calf-hold-both', 'heel-raise-wall'],

@@ -19,7 +19,7 @@ export const TRUNK_GUIDES = {
     later: ['roll-down', 'belly-curl', 'front-plank', 'side-plank', 'back-lift', 'hip-hinge'],
   },
   'back-persistent': {
-    first: ['bird-dog', 'knee-rolls-lying', 'bridge-floor', 'side-plank', 'dead-bug', 'hip-hinge'],
+    first: ['bird-dog', 'knee-rolls-lying', 'bridge-floor', 'side-plank-knees', 'dead-bug', 'hip-hinge'],
     next: ['cat-cow', 'pelvic-tilt', 'sit-to-stand', 'back-lift', 'rock-back', 'belly-brace'],
   },
   sciatica: {

@@ -45,6 +45,7 @@ export const UPPER_GUIDES = {
     next: ['deep-neck-nod', 'blade-squeeze', 'neck-press-back', 'neck-bend', 'elbow-row', 'slow-out-breath', 'upper-back-arch'],
     later: ['neck-side-stretch', 'neck-diagonal-stretch', 'skull-base-stretch'],
     avoid: ['neck-front-stretch'],
+    settled: ['neck-turn', 'chin-tuck', 'deep-neck-nod', 'neck-press-back', 'elbow-row', 'neck-tilt'],
   },
   'shoulder-tension': {
     first: ['shoulder-shrug', 'arm-raise', 'elbow-row'],
@@ -59,8 +60,9 @@ export const UPPER_GUIDES = {
   'frozen-shoulder': {
     first: ['pendulum', 'assisted-arm-lift'],
     next: ['shoulder-turn-out', 'wall-slide', 'arm-cradle', 'blade-squeeze', 'shoulder-roll', 'shoulder-press-out', 'elbow-row', 'blade-reach'],
-    later: ['hand-behind-back', 'cross-body-stretch', 'arm-raise', 'elbow-row-wide', 'wall-slide-forearms'],
-    avoid: ['triceps-stretch', 'wall-chest-stretch', 'arm-angel', 'shoulder-turn-out-raised', 'arm-raise-overhead', 'wall-push-up-kneeling', 'seat-press', 'chest-opener'],
+    later: ['hand-behind-back', 'cross-body-stretch', 'wall-chest-stretch', 'arm-raise', 'elbow-row-wide', 'wall-slide-forearms'],
+    avoid: ['triceps-stretch', 'arm-angel', 'shoulder-turn-out-raised', 'arm-raise-overhead', 'wall-push-up-kneeling', 'seat-press', 'chest-opener'],
+    settled: ['assisted-arm-lift', 'hand-behind-back', 'cross-body-stretch', 'wall-slide', 'wall-chest-stretch', 'shoulder-turn-out', 'pendulum', 'elbow-row-seated'],
   },
   'collarbone-joint': {
     first: ['blade-squeeze', 'elbow-row', 'shoulder-turn-out'],
@@ -102,6 +104,7 @@ export const UPPER_GUIDES = {
     next: ['wrist-bend', 'forearm-turn', 'finger-glide', 'thumb-touch', 'finger-spread', 'wrist-lift-press', 'finger-lift', 'blade-squeeze'],
     later: ['wrist-side-bend'],
     avoid: ['thumb-bend', 'grip-hold', 'forearm-top-stretch', 'wrist-circle-fist'],
+    settled: ['thumb-away', 'wrist-side-bend', 'wrist-lift-press'],
   },
   'thumb-arthritis': {
     first: ['thumb-away', 'thumb-touch', 'grip-hold'],
@@ -122,5 +125,6 @@ export const UPPER_GUIDES = {
     next: ['wrist-side-bend', 'wrist-lift-press', 'wrist-curl-press', 'grip-hold', 'thumb-touch', 'finger-glide', 'wrist-circle'],
     later: ['forearm-top-stretch', 'forearm-under-stretch', 'wall-push-up'],
     avoid: ['wall-push-up-kneeling'],
+    settled: ['wrist-bend', 'grip-hold', 'wrist-lift-press', 'wrist-curl-press', 'forearm-under-stretch'],
   },
 } satisfies Partial<Record<PatternId, Guide>>;

@@ -199,6 +199,19 @@ test('load is given in sets, a fit person skips the frail forms, and thin bones 
   ).toEqual(expect.arrayContaining(['sit-to-stand', 'narrow-stance']));
 });
 
+test('a frozen shoulder is stretched only once it has settled', () => {
+  const isStretched = (intensity) => {
+    const person = withPain(
+      { ...TEXTBOOK['frozen-shoulder'].pains[0], intensity },
+      { age: 54 }
+    );
+    return offlineProgramme(catalogue, person).exercises.some(
+      ({ kind }) => kind === 'stretch'
+    );
+  };
+  expect([6, 3].map(isStretched)).toEqual([false, true]);
+});
+
 test('a catalogue from a backend with no guides keeps those that the app has', () => {
   const served = JSON.parse(JSON.stringify({ ...catalogue, guides: undefined }));
   expect(acceptUpdate(served, catalogue).guides).toEqual(catalogue.guides);
