@@ -12,7 +12,10 @@ export interface SignGroup {
 }
 
 /** A sign, a sign with the follow-ups that a tick opens, or a group. */
-export type SignNode = SignId | { sign: SignId; followUps: SignNode[] } | SignGroup;
+export type SignNode =
+  | SignId
+  | { sign: SignId; label?: string; followUps: SignNode[] }
+  | SignGroup;
 
 /** Too grave to hide in a group, so first to get a line of their own. */
 export const STAND_APART: SignId[] = ['saddle-numbness', 'stroke-signs', 'sudden-severe'];
@@ -34,7 +37,7 @@ const POWER = group(
   ['cannot-use', 'lost-power'],
   'lost power'
 );
-const INJURY: SignNode = {
+const INJURY = {
   sign: 'after-injury',
   followUps: [
     group('break', 'It may be broken', ['deformed', 'snap', 'bone-tender']),
@@ -42,7 +45,7 @@ const INJURY: SignNode = {
     'blackout-or-vomiting',
     'hard-impact',
   ],
-};
+} satisfies SignNode;
 const WORSE: SignNode = { sign: 'getting-worse', followUps: ['worse-over-days'] };
 const LOOK = group('look', 'The area looks or feels different', [
   'swollen',
@@ -121,7 +124,7 @@ export const PERSON_SIGNS: SignNode[] = [CHEST, UNWELL, NERVES, HEAD, BELLY, PRE
 
 // Four each, to share one screen with the six red flags.
 export const CHECK_IN_PAIN_SIGNS: SignNode[] = [
-  INJURY,
+  { ...INJURY, label: 'I have injured it since I was last asked' },
   WORSE,
   LOOK,
   group('behaviour', 'It behaves differently', [

@@ -24,7 +24,7 @@ async function checkInOnDay8(...pains) {
 
 test('an injury and a worsening on day 8 are asked about, and advised on before any exercise', async () => {
   await checkInOnDay8(painIn('lower-back', { durationWeeks: 4, intensity: 4 }));
-  await press(/followed a fall/, 'checkbox');
+  await press(/injured it/, 'checkbox');
   await screen.findByRole('checkbox', { name: /fast crash/ });
   await press(/getting worse/, 'checkbox');
   await press('Continue');

@@ -57,12 +57,11 @@ const hintOf = ({ parts }: SignGroup): string =>
     )
     .join(', ');
 
-const signItem = (sign: SignId, followUps: SignItem[] = []): SignItem => ({
-  key: sign,
-  sign,
-  label: SIGNS[sign].label,
-  followUps,
-});
+const signItem = (
+  sign: SignId,
+  followUps: SignItem[] = [],
+  label = SIGNS[sign].label
+): SignItem => ({ key: sign, sign, label, followUps });
 
 /** The list for the signs in `first`. A tick opens those of its follow-ups that are in `later`. */
 export function signItems(
@@ -86,11 +85,12 @@ export function signItems(
     }
     const sign = signOf(node);
     const newness = later.newness.has(sign) ? [signItem('new-or-worse')] : [];
-    const followUps = typeof node === 'string' ? [] : node.followUps;
-    return signItem(sign, [
-      ...signItems(followUps, later, later, MAX_ITEMS - newness.length),
-      ...newness,
-    ]);
+    const { followUps = [], label } = typeof node === 'string' ? {} : node;
+    return signItem(
+      sign,
+      [...signItems(followUps, later, later, MAX_ITEMS - newness.length), ...newness],
+      label
+    );
   });
 }
 

@@ -19,6 +19,7 @@ import {
   DEEP,
   ONE_SIDE,
   RECENT,
+  SUDDEN,
   UNDER_3_MONTHS,
   UNDER_A_YEAR,
   UP_TO_6_MONTHS,
@@ -33,8 +34,9 @@ const SPORT = named(
   'trains',
   any('more-training', worseWith('running', 'sport'), answerIs('activity', 'high'))
 );
-const LIKE_THE_JOINT = any(
-  feels('stiff'),
+const LIKE_JOINT_OR_MUSCLE = any(
+  feels('stiff', 'pulling'),
+  SUDDEN,
   worseWith('socks', 'sitting', 'kneeling', 'twisting', 'turning-in-bed')
 );
 const BONE_MEDICINE = all(
@@ -122,7 +124,7 @@ export const BONE_RULES = [
           // In the young, pain on both sides is nearly always the pubic joint.
           any(ONE_SIDE, aged(40)),
           worseWith('walking', 'running'),
-          any('hurts-each-step', not(LIKE_THE_JOINT))
+          any('hurts-each-step', not(LIKE_JOINT_OR_MUSCLE))
         ),
         all(
           at(HIP),

@@ -43,10 +43,12 @@ import {
 import {
   CLOT_RISK,
   CLOT_SIGNS,
+  HEART_RISK,
   HIGH_CLOT_RISK,
   INFECTION_RISK,
   NO_TRIGGER,
   SMOKED,
+  SUDDEN_AGONY,
 } from './risks';
 
 const CLOT = { guideline: 'NHS advice on deep vein thrombosis', link: LINKS.clot };
@@ -67,14 +69,11 @@ export const CIRCULATION_RULES = [
   emergency('sudden-severe-limb-pain', {
     when: all(
       at(LIMB),
-      'sudden-severe',
+      any('sudden-severe', all(SUDDEN_AGONY, NO_TRIGGER, not(NERVE_LIKE))),
       any(
         'numbness',
         'limb-weakness',
-        all(
-          at('hip', BIG_MUSCLES),
-          any(aged(60), 'heart-disease', 'blood-thinners', 'cancer')
-        )
+        all(at('hip', BIG_MUSCLES), any(HEART_RISK, 'blood-thinners', 'cancer'))
       )
     ),
     why: 'A blocked artery, a bleed or a broken bone needs ruling out at once.',

@@ -1,5 +1,5 @@
-import { AROUND_HIP, ELBOW, HAND, HIP, LIMB, zone } from '../../zones';
-import { all, any, at, feels, not, scoreFrom } from '../conditions';
+import { AROUND_HIP, ELBOW, HAND, HIP, LIMB, SHOULDER, zone } from '../../zones';
+import { all, any, at, feels, not, onSide, scoreFrom } from '../conditions';
 import { GENERAL_PRACTICE, emergency } from '../levels';
 import { INJURED, JUST_INJURED, UNDER_A_WEEK, flaring } from '../terms';
 import { SPRAINS } from './advice';
@@ -67,15 +67,19 @@ export const FRACTURE_RULES = [
     guideline: GENERAL_PRACTICE,
   }),
   emergency('serious-trunk-injury', {
-    when: all(
-      at('chest', 'ribs', 'abdomen'),
-      JUST_INJURED,
-      any(
-        'hard-impact',
-        'trauma-serious',
-        'sweaty-or-sick',
-        all(at('abdomen'), 'recent-trauma', any('blood-thinners', scoreFrom(7)))
-      )
+    when: any(
+      all(
+        at('chest', 'ribs', 'abdomen'),
+        JUST_INJURED,
+        any(
+          'hard-impact',
+          'trauma-serious',
+          'sweaty-or-sick',
+          all(at('abdomen'), 'recent-trauma', any('blood-thinners', scoreFrom(7)))
+        )
+      ),
+      // A bleeding spleen is felt in the left shoulder.
+      all(at(SHOULDER), onSide('left'), JUST_INJURED, 'unchanged-by-movement')
     ),
     why: 'An injury inside the chest or belly needs ruling out at once.',
     steps: ['Stay still, and do not eat or drink.'],

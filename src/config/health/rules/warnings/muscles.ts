@@ -8,6 +8,7 @@ import {
   SHOULDER,
   SPINE,
   THIGH,
+  TRUNK,
   zone,
 } from '../../zones';
 import { all, any, askedIf, at, feels, onSide, scoreFrom, weeks } from '../conditions';
@@ -25,6 +26,7 @@ import {
   flaring,
   newly,
 } from '../terms';
+import { NO_TRIGGER } from './risks';
 
 const HEEL_CORD = zone('Achilles tendon, calf or heel', 'achilles', 'calf', 'heel');
 const TIGHT_MUSCLES = zone(
@@ -138,9 +140,15 @@ export const MUSCLE_RULES = [
         all(at(LIMB), any(flaring('swollen'), all('swollen', INJURED))),
         'big-bruise',
         all(
-          at(SPINE, 'abdomen', AROUND_HIP),
+          at(SPINE, TRUNK, AROUND_HIP),
           ACTIVE,
-          any(scoreFrom(7), QUICKLY_WORSE, SUDDEN)
+          any(
+            scoreFrom(7),
+            QUICKLY_WORSE,
+            SUDDEN,
+            'recent-surgery',
+            all(scoreFrom(5), NO_TRIGGER)
+          )
         )
       )
     ),
