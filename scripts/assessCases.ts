@@ -7,6 +7,7 @@ import { personNow } from '@/services/health/record/person';
 import { standingOf } from '@/services/health/record/standing';
 import { descriptorId } from '@/services/pain/descriptors';
 import { detectLinks } from '@/services/pain/links';
+import { searchPlaces } from '@/services/pain/search';
 import { offlineProgramme } from '@/services/programme/offline';
 import type { Person } from '@/types/person';
 
@@ -22,6 +23,11 @@ function programmeFor(person: Person) {
     exerciseIds: exercises.map(({ id }) => id),
     titles: exercises.map(({ title }) => title),
   };
+}
+
+function heardIn(words: string) {
+  const { matches, note } = searchPlaces(words);
+  return { pains: matches, urgent: note?.urgent ?? false };
 }
 
 export function assessCase(given: unknown, label = 'Case') {
@@ -46,6 +52,7 @@ export function assessCase(given: unknown, label = 'Case') {
     })),
     programme: blocked || pains.length === 0 ? null : programmeFor(person),
     notAsked,
+    ...(parsed.words !== undefined && { heard: heardIn(parsed.words) }),
     checkInDue: isCheckInDue(life),
     askAgain: inDoubt.map(idOf),
     ownWords: pains.flatMap(({ triggers }) => triggers.filter((id) => !(id in TRIGGERS))),

@@ -52,6 +52,7 @@ const CASE_KEYS = {
     )
     .default([]),
   feedback: z.array(painFeedbackSchema).default([]),
+  words: z.string().optional(),
   events: eventsSchema(casePainSchema),
 };
 
