@@ -8,10 +8,13 @@ import { standingOf } from '@/services/health/record/standing';
 import { descriptorId } from '@/services/pain/descriptors';
 import { detectLinks } from '@/services/pain/links';
 import { searchPlaces } from '@/services/pain/search';
+import { nextFollowUp } from '@/services/patterns/questions';
+import { rankPatterns } from '@/services/patterns/rank';
 import { offlineProgramme } from '@/services/programme/offline';
 import type { Person } from '@/types/person';
 
 import { parseCase } from './caseFile';
+import { withPatternFacts } from './casePatterns';
 import { playStory } from './story';
 
 const catalogue = buildCatalogue();
@@ -32,7 +35,8 @@ function heardIn(words: string) {
 
 export function assessCase(given: unknown, label = 'Case') {
   const parsed = parseCase(given, label);
-  const { life, notAsked } = playStory(parsed, label);
+  const { life: played, notAsked } = playStory(parsed, label);
+  const life = withPatternFacts(played, parsed);
   const person = personNow(life);
   const { pains } = person;
   const { urgency, blocked, measures, inDoubt } = standingOf(life, person);
@@ -49,6 +53,11 @@ export function assessCase(given: unknown, label = 'Case') {
     measures: measures.map(({ findings, ...measure }) => ({
       ...measure,
       rules: findings.map(({ code }) => code),
+    })),
+    patterns: pains.map((pain) => rankPatterns(pain, person).map(({ id }) => id)),
+    followUps: pains.map((pain) => ({
+      asked: pain.followUps,
+      next: nextFollowUp(pain, person),
     })),
     programme: blocked || pains.length === 0 ? null : programmeFor(person),
     notAsked,

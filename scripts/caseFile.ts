@@ -10,6 +10,7 @@ import {
   signIdSchema,
 } from '@/types/health';
 import { MAX_PAINS, painRegionSchema, painSchema } from '@/types/pain';
+import { patternFactsSchema } from '@/types/pattern';
 import { listOf } from '@/utils/text';
 
 import { eventsSchema } from './caseEvents';
@@ -18,6 +19,7 @@ import { idOrOwnWords } from './caseWords';
 const casePainSchema = z
   .strictObject({
     ...painSchema.shape,
+    ...patternFactsSchema.shape,
     triggers: z.array(idOrOwnWords(TRIGGERS)).default([]),
     easedBy: z.array(idOrOwnWords(EASERS)).optional(),
     signs: z.array(signIdSchema).default([]),
