@@ -85,14 +85,16 @@ test.each([
 ])('reads 400 sessions in each range: %s', async (name, options) => {
   const page = await personWith(LONG, options);
   await tap(page, 'Progress', 'tab');
-  await see(page, '(29 sessions)');
+  await see(page, 'From 29 sessions');
   await inspect(page, `progress-30-days-${name}`);
   await tap(page, '7 days', 'radio');
-  await see(page, '(6 sessions)');
+  await see(page, 'From 6 sessions');
   await tap(page, 'All', 'radio');
-  await see(page, '(400 sessions)');
+  await see(page, 'From 400 sessions');
   await inspect(page, `progress-all-${name}`);
-  const dots = control(page, /^Chart of your pain/, 'img').locator('circle');
+  const dots = control(page, /^Chart of your pain.*After exercise/, 'img').locator(
+    'circle'
+  );
   expect(await dots.count()).toBe(36);
 });
 

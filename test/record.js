@@ -1,8 +1,10 @@
 // Lays down pains with the app's own thunks.
+import { readFactsAround } from '../src/platform/database/tables/painFacts';
+import { entriesIn } from '../src/services/pain/history';
 import { overlaps } from '../src/services/pain/places';
 import { newId } from '../src/store/newId';
 import { selectLife, selectPains } from '../src/store/slices/health';
-import { deleteFacts, painApi, removePain, savePain } from '../src/store/slices/pain';
+import { deleteFacts, removePain, savePain } from '../src/store/slices/pain';
 
 /** A finished sheet. At a place that is marked, it is an edit. */
 export const markPain =
@@ -29,8 +31,7 @@ export const deleteNewestFact = () => (dispatch, getState) =>
   dispatch(deleteFacts(selectLife(getState()).facts.slice(-1)));
 
 /** Newest first. */
-export const readHistory = () => async (dispatch) => {
-  const options = { subscribe: false, forceRefetch: true };
-  return (await dispatch(painApi.endpoints.history.initiate(99, options)).unwrap())
-    .entries;
-};
+export const readHistory =
+  () =>
+  async (_, __, { db }) =>
+    entriesIn(await readFactsAround(db, 0));

@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { resumeSession } from '../src/store/session';
 import { updateUser } from '../src/store/slices/account';
+import { changeDay } from '../src/store/slices/diary';
 import { draftChanged } from '../src/store/slices/drafts';
 import {
   acceptDraft,
@@ -53,6 +54,13 @@ async function recordRelease(version) {
   await store.dispatch(mapPains([aPain({ intensity: 2 }), FULL_PAIN]));
   const facts = { followUps: { 'below-kneecap': false }, told: 'kneecap-pain' };
   await store.dispatch(savePatternFacts(selectPains(store.getState())[1].id, facts));
+  await store.dispatch(
+    changeDay(RECORDED_AT.slice(0, 10), () => ({
+      tags: ['bad-night', 'Gardening'],
+      note: 'Dug the beds',
+      bad: true,
+    }))
+  );
   await store.dispatch(prepareDraft());
   await store.dispatch(acceptDraft());
   await playSession(store, (index) => index < 3 && 'completed');

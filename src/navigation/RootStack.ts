@@ -6,11 +6,8 @@ import { lazyScreen } from '@/components/common/lazy';
 import { AnswersScreen } from '@/screens/AnswersScreen';
 import { CauseQuestionsScreen } from '@/screens/CauseQuestionsScreen';
 import { CheckInScreen } from '@/screens/CheckInScreen';
-import { CompareScreen } from '@/screens/CompareScreen';
 import { DoctorScreen } from '@/screens/DoctorScreen';
-import { EntryScreen } from '@/screens/EntryScreen';
 import { FeedbackScreen } from '@/screens/FeedbackScreen';
-import { HistoryScreen } from '@/screens/HistoryScreen';
 import { MeasuresScreen } from '@/screens/MeasuresScreen';
 import { PainMapScreen } from '@/screens/PainMapScreen';
 import { PlayerScreen } from '@/screens/PlayerScreen';
@@ -36,14 +33,31 @@ export const RootStack = createNativeStackNavigator({
   screens: {
     Tabs,
     Answers: AnswersScreen,
+    BadDay: lazyScreen(
+      async () =>
+        (await import(/* webpackChunkName: "diary" */ '@/screens/BadDayScreen'))
+          .BadDayScreen
+    ),
     CauseQuestions: CauseQuestionsScreen,
     CheckIn: CheckInScreen,
     ClinicianWord: lazyScreen(async () => (await patternScreens()).ClinicianWordScreen),
-    Compare: CompareScreen,
+    Compare: lazyScreen(
+      async () =>
+        (await import(/* webpackChunkName: "diary" */ '@/screens/CompareScreen'))
+          .CompareScreen
+    ),
     Doctor: DoctorScreen,
-    Entry: EntryScreen,
+    Entry: lazyScreen(
+      async () =>
+        (await import(/* webpackChunkName: "diary" */ '@/screens/EntryScreen'))
+          .EntryScreen
+    ),
     Feedback: FeedbackScreen,
-    History: HistoryScreen,
+    History: lazyScreen(
+      async () =>
+        (await import(/* webpackChunkName: "diary" */ '@/screens/HistoryScreen'))
+          .HistoryScreen
+    ),
     Measures: MeasuresScreen,
     OpenBackup: lazyScreen(
       async () => (await import('@/screens/OpenBackupScreen')).OpenBackupScreen
@@ -60,6 +74,11 @@ export const RootStack = createNativeStackNavigator({
     Privacy: PrivacyScreen,
     Question: QuestionScreen,
     Questionnaire: QuestionnaireScreen,
+    QuickScore: lazyScreen(
+      async () =>
+        (await import(/* webpackChunkName: "diary" */ '@/screens/QuickScoreScreen'))
+          .QuickScoreScreen
+    ),
     Report: lazyScreen(async () => (await import('@/screens/ReportScreen')).ReportScreen),
     SaveBackup: lazyScreen(
       async () => (await import('@/screens/SaveBackupScreen')).SaveBackupScreen

@@ -1,53 +1,44 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
 import { useState } from 'react';
 
-import { Button, Card, Screen, Text } from '@/components/common';
+import { Button, Card, Notice, Screen } from '@/components/common';
 import { ConfirmDelete } from '@/components/common/ConfirmDelete';
-import { CorrectScore } from '@/components/pain/CorrectScore';
+import { ToldCard } from '@/components/diary/ToldCard';
+import { WhenRow } from '@/components/diary/WhenRow';
 import { PainFigure } from '@/components/pain/PainFigure';
-import { PainWords } from '@/components/pain/PainWords';
 import { useAppDispatch } from '@/hooks/store';
-import { useToday } from '@/hooks/useToday';
-import { toldLabel, type HistoryEntry } from '@/services/pain/history';
-import { placePhrase } from '@/services/pain/places';
-import { correctFact, deleteFacts } from '@/store/slices/pain';
-import { dayAndTime } from '@/utils/dates';
+import { useAction } from '@/hooks/useAction';
+import type { HistoryEntry } from '@/services/pain/history';
+import { deleteFacts, moveFacts } from '@/store/slices/pain';
 
 export function EntryScreen({ route }: StaticScreenProps<{ entry: HistoryEntry }>) {
   const { at, told } = route.params.entry;
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const today = useToday().date;
+  const { run, error } = useAction();
   const [deleting, setDeleting] = useState(false);
   const scored = told.filter(({ fact }) => fact.score !== null).map(({ pain }) => pain);
+  const facts = told.map(({ fact }) => fact);
+  const done = (raised: boolean) =>
+    navigation.dispatch(raised ? StackActions.replace('Doctor') : StackActions.pop());
   return (
     <Screen title="Pain map">
-      <Card>
-        <Text variant="section" heading={2}>
-          {dayAndTime(at, today)}
-        </Text>
-        {scored.length > 0 && <PainFigure pains={scored} />}
-      </Card>
-      {told.map(({ fact, pain }) => (
-        <Card key={fact.id}>
-          {fact.score === null ? (
-            <>
-              <Text variant="label">{toldLabel({ fact, pain })}</Text>
-              {!!fact.note && <Text tone="secondary">{fact.note}</Text>}
-            </>
-          ) : (
-            <>
-              <PainWords pains={[{ ...pain, note: fact.note ?? undefined }]} full />
-              <CorrectScore
-                of={`the pain in ${placePhrase(pain)}`}
-                score={fact.score}
-                onCorrect={(score) =>
-                  dispatch(correctFact({ ...fact, score })).then(navigation.goBack)
-                }
-              />
-            </>
-          )}
+      <WhenRow
+        at={at}
+        onChange={(to) => run(() => dispatch(moveFacts(facts, to)).then(done))}
+      />
+      <Notice tint="danger">{error}</Notice>
+      {scored.length > 0 && (
+        <Card>
+          <PainFigure pains={scored} />
         </Card>
+      )}
+      {told.map((one) => (
+        <ToldCard key={one.fact.id} told={one} onDone={done} />
       ))}
       <Button
         variant="outline"
@@ -61,9 +52,7 @@ export function EntryScreen({ route }: StaticScreenProps<{ entry: HistoryEntry }
           title="Delete this map?"
           message="It leaves your history for good. Any advice to see a doctor stays."
           label="Delete"
-          onDelete={() =>
-            dispatch(deleteFacts(told.map(({ fact }) => fact))).then(navigation.goBack)
-          }
+          onDelete={() => dispatch(deleteFacts(facts)).then(done)}
           onClose={() => setDeleting(false)}
         />
       )}

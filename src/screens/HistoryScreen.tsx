@@ -1,125 +1,122 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
+import moment from 'moment';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Button, EmptyState, Loading, Notice, Screen, Stack } from '@/components/common';
-import { EntryRow } from '@/components/pain/EntryRow';
-import { LastSessionScore } from '@/components/pain/LastSessionScore';
-import { RepeatSheet } from '@/components/pain/RepeatSheet';
+import { Button, Group, Notice, Row, Screen, Text } from '@/components/common';
+import { Calendar } from '@/components/diary/Calendar';
+import { DayNotes } from '@/components/diary/DayNotes';
+import { SessionScore } from '@/components/diary/SessionScore';
+import { stampAt } from '@/components/diary/WhenSheet';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/hooks/useToday';
-import type { HistoryEntry } from '@/services/pain/history';
+import { blankDay } from '@/services/diary/tags';
+import { toldLabel, type HistoryEntry } from '@/services/pain/history';
+import { useMonthQuery } from '@/store/slices/diary';
 import { selectPains } from '@/store/slices/health';
-import { painApi } from '@/store/slices/pain';
-import { SPACE } from '@/theme';
-import { toggled } from '@/utils/collections';
+import { compareStamps, dayAndTime, dayOf } from '@/utils/dates';
 
-const TITLE = 'Pain history';
-const PAGE = 100;
-
+/** A calendar, and all that was said of the chosen day. */
 export function HistoryScreen() {
   const navigation = useNavigation();
   const today = useToday().date;
   const hasPains = useAppSelector(selectPains).length > 0;
-  // Only as much is read as the person scrolls to.
-  const [count, setCount] = useState(PAGE);
-  const { data, error, refetch } = painApi.useHistoryQuery(count);
-  const entries = data?.entries;
-  const [picked, setPicked] = useState<string[]>();
-  const [repeating, setRepeating] = useState(false);
-  const latest = entries?.[0];
+  const [day, setDay] = useState(today);
+  const [comparing, setComparing] = useState<HistoryEntry[]>();
+  const { currentData: month, error, refetch } = useMonthQuery(day.slice(0, 7));
+  const { entries = [], days = [], sessions = [] } = month ?? {};
+  const ofDay = entries.filter(({ at }) => dayOf(at) === day);
+  const written = [
+    ...entries.map(({ at }) => dayOf(at)),
+    ...days.map((said) => said.day),
+    ...sessions.map(({ date }) => date),
+  ];
 
-  function press(entry: HistoryEntry) {
-    if (!picked) {
+  function open(entry: HistoryEntry) {
+    if (!comparing) {
       return navigation.navigate('Entry', { entry });
     }
-    const ids = toggled(picked, entry.id);
-    const [later, earlier] = entries?.filter(({ id }) => ids.includes(id)) ?? [];
-    setPicked(earlier ? undefined : ids);
+    const picked = [...comparing.filter(({ id }) => id !== entry.id), entry];
+    const [earlier, later] = picked.sort((a, b) => compareStamps(a.at, b.at));
+    setComparing(later ? undefined : picked);
     if (earlier && later) {
       navigation.navigate('Compare', { earlier, later });
     }
   }
 
-  if (!latest) {
-    return (
-      <Screen title={TITLE}>
-        <Notice tint="danger" action={{ label: 'Try again', onPress: refetch }}>
-          {error?.message}
-        </Notice>
-        {!entries && !error && <Loading label="Reading your history" />}
-        {entries && (
-          <EmptyState
-            icon="history"
-            title="No pain marked yet"
-            message="Each map that you make is kept here."
-            action={{
-              label: 'Map your pain',
-              onPress: () => navigation.navigate('PainMap', undefined, { pop: true }),
-            }}
-          />
-        )}
-      </Screen>
-    );
-  }
-
+  const [first] = comparing ?? [];
   return (
-    <Screen title={TITLE} scroll={false}>
-      <FlashList
-        data={entries}
-        extraData={picked}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <EntryRow
-            entry={item}
-            today={today}
-            picked={picked?.includes(item.id)}
-            onPress={() => press(item)}
-          />
-        )}
-        onEndReached={() => data?.isWhole || setCount(count * 2)}
-        onEndReachedThreshold={2}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={
-          <Stack gap="s" style={styles.actions}>
-            {picked ? (
-              <Notice
-                tint="info"
-                action={{ label: 'Cancel', onPress: () => setPicked(undefined) }}
-              >
-                Pick two maps to compare.
-              </Notice>
-            ) : (
-              <>
-                {hasPains && (
-                  <Button
-                    icon="repeat"
-                    label="Same places as last time"
-                    onPress={() => setRepeating(true)}
-                  />
-                )}
-                <LastSessionScore />
-                {entries.length > 1 && (
-                  <Button
-                    variant="outline"
-                    icon="compare-horizontal"
-                    label="Compare two maps"
-                    onPress={() => setPicked([])}
-                  />
-                )}
-              </>
-            )}
-          </Stack>
-        }
+    <Screen
+      title="Pain history"
+      footer={
+        comparing && (
+          <Notice
+            tint="info"
+            action={{ label: 'Cancel', onPress: () => setComparing(undefined) }}
+          >
+            {first
+              ? `Pick the map to compare with ${dayAndTime(first.at, today)}.`
+              : 'Pick a day, then one of its maps.'}
+          </Notice>
+        )
+      }
+    >
+      <Notice tint="danger" action={{ label: 'Try again', onPress: refetch }}>
+        {error?.message}
+      </Notice>
+      <Calendar
+        day={day}
+        today={today}
+        entries={entries}
+        written={written}
+        onChange={setDay}
       />
-      {repeating && <RepeatSheet onClose={() => setRepeating(false)} />}
+      <Text variant="section" heading={2} aria-live="polite">
+        {moment(day).format('dddd D MMMM')}
+      </Text>
+      {month && (
+        <>
+          <Group>
+            {ofDay.map((entry) => (
+              <Row
+                key={entry.id}
+                label={dayAndTime(entry.at, today)}
+                value={entry.told.map(toldLabel).join('\n')}
+                onPress={() => open(entry)}
+              />
+            ))}
+            <Row
+              icon="plus"
+              label={hasPains ? 'Add scores for this day' : 'Map your pain'}
+              onPress={() =>
+                hasPains
+                  ? navigation.navigate(
+                      'QuickScore',
+                      day === today ? undefined : { at: stampAt(day) }
+                    )
+                  : navigation.navigate('PainMap', undefined, { pop: true })
+              }
+            />
+          </Group>
+          {sessions
+            .filter(({ date }) => date === day)
+            .map((session) => (
+              <SessionScore key={session.id} {...session} />
+            ))}
+          <DayNotes
+            key={day}
+            said={days.find((said) => said.day === day) ?? blankDay(day)}
+            today={today}
+          />
+        </>
+      )}
+      {!comparing && entries.length > 0 && (
+        <Button
+          variant="outline"
+          icon="compare-horizontal"
+          label="Compare two maps"
+          onPress={() => setComparing([])}
+        />
+      )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: SPACE.gutter },
-  actions: { paddingVertical: SPACE.l },
-});

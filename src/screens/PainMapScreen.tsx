@@ -10,7 +10,6 @@ import { AnalyseButton } from '@/components/pain/AnalyseButton';
 import { MapCard } from '@/components/pain/MapCard';
 import { PainChips } from '@/components/pain/PainChips';
 import { PlaceSearch } from '@/components/pain/PlaceSearch';
-import { RepeatSheet } from '@/components/pain/RepeatSheet';
 import { DraftSheet } from '@/components/pain/sheet/DraftSheet';
 import { usePainMap } from '@/components/pain/usePainMap';
 import { useAppSelector } from '@/hooks/store';
@@ -29,7 +28,7 @@ export function PainMapScreen({
   const navigation = useNavigation();
   const { pains, view, setView, message, error, open, remove, clearMessage } =
     usePainMap();
-  const [mode, setMode] = useState<'map' | 'search' | 'repeat'>('map');
+  const [mode, setMode] = useState<'map' | 'search'>('map');
   const { short } = useLayoutRoom();
   const life = useAppSelector(selectLife);
   const newest = pains.length > 0 ? lastOf(life.facts) : undefined;
@@ -94,10 +93,10 @@ export function PainMapScreen({
           <Inline wrap>
             <Pill
               icon="repeat"
-              label="Same places as last time"
+              label="How is it now?"
               onPress={() => {
                 clearMessage();
-                setMode('repeat');
+                navigation.navigate('QuickScore');
               }}
             />
             <Pill label="History" onPress={() => navigation.navigate('History')} />
@@ -105,7 +104,6 @@ export function PainMapScreen({
         </>
       )}
       {short && figure}
-      {newest && mode === 'repeat' && <RepeatSheet onClose={showMap} />}
     </Screen>
   );
   return <DraftSheet pains={pains}>{screen}</DraftSheet>;

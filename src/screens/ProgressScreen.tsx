@@ -1,13 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Card, EmptyState, Group, Row, Screen } from '@/components/common';
-import { PainOverTime } from '@/components/progress/PainOverTime';
+import { lazyPart } from '@/components/common/lazy';
 import { PreventionGate } from '@/components/progress/PreventionGate';
 import { WeeklySessions } from '@/components/progress/WeeklySessions';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/hooks/useToday';
 import { selectLife } from '@/store/slices/health';
 import { selectActiveProgramme } from '@/store/slices/programme';
+
+const PainOverTime = lazyPart(
+  async () =>
+    (await import(/* webpackChunkName: "diary" */ '@/components/progress/PainOverTime'))
+      .PainOverTime
+);
 
 export function ProgressScreen() {
   const navigation = useNavigation();
@@ -23,7 +29,7 @@ export function ProgressScreen() {
           <EmptyState
             icon="chart-line"
             title="Nothing to show yet"
-            message="Map your pain and do a session. You will see here how your pain changes."
+            message="Map your pain, then score it each day. You will see here how your pain changes."
             action={{
               label: 'Map your pain',
               onPress: () => navigation.navigate('PainMap'),
@@ -37,15 +43,17 @@ export function ProgressScreen() {
     <Screen title="Progress">
       <PreventionGate>
         <PainOverTime today={date} />
+        <Group>
+          <Row
+            icon="calendar-month-outline"
+            label="Pain history"
+            value="A calendar of every day"
+            onPress={() => navigation.navigate('History')}
+          />
+        </Group>
         <WeeklySessions today={date} />
       </PreventionGate>
       <Group>
-        <Row
-          icon="history"
-          label="Pain history"
-          value="Every map that you have made"
-          onPress={() => navigation.navigate('History')}
-        />
         <Row
           icon="file-document-outline"
           label="Report"

@@ -1,8 +1,10 @@
-// The home screen: the day's session, and the way to everything else.
+// The home screen: the body, the day's session, and the way to everything else.
 import { useNavigation } from '@react-navigation/native';
 
 import { BackupOffer } from '@/components/backup/BackupOffer';
 import { Card, EmptyState, IconButton, Notice, Screen } from '@/components/common';
+import { AfterBadDay } from '@/components/diary/AfterBadDay';
+import { PainsNow } from '@/components/diary/PainsNow';
 import { TopMeasure } from '@/components/health/TopMeasure';
 import { CareNotes } from '@/components/programme/CareNotes';
 import { HealthRows } from '@/components/programme/HealthRows';
@@ -15,7 +17,7 @@ import { useAppSelector } from '@/hooks/store';
 import { useLayoutRoom } from '@/hooks/useLayoutRoom';
 import { painIsBack } from '@/services/programme/intensity';
 import { selectPhase } from '@/store/slices/account';
-import { selectBlocked } from '@/store/slices/health';
+import { selectBlocked, selectPains } from '@/store/slices/health';
 import {
   selectActiveProgramme,
   selectFeedbackSinceEntry,
@@ -23,9 +25,10 @@ import {
 
 export function TodayScreen() {
   const navigation = useNavigation();
-  const { narrow, short } = useLayoutRoom();
+  const { narrow } = useLayoutRoom();
   const programme = useAppSelector(selectActiveProgramme);
   const blocked = useAppSelector(selectBlocked);
+  const pains = useAppSelector(selectPains);
   const isUpkeep = useAppSelector(selectPhase) === 'prevention';
   const feedback = useAppSelector(selectFeedbackSinceEntry);
 
@@ -33,7 +36,6 @@ export function TodayScreen() {
     label: 'Map your pain',
     onPress: () => navigation.navigate('PainMap'),
   };
-  const tiles = programme && <TodayTiles level={programme.intensityLevel} />;
   const canStart = !blocked && Boolean(programme?.exercises.length);
 
   return (
@@ -47,12 +49,10 @@ export function TodayScreen() {
           onPress={() => navigation.navigate('Settings')}
         />
       }
-      banner={!short && tiles}
       footer={canStart && <StartButton />}
       pinFooter
       scrollKey={`${feedback?.id} ${blocked} ${programme?.id}`}
     >
-      {short && tiles}
       {blocked ? <TopMeasure /> : <MapNews />}
       <Notice action={mapPain}>
         {isUpkeep &&
@@ -60,6 +60,9 @@ export function TodayScreen() {
           painIsBack(feedback.painNow) &&
           'Your pain seems to be back. A new map gives you a programme for it.'}
       </Notice>
+      <AfterBadDay />
+      {pains.length > 0 && <PainsNow pains={pains} />}
+      {programme && <TodayTiles level={programme.intensityLevel} />}
       {!programme && (
         <Card>
           <EmptyState
@@ -70,8 +73,8 @@ export function TodayScreen() {
           />
         </Card>
       )}
-      <Shortcuts />
       <HealthRows />
+      <Shortcuts />
       <BackupOffer />
       {programme && !blocked && (
         <>

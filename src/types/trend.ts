@@ -1,14 +1,37 @@
 import { z } from 'zod';
 
-/** The mean of the scores of one kind in one stretch of time. Times are in milliseconds. */
+import type { PainDescription } from './painFact';
+
+/** The mean of some days' scores. Each day counts once, however many scores it had. */
 export const trendPointSchema = z.object({
-  kind: z.enum(['map', 'session']),
-  time: z.number(),
-  firstTime: z.number(),
-  lastTime: z.number(),
+  first: z.iso.date(),
+  last: z.iso.date(),
   score: z.number(),
+  days: z.number(),
   count: z.number(),
 });
 
 export type TrendPoint = z.infer<typeof trendPointSchema>;
-export type ScoreKind = TrendPoint['kind'];
+
+/** Two local dates, both included. */
+export interface Span {
+  from: string;
+  to: string;
+}
+
+export interface TrendLine {
+  points: TrendPoint[];
+  /** Absent for the scores given after exercise. */
+  pain?: {
+    id: string;
+    now: PainDescription;
+    /** Each description that held at some time in the span, oldest first. */
+    during: PainDescription[];
+    goneOn: string | null;
+  };
+}
+
+export interface Trend {
+  span: Span;
+  lines: TrendLine[];
+}

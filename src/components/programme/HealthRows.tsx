@@ -3,13 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import { Group, Row } from '@/components/common';
 import { stripFor } from '@/components/health/strips';
 import { useAppSelector } from '@/hooks/store';
-import { selectBlocked, selectMeasures } from '@/store/slices/health';
+import { selectBlocked, selectMeasures, selectPains } from '@/store/slices/health';
 
 /** The top measure and the check-in, in little room, so that they stand above the session. */
 export function HealthRows() {
   const navigation = useNavigation();
   const [top] = useAppSelector(selectMeasures);
   const blocked = useAppSelector(selectBlocked);
+  const hasPains = useAppSelector(selectPains).length > 0;
   return (
     <Group>
       {top && !blocked && (
@@ -22,8 +23,12 @@ export function HealthRows() {
       )}
       <Row
         icon="comment-alert-outline"
-        label="Something new or worse?"
-        onPress={() => navigation.navigate('CheckIn')}
+        label={hasPains ? 'Bad day, or something new?' : 'Something new or worse?'}
+        onPress={() =>
+          hasPains
+            ? navigation.navigate('QuickScore', { badDay: true })
+            : navigation.navigate('CheckIn')
+        }
       />
     </Group>
   );

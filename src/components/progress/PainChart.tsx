@@ -1,74 +1,53 @@
 import moment from 'moment';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { DrawingView, Fill, Inline, Stack, Text } from '@/components/common';
+import { Card, DrawingView, Inline, Text } from '@/components/common';
+import { TONES } from '@/components/diary/tones';
 import { useLayoutRoom } from '@/hooks/useLayoutRoom';
-import { drawPainChart, markOf, type ChartLook } from '@/services/progress/painChart';
-import { countScores, spanOf, type PainTrend } from '@/services/progress/trend';
+import { drawPainChart, type ChartLook } from '@/services/progress/painChart';
+import { summarise } from '@/services/progress/summary';
 import { SIZE, SPACE, TYPE, useColours } from '@/theme';
-import { keysOf } from '@/utils/collections';
-import { countOf } from '@/utils/text';
+import type { Span, TrendLine } from '@/types/trend';
+import { daysBetween } from '@/utils/dates';
 
-const LEGEND = {
-  session: { words: 'Dots: pain after exercise', noun: 'session' },
-  map: { words: 'Diamonds: worst pain on a map', noun: 'map' },
-};
 const MANY_POINTS = 20;
 
-export function PainChart({ points, asked }: PainTrend) {
+/** One place's line, or that of the scores after exercise, with how it went. */
+export function PainChart({ line, span }: { line: TrendLine; span: Span }) {
   const colours = useColours();
   const { largeText } = useLayoutRoom();
   const { width } = useWindowDimensions();
-  const span = spanOf(points, asked);
-  const isLong = moment(span.to).diff(span.from, 'months') >= 6;
+  const { title, direction, headline, detail } = summarise(line);
+  const isLong = daysBetween(span.from, span.to) > 180;
   const look: ChartLook = {
     width: Math.min(width, SIZE.column) - 2 * (SPACE.gutter + SPACE.l),
-    height: largeText ? 240 : 200,
+    height: largeText ? 180 : 130,
     fontSize: (largeText ? TYPE.section : TYPE.caption).fontSize,
-    markSize: points.length > MANY_POINTS ? 2.5 : 4,
-    ink: {
-      session: colours.brand,
-      map: colours.text,
-      label: colours.secondary,
-      grid: colours.line,
-    },
-    dayOf: (time) => moment(time).format(isLong ? 'MMM YYYY' : 'D MMM'),
+    markSize: line.points.length > MANY_POINTS ? 2.5 : 4,
+    ink: { line: colours.brand, label: colours.secondary, grid: colours.line },
+    dayOf: (day) => moment(day).format(isLong ? 'MMM YYYY' : 'D MMM'),
   };
   return (
-    <Stack gap="xs">
+    <Card>
+      <Inline wrap gap="xs" style={styles.heading}>
+        <Text variant="label" heading={3}>
+          {title}
+        </Text>
+        <Text variant="strong" tone={TONES[direction]}>
+          {headline}
+        </Text>
+      </Inline>
       <DrawingView
-        drawing={drawPainChart(points, span, look)}
+        drawing={drawPainChart(line.points, span, look)}
         label={`Chart of your pain from ${look.dayOf(span.from)} to ${look.dayOf(
           span.to
-        )}`}
+        )}: ${title}`}
       />
-      {keysOf(LEGEND)
-        .filter((kind) => countScores(points, kind) > 0)
-        .map((kind) => (
-          <Inline key={kind}>
-            <DrawingView
-              drawing={{
-                box: [-10, -10, 20, 20],
-                shapes: [markOf(kind, [0, 0], { ...look, markSize: 4 })],
-              }}
-              style={styles.mark}
-            />
-            <Fill>
-              <Text variant="caption">
-                {`${LEGEND[kind].words} (${countOf(
-                  countScores(points, kind),
-                  LEGEND[kind].noun
-                )})`}
-              </Text>
-            </Fill>
-          </Inline>
-        ))}
       <Text variant="caption" tone="secondary">
-        0 is no pain and 10 is the worst, so lower is better.
-        {points.some(({ count }) => count > 1) && ' Scores close in time are averaged.'}
+        {detail}
       </Text>
-    </Stack>
+    </Card>
   );
 }
 
-const styles = StyleSheet.create({ mark: { width: 20, height: 20 } });
+const styles = StyleSheet.create({ heading: { justifyContent: 'space-between' } });

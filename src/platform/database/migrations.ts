@@ -1,11 +1,12 @@
+import { DIARY_TABLES } from './tables/diary';
 import { PAIN_TABLES } from './tables/pain';
 import { PAIN_FACT_TABLES } from './tables/painFacts';
 import { PATTERN_TABLES } from './tables/patternEntries';
 import { PREVENTION_TABLES } from './tables/prevention';
 import { PROGRAMME_TABLES } from './tables/programme';
 import { PROGRAMME_UPGRADE } from './tables/programmeUpgrade';
+import { TREND_INDEXES } from './tables/trendIndexes';
 import { USER_TABLES } from './tables/user';
-import { TREND_INDEXES } from './trend';
 import type { Migrations } from './types';
 
 export const ACCOUNT_MIGRATIONS: Migrations = [
@@ -16,5 +17,5 @@ export const ACCOUNT_MIGRATIONS: Migrations = [
     ...PREVENTION_TABLES,
     ...TREND_INDEXES,
   ],
-  [...PAIN_FACT_TABLES, ...PROGRAMME_UPGRADE, ...PATTERN_TABLES],
+  [...PAIN_FACT_TABLES, ...PROGRAMME_UPGRADE, ...DIARY_TABLES, ...PATTERN_TABLES],
 ];

@@ -1,35 +1,70 @@
-import { MAX_PAINS } from '@/types/pain';
-import { trendPointSchema } from '@/types/trend';
+import { z } from 'zod';
 
+import { painDescriptionSchema } from '@/types/painFact';
+import { trendPointSchema, type Trend, type TrendLine } from '@/types/trend';
+import { groupBy, lastOf } from '@/utils/collections';
+
+import { jsonColumn } from './sql';
+import { FACT_DAY } from './tables/diary';
 import type { Database } from './types';
 
-const WORST = `max(${Array.from(
-  { length: MAX_PAINS },
-  (_, index) => `ifnull(entries ->> '$[${index}].intensity', 0)`
-).join(', ')})`;
+const POINTS = `
+  WITH daily AS (
+    SELECT painId, ${FACT_DAY} AS day, avg(score) AS score, count(*) AS count FROM PainFact
+    WHERE ${FACT_DAY} BETWEEN ?1 AND ?2 AND score IS NOT NULL GROUP BY day, painId
+    UNION ALL SELECT NULL, date, avg(painNow), count(*) FROM SessionFeedback
+    WHERE date BETWEEN ?1 AND ?2 GROUP BY date
+  )
+  SELECT painId, min(day) AS first, max(day) AS last, avg(score) AS score,
+    count(*) AS days, sum(count) AS count
+  FROM (SELECT *, ntile(?3) OVER (PARTITION BY painId ORDER BY day) AS part FROM daily)
+  GROUP BY painId, part ORDER BY first`;
 
-export const TREND_INDEXES = [
-  'CREATE INDEX SessionScores ON SessionFeedback (unixepoch(createdAt), painNow)',
-  `CREATE INDEX MapScores ON PainEntry (unixepoch(createdAt), ${WORST})`,
-];
+const DESCRIPTIONS = `
+  SELECT painId, ${FACT_DAY} AS day, description, (
+    SELECT iif(ended, ${FACT_DAY}, NULL) FROM PainFact WHERE painId = described.painId
+    ORDER BY time DESC, seq DESC LIMIT 1
+  ) AS goneOn
+  FROM PainFact AS described INDEXED BY Descriptions
+  WHERE description IS NOT NULL AND day <= ? ORDER BY time, seq`;
 
-// A day counts once, at its noon, under the date on which it was lived.
-const TREND = `
-  WITH day AS (
-    SELECT kind, unixepoch(date || ' 12:00', 'utc') * 1000 AS time, score FROM (
-      SELECT 'session' AS kind, date, avg(painNow) AS score FROM SessionFeedback GROUP BY 2
-      UNION ALL SELECT 'map', date, max(score) FROM (
-        SELECT substr(at, 1, 10) AS date, avg(score) AS score FROM PainFact
-        WHERE score IS NOT NULL GROUP BY 1, painId
-      ) GROUP BY 2
-    ) WHERE date BETWEEN ?1 AND ?2
-  ),
-  span AS (SELECT min(time) AS first, max(time) - min(time) + 1 AS length FROM day)
-  SELECT kind, avg(time) AS time, min(time) AS firstTime, max(time) AS lastTime,
-    avg(score) AS score, count(*) AS count
-  FROM day, span GROUP BY kind, CAST((day.time - first) * ?3 / length AS INTEGER)
-  ORDER BY 2`;
+const pointsSchema = trendPointSchema.extend({ painId: z.string().nullable() }).array();
+const descriptionsSchema = z
+  .object({
+    painId: z.string(),
+    day: z.string(),
+    description: jsonColumn(painDescriptionSchema),
+    goneOn: z.string().nullable(),
+  })
+  .array();
 
-/** The pain scores between two dates, oldest first, averaged to at most `most` of each kind. */
-export const readTrend = async (db: Database, from: string, today: string, most = 80) =>
-  trendPointSchema.array().parse(await db.read(TREND, [from, today, most]));
+/**
+ * A line of at most `most` points for each pain that was scored in the span, those that have
+ * gone last, and one for the scores after exercise. With no `from`, it is the whole history.
+ */
+export async function readTrend(
+  db: Database,
+  { from = '', to }: { from?: string; to: string },
+  most: number
+): Promise<Trend> {
+  const points = pointsSchema.parse(await db.read(POINTS, [from, to, most]));
+  const described = descriptionsSchema.parse(await db.read(DESCRIPTIONS, [to]));
+  const pointsOf = (id: string | null) => points.filter(({ painId }) => painId === id);
+  const ofPains = groupBy(described, ({ painId }) => painId)
+    .sort(([a], [b]) => Number(!!a.goneOn) - Number(!!b.goneOn))
+    .map((own): TrendLine => {
+      const [{ painId: id, goneOn, description }] = own;
+      const before = own.filter(({ day }) => day < from).length;
+      const during = own.slice(Math.max(0, before - 1)).map((one) => one.description);
+      return {
+        points: pointsOf(id),
+        pain: { id, goneOn, during, now: lastOf(during) ?? description },
+      };
+    });
+  return {
+    span: { from: from || (points[0]?.first ?? to), to },
+    lines: [...ofPains, { points: pointsOf(null) }].filter(
+      (line) => line.points.length > 0
+    ),
+  };
+}

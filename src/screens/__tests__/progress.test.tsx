@@ -121,29 +121,26 @@ test('looks at 30 days, 7 days and all of the history', async () => {
   await personWith([...mapRows(daysAgo(100), 8), ...dailyRows(EASED)]);
   await openProgress();
 
-  await see(/after exercise went down, from about 4.3 to 1.3/);
-  await seeImage('Chart of your pain from 8 Dec to 6 Jan');
-  for (const name of ['Average: 2.6 of 10', 'Trend: Better', 'Change: down by 3']) {
-    await seeImage(name);
-  }
+  await see('Better: 6 to 1');
+  await seeImage('Chart of your pain from 8 Dec to 6 Jan: After exercise');
   await seeImage('This week: 2 sessions');
   await seeImage('Last week: 7 sessions');
 
   await press('7 days', 'radio');
-  await see('Dots: pain after exercise (6 sessions)');
+  await see('From 6 sessions.');
   await press('All', 'radio');
-  await seeImage('Chart of your pain from 28 Sep to 5 Jan');
-  expect(await see('Diamonds: worst pain on a map (2 maps)')).toBeOnTheScreen();
+  await seeImage('Chart of your pain from 28 Sep to 6 Jan: After exercise');
+  expect(await see('8 of 10')).toBeOnTheScreen();
 });
 
 test('shows what was saved while another tab was open', async () => {
   const store = await personWith([]);
   await openProgress();
-  await see(/not enough here to show a trend/);
+  await see('Scored on 1 day.');
   await press('Today', 'tab');
   await store.dispatch((_, __, { db }) => db.write(sessionRows('new', new Date(), 3)));
   await press('Progress', 'tab');
-  await see(/after exercise was 3 out of 10/);
+  await see('3 of 10');
   await seeImage('This week: 1 session');
   expect(await see('1 done, 9 to go.')).toBeOnTheScreen();
 });

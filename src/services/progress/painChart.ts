@@ -1,9 +1,8 @@
 import type { Drawing, Point, Shape } from '@/types/drawing';
-import type { ScoreKind, TrendPoint } from '@/types/trend';
+import type { Span, TrendPoint } from '@/types/trend';
+import { addDays, daysBetween } from '@/utils/dates';
 
-import { ofKind, type Span } from './trend';
-
-const SCORES = [0, 2, 4, 6, 8, 10];
+const SCORES = [0, 5, 10];
 /** A letter's width against its height, on the wide side. */
 const LETTER = 0.6;
 
@@ -13,34 +12,21 @@ export interface ChartLook {
   fontSize: number;
   /** The radius of a dot. The lines are in proportion to it. */
   markSize: number;
-  ink: Record<ScoreKind | 'label' | 'grid', string>;
-  dayOf(time: number): string;
+  ink: Record<'line' | 'label' | 'grid', string>;
+  dayOf(day: string): string;
 }
 
 const pair = ([x, y]: Point) => `${x.toFixed(1)} ${y.toFixed(1)}`;
-
-/** Shapes tell the two kinds of score apart, as colour would not in black and white. */
-export function markOf(
-  kind: ScoreKind,
-  at: Point,
-  { markSize, ink }: Pick<ChartLook, 'markSize' | 'ink'>
-): Shape {
-  const r = markSize * 1.8;
-  return kind === 'session'
-    ? { kind: 'circle', cx: at[0], cy: at[1], r: markSize, fill: ink.session }
-    : {
-        kind: 'path',
-        d: `M${pair(at)}m0 -${r}l${r} ${r}l-${r} ${r}l-${r} -${r}z`,
-        stroke: ink.map,
-        strokeWidth: markSize / 2,
-      };
-}
 
 type Anchor = 'start' | 'middle' | 'end';
 
 /** Both ends, and the middle too where it is another day and there is room. */
 function datesOf({ from, to }: Span, width: number, { dayOf, fontSize }: ChartLook) {
-  const [first, middle, last] = [dayOf(from), dayOf((from + to) / 2), dayOf(to)];
+  const [first, middle, last] = [
+    dayOf(from),
+    dayOf(addDays(from, daysBetween(from, to) / 2)),
+    dayOf(to),
+  ];
   const room =
     (Math.max(first.length, last.length) + 1 + middle.length / 2) * fontSize * LETTER;
   const dates: [text: string, x: number, anchor: Anchor][] = [];
@@ -66,10 +52,13 @@ export function drawPainChart(
   ];
   const width = look.width - left - markSize * 3;
   const height = look.height - top - fontSize * 2;
-  const length = span.to - span.from;
+  const length = daysBetween(span.from, span.to);
   const y = (score: number) => height * (1 - score / 10);
-  const at = ({ time, score }: TrendPoint): Point => [
-    width * (length > 0 ? (time - span.from) / length : 0.5),
+  const at = ({ first, last, score }: TrendPoint): Point => [
+    width *
+      (length > 0
+        ? (daysBetween(span.from, first) + daysBetween(span.from, last)) / 2 / length
+        : 0.5),
     y(score),
   ];
   const label = (text: string, [x, baseline]: Point, textAnchor: Anchor): Shape => ({
@@ -81,12 +70,11 @@ export function drawPainChart(
     fill: ink.label,
     fontSize,
   });
-  const sessions = ofKind(points, 'session');
   const joins: Shape = {
     kind: 'path',
-    d: `M${sessions.map(at).map(pair).join('L')}`,
-    stroke: ink.session,
-    strokeWidth: markSize * 0.6,
+    d: `M${points.map(at).map(pair).join('L')}`,
+    stroke: ink.line,
+    strokeWidth: markSize * 0.7,
   };
   return {
     box: [-left, -top, look.width, look.height],
@@ -103,8 +91,12 @@ export function drawPainChart(
       ...datesOf(span, width, look).map(([text, x, anchor]) =>
         label(text, [x, height + fontSize * 1.6], anchor)
       ),
-      ...(sessions.length > 1 ? [joins] : []),
-      ...points.map((point) => markOf(point.kind, at(point), look)),
+      ...(points.length > 1 ? [joins] : []),
+      ...points
+        .map(at)
+        .map(
+          ([cx, cy]): Shape => ({ kind: 'circle', cx, cy, r: markSize, fill: ink.line })
+        ),
     ],
   };
 }

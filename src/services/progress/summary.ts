@@ -1,66 +1,44 @@
-import type { ScoreKind, TrendPoint } from '@/types/trend';
-import { toTenths } from '@/utils/collections';
+import type { TrendLine } from '@/types/trend';
+import { lastOf, sum } from '@/utils/collections';
+import { dateWords } from '@/utils/dates';
 import { countOf } from '@/utils/text';
 
-import { countScores, ofKind } from './trend';
+import { reachChange } from '../diary/reach';
+import { placeLabel } from '../pain/places';
+import { painRose } from '../programme/intensity';
+import { courseOf, type Direction } from './course';
 
-const POINTS_FOR_A_TREND = 3;
-/** Less than this is the wobble of an ordinary day. */
-const REAL_CHANGE = 1;
-
-const averageOf = (points: readonly TrendPoint[]) =>
-  toTenths(
-    points.reduce((sum, { score, count }) => sum + score * count, 0) /
-      points.reduce((sum, { count }) => sum + count, 0)
-  );
-
-/** The last third against the first, so that one bad day at either end decides little. */
-function courseOf(points: readonly TrendPoint[]) {
-  const third = Math.ceil(points.length / 3);
-  const before = averageOf(points.slice(0, third));
-  const after = averageOf(points.slice(-third));
-  const change = toTenths(after - before);
-  const moved = change < 0 ? 'Better' : 'Worse';
-  const direction = Math.abs(change) < REAL_CHANGE ? 'Steady' : moved;
-  return { before, after, change, direction } as const;
+function headlineOf({ points, pain }: TrendLine): [Direction, string] {
+  if (pain?.goneOn) {
+    return ['Better', `Gone since ${dateWords(pain.goneOn)}`];
+  }
+  const scores = points.map(({ score }) => score);
+  const newest = Math.round(lastOf(scores) ?? 0);
+  const course = courseOf(scores);
+  if (!course) {
+    return ['Steady', `${newest} of 10`];
+  }
+  // No line says "better" on the day of a flare.
+  const lately = courseOf(scores.slice(0, -1))?.after ?? newest;
+  if (course.direction !== 'Worse' && painRose(newest, lately + 1)) {
+    return ['Worse', `Flared: ${lately} to ${newest}`];
+  }
+  const { direction, before, after, usual } = course;
+  const change = direction === 'Steady' ? `about ${usual}` : `${before} to ${after}`;
+  return [direction, `${direction}: ${change}`];
 }
 
-/**
- * One summary for each kind that has scores, the kind with more of them first. The kinds
- * are never mixed: a map made on a bad day is no sign that exercise has begun to hurt.
- */
-export const summarise = (points: readonly TrendPoint[]) =>
-  (['session', 'map'] satisfies ScoreKind[])
-    .map((kind) => ({
-      kind,
-      count: countScores(points, kind),
-      own: ofKind(points, kind),
-    }))
-    .filter(({ count }) => count > 0)
-    .sort((a, b) => b.count - a.count)
-    .map(({ kind, count, own }) => ({
-      kind,
-      count,
-      average: averageOf(own),
-      course: own.length >= POINTS_FOR_A_TREND ? courseOf(own) : undefined,
-    }));
-
-export type Summary = ReturnType<typeof summarise>[number];
-
-const SUBJECTS = {
-  session: 'Your pain after exercise',
-  map: 'The worst pain on your body map',
-};
-
-export function inWords({ kind, count, average, course }: Summary) {
-  if (!course) {
-    const basis = count > 1 ? `, on average over ${countOf(count, 'score')}` : '';
-    return `${SUBJECTS[kind]} was ${average} out of 10${basis}.`;
-  }
-  const { before, after, direction } = course;
-  return direction === 'Steady'
-    ? `${SUBJECTS[kind]} began and ended much the same, and averaged ${average} out of 10.`
-    : `${SUBJECTS[kind]} went ${
-        direction === 'Better' ? 'down' : 'up'
-      }, from about ${before} to ${after} out of 10.`;
+/** A line in words, for the screen and for the report. */
+export function summarise(line: TrendLine) {
+  const { points, pain } = line;
+  const [direction, headline] = headlineOf(line);
+  const basis = pain
+    ? `Scored on ${countOf(sum(points.map(({ days }) => days)), 'day')}.`
+    : `From ${countOf(sum(points.map(({ count }) => count)), 'session')}.`;
+  return {
+    title: pain ? placeLabel(pain.now) : 'After exercise',
+    direction,
+    headline,
+    detail: [pain && reachChange(pain.during), basis].filter(Boolean).join(' '),
+  };
 }

@@ -1,9 +1,10 @@
 import type { SharedHealth } from '@/services/health/mood';
 import type { HistoryEntry, Told } from '@/services/pain/history';
+import type { DiaryDay, PainDay } from '@/types/diary';
 import type { DetectedLink } from '@/types/link';
 import type { PainNow } from '@/types/person';
 import type { Programme, SessionFeedback } from '@/types/programme';
-import type { TrendPoint } from '@/types/trend';
+import type { Trend } from '@/types/trend';
 
 export interface ReportInput extends SharedHealth {
   now: Date;
@@ -23,5 +24,6 @@ export interface ReportInput extends SharedHealth {
   /** Oldest first. */
   feedback: readonly SessionFeedback[];
   /** Oldest first. */
-  trend: readonly TrendPoint[];
+  trend: Trend;
+  diary: { scored: PainDay[]; tagged: DiaryDay[] };
 }

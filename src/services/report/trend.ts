@@ -1,43 +1,55 @@
+import { noticedFor } from '@/services/diary/noticedWords';
 import { drawPainChart } from '@/services/progress/painChart';
-import { countScores, spanOf } from '@/services/progress/trend';
-import { countOf } from '@/utils/text';
+import { summarise } from '@/services/progress/summary';
+import type { Span, TrendLine } from '@/types/trend';
+import { dateWords } from '@/utils/dates';
 
 import type { ReportInput } from './input';
 import { INK, TYPE } from './look';
-import { dayOf, figure, line, section, small } from './parts';
+import { columns, figure, line, section, small, strong, together } from './parts';
 
 const ON_PAPER = {
-  width: 506,
-  height: 148,
+  width: 340,
+  height: 76,
   fontSize: TYPE.small,
-  markSize: 2,
-  ink: { session: INK.brand, map: INK.text, label: INK.quiet, grid: INK.line },
-  dayOf,
+  markSize: 1.5,
+  ink: { line: INK.brand, label: INK.quiet, grid: INK.line },
+  dayOf: dateWords,
 };
 
-export function trendSection({ trend }: ReportInput) {
-  const key = [
-    '0 is no pain and 10 is the worst. ',
-    `Diamonds: the worst pain on a body map (${countOf(
-      countScores(trend, 'map'),
-      'map'
-    )}). `,
-    `Dots: pain after exercising (${countOf(
-      countScores(trend, 'session'),
-      'session'
-    )}). `,
-    trend.some(({ count }) => count > 1) && 'Scores that lie close in time are averaged.',
-  ];
-  return section(
-    'Pain over time',
-    trend.length > 0
-      ? [
-          line(
-            figure(() => drawPainChart(trend, spanOf(trend), ON_PAPER)),
-            6
-          ),
-          small(key, 2),
-        ]
-      : line('No pain scores yet.', 4)
+function chartOf(trendLine: TrendLine, span: Span) {
+  const { title, headline, detail } = summarise(trendLine);
+  return together(
+    columns(
+      [32, 68],
+      [
+        [line(strong(title)), line(headline), small(detail)],
+        figure(() => drawPainChart(trendLine.points, span, ON_PAPER), 68),
+      ]
+    )
   );
+}
+
+export function trendSection({ trend: { lines, span }, pains, diary }: ReportInput) {
+  const noticed = noticedFor(pains, diary.scored, diary.tagged);
+  const [first, ...others] = lines.map((one) => chartOf(one, span));
+  if (!first) {
+    return section('Pain over time', line('No pain scores yet.', 4));
+  }
+  return [
+    section(
+      'Pain over time',
+      small(
+        '0 is no pain and 10 is the worst. A point is the mean of a day, or of several.',
+        4
+      ),
+      first
+    ),
+    others,
+    noticed.length > 0 &&
+      together(
+        noticed.map(({ place, words }) => line([strong(`${place}. `), words], 4)),
+        small('From the diary of the last 90 days. These show no cause.', 2)
+      ),
+  ];
 }

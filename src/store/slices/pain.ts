@@ -1,13 +1,12 @@
-import { readFactsOfPain, readNewestFacts } from '@/platform/database/tables/painFacts';
+import { readFactsOfPain } from '@/platform/database/tables/painFacts';
+import { movedFacts } from '@/services/diary/move';
 import { correctFacts, withdrawForm } from '@/services/health/record/corrections';
 import { applySheet, type Sheet } from '@/services/health/record/sheet';
 import * as changes from '@/services/pain/changes';
-import { entriesIn } from '@/services/pain/history';
 import type { FactChange, PainFact } from '@/types/painFact';
 import type { Life, LifeChange } from '@/types/person';
 import type { Stamp } from '@/types/time';
 
-import { api, storedQuery } from '../api';
 import { newId } from '../newId';
 import type { AppThunk } from '../types';
 import { changeLife } from './health/changeLife';
@@ -92,12 +91,17 @@ export const deleteFacts =
       })
     );
 
-export const painApi = api.injectEndpoints({
-  endpoints: (build) => ({
-    /** The entries that hold the newest `count` facts, newest first. */
-    history: storedQuery(build, async ({ db }, count: number) => {
-      const { facts, from } = await readNewestFacts(db, count);
-      return { entries: entriesIn(facts, from), isWhole: from === 0 };
-    }),
-  }),
-});
+/** Puts right when they were said: at that time, or else now. Each must be of a different pain. */
+export const moveFacts =
+  (facts: readonly PainFact[], at?: Stamp): AppThunk<boolean> =>
+  (dispatch, _, { db }) =>
+    dispatch(
+      changeLife(async ({ record, now }) => {
+        const parts = await Promise.all(
+          facts.map(async (fact) =>
+            movedFacts(await readFactsOfPain(db, fact.painId), fact, at ?? now)
+          )
+        );
+        return { record, facts: { put: parts.flat(), drop: [] } };
+      })
+    );

@@ -7,7 +7,6 @@ import {
   readinessOf,
   type Readiness,
 } from '@/services/prevention/criteria';
-import { lastDays } from '@/services/progress/trend';
 import { firstWeekShown, sessionsPerWeek } from '@/services/progress/weeks';
 import type { Stamp } from '@/types/time';
 import { addDays, isAhead, stampOf } from '@/utils/dates';
@@ -32,11 +31,12 @@ export const { usePainTrendQuery, useWeeksQuery, useSessionsDoneQuery } =
       /** The last `days` up to `today`, or all of the history. */
       painTrend: storedQuery(
         build,
-        async ({ db }, { today, days }: { today: string; days?: number }) => {
-          const asked = days ? lastDays(today, days) : undefined;
-          const from = days ? addDays(today, 1 - days) : '';
-          return { asked, points: await readTrend(db, from, today, POINTS_ON_SCREEN) };
-        }
+        ({ db }, { today, days }: { today: string; days?: number }) =>
+          readTrend(
+            db,
+            { from: days ? addDays(today, 1 - days) : undefined, to: today },
+            POINTS_ON_SCREEN
+          )
       ),
       weeks: storedQuery(build, async ({ db }, today: string) =>
         sessionsPerWeek(await readSessionDays(db, firstWeekShown(today)), today)

@@ -1,3 +1,4 @@
+import { readDiaryDays, readPainDays } from '@/platform/database/tables/diary';
 import { readTrend } from '@/platform/database/trend';
 import { NotDownloaded, notDownloaded } from '@/platform/failures';
 import { makePdf } from '@/platform/pdf';
@@ -10,12 +11,14 @@ import { dayOf, isAhead, stampOf } from '@/utils/dates';
 import { PlainError } from '@/utils/errors';
 
 import type { AppThunk } from '../types';
+import { recentFrom } from './diary';
 import { reviewHealth, selectBlocked, selectLife, selectPains } from './health';
 import { selectSharedHealth } from './health/shared';
 import { selectActiveProgramme, selectRecentFeedback } from './programme';
 
 /** The chart covers the rest, so the report does not grow with the years. */
 const LISTED_MS = 56 * 86_400_000;
+const POINTS_ON_PAPER = 60;
 
 const loadTemplates = () =>
   import(/* webpackChunkName: "pdf" */ '@/services/report').catch(notDownloaded);
@@ -37,9 +40,10 @@ export const share = (pdf: SharedFile) =>
 const buildReport =
   (withMood: boolean): AppThunk<SharedFile> =>
   async (dispatch, getState, { catalogue, db, now }) => {
+    const today = dayOf(stampOf(now()));
     const [{ painReport }, trend] = await Promise.all([
       loadTemplates(),
-      readTrend(db, '', dayOf(stampOf(now()))),
+      readTrend(db, { to: today }, POINTS_ON_PAPER),
       // Every date in it is worked out for today, even if the disk is full.
       dispatch(reviewHealth()).catch(() => undefined),
     ]);
@@ -56,6 +60,10 @@ const buildReport =
           told.filter(({ fact }) => fact.note)
         ),
         trend,
+        diary: {
+          scored: await readPainDays(db, recentFrom(today), today),
+          tagged: await readDiaryDays(db, recentFrom(today), today),
+        },
         pains,
         links: pains.length > 1 ? detectLinks(pains, (await catalogue()).links) : [],
         ...selectSharedHealth(state, withMood),

@@ -88,15 +88,3 @@ export const readEntries = (db: Database, since: Stamp, entryIds: string[]) =>
     )`,
     [Date.parse(since), JSON.stringify(entryIds)]
   );
-
-/** The newest `count` facts or so, with what they need, and the time from which none is missing. */
-export async function readNewestFacts(db: Database, count: number) {
-  const [row] = await db.read(
-    `SELECT min(time) AS time FROM PainFact WHERE entryId = (
-      SELECT entryId FROM PainFact ORDER BY time DESC LIMIT 1 OFFSET ?
-    )`,
-    [count]
-  );
-  const from = Number(row?.time ?? 0);
-  return { from, facts: await readFactsAround(db, from) };
-}

@@ -4,12 +4,11 @@ import initSqlJs from 'sql.js';
 import { countSessionsDone } from '@/platform/database/attendance';
 import { ACCOUNT_MIGRATIONS } from '@/platform/database/migrations';
 import { readTrend } from '@/platform/database/trend';
-import { addDays } from '@/utils/dates';
+import { sum } from '@/utils/collections';
 
 import { dailyRows, daysAgo, mapRows, sessionRows } from '../../../../test/progress';
 import { drawPainChart } from '../painChart';
-import { inWords, summarise } from '../summary';
-import { countScores, ofKind, spanOf } from '../trend';
+import { summarise } from '../summary';
 
 const engine = initSqlJs();
 
@@ -27,29 +26,38 @@ async function databaseWith(statements) {
   };
 }
 
-const trendOf = async (rows, from = '', most) =>
-  readTrend(await databaseWith(rows), from, '2099', most);
+const dayOf = (ago) => daysAgo(ago).format('YYYY-MM-DD');
+const trendOf = async (rows, span = { to: dayOf(0) }, most = 36) =>
+  readTrend(await databaseWith(rows), span, most);
+const inWords = ({ lines }) =>
+  lines.map(summarise).map(({ title, headline }) => `${title}. ${headline}`);
 
-test('a map scores as its worst pain, wherever that is listed', async () => {
+test('each place has its own line, so the worst hides no other', async () => {
   const rows = [
-    ...mapRows(daysAgo(3), 4),
-    ...mapRows(daysAgo(2), 7, 2),
-    ...mapRows(daysAgo(1), 1, 2, 9),
+    ...mapRows(daysAgo(9), 7, 4, 6),
+    ...mapRows(daysAgo(1), 7, 0, 3),
+    ...dailyRows([2, 2, 2]),
   ];
-  expect((await trendOf(rows)).map(({ score }) => score)).toEqual([4, 7, 9]);
+  expect(inWords(await trendOf(rows))).toEqual([
+    'Left lower back. Steady: about 7',
+    'Left hip. Better: 4 to 0',
+    'Left neck. Better: 6 to 3',
+    'After exercise. Steady: about 2',
+  ]);
 });
 
-test('seven days begin at local midnight six days ago', async () => {
+test('a day counts once, under its local date, and only within the span', async () => {
   const rows = [
-    ...sessionRows('before', new Date(2027, 0, 3, 23, 59, 59), 9),
-    ...sessionRows('first', new Date(2027, 0, 4), 3),
-  ];
-  const from = (today) => addDays(today, -6);
-  expect(await trendOf(rows, from('2027-01-10'))).toMatchObject([{ score: 3, count: 1 }]);
-  expect(await trendOf(rows, from('2027-01-11'))).toEqual([]);
+    [3, 23, 9],
+    [4, 0, 2],
+    [4, 23, 4],
+    [11, 9, 9],
+  ].flatMap(([day, hour, score]) => mapRows(new Date(2027, 0, day, hour), score));
+  const { lines } = await trendOf(rows, { from: '2027-01-04', to: '2027-01-10' });
+  expect(lines).toMatchObject([{ points: [{ first: '2027-01-04', score: 3, days: 1 }] }]);
 });
 
-test('however scores are spread, each counts once, in few points, inside the picture', async () => {
+test('however days are spread, each counts once, in few points, inside the picture', async () => {
   const look = {
     width: 248,
     height: 200,
@@ -59,22 +67,23 @@ test('however scores are spread, each counts once, in few points, inside the pic
     dayOf: String,
   };
   const history = fc.uniqueArray(fc.tuple(fc.nat(4000), fc.nat(10)), {
-    selector: ([day]) => day,
+    selector: ([ago]) => ago,
     minLength: 1,
     size: 'medium',
   });
   await fc.assert(
     fc.asyncProperty(history, fc.integer({ min: 1, max: 40 }), async (scores, most) => {
-      const rows = scores.flatMap(([day, score], id) =>
-        sessionRows(String(id), 1.5e12 + day * 86_400_000, score)
-      );
-      const points = await trendOf(rows, '', most);
+      const rows = scores.flatMap(([ago, score]) => mapRows(daysAgo(ago), score));
+      const {
+        span,
+        lines: [{ points }],
+      } = await trendOf(rows, undefined, most);
       expect(points.length).toBeLessThanOrEqual(most);
-      expect(countScores(points, 'session')).toBe(scores.length);
-      expect(
-        points.reduce((sum, { score, count }) => sum + score * count, 0)
-      ).toBeCloseTo(scores.reduce((sum, [, score]) => sum + score, 0));
-      const { box, shapes } = drawPainChart(points, spanOf(points), look);
+      expect(sum(points.map(({ days }) => days))).toBe(scores.length);
+      expect(sum(points.map(({ score, days }) => score * days))).toBeCloseTo(
+        sum(scores.map(([, score]) => score))
+      );
+      const { box, shapes } = drawPainChart(points, span, look);
       const inside = shapes.filter(
         ({ cx, cy, r }) =>
           cx >= 0 &&
@@ -89,28 +98,15 @@ test('however scores are spread, each counts once, in few points, inside the pic
 });
 
 test.each([
-  [[5], undefined, 'was 5 out of 10.'],
-  [[5, 2], undefined, 'was 3.5 out of 10, on average over 2 scores.'],
-  [[6, 6, 4, 4, 2, 1], 'Better', 'went down, from about 6 to 1.5 out of 10.'],
-  [[2, 2, 3], 'Worse', 'went up, from about 2 to 3 out of 10.'],
-  [
-    [3, 3, 3, 3, 3, 2],
-    'Steady',
-    'began and ended much the same, and averaged 2.8 out of 10.',
-  ],
-])('puts %j into words', async (scores, direction, words) => {
-  const [summary] = summarise(await trendOf(dailyRows(scores)));
-  expect(summary.course?.direction).toBe(direction);
-  expect(inWords(summary)).toBe(`Your pain after exercise ${words}`);
-});
-
-test('a bad map is told apart, and does not bend the trend of the sessions', async () => {
-  const points = await trendOf([...dailyRows([2, 2, 2]), ...mapRows(daysAgo(0), 8)]);
-  expect(ofKind(points, 'map')).toHaveLength(1);
-  expect(summarise(points).map(inWords)).toEqual([
-    'Your pain after exercise began and ended much the same, and averaged 2 out of 10.',
-    'The worst pain on your body map was 8 out of 10.',
-  ]);
+  [[5], '5 of 10'],
+  [[5, 2], 'Better: 5 to 2'],
+  [[6, 6, 4, 4, 2, 2], 'Better: 6 to 2'],
+  [[2, 2, 3], 'Worse: 2 to 3'],
+  [[3, 3, 3, 3, 3, 2], 'Steady: about 3'],
+  [[5, 2, 6, 3, 4], 'Steady: about 4'],
+  [[8, 8, 7, 6, 5, 4, 3, 3, 3, 7], 'Flared: 3 to 7'],
+])('puts %j into words', async (scores, words) => {
+  expect(inWords(await trendOf(dailyRows(scores)))).toEqual([`After exercise. ${words}`]);
 });
 
 test('only sessions that were done count, and after a relapse only later ones', async () => {

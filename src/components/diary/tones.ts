@@ -1,0 +1,1 @@
+export const TONES = { Better: 'go', Steady: 'secondary', Worse: 'caution' } as const;

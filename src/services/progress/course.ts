@@ -1,0 +1,27 @@
+import { mean } from '@/utils/collections';
+
+const MOST_AT_EACH_END = 5;
+
+/**
+ * How a run of daily scores went. Several days stand for each end, and a change counts once it
+ * is a whole point and as large as the usual step from one day to the next.
+ */
+export function courseOf(scores: readonly number[]) {
+  if (scores.length < 2) {
+    return undefined;
+  }
+  const ends = Math.min(MOST_AT_EACH_END, Math.ceil(scores.length / 5));
+  const [before, after] = [mean(scores.slice(0, ends)), mean(scores.slice(-ends))];
+  const step = mean(
+    scores.slice(1).map((score, at) => Math.abs(score - (scores[at] ?? 0)))
+  );
+  const moved = after < before ? 'Better' : 'Worse';
+  return {
+    before: Math.round(before),
+    after: Math.round(after),
+    usual: Math.round(mean(scores)),
+    direction: Math.abs(after - before) < Math.max(1, step) ? 'Steady' : moved,
+  } as const;
+}
+
+export type Direction = NonNullable<ReturnType<typeof courseOf>>['direction'];
