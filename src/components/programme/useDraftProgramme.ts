@@ -2,7 +2,8 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useAction } from '@/hooks/useAction';
-import { prepareDraft, selectFittingDraft } from '@/store/slices/generation';
+import { selectFittingDraft } from '@/store/slices/draftBasis';
+import { prepareDraft } from '@/store/slices/generation';
 import { selectBlocked } from '@/store/slices/health';
 
 /** The draft for the newest entry. It is made again whenever it stops fitting. */

@@ -1,12 +1,16 @@
+import initSqlJs from 'sql.js';
+
 import { localDay, streakOn } from '@/services/programme/days';
 
-import { setClock, signedInStore } from '../../../test/app';
+import { device, setClock, signedInStore } from '../../../test/app';
 import {
   giveFeedback,
   playSession,
   storeWithPain,
   storeWithProgramme,
 } from '../../../test/programme';
+import { installRelease } from '../../../test/release';
+import { resumeSession } from '../session';
 import { correctFeedback, deleteFeedback } from '../slices/feedback';
 import { selectUnratedSession } from '../slices/programme';
 import { recordExercise, selectCurrentExercise, startSession } from '../slices/session';
@@ -107,4 +111,16 @@ test.each([
   expect(after.session.exercises.map(({ level, kind }) => `${level} ${kind}`)).toEqual(
     Array(4).fill(expect.stringMatching(/^1 (breathing|mobility)$/))
   );
+});
+
+test('a hurt that release 1.0 had not yet counted is counted on upgrading', async () => {
+  const { file } = installRelease('1.0.0');
+  const db = new (await initSqlJs()).Database(device.disk.get(file));
+  db.run(`UPDATE Session SET hurtExerciseIds = json_array(exerciseIds ->> 3)
+    WHERE status = 'in_progress'`);
+  db.run('DELETE FROM HurtMovement');
+  device.disk.set(file, db.export());
+
+  const { session, hurts } = stateOf((await resumeSession()).store);
+  expect(hurts).toEqual({ [session.exercises[3].movementId]: 1 });
 });

@@ -8,7 +8,7 @@ import { MIN_EXERCISES, type Programme } from '@/types/programme';
 import { PlainError } from '@/utils/errors';
 
 import type { AppThunk, RootState } from '../types';
-import { draftNeedsOf } from './generation';
+import { draftNeedsOf } from './draftBasis';
 import { inTurn, needsOf, refuseIfBlocked, save } from './programmeSteps';
 
 /** One exercise of the active programme, or of the draft. */

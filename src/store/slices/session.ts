@@ -18,7 +18,7 @@ import { stampOf } from '@/utils/dates';
 import { PlainError } from '@/utils/errors';
 
 import type { AppThunk, RootState } from '../types';
-import { draftNeedsOf } from './generation';
+import { draftNeedsOf } from './draftBasis';
 import { selectBlocked, selectCheckInDue } from './health';
 import { programmeSaved } from './programme';
 import {

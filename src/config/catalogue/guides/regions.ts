@@ -104,7 +104,7 @@ export const REGION_GUIDES: Guides['regions'] = [
   {
     regions: ['thigh-back'],
     next: ['bridge-floor', 'heel-dig', 'hamstring-curl', 'knee-swing', 'hip-hinge'],
-    healing: ['heel-slide', 'hamstring-curl', 'bridge', 'buttock-squeeze', 'ankle-pumps', 'weight-shift', 'thigh-tightening', 'leg-rolls'],
+    healing: ['heel-slide', 'hamstring-curl', 'bridge', 'buttock-squeeze', 'ankle-pumps', 'weight-shift', 'clam', 'backward-leg-lift'],
     spare: FOR_THE_BACK,
   },
   {

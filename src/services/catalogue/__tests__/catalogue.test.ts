@@ -1,4 +1,5 @@
-import { DOSES } from '@/config/catalogue/doses';
+import { doseFor } from '@/config/catalogue/doses';
+import { MOVEMENTS } from '@/config/catalogue/movements';
 
 import { buildCatalogue } from '../build';
 import { contentProblems } from '../checks';
@@ -19,9 +20,13 @@ test('the content passes its checks, with exercises numbered 1 to 1,530', () => 
   expect(catalogue.descriptors).toHaveLength(960);
 });
 
-test.each(Object.entries(DOSES))('each level of %s is more work', (_, ladder) => {
-  const work = Object.values(ladder).map((d) => d.sets * d.reps * (d.holdSec ?? 1));
-  work.slice(1).forEach((amount, below) => expect(amount).toBeGreaterThan(work[below]));
+test('each level of each movement is more work', () => {
+  for (const movement of MOVEMENTS) {
+    const work = [1, 2, 3, 4, 5]
+      .map((level) => doseFor(movement, level))
+      .map((d) => d.sets * d.reps * (d.holdSec ?? 1));
+    work.slice(1).forEach((amount, below) => expect(amount).toBeGreaterThan(work[below]));
+  }
 });
 
 test.each([
