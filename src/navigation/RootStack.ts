@@ -8,7 +8,6 @@ import { CauseQuestionsScreen } from '@/screens/CauseQuestionsScreen';
 import { CheckInScreen } from '@/screens/CheckInScreen';
 import { DoctorScreen } from '@/screens/DoctorScreen';
 import { FeedbackScreen } from '@/screens/FeedbackScreen';
-import { MeasuresScreen } from '@/screens/MeasuresScreen';
 import { PainMapScreen } from '@/screens/PainMapScreen';
 import { PlayerScreen } from '@/screens/PlayerScreen';
 import { PreviewScreen } from '@/screens/PreviewScreen';
@@ -24,6 +23,7 @@ import { Tabs } from './Tabs';
 
 const patternScreens = () =>
   import(/* webpackChunkName: "patterns" */ '@/screens/patterns');
+const planScreens = () => import(/* webpackChunkName: "plan" */ '@/screens/plan');
 
 /** Each screen declares its own params, with `StaticScreenProps`. */
 export const RootStack = createNativeStackNavigator({
@@ -53,12 +53,13 @@ export const RootStack = createNativeStackNavigator({
           .EntryScreen
     ),
     Feedback: FeedbackScreen,
+    Goal: lazyScreen(async () => (await planScreens()).GoalScreen),
     History: lazyScreen(
       async () =>
         (await import(/* webpackChunkName: "diary" */ '@/screens/HistoryScreen'))
           .HistoryScreen
     ),
-    Measures: MeasuresScreen,
+    Measures: lazyScreen(async () => (await planScreens()).MeasuresScreen),
     OpenBackup: lazyScreen(
       async () => (await import('@/screens/OpenBackupScreen')).OpenBackupScreen
     ),
@@ -69,6 +70,7 @@ export const RootStack = createNativeStackNavigator({
     PatternQuestions: lazyScreen(
       async () => (await patternScreens()).PatternQuestionsScreen
     ),
+    Plan: lazyScreen(async () => (await planScreens()).PlanScreen),
     Player: PlayerScreen,
     Preview: PreviewScreen,
     Privacy: PrivacyScreen,
@@ -85,6 +87,8 @@ export const RootStack = createNativeStackNavigator({
     ),
     Settings: SettingsScreen,
     Unlock: UnlockScreen,
+    Visit: lazyScreen(async () => (await planScreens()).VisitScreen),
+    VisitDone: lazyScreen(async () => (await planScreens()).VisitDoneScreen),
   },
 });
 

@@ -6,6 +6,7 @@ import { Card, EmptyState, IconButton, Notice, Screen } from '@/components/commo
 import { AfterBadDay } from '@/components/diary/AfterBadDay';
 import { PainsNow } from '@/components/diary/PainsNow';
 import { TopMeasure } from '@/components/health/TopMeasure';
+import { PlanCard } from '@/components/plan/PlanCard';
 import { CareNotes } from '@/components/programme/CareNotes';
 import { HealthRows } from '@/components/programme/HealthRows';
 import { MapNews } from '@/components/programme/MapNews';
@@ -62,7 +63,6 @@ export function TodayScreen() {
       </Notice>
       <AfterBadDay />
       {pains.length > 0 && <PainsNow pains={pains} />}
-      {programme && <TodayTiles level={programme.intensityLevel} />}
       {!programme && (
         <Card>
           <EmptyState
@@ -73,6 +73,8 @@ export function TodayScreen() {
           />
         </Card>
       )}
+      <PlanCard />
+      {programme && <TodayTiles level={programme.intensityLevel} />}
       <HealthRows />
       <Shortcuts />
       <BackupOffer />

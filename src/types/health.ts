@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { painScoreSchema, type Pain } from './pain';
 import type { PatternFacts } from './pattern';
-import { placeSchema } from './region';
+import { placeSchema, type Place } from './region';
 
 // Every id in this file is stored on people's phones, so none is ever renamed.
 
@@ -216,41 +216,6 @@ export const visitSchema = z.enum([
   'pharmacist',
 ]);
 
-const adviceSchema = z.object({
-  /** An action: "Get medical advice today". */
-  title: z.string(),
-  urgency: urgencySchema,
-  steps: z.array(z.string()),
-  guideline: z.string(),
-  icdCode: z.string().optional(),
-  link: z.object({ label: z.string(), url: z.string() }).optional(),
-  visit: visitSchema.optional(),
-});
-
-/** One part of a reason: a pain ("a dull ache in your left calf"), what was said, or both. */
-const clueSchema = z.object({ pain: z.string().optional(), said: z.string().optional() });
-
-/** One rule that fired. It stands alone, so it can be stored and outlive its pain. */
-export const findingSchema = adviceSchema.extend({
-  /** The rule's id. An assessment holds at most one finding for each. */
-  code: z.string(),
-  /** What made it fire. */
-  answers: z.array(answerIdSchema),
-  /** A sign about the person has no place when it was told with no pain. */
-  signs: z.array(z.union([placedSignSchema, z.object({ sign: signIdSchema })])),
-  places: z.array(placeSchema),
-  /** Changes with those answers, signs and places, and with nothing else. */
-  fingerprint: z.string(),
-  clues: z.array(clueSchema),
-  why: z.string(),
-  reassuring: z.boolean(),
-  /** Only in findings stored by 1.0. */
-  reason: z.string().optional(),
-  habit: z.string().optional(),
-  topic: z.string().optional(),
-  ask: z.string().optional(),
-});
-
 export type Urgency = z.infer<typeof urgencySchema>;
 export type RedFlagId = (typeof RED_FLAG_IDS)[number];
 export type Answers = z.infer<typeof answersSchema>;
@@ -267,14 +232,65 @@ export type SignedPain = Pain &
     signs: SignId[];
     /** The signs that began, or clearly worsened, in the last two weeks. */
     newSigns?: SignId[];
+    /** Its own scores over time. */
+    scores?: readonly PainFeedback[];
   };
 export type PainFeedback = z.infer<typeof painFeedbackSchema>;
 export type Visit = z.infer<typeof visitSchema>;
-export type Clue = z.infer<typeof clueSchema>;
-export type Finding = z.infer<typeof findingSchema>;
+
+/** One part of a reason: a pain ("a dull ache in your left calf"), what was said, or both. */
+export interface Clue {
+  pain?: string;
+  said?: string;
+}
+
+/** What a rule and its card have in common. */
+interface Guidance {
+  urgency: Urgency;
+  visit?: Visit;
+  /** An action: "Get medical advice today". */
+  title: string;
+  /** The most useful first: a card shows as many as fit. */
+  steps: string[];
+  guideline: string;
+  /** Where a rule leaves these two out, they come from the region of the pain. */
+  icdCode?: string;
+  link?: { label: string; url: string };
+}
+
+export interface Advice extends Guidance {
+  /** Ends the reason. It says what needs ruling out or what helps, never what someone has. */
+  why: string;
+  /** What to tick each day, when a home measure joins the plan. */
+  habit?: string;
+  /** Follows "Ask about", on a card that several rules share. */
+  topic?: string;
+  /** A question to take to the visit. */
+  ask?: string;
+  /** Calms or encourages movement, so it is hidden beside anything urgent or worsening. */
+  reassuring?: boolean;
+  /** Says that no test is needed, so it is hidden when any pain needs a doctor. */
+  allClear?: boolean;
+  /** Warns of harm, so it is never folded away. */
+  warning?: boolean;
+}
+
+/** One rule that fired, with the steps that suit this person. */
+export interface Finding extends Advice {
+  /** The rule's id. */
+  code: string;
+  /** What made it fire. */
+  answers: AnswerId[];
+  /** A sign about the person has no place when it was told with no pain. */
+  signs: (PlacedSign | { sign: SignId })[];
+  places: Place[];
+  clues: Clue[];
+  /** It fired because a pain is getting worse. */
+  worsening: boolean;
+}
 
 /** One card. Its `code` is that of its first, most urgent finding. */
-export interface Measure extends z.infer<typeof adviceSchema> {
+export interface Measure extends Guidance {
   code: string;
   /** A line or two, made from this person's own answers. */
   reason: string;

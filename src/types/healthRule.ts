@@ -1,12 +1,4 @@
-import type {
-  AnswerId,
-  Finding,
-  HealthInput,
-  SignId,
-  SignedPain,
-  Urgency,
-  Visit,
-} from './health';
+import type { Advice, AnswerId, HealthInput, SignId, SignedPain } from './health';
 
 /** One thing that made a condition hold. */
 export interface Evidence {
@@ -16,6 +8,8 @@ export interface Evidence {
   pain?: SignedPain;
   /** How long the pain has lasted mattered. */
   duration?: boolean;
+  /** Its scores are climbing. */
+  rising?: boolean;
   /** Follows "You said that". */
   said?: string;
 }
@@ -44,29 +38,9 @@ export interface RuleStep {
   when?: Condition;
 }
 
-export interface Rule {
+export interface Rule extends Omit<Advice, 'steps'> {
   /** Stored with flags and dismissals, so never renamed. */
   id: string;
-  urgency: Urgency;
-  visit?: Visit;
   when: Condition;
-  title: string;
-  /** Ends the reason. It says what needs ruling out or what helps, never what someone has. */
-  why: string;
-  /** The most useful first: a card shows as many as fit. */
   steps: RuleStep[];
-  /** What to tick each day, when a home measure joins the plan. */
-  habit?: string;
-  /** Follows "Ask about", on a card that several rules share. */
-  topic?: string;
-  /** A question to take to the visit. */
-  ask?: string;
-  guideline: string;
-  /** Left out, these two come from the region of the pain that fired the rule. */
-  icdCode?: string;
-  link?: Finding['link'];
-  /** Calms or encourages movement, so it is hidden beside anything urgent or worsening. */
-  reassuring?: boolean;
-  /** Says that no test is needed, so it is hidden when any pain needs a doctor. */
-  allClear?: boolean;
 }

@@ -15,16 +15,25 @@ interface Props {
   role?: 'button' | 'radio' | 'checkbox';
   selected?: boolean;
   icon?: IconName;
+  /** For a screen reader, when several pills share a label. */
+  spokenLabel?: string;
 }
 
-export function Pill({ label, onPress, role = 'button', selected = false, icon }: Props) {
+export function Pill({
+  label,
+  onPress,
+  role = 'button',
+  selected = false,
+  icon,
+  spokenLabel = label,
+}: Props) {
   const { ground, ink } = useChipColours(selected);
   const { narrow } = useLayoutRoom();
   const shown = selected && role === 'checkbox' ? 'check' : icon;
   return (
     <Touchable
       role={role}
-      aria-label={label}
+      aria-label={spokenLabel}
       aria-checked={role === 'button' ? undefined : selected}
       haptic="light"
       onPress={onPress}

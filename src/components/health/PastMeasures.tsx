@@ -13,11 +13,11 @@ import {
 } from '@/components/common';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useAction } from '@/hooks/useAction';
-import { restoreMeasure, selectClearances, selectDismissed } from '@/store/slices/health';
+import { restoreMeasure, selectClearances } from '@/store/slices/health';
+import type { Measure } from '@/types/health';
 
-export function DismissedMeasures() {
+export function DismissedMeasures({ measures }: { measures: Measure[] }) {
   const dispatch = useAppDispatch();
-  const measures = useAppSelector(selectDismissed);
   const { run, error } = useAction();
   return measures.length === 0 ? null : (
     <Stack gap="s">

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Button, Card, Inline, Text } from '@/components/common';
 import { useAppSelector } from '@/hooks/store';
+import { usePlan } from '@/hooks/usePlan';
 import { blocks } from '@/services/health/urgency';
 import { selectMeasures } from '@/store/slices/health';
 import { countOf, uncapitalise } from '@/utils/text';
@@ -18,7 +19,8 @@ const ALL_CLEAR = {
 /** The first measure, and the way to the rest. */
 export function TopMeasure() {
   const navigation = useNavigation();
-  const measures = useAppSelector(selectMeasures);
+  const fromRules = useAppSelector(selectMeasures);
+  const measures = usePlan().standing?.measures ?? fromRules;
   const [top] = measures;
   const seeAll = (
     <Button

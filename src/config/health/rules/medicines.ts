@@ -18,6 +18,7 @@ export const MEDICINE_RULES = [
       'Ask a pharmacist what you can take.',
       'Keep taking your prescribed medicines.',
     ],
+    warning: true,
     guideline: 'NHS advice on ibuprofen and other NSAIDs',
   }),
 ];

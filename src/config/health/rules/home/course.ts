@@ -4,7 +4,7 @@ import { all, any, at, not, painTest, scoreFrom, weeks, worseWith } from '../con
 import { PAIN_MONITORING, homeCare, only } from '../levels';
 import { NETS } from '../safetyNets';
 import { ANY_RED_FLAG, LASTING, NERVE_LIKE, RECENT, aged } from '../terms';
-import { EASING, FLARE } from '../trends';
+import { EASING, FLARE, STALLED } from '../trends';
 import { FEELS_HEAT, FRESH_SPRAIN, MAY_WARM, THIN_BONES } from './person';
 
 const NOTHING_UNUSUAL = all(
@@ -57,7 +57,7 @@ export const OUTLOOK_RULES = [
     guideline: PAIN_MONITORING,
   }),
   homeCare('keep-it-up', {
-    when: all(EASING, not(FLARE)),
+    when: all(EASING, not(any(FLARE, STALLED))),
     title: 'Keep going: it is working',
     why: 'Two points is a real gain.',
     steps: [

@@ -1,0 +1,100 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { saveAnswers } from '@/store/slices/health';
+import { addGoal } from '@/store/slices/plan/goals';
+import { addHabit } from '@/store/slices/plan/habits';
+import { bookVisit } from '@/store/slices/plan/visits';
+
+import { launch, press, relaunch, setClock, signedInStore } from '../../../test/app';
+import { failWrites, mendWrites } from '../../../test/faults';
+import { answerQuestionnaire } from '../../../test/health';
+import { aPain } from '../../../test/pain';
+import { markPain } from '../../../test/record';
+
+const SLEEP = 'Wind down before bed';
+const WALK = { code: 'pace-lasting-back', label: 'A steady walk' };
+const tick = (checked: boolean) =>
+  screen.findByRole('checkbox', { name: new RegExp(SLEEP), checked });
+
+async function withLastingBackPain() {
+  setClock('2027-01-04T10:00');
+  const store = await signedInStore();
+  await answerQuestionnaire(store, { sleep: 'poor' });
+  await store.dispatch(markPain(aPain({ durationWeeks: 17 })));
+  return store;
+}
+
+test('a home measure is ticked, reviewed after two weeks, and swapped for the next', async () => {
+  await withLastingBackPain();
+  launch();
+  await press('All measures');
+  await press(`Add to my plan: ${SLEEP}`);
+  await press('Back');
+  await tick(false);
+  failWrites();
+  await press(new RegExp(SLEEP), 'checkbox');
+  await screen.findByText(/could not be saved/);
+  mendWrites();
+  for (const checked of [true, false, true]) {
+    await press(new RegExp(SLEEP), 'checkbox');
+    await tick(checked);
+  }
+
+  setClock('2027-01-18T10:00');
+  await relaunch();
+  await screen.findByText('You ticked it on 1 of the last 14 days.');
+  await press('Not yet');
+  await press(/^So-so/);
+  await screen.findByText(/From “Badly” to “So-so”/);
+  await press(`Swap for: ${WALK.label}`);
+  await screen.findByRole('checkbox', { name: /steady walk/ });
+  await press(/change the plan/);
+  expect(await screen.findByText('Had not helped. Done on 1 of 15 days')).toBeVisible();
+});
+
+test('a visit goes from advised to booked to done, and can be taken back', async () => {
+  await withLastingBackPain();
+  launch();
+  await press('All measures');
+  await press(/^I have booked/);
+  await press(/^7 January/, 'radio');
+  await press('Choose 7 Jan 2027');
+  expect(await screen.findAllByRole('button', { name: /^Remove:/ })).toHaveLength(3);
+  await press('Add the question');
+  await screen.findByText('Write your question first.');
+
+  setClock('2027-01-08T10:00');
+  await relaunch();
+  await press(/Physiotherapist yesterday/);
+  await press('I have been');
+  await press('Exercises to do', 'checkbox');
+  fireEvent.changeText(screen.getByLabelText(/Anything else/), 'Walk daily');
+  await press('Save');
+  await press('All measures');
+  await screen.findByRole('heading', { name: 'Do the exercises that you were given' });
+  expect(screen.queryByText('See a physiotherapist')).toBeNull();
+
+  await press('Your plan and goals');
+  await press(/Physiotherapist yesterday/);
+  await screen.findByDisplayValue('Walk daily');
+  await press('Delete this visit');
+  await press('Delete');
+  await press('Add a measure');
+  await screen.findByRole('heading', { name: 'See a physiotherapist' });
+});
+
+test('the plan keeps its limits, and is on hold during a pause', async () => {
+  const store = await withLastingBackPain();
+  const add = (code: string) => store.dispatch(addHabit({ ...WALK, code }));
+  await Promise.all(['a', 'a', 'b', 'c'].map(add));
+  await expect(add('d')).rejects.toThrow('holds three');
+  await Promise.all(['Swim', 'Run'].map((goal) => store.dispatch(addGoal(goal, 3))));
+  await expect(store.dispatch(addGoal('Ski', 3))).rejects.toThrow('two goals');
+  await store.dispatch(bookVisit('physiotherapist'));
+
+  setClock('2027-01-20T10:00');
+  await store.dispatch(saveAnswers({ 'weight-loss': true }));
+  launch();
+  await screen.findByText('Do not wait for the visit that you have booked.');
+  expect(screen.queryByText(/steady walk|Swim/)).toBeNull();
+});

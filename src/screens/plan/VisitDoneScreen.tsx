@@ -1,0 +1,159 @@
+import {
+  StackActions,
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import { useState } from 'react';
+import { z } from 'zod';
+
+import {
+  Button,
+  Card,
+  CheckRow,
+  Group,
+  Notice,
+  Row,
+  Screen,
+  Text,
+  TextField,
+} from '@/components/common';
+import { ConfirmDelete } from '@/components/common/ConfirmDelete';
+import { DayStep } from '@/components/plan/DayStep';
+import { usePlanAction } from '@/components/plan/usePlanAction';
+import { WhatItIs } from '@/components/plan/WhatItIs';
+import { withPlan, type PlanProps } from '@/components/plan/withPlan';
+import { RESULT_WORDS } from '@/config/plan/words';
+import { useAppDispatch } from '@/hooks/store';
+import { useDraft } from '@/hooks/useDraft';
+import { bookingWith } from '@/services/plan/visits';
+import { dayPhrase } from '@/services/plan/words';
+import { changeVisit, deleteVisit, finishVisit } from '@/store/slices/plan/visits';
+import { visitStorySchema, type Clinician, type VisitStory } from '@/types/plan';
+import { keysOf, toggled } from '@/utils/collections';
+
+const TITLE = 'After your visit';
+const draftSchema = visitStorySchema.extend({ note: z.string() }).partial();
+
+/** With an `id`, it corrects a visit that was told before. */
+type Props = StaticScreenProps<{ clinician: Clinician; id?: string }>;
+
+function VisitDone({
+  route: {
+    params: { clinician, id },
+  },
+  standing: { plan, person },
+  today,
+}: Props & PlanProps) {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { save, busy, error } = usePlanAction();
+  const [draft, setDraft] = useDraft(`visit-${id ?? clinician}`, draftSchema);
+  const [doing, setDoing] = useState<'day' | 'delete'>();
+  const close = () => setDoing(undefined);
+
+  const visit = id
+    ? plan.appointments.find((one) => one.id === id)
+    : bookingWith(plan, clinician);
+  const story: VisitStory = {
+    day: visit?.day && visit.day < today ? visit.day : today,
+    results: visit?.results ?? [],
+    note: visit?.note ?? '',
+    ...draft,
+  };
+  const change = (changed: Partial<VisitStory>) => setDraft({ ...draft, ...changed });
+  const fault = visitStorySchema.safeParse(story).error?.issues[0]?.message;
+
+  function choose(day: string) {
+    change({ day });
+    close();
+  }
+
+  function leave() {
+    setDraft(undefined);
+    // The booking's own screen may lie beneath this one, and has nothing left to show.
+    navigation.dispatch(({ routes }) =>
+      StackActions.pop(routes.some(({ name }) => name === 'Visit') ? 2 : 1)
+    );
+  }
+
+  if (doing === 'day') {
+    return (
+      <DayStep
+        question="When did you go?"
+        first={story.day}
+        max={today}
+        onChoose={choose}
+        onClose={close}
+      />
+    );
+  }
+  return (
+    <Screen
+      look="guided"
+      title={TITLE}
+      scrollKey={clinician}
+      footer={
+        <>
+          <Notice tint="danger">{error}</Notice>
+          <Button
+            label="Save"
+            busy={busy}
+            disabled={fault !== undefined}
+            onPress={() =>
+              save(id ? changeVisit(id, story) : finishVisit(clinician, story), leave)
+            }
+          />
+        </>
+      }
+    >
+      <Group>
+        <Row
+          label={`You saw the ${clinician} ${dayPhrase(story.day, today)}`}
+          value="Change the day"
+          onPress={() => setDoing('day')}
+        />
+      </Group>
+      {clinician !== 'pharmacist' && <WhatItIs pains={person.pains} />}
+      <Card>
+        <Text variant="label" heading={2}>
+          What came of it?
+        </Text>
+        {keysOf(RESULT_WORDS).map((result) => (
+          <CheckRow
+            key={result}
+            label={RESULT_WORDS[result]}
+            checked={story.results.includes(result)}
+            onChange={() => change({ results: toggled(story.results, result) })}
+          />
+        ))}
+      </Card>
+      <Card>
+        <TextField
+          label="Anything else they said (optional)"
+          multiline
+          value={story.note}
+          error={fault}
+          onChangeText={(note) => change({ note })}
+        />
+      </Card>
+      {id && (
+        <Button
+          variant="link"
+          label="Delete this visit"
+          onPress={() => setDoing('delete')}
+        />
+      )}
+      {id && doing === 'delete' && (
+        <ConfirmDelete
+          title="Delete this visit?"
+          message="The advice to go comes back if it still applies."
+          label="Delete"
+          onDelete={() => dispatch(deleteVisit(id)).then(leave)}
+          onClose={close}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export const VisitDoneScreen = withPlan<Props>(TITLE, VisitDone);
