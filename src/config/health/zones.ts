@@ -93,3 +93,14 @@ export const BIG_MUSCLES = zone(
   'calf'
 );
 export const WALKING_MUSCLES = zone('calf, thigh or buttock', 'calf', THIGH, 'buttock');
+export const LONG_BONES = zone(
+  'upper arm, forearm, thigh, shin, calf, ribs, middle back or back of pelvis',
+  'upper-arm',
+  'forearm',
+  THIGH,
+  'shin',
+  'calf',
+  'ribs',
+  'mid-back',
+  'sacrum'
+);

@@ -16,34 +16,11 @@ type Outlook = { certain: boolean; unknowns: Unknown[] } | null;
 
 export type IsUnknown = (shape: Shape | undefined, pain: Focus) => boolean;
 
-const HOLDS: Outlook = { certain: true, unknowns: [] };
+const NONE: Unknown[] = [];
+const HOLDS: Outlook = { certain: true, unknowns: NONE };
 
 // A clearance covers only the signs that were told, so one more sign always matters.
 const isSign = ({ shape }: Unknown) => shape?.kind === 'sign';
-
-function counted<T>(
-  needed: number,
-  parts: readonly T[],
-  outlookOf: (part: T) => Outlook
-): Outlook {
-  let spare = parts.length - needed;
-  let held = 0;
-  let unknowns: Unknown[] = [];
-  for (const part of parts) {
-    const outlook = outlookOf(part);
-    if (outlook) {
-      held += Number(outlook.certain);
-      unknowns = unknowns.concat(outlook.unknowns);
-    } else if (--spare < 0) {
-      break;
-    }
-  }
-  if (spare < 0) {
-    return null;
-  }
-  const certain = held >= needed;
-  return { certain, unknowns: certain ? unknowns.filter(isSign) : unknowns };
-}
 
 /** The unknowns that could help one of these conditions to hold, tried on each of `focuses`. */
 export function unknownsOf(
@@ -52,13 +29,41 @@ export function unknownsOf(
   isUnknown: IsUnknown,
   focuses: readonly Focus[] = input.pains.length > 0 ? input.pains : [undefined]
 ) {
+  /** Several parts on one pain, or one part on several. `needed` of them must hold. */
+  function counted(needed: number, parts: Condition[], pains: readonly Focus[]): Outlook {
+    const tries = parts.length * pains.length;
+    let spare = tries - needed;
+    let held = 0;
+    let unknowns = NONE;
+    for (let at = 0; at < tries && spare >= 0; at++) {
+      const part = parts[at % parts.length];
+      const outlook = part && outlookOf(part, pains[at % pains.length]);
+      if (!outlook) {
+        spare--;
+        continue;
+      }
+      held += outlook.certain ? 1 : 0;
+      unknowns = outlook.unknowns === NONE ? unknowns : unknowns.concat(outlook.unknowns);
+    }
+    if (spare < 0) {
+      return null;
+    }
+    const certain = held >= needed;
+    return {
+      certain,
+      unknowns: certain && unknowns !== NONE ? unknowns.filter(isSign) : unknowns,
+    };
+  }
+
   function outlookOf({ shape, test }: Condition, pain: Focus): Outlook {
     switch (shape?.kind) {
       case 'count':
-        return counted(shape.needed, shape.parts, (part) => outlookOf(part, pain));
+        return counted(shape.needed, shape.parts, [pain]);
       case 'another-pain':
-        return counted(1, input.pains, (other) =>
-          other === pain ? null : outlookOf(shape.part, other)
+        return counted(
+          1,
+          [shape.part],
+          input.pains.filter((other) => other !== pain)
         );
       case 'not': {
         const outlook = outlookOf(shape.part, pain);

@@ -24,17 +24,18 @@ const counted = (needed: number, parts: Condition[], text: string): Condition =>
   text,
   shape: { kind: 'count', needed, parts },
   test: (input, pain) => {
-    let evidence: Evidence[] = [];
+    let evidence: Evidence[] | undefined;
     let spare = parts.length - needed;
-    for (const part of parts) {
-      const found = part.test(input, pain);
+    // An index, since iterators are slow where there is no JIT.
+    for (let at = 0; at < parts.length; at++) {
+      const found = parts[at]?.test(input, pain);
       if (found) {
-        evidence = evidence.concat(found);
+        evidence = evidence ? evidence.concat(found) : found;
       } else if (--spare < 0) {
         return null;
       }
     }
-    return evidence;
+    return evidence ?? [];
   },
 });
 

@@ -16,3 +16,4 @@ export const BELLY_WARNING =
   'Call the emergency number if you feel faint or confused, or the pain gets much worse.';
 export const FEVER_WARNING =
   'Call the emergency number if you get a high fever, or feel faint or confused.';
+export const IFOMPT = 'IFOMPT red flags framework (2020)';

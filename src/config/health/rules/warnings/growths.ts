@@ -2,18 +2,16 @@ import {
   AROUND_HIP,
   BACK,
   BIG_MUSCLES,
-  CHEST_SPINE,
   FOOT,
   HAND,
   KNEE,
   LEG,
   LIMB,
+  LONG_BONES,
   NECK,
   SHOULDER,
   SPINE,
-  THIGH,
   TRUNK,
-  zone,
 } from '../../zones';
 import {
   all,
@@ -21,13 +19,11 @@ import {
   at,
   atLeast,
   easedBy,
-  feels,
   not,
   onSide,
   scoreFrom,
   weeks,
   worseWith,
-  worstAt,
 } from '../conditions';
 import { GENERAL_PRACTICE, thisWeek } from '../levels';
 import {
@@ -41,34 +37,12 @@ import {
   UNDER_A_YEAR,
   UP_TO_6_MONTHS,
   aged,
-  named,
   newly,
 } from '../terms';
-import { NO_TRIGGER } from './risks';
+import { ACHES_AT_NIGHT, NO_TRIGGER } from './risks';
 
 const BONE_PAIN = 'NICE NG12; Scottish referral guidelines';
 
-const LONG_BONES = zone(
-  'upper arm, forearm, thigh, shin, calf, ribs, middle back or back of pelvis',
-  'upper-arm',
-  'forearm',
-  THIGH,
-  'shin',
-  'calf',
-  'ribs',
-  'mid-back',
-  'sacrum'
-);
-// Trapped nerves, inflamed spines and joints that are lain on are also worst at night.
-const ACHES_AT_NIGHT = named(
-  'aches at night',
-  all(
-    worstAt('night'),
-    not(feels('tingling')),
-    not(easedBy('movement')),
-    not(worseWith('lying'))
-  )
-);
 // Bony knuckles, bunions and ganglions grow slowly for years.
 const HAND_OR_FOOT = at(HAND, FOOT);
 
@@ -112,17 +86,6 @@ export const GROWTH_RULES = [
     why: 'After cancer, a pain like this should be examined.',
     steps: ['Tell them which cancer you had, and ask whether you need an X-ray.'],
     guideline: GENERAL_PRACTICE,
-  }),
-  thisWeek('pain-unchanged-by-movement', {
-    when: all(
-      at(SPINE, TRUNK, LIMB),
-      'unchanged-by-movement',
-      not(all(HAND_OR_FOOT, onSide('both'))),
-      any(UNDER_A_YEAR, 'getting-worse', ACHES_AT_NIGHT, newly('unchanged-by-movement'))
-    ),
-    why: 'Muscle and joint pain changes as you move, so another cause should be looked for.',
-    steps: ['Say that no position changes it. Ask about blood tests and an X-ray.'],
-    guideline: BONE_PAIN,
   }),
   thisWeek('persistent-bone-pain', {
     when: all(
@@ -173,50 +136,5 @@ export const GROWTH_RULES = [
       'Say whether it hurts at rest or at night.',
     ],
     guideline: BONE_PAIN,
-  }),
-  thisWeek('unexplained-deep-pain', {
-    when: all(
-      DEEP,
-      not(NERVE_LIKE),
-      UP_TO_6_MONTHS,
-      any(
-        all(
-          NO_TRIGGER,
-          scoreFrom(6),
-          not(feels('stiff')),
-          any(
-            all(at(TRUNK, CHEST_SPINE), weeks(0, 13)),
-            all(at(LONG_BONES, AROUND_HIP), weeks(2), not(onSide('both')))
-          )
-        ),
-        all(
-          at('lower-back', 'sacrum'),
-          weeks(2),
-          any(aged(60), ACHES_AT_NIGHT),
-          atLeast(
-            3,
-            NO_TRIGGER,
-            scoreFrom(7),
-            aged(60),
-            'getting-worse',
-            CONSTANT,
-            ACHES_AT_NIGHT
-          )
-        )
-      )
-    ),
-    why: 'This does not behave like a simple strain, so it should be examined first.',
-    steps: [
-      'Note what you were doing when it began, and what changes it.',
-      'Get help the same day if you feel unwell, or it turns severe.',
-    ],
-    guideline: 'IFOMPT red flags framework (2020)',
-  }),
-  thisWeek('pain-when-run-down', {
-    when: 'run-down',
-    why: 'A sore muscle or joint should not make you feel ill.',
-    steps: ['Take your temperature and weigh yourself. Ask about blood tests.'],
-    guideline: 'NICE NG12',
-    icdCode: 'R53',
   }),
 ];

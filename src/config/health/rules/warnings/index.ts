@@ -18,18 +18,26 @@ import { MUSCLE_RULES } from './muscles';
 import { NERVE_RULES } from './nerves';
 import { ORGAN_RULES } from './organs';
 import { PREGNANCY_RULES } from './pregnancy';
+import { RED_FLAG_RULES } from './redFlags';
 import { SKIN_RULES } from './skin';
 import { SPINE_RULES } from './spine';
+import { UNEXPLAINED_RULES } from './unexplained';
+import { VEIN_RULES } from './veins';
 
 /** The rules that look for a serious cause. */
 export const WARNING_TOPICS = {
-  'Heart, lungs and circulation': [...HEART_RULES, ...LUNG_RULES, ...CIRCULATION_RULES],
+  'Heart, lungs and circulation': [
+    ...HEART_RULES,
+    ...LUNG_RULES,
+    ...VEIN_RULES,
+    ...CIRCULATION_RULES,
+  ],
   'Head and jaw': [...BRAIN_RULES, ...FACE_RULES, ...HEADACHE_RULES],
   'Spine and nerves': [...CORD_RULES, ...SPINE_RULES, ...NERVE_RULES],
   'Belly, kidneys and pregnancy': [...BELLY_RULES, ...PREGNANCY_RULES, ...ORGAN_RULES],
   'Joints and skin': [...INFECTION_RULES, ...SKIN_RULES, ...JOINT_RULES],
   'Injuries, tendons and muscles': [...FRACTURE_RULES, ...MUSCLE_RULES, ...INJURY_RULES],
-  'Bones and growths': [...BONE_RULES, ...GROWTH_RULES],
-  'Unwell, and the six red flags': GENERAL_RULES,
+  'Bones and growths': [...BONE_RULES, ...GROWTH_RULES, ...UNEXPLAINED_RULES],
+  'Unwell, and the six red flags': [...GENERAL_RULES, ...RED_FLAG_RULES],
   'Settled signs': FAMILIAR_RULES,
 };

@@ -16,12 +16,16 @@ import {
   any,
   askedIf,
   at,
+  easedBy,
+  feels,
   markedNew,
   not,
   onSide,
   painTest,
   scoreFrom,
   weeks,
+  worseWith,
+  worstAt,
 } from '../conditions';
 import {
   ACTIVE,
@@ -161,4 +165,14 @@ export const NEW_IN_BOTH_LEGS = named(
 export const FEVER_WITH_SPINE = all(
   'fever',
   any('fever-back-pain', at(SPINE_OR_BUTTOCK))
+);
+// Trapped nerves, inflamed spines and joints that are lain on are also worst at night.
+export const ACHES_AT_NIGHT = named(
+  'aches at night',
+  all(
+    worstAt('night'),
+    not(feels('tingling')),
+    not(easedBy('movement')),
+    not(worseWith('lying'))
+  )
 );
