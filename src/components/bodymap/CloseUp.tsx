@@ -29,7 +29,14 @@ export function CloseUp({ view, pain, point, onPick }: Props) {
   const colours = useColours();
   // It stays put after a tap in it, so a second try aims at the same picture.
   const [held, setHeld] = useState<Box>();
-  const box = (onPick && point && held) ?? closeUpBox(view, pain);
+  // A line of travel needs all the room there is. A place alone keeps one scale.
+  const [room, setRoom] = useState<number>();
+  const travels = !onPick && !!pain.travelsTo?.length;
+  const box =
+    (onPick && point && held) ??
+    (travels
+      ? closeUpBox(view, pain, room)
+      : closeUpBox(view, { ...pain, travelsTo: [] }));
   const tap = useFigureTap(
     'close-up-tap',
     (touch) => onPick && pickAt(view, box, CLOSE_UP, touch),
@@ -40,7 +47,13 @@ export function CloseUp({ view, pain, point, onPick }: Props) {
   );
   const shapes = closeUpShapes(view, pain, colours, box, onPick && point);
   return (
-    <View aria-hidden style={styles.window}>
+    <View
+      aria-hidden
+      style={styles.window}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setRoom(Math.max(60, 0.8 * layout.height))
+      }
+    >
       <GestureDetector gesture={tap}>
         <View testID="close-up" collapsable={false} style={styles.picture}>
           <Canvas drawing={{ box, shapes }} />

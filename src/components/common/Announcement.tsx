@@ -2,6 +2,8 @@ import { NavigationContext } from '@react-navigation/native';
 import { Children, isValidElement, useContext, useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { useOnStage } from './Offstage';
+
 const wordsOf = (content: ReactNode): string =>
   Children.toArray(content)
     .map((part) =>
@@ -21,7 +23,7 @@ interface Props {
  */
 export function Announcement({ urgent, children }: Props) {
   const navigation = useContext(NavigationContext);
-  const words = wordsOf(children);
+  const words = useOnStage() && wordsOf(children);
   useEffect(() => {
     if (words && navigation?.isFocused() !== false) {
       AccessibilityInfo.announceForAccessibilityWithOptions(words, { queue: !urgent });

@@ -1,5 +1,5 @@
 import { createContext, use, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 const OnStage = createContext(true);
 
@@ -12,18 +12,19 @@ interface Props {
   hidden: boolean;
   /** Lets it be seen a moment before it can be reached, which takes longer. */
   seen?: boolean;
+  style?: ViewStyle;
   children: ReactNode;
 }
 
 /** While hidden it is laid out and keeps its state, so that showing it costs next to nothing. */
-export function Offstage({ hidden, seen = !hidden, children }: Props) {
+export function Offstage({ hidden, seen = !hidden, style, children }: Props) {
   const onStage = useOnStage() && !hidden;
   return (
     <View
       collapsable={false}
       testID={seen ? undefined : 'unseen'}
       {...outOfReach(hidden)}
-      style={[seen ? styles.seen : styles.unseen, (hidden || !seen) && styles.untouched]}
+      style={[seen ? styles.seen : styles.unseen, hidden && styles.untouched, style]}
     >
       <OnStage value={onStage}>{children}</OnStage>
     </View>

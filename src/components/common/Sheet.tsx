@@ -1,5 +1,13 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, View } from 'react-native';
+// The only user of react-native-modal.
+import { useEffect, useState, type ReactNode } from 'react';
+import {
+  Animated,
+  Easing,
+  KeyboardAvoidingView,
+  Platform,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,49 +17,122 @@ import { makeStyles, MOTION_MS, RADIUS, SHADOW, SIZE, SPACE } from '@/theme';
 import { GradientFill } from './GradientFill';
 import { OnGradient } from './ground';
 
-interface Props {
-  label: string;
-  /** For Android's back button and Escape. */
-  onBack(): void;
-  /** It then covers its parent, which is quicker than opening a window of its own. */
-  inline?: boolean;
+interface PanelProps {
   /** On the gradient, in the room that the sheet leaves. */
   above?: ReactNode;
   children: ReactNode;
 }
 
-/** As tall as its content, and open for as long as it shows. The only user of react-native-modal. */
-export function Sheet({ label, onBack, inline, above, children }: Props) {
+/** As tall as its content. */
+function Panel({ above, children }: PanelProps) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.column}>
+      <View style={{ height: top + SPACE.xs }} />
+      <OnGradient value>{above}</OnGradient>
+      <View style={[styles.sheet, { paddingBottom: bottom }]}>
+        <OnGradient value={false}>{children}</OnGradient>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+interface Props {
+  label: string;
+  /** For Android's back button and Escape. A stray tap outside does not close it. */
+  onBack(): void;
+  children: ReactNode;
+}
+
+/** A window of its own, open for as long as it is rendered. It must hold no `Dialog`. */
+export function Sheet({ label, onBack, children }: Props) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const motion = useReducedMotion() ? 1 : MOTION_MS.quick;
   return (
     <Modal
       isVisible
       statusBarTranslucent
-      coverScreen={!inline}
-      hasBackdrop={false}
-      animationIn="fadeInUp"
-      animationInTiming={useReducedMotion() ? 1 : MOTION_MS.quick}
-      useNativeDriver={Platform.OS !== 'web'}
-      onBackButtonPress={onBack}
       aria-label={label}
-      {...(inline && { role: 'dialog', 'aria-modal': true })}
+      backdropOpacity={0.5}
+      customBackdrop={<View style={styles.backdrop} />}
+      deviceHeight={height + insets.top + insets.bottom}
+      animationInTiming={motion}
+      backdropTransitionInTiming={motion}
+      onBackButtonPress={onBack}
       style={styles.modal}
     >
-      <GradientFill />
-      <KeyboardAvoidingView behavior="padding" style={styles.column}>
-        <View style={{ height: top + SPACE.xs }} />
-        <OnGradient value>{above}</OnGradient>
-        <View style={[styles.sheet, { paddingBottom: bottom }]}>
-          <OnGradient value={false}>{children}</OnGradient>
-        </View>
-      </KeyboardAvoidingView>
+      <Panel>{children}</Panel>
+    </Modal>
+  );
+}
+
+function useEntrance(open: boolean) {
+  const [risen] = useState(() => new Animated.Value(0));
+  const [style] = useState(() => ({
+    opacity: risen.interpolate({ inputRange: [0, 1], outputRange: [0.4, 1] }),
+    transform: [
+      { translateY: risen.interpolate({ inputRange: [0, 1], outputRange: [64, 0] }) },
+    ],
+  }));
+  const still = useReducedMotion();
+  useEffect(() => {
+    if (open) {
+      const motion = Animated.timing(risen, {
+        toValue: 1,
+        duration: still ? 0 : MOTION_MS.quick,
+        easing: Easing.out(Easing.cubic),
+        useNativeDriver: Platform.OS !== 'web',
+      });
+      motion.start();
+      return () => motion.stop();
+    }
+  }, [risen, open, still]);
+  return style;
+}
+
+/** Fills its parent instead of opening a window, so it can be built offstage before it opens. */
+export function InlineSheet({
+  label,
+  onBack,
+  open,
+  ...panel
+}: Props & PanelProps & { open: boolean }) {
+  const styles = useStyles();
+  const entrance = useEntrance(open);
+  // With no handler at all, the library leaves Android's back button to the screen.
+  const modal: object = open
+    ? {
+        role: 'dialog',
+        'aria-modal': true,
+        'aria-label': label,
+        onBackButtonPress: onBack,
+      }
+    : { onBackButtonPress: null };
+  return (
+    <Modal
+      isVisible
+      coverScreen={false}
+      hasBackdrop={false}
+      animationIn="fadeIn"
+      animationInTiming={1}
+      {...modal}
+      style={styles.modal}
+    >
+      <Animated.View style={[styles.fill, entrance]}>
+        <GradientFill />
+        <Panel {...panel} />
+      </Animated.View>
     </Modal>
   );
 }
 
 const useStyles = makeStyles((colours) => ({
   modal: { margin: 0 },
+  fill: { flex: 1 },
+  backdrop: { flex: 1, backgroundColor: 'black' },
   column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: SIZE.column },
   sheet: {
     flexShrink: 1,

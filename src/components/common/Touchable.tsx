@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -10,7 +11,8 @@ import { useHaptics } from '@/hooks/useHaptics';
 import type { Haptic } from '@/platform/haptics';
 import { SIZE } from '@/theme';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+export interface TouchableProps
+  extends Omit<PressableProps, 'style' | 'onPress' | 'onPressIn' | 'onPressOut'> {
   onPress(): void;
   haptic?: Haptic;
   style?: StyleProp<ViewStyle>;
@@ -25,6 +27,8 @@ export function Touchable({
   ...props
 }: TouchableProps) {
   const playHaptic = useHaptics();
+  // With a style function, a browser would also draw it again for each hover and focus.
+  const [pressed, setPressed] = useState(false);
 
   function press() {
     if (haptic) {
@@ -37,8 +41,10 @@ export function Touchable({
     <Pressable
       role={role}
       onPress={press}
+      onPressIn={() => setPressed(true)}
+      onPressOut={() => setPressed(false)}
       {...props}
-      style={({ pressed }) => [
+      style={[
         styles.target,
         style,
         pressed && styles.pressed,

@@ -16,7 +16,7 @@ export { Loading, ProgressBar, ProgressDots } from './progress';
 export { Prompt } from './Prompt';
 export { ScorePicker } from './ScorePicker';
 export { Screen } from './Screen';
-export { Sheet } from './Sheet';
+export { InlineSheet, Sheet } from './Sheet';
 export { SheetBar, SheetPage } from './SheetPage';
 export { Text } from './Text';
 export { TextField } from './TextField';

@@ -7,11 +7,11 @@ import { selectBlocked } from '@/store/slices/health';
 
 interface Props {
   ready: boolean;
-  /** Offers "Later" in the same row, which leaves a small screen room for the whole body. */
-  onLater?(): void;
+  /** A second button in the same row, which leaves a small screen room for the whole body. */
+  beside: { label: string; onPress(): void };
 }
 
-export function AnalyseButton({ ready, onLater }: Props) {
+export function AnalyseButton({ ready, beside }: Props) {
   const navigation = useNavigation();
   const blocked = useAppSelector(selectBlocked);
   return (
@@ -23,7 +23,7 @@ export function AnalyseButton({ ready, onLater }: Props) {
         {blocked && 'Analyse is off until a doctor has cleared you.'}
       </Notice>
       <Inline wrap>
-        {onLater && <Button variant="outline" label="Later" onPress={onLater} />}
+        <Button variant="outline" {...beside} />
         <Button
           label="Analyse"
           disabled={blocked || !ready}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BodyMap } from '@/components/bodymap/BodyMap';
@@ -8,17 +9,21 @@ import { useLayoutRoom } from '@/hooks/useLayoutRoom';
 import { otherView, showsOn } from '@/services/figure/areas';
 import { RADIUS, SPACE } from '@/theme';
 import type { BodyView } from '@/types/figure';
-import { MAX_PAINS, type Pain } from '@/types/pain';
+import type { Pain } from '@/types/pain';
+import { countOf } from '@/utils/text';
 
 interface Props {
   pains: readonly Pain[];
+  limit: number;
+  /** It lies over the figure, which keeps its size. */
+  notice: ReactNode;
   view: BodyView;
   onTurn(view: BodyView): void;
   onPick: OnPick;
   onSearch(): void;
 }
 
-export function MapCard({ pains, view, onTurn, onPick, onSearch }: Props) {
+export function MapCard({ pains, limit, notice, view, onTurn, onPick, onSearch }: Props) {
   const { largeText } = useLayoutRoom();
   const hidden = pains.filter((pain) => !showsOn(view, pain)).length;
   const corner =
@@ -31,7 +36,7 @@ export function MapCard({ pains, view, onTurn, onPick, onSearch }: Props) {
     ) : (
       <Text variant="caption" tone="secondary" aria-live="polite" style={styles.count}>
         {pains.length > 0
-          ? `${pains.length} of ${MAX_PAINS} places`
+          ? `${pains.length} of ${countOf(limit, 'place')}`
           : 'Tap where it hurts'}
       </Text>
     );
@@ -43,6 +48,7 @@ export function MapCard({ pains, view, onTurn, onPick, onSearch }: Props) {
       </Inline>
       <View style={styles.body}>
         <BodyMap view={view} marks={pains} onTurn={onTurn} onPick={onPick} />
+        <View style={styles.notice}>{notice}</View>
       </View>
       <View style={largeText ? styles.below : styles.corner}>{corner}</View>
     </Card>
@@ -52,6 +58,7 @@ export function MapCard({ pains, view, onTurn, onPick, onSearch }: Props) {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, borderRadius: RADIUS.choice },
   body: { flexGrow: 1, minHeight: 340 },
+  notice: { position: 'absolute', top: SPACE.s, left: SPACE.s, right: SPACE.s },
   tools: {
     justifyContent: 'space-between',
     paddingHorizontal: SPACE.s,

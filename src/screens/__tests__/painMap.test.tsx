@@ -214,10 +214,10 @@ test('a chip can be edited, removed and brought back', async () => {
   await press('Save: I made a mistake before');
   await denySigns();
   await press('Remove Left heel');
-  await screen.findByText('Left heel removed');
+  await screen.findByText('Removed');
   expect(await stored()).toEqual([]);
 
-  await press('Undo');
+  await press('Undo: Left heel removed');
   await screen.findByText('Left heel · 8');
   expect(await stored()).toHaveLength(1);
 });

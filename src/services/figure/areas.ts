@@ -77,11 +77,6 @@ export const areasUnder = (view: BodyView, extent: Extent) =>
 export const showsOn = (view: BodyView, extent: Extent) =>
   areasUnder(view, extent).length > 0;
 
-export const boundsOfPlaces = (view: BodyView, places: readonly Extent[]) =>
-  boundsOf(
-    places.flatMap((place) => areasUnder(view, place)).flatMap((area) => area.points)
-  );
-
 /** The view that shows most of the places. */
 export function bestView(places: readonly Extent[], preferred: BodyView = 'front') {
   const shown = (view: BodyView) => places.filter((place) => showsOn(view, place)).length;

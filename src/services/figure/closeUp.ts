@@ -3,24 +3,24 @@ import type { Box, Point, Shape } from '@/types/drawing';
 import type { BodyView } from '@/types/figure';
 
 import type { Extent } from '../pain/places';
-import { boundsOfPlaces } from './areas';
 import { badgeShapes } from './badges';
 import { boxAround, centreOf } from './geometry';
 import { bodyShape, fillShape, painShapes, type Mark } from './shapes';
+import { boundsOfMarks } from './travel';
 
 /** A pain that may have no score yet. */
 export type Sketch = Extent & Partial<Mark>;
 
-/** In screen points. It is larger than any window that it is seen through, so none is measured. */
+/** In screen points. It is larger than any window that it is seen through. */
 export const CLOSE_UP = { width: 440, height: 900 };
 
 /** The window that the pain must fit, and the largest scale, in the figure's units for a point. */
 const WINDOW = { width: 250, height: 150 };
 const CLOSEST = 0.7;
 
-export function closeUpBox(view: BodyView, pain: Sketch): Box {
-  const bounds = boundsOfPlaces(view, [pain, ...(pain.travelsTo ?? [])]);
-  const unit = Math.max(CLOSEST, bounds[2] / WINDOW.width, bounds[3] / WINDOW.height);
+export function closeUpBox(view: BodyView, pain: Sketch, height = WINDOW.height): Box {
+  const bounds = boundsOfMarks(view, [pain]);
+  const unit = Math.max(CLOSEST, bounds[2] / WINDOW.width, bounds[3] / height);
   return boxAround(centreOf(bounds), CLOSE_UP.width * unit, CLOSE_UP.height * unit);
 }
 

@@ -4,18 +4,11 @@ import type { BodyView } from '@/types/figure';
 import type { Place } from '@/types/region';
 import { clamp } from '@/utils/collections';
 
-import {
-  areasOf,
-  boundsOfPlaces,
-  bestView,
-  FIGURE_BOX,
-  showsOn,
-  sideAt,
-  VIEWS,
-} from './areas';
+import { areasOf, bestView, FIGURE_BOX, showsOn, sideAt, VIEWS } from './areas';
 import { badgeShapes } from './badges';
 import { boxAround, centreOf } from './geometry';
 import { arcShape, bodyShape, painShapes, type Mark } from './shapes';
+import { boundsOfMarks } from './travel';
 
 const [LEFT, TOP, WIDTH, HEIGHT] = FIGURE_BOX;
 
@@ -127,7 +120,7 @@ export function drawCropped(
   if (!marks.every((mark) => showsOn(view, mark))) {
     return undefined;
   }
-  const bounds = boundsOfPlaces(view, places);
+  const bounds = boundsOfMarks(view, marks);
   const unit = Math.max(1.6, (bounds[2] + 70) / width, (bounds[3] + 70) / height);
   const [x, y] = centreOf(bounds);
   const reach = Math.min(HEIGHT, height * unit) / 2;

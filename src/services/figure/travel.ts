@@ -5,8 +5,9 @@ import type { BodyView } from '@/types/figure';
 import type { Place, RegionCode } from '@/types/region';
 import { toTenths } from '@/utils/collections';
 
-import { sitesOf } from '../pain/places';
-import { areasOf, showsOn, sideAt } from './areas';
+import { sitesOf, type Extent } from '../pain/places';
+import { areasOf, areasUnder, showsOn, sideAt } from './areas';
+import { boundsOf } from './geometry';
 
 // In screen points. A shorter line would lie under the pain's number.
 const SHORTEST = 20;
@@ -70,6 +71,20 @@ export function travelLines(view: BodyView, source: Place, reached: readonly Pla
     ].filter((point) => point !== undefined);
   });
 }
+
+/** What holds the marks, with all that they reach. */
+export const boundsOfMarks = (
+  view: BodyView,
+  marks: readonly (Extent & { travelsTo?: Place[] })[]
+) =>
+  boundsOf(
+    marks.flatMap(({ travelsTo = [], ...mark }) => [
+      ...[mark, ...travelsTo]
+        .flatMap((place) => areasUnder(view, place))
+        .flatMap((area) => area.points),
+      ...travelLines(view, mark, travelsTo).flat(),
+    ])
+  );
 
 const written = ([x, y]: Point) => `${toTenths(x)} ${toTenths(y)}`;
 

@@ -7,10 +7,14 @@ import { withDescriptor } from './descriptors';
 import { overlaps, samePlace } from './places';
 
 /** A new pain takes the place of the one being edited, and of any that it covers. */
-export const displacedBy = (pains: readonly Pain[], place: Place, editing?: Place) =>
+export const displacedBy = <T extends Place>(
+  pains: readonly T[],
+  place: Place,
+  editing?: Place
+) =>
   pains.filter((pain) => overlaps(pain, place) || (editing && samePlace(pain, editing)));
 
-export function withPain(pains: readonly Pain[], pain: Pain, editing?: Place) {
+export function withPain<T extends Place>(pains: readonly T[], pain: T, editing?: Place) {
   const displaced = displacedBy(pains, pain, editing);
   return displaced.length === 0
     ? [...pains, pain]
@@ -22,7 +26,7 @@ export function withPain(pains: readonly Pain[], pain: Pain, editing?: Place) {
 export const isFull = (pains: readonly Pain[]) => pains.length >= MAX_PAINS;
 
 /** The free tier holds one region. Someone who lost the unlock may still edit what they have. */
-export const needsUnlock = (before: readonly Pain[], after: readonly Pain[]) =>
+export const needsUnlock = (before: readonly Place[], after: readonly Place[]) =>
   after.length > Math.max(1, before.length);
 
 /** For a copy of a pain: what the person typed stays in its facts alone, and goes with them. */

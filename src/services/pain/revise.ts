@@ -30,7 +30,7 @@ export function withTravelToggled(pain: UnfinishedPain, site: Place) {
 
 /** Travel crosses over with its pain. A pain that narrows to one side leaves the other's behind. */
 function travelOn(side: Side | undefined, before: Side | undefined, reached: Place[]) {
-  if (side === before || !isOneSide(side)) {
+  if (!before || side === before || !isOneSide(side)) {
     return reached;
   }
   return reached

@@ -54,7 +54,7 @@ export function BodyInView({ form }: { form: SheetForm }) {
       ) : (
         <CloseUp
           view={view}
-          pain={{ ...values, ...shownPlace(values) }}
+          pain={{ ...(values.side && values), ...shownPlace(values) }}
           point={point}
           onPick={step === 'type' ? moveMark : undefined}
         />

@@ -1,37 +1,18 @@
-import {
-  Fragment,
-  startTransition,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-} from 'react';
-import { StyleSheet, View } from 'react-native';
+import { startTransition, useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { Notice, ProgressDots, Sheet, SheetBar, Text } from '@/components/common';
+import { InlineSheet, SheetBar } from '@/components/common';
 import { Offstage } from '@/components/common/Offstage';
 import { Pager, type PagerHandle } from '@/components/common/Pager';
-import { PainSigns } from '@/components/health/PainSigns';
-import { REGIONS } from '@/config/regions';
-import {
-  movedTo,
-  routeOf,
-  shownPlace,
-  stepAfter,
-  stepBefore,
-} from '@/services/pain/draft';
-import { displacedBy } from '@/services/pain/entry';
-import { placeTitle, samePlace } from '@/services/pain/places';
-import { SPACE } from '@/theme';
+import { movedTo, stepAfter, stepBefore } from '@/services/pain/draft';
 import { painSchema, type Pain } from '@/types/pain';
 import type { PainDraft, SheetStep } from '@/types/painDraft';
 
+import type { OnSaved } from '../usePainMap';
 import { BodyInView } from './BodyInView';
 import { LeaveStep } from './LeaveStep';
-import { LockedStep } from './LockedStep';
-import { Question } from './Question';
-import { ReviewStep } from './ReviewStep';
-import type { StepProps } from './steps';
+import { SheetError } from './SheetNotices';
+import { SheetStepPage } from './SheetStepPage';
+import { SheetTitle } from './SheetTitle';
 import { useSavePain } from './useSavePain';
 import { useSheetForm } from './useSheetForm';
 
@@ -42,20 +23,31 @@ interface Props {
   /** What is on the map already. */
   pains: readonly Pain[];
   onDraft(draft: PainDraft): void;
+  onSaved: OnSaved;
   onClose(): void;
 }
 
 /** One pain, one question at a time. */
-export function DescriptorSheet({ open, start, pains, onDraft, onClose }: Props) {
+export function DescriptorSheet({
+  open,
+  start,
+  pains,
+  onDraft,
+  onSaved,
+  onClose,
+}: Props) {
   const form = useSheetForm(start, onDraft);
   const { values, position, move } = form;
   const { step, editing } = position;
   const pager = useRef<PagerHandle>(null);
   const [leaving, setLeaving] = useState(false);
-  const { error, unlocked, hasFlag, finish, keepOnly, signsProps } = useSavePain({
+  const saver = useSavePain({
     pains,
     position,
-    onSaved: onClose,
+    onSaved(...saved) {
+      onSaved(...saved);
+      onClose();
+    },
     remember(change) {
       move(change);
       // A flag opens the doctor screen at once, which closes the sheet before its next effect.
@@ -63,13 +55,10 @@ export function DescriptorSheet({ open, start, pains, onDraft, onClose }: Props)
     },
   });
   const pain = painSchema.safeParse(values).data;
-  const place = shownPlace(values);
-  const replaced = values.side
-    ? displacedBy(pains, place).filter((other) => !editing || !samePlace(other, editing))
-    : [];
+  const { error, unlocked, hasFlag, finish } = saver;
 
   const saveWaiting = useEffectEvent(() => pain && step === 'locked' && finish(pain));
-  useEffect(() => void (unlocked && saveWaiting()), [unlocked]);
+  useEffect(() => void (open && unlocked && saveWaiting()), [open, unlocked]);
 
   function go(to: SheetStep, answers?: Partial<Pain>) {
     if (form.canLeave()) {
@@ -102,85 +91,36 @@ export function DescriptorSheet({ open, start, pains, onDraft, onClose }: Props)
       : setLeaving(true);
   }
 
-  function page(at: SheetStep) {
-    const goOn: StepProps['go'] = (to = stepAfter({ ...position, step: at }), answers) =>
-      go(to, answers);
-    if (pain && at === 'review') {
-      return (
-        <ReviewStep
-          key={at}
-          pain={pain}
-          go={goOn}
-          isChanged={editing !== undefined && !untouched()}
-          onSave={(isCorrection) => {
-            move({ isCorrection });
-            goOn();
-          }}
-        />
-      );
-    }
-    if (pain && at === 'signs') {
-      return (
-        <Fragment key={at}>
-          {/* Other answers bring other signs, so the lists then start afresh. */}
-          <PainSigns
-            key={JSON.stringify(pain)}
-            {...signsProps(pain)}
-            onDone={(signs) => finish(pain, signs)}
-          />
-        </Fragment>
-      );
-    }
-    if (pain && at === 'locked') {
-      return (
-        <LockedStep
-          key={at}
-          pain={pain}
-          onReplace={() => keepOnly(pain)}
-          onDiscard={onClose}
-        />
-      );
-    }
-    return (
-      <Question
-        key={at}
-        step={at}
-        form={form}
-        like={pains.find((other) => !replaced.includes(other))}
-        replaced={replaced}
-        go={goOn}
-      />
-    );
-  }
-
-  const route = routeOf(position);
+  const page = (at: SheetStep) => (
+    <SheetStepPage
+      key={at}
+      at={at}
+      pain={pain}
+      pains={pains}
+      form={form}
+      saver={saver}
+      onDiscard={onClose}
+      isChanged={at === 'review' && editing !== undefined && !untouched()}
+      go={(to = stepAfter({ ...position, step: at }), answers) => go(to, answers)}
+    />
+  );
   const above = (
     <>
       <SheetBar onBack={back} onClose={close}>
-        <Text
-          variant="label"
-          heading={1}
-          aria-live="polite"
-          maxFontSizeMultiplier={1.2}
-          centred
-        >
-          {values.side ? placeTitle(place) : REGIONS[place.regionCode].name}
-        </Text>
-        {route.length > 2 && route.includes(step) && (
-          <ProgressDots step={route.indexOf(step) + 1} total={route.length} />
-        )}
+        <SheetTitle form={form} />
       </SheetBar>
       <BodyInView form={form} />
     </>
   );
 
   return (
-    <Sheet inline label="Describe your pain" onBack={back ?? close} above={above}>
-      {error && (
-        <View style={styles.error}>
-          <Notice tint="danger">{error}</Notice>
-        </View>
-      )}
+    <InlineSheet
+      open={open}
+      label="Describe your pain"
+      onBack={back ?? close}
+      above={above}
+    >
+      <SheetError error={error} />
       <Offstage hidden={leaving}>
         <Pager
           ref={pager}
@@ -200,10 +140,6 @@ export function DescriptorSheet({ open, start, pains, onDraft, onClose }: Props)
           onDiscard={onClose}
         />
       )}
-    </Sheet>
+    </InlineSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  error: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.l },
-});

@@ -1,12 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Activity, memo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  memo,
+  useDeferredValue,
+  useState,
+  type ComponentProps,
+  type ReactNode,
+} from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Fill } from '@/components/common';
-import { outOfReach } from '@/components/common/Offstage';
+import { Offstage, outOfReach } from '@/components/common/Offstage';
 import { useDraft } from '@/hooks/useDraft';
 import { startDraft } from '@/services/pain/draft';
-import type { Pain } from '@/types/pain';
 import { painDraftSchema } from '@/types/painDraft';
 
 import { PAIN_DRAFT } from '../usePainMap';
@@ -23,43 +28,51 @@ const standIn = () =>
     startDraft([], { regionCode: 'hip', side: 'left' }, 'front', [0, 0])
   );
 
-interface Props {
-  pains: readonly Pain[];
+interface Props
+  extends Pick<ComponentProps<typeof DescriptorSheet>, 'pains' | 'onSaved'> {
   /** The screen that the sheet covers. */
   children: ReactNode;
 }
 
 /** The sheet is open while there is a draft. Until then it waits unseen, so a tap only fills it in. */
-export function DraftSheet({ pains, children }: Props) {
+export function DraftSheet({ children, ...props }: Props) {
   const [draft, setDraft] = useDraft(PAIN_DRAFT, painDraftSchema);
   // It would take Android's back button from the screens that open over it.
   const open = useIsFocused() && draft !== undefined;
   const [blank] = useState(standIn);
-  // Each pain gets a fresh sheet.
-  const [use, setUse] = useState({ open, count: 0 });
-  if (use.open !== open) {
-    setUse({ open, count: use.count + Number(!open) });
+  // Each pain gets a fresh sheet, which is built once the map has been drawn.
+  const [turn, setTurn] = useState({ open, count: 0 });
+  if (turn.open !== open) {
+    setTurn({ open, count: turn.count + Number(!open) });
   }
+  const settled = useDeferredValue<typeof turn | null>(turn, null) === turn;
+  const covers = open && settled;
 
   return (
     <Fill style={styles.frame}>
-      <Fill collapsable={false} {...outOfReach(open)} style={open && styles.untouched}>
+      <Fill
+        collapsable={false}
+        {...outOfReach(covers)}
+        style={covers && styles.untouched}
+      >
         {children}
       </Fill>
-      <View
-        aria-hidden={!open}
-        style={[StyleSheet.absoluteFill, !open && styles.untouched]}
-      >
-        <Activity key={use.count} mode={open ? 'visible' : 'hidden'}>
+      {(open || settled) && (
+        <Offstage
+          key={turn.count}
+          hidden={!covers}
+          seen={open}
+          style={StyleSheet.absoluteFill}
+        >
           <BuiltSheet
+            {...props}
             open={open}
             start={open ? draft : blank}
-            pains={pains}
             onDraft={setDraft}
             onClose={() => setDraft(undefined)}
           />
-        </Activity>
-      </View>
+        </Offstage>
+      )}
     </Fill>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button, EmptyState, SheetPage } from '@/components/common';
+import { Button, Prompt, SheetPage } from '@/components/common';
 import { placeLabel } from '@/services/pain/places';
 import type { Pain } from '@/types/pain';
 import { uncapitalise } from '@/utils/text';
@@ -16,22 +16,20 @@ export function LockedStep({ pain, onReplace, onDiscard }: Props) {
   const navigation = useNavigation();
   return (
     <SheetPage>
-      <EmptyState
-        icon="lock-open-variant-outline"
-        title="The free version holds one place"
-        message="Unlock to mark up to three, and see how they may be linked. What you just entered will wait here."
-        action={{
-          label: 'Unlock three places',
-          onPress: () => navigation.navigate('Unlock', { reason: 'region' }),
-        }}
-      >
-        <Button
-          variant="outline"
-          label={`Keep only this one: ${uncapitalise(placeLabel(pain))}`}
-          onPress={onReplace}
-        />
-        <Button variant="link" label="Leave this one out" onPress={onDiscard} />
-      </EmptyState>
+      <Prompt
+        question="The free version holds one place"
+        hint="Unlock to mark up to three, and see how they may be linked. What you just entered will wait here."
+      />
+      <Button
+        label="Unlock three places"
+        onPress={() => navigation.navigate('Unlock', { reason: 'region' })}
+      />
+      <Button
+        variant="outline"
+        label={`Keep only this one: ${uncapitalise(placeLabel(pain))}`}
+        onPress={onReplace}
+      />
+      <Button variant="link" label="Leave this one out" onPress={onDiscard} />
     </SheetPage>
   );
 }

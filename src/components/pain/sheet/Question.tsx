@@ -1,9 +1,8 @@
-import { Notice } from '@/components/common';
+import type { ReactNode } from 'react';
+
 import { stepAfter } from '@/services/pain/draft';
-import { chipLabel } from '@/services/pain/words';
 import type { Pain } from '@/types/pain';
 import type { SheetStep } from '@/types/painDraft';
-import { listOf } from '@/utils/text';
 
 import { DepthStep, DurationStep, IntensityStep } from './basicSteps';
 import { DetailsStep } from './DetailsStep';
@@ -19,23 +18,20 @@ interface Props extends Pick<StepProps, 'go'> {
   form: SheetForm;
   /** Another pain on the map, whose answers are offered. */
   like?: Pain;
-  /** The saved pains that this one would take the place of. */
-  replaced?: readonly Pain[];
+  /** Shown with the place. */
+  notices?: ReactNode;
 }
 
 /** The steps that describe a pain. Saving it is left to the sheet. */
-export function Question({ step, form, like, replaced = [], go }: Props) {
+export function Question({ step, form, like, notices, go }: Props) {
   const { control, values, position, change, move } = form;
   const props = { values, change, go };
   switch (step) {
     case 'type':
       return (
         <TypeStep {...props}>
-          <SideChooser form={form} />
-          <Notice tint="info">
-            {replaced.length > 0 &&
-              `This will replace ${listOf(replaced.map(chipLabel))}.`}
-          </Notice>
+          {notices}
+          <SideChooser form={form} go={go} />
         </TypeStep>
       );
     case 'intensity':

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { Button, Group, Prompt, Row, SheetPage } from '@/components/common';
 import { DEPTH_WORDS } from '@/config/painWords';
 import { descriptorOf } from '@/services/pain/descriptors';
@@ -12,11 +14,12 @@ interface Props extends Pick<StepProps, 'go'> {
   pain: Pain;
   /** It differs from the saved pain, which is either news or a correction. */
   isChanged: boolean;
+  notices: ReactNode;
   onSave(isCorrection: boolean): void;
 }
 
 /** The whole pain, where each answer can be changed by itself. */
-export function ReviewStep({ pain, go, isChanged, onSave }: Props) {
+export function ReviewStep({ pain, go, isChanged, notices, onSave }: Props) {
   const details = painDetails({ ...pain, triggers: [] }).map(
     ({ label, value }) => `${label}: ${value}`
   );
@@ -39,6 +42,7 @@ export function ReviewStep({ pain, go, isChanged, onSave }: Props) {
       }
     >
       <Prompt question="Is this right?" hint="Tap what you want to change." />
+      {notices}
       <Group>
         <Row
           label="Place and feel"

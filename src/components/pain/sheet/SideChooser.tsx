@@ -3,6 +3,7 @@ import { bestView } from '@/services/figure/areas';
 import { jointOf, sidesOf } from '@/services/pain/places';
 import type { Side } from '@/types/region';
 
+import type { StepProps } from './steps';
 import type { SheetForm } from './useSheetForm';
 
 const SIDE_LABELS: Record<Side, string> = {
@@ -12,7 +13,7 @@ const SIDE_LABELS: Record<Side, string> = {
   centre: 'Middle',
 };
 
-export function SideChooser({ form }: { form: SheetForm }) {
+export function SideChooser({ form, go }: { form: SheetForm } & Pick<StepProps, 'go'>) {
   const { values, position, change, move } = form;
   const { regionCode, allOver } = values;
   const sides = sidesOf(regionCode);
@@ -20,6 +21,10 @@ export function SideChooser({ form }: { form: SheetForm }) {
   function choose(side: Side) {
     change({ side });
     move({ point: undefined, view: bestView([{ regionCode, side }], position.view) });
+    // A sentence may have left only the side open.
+    if (position.route && !values.side && values.painType) {
+      go();
+    }
   }
 
   return (

@@ -7,6 +7,7 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { useHaptics } from '@/hooks/useHaptics';
 import { heldSigns } from '@/services/health/record/sheet';
 import { displacedBy, needsUnlock, withPain } from '@/services/pain/entry';
+import { samePlace } from '@/services/pain/places';
 import { newId } from '@/store/newId';
 import { selectDraftsError, selectUnlocked } from '@/store/slices/account';
 import {
@@ -20,6 +21,9 @@ import { keepUrgentSigns, savePain } from '@/store/slices/pain';
 import type { SignAnswers } from '@/types/healthRecord';
 import type { Pain } from '@/types/pain';
 import type { PainDraft } from '@/types/painDraft';
+import type { Place } from '@/types/region';
+
+import type { OnSaved } from '../usePainMap';
 
 const NOTHING_ASKED: SignAnswers = { signs: [], newSigns: [], asked: [] };
 
@@ -30,7 +34,7 @@ interface Options {
   position: Position;
   /** Keeps this in the draft. */
   remember(change: Partial<Position>): void;
-  onSaved(): void;
+  onSaved: OnSaved;
 }
 
 export function useSavePain({ pains, position, remember, onSaved }: Options) {
@@ -55,6 +59,11 @@ export function useSavePain({ pains, position, remember, onSaved }: Options) {
     ...answers,
   });
 
+  const replacedAt = (place: Place) =>
+    displacedBy(pains, place).filter((other) => !editing || !samePlace(other, editing));
+  const isLockedAt = (place: Place) =>
+    !unlocked && needsUnlock(pains, withPain(pains, place, editing));
+
   /** A warning shows even if the pain could not be saved, or waits at the paywall. */
   function showWarning({ signs }: SignAnswers, raised: boolean) {
     const state = store.getState();
@@ -70,17 +79,16 @@ export function useSavePain({ pains, position, remember, onSaved }: Options) {
 
   async function save(pain: Pain, answers?: SignAnswers, alone = false) {
     const sheet = { ...sheetOf(pain, answers), alone };
-    const isLocked =
-      !unlocked && !alone && needsUnlock(pains, withPain(pains, pain, editing));
     let raised = false;
     try {
-      if (isLocked) {
+      if (!alone && isLockedAt(pain)) {
         await dispatch(keepUrgentSigns(sheet));
         return remember({ formId, ticked: answers, step: 'locked' });
       }
-      ({ raised } = await dispatch(savePain(sheet)));
+      const saved = await dispatch(savePain(sheet));
+      raised = saved.raised;
       playHaptic('success');
-      onSaved();
+      onSaved(alone ? pains : replacedAt(pain), saved.undo);
     } finally {
       showWarning(sheet, raised);
     }
@@ -92,6 +100,8 @@ export function useSavePain({ pains, position, remember, onSaved }: Options) {
   return {
     error: error ?? draftsError,
     unlocked,
+    replacedAt,
+    isLockedAt,
     /** What was ticked has raised a flag, which stays whatever becomes of the sheet. */
     hasFlag: flag !== undefined,
     finish: (pain: Pain, answers = ticked) => run(() => save(pain, answers)),
