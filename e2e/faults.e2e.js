@@ -57,8 +57,9 @@ test('full storage says so, keeps what was entered, and stores only what it repo
   await page.reload();
   await tap(page, 'Pain Map');
   await control(page, 'Describe your pain', 'dialog').waitFor();
-  expect(await page.getByText(/ · \d$/).allTextContents()).toEqual([
-    'Left lower back · 4',
+  const chips = page.locator('[aria-label^="Edit "]');
+  expect(await chips.evaluateAll((all) => all.map((chip) => chip.ariaLabel))).toEqual([
+    'Edit Left lower back · 4',
   ]);
 });
 

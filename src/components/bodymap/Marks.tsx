@@ -27,9 +27,12 @@ export function Marks({ view, facing, unit }: MarksProps & { unit: number }) {
   const { marks, lit }: Marked = facing ? use(MarksContext) : { marks: shown.current };
   shown.current = marks;
   const colours = useColours();
-  return drawShapes([
-    ...painShapes(view, marks, colours, unit),
-    ...badgeShapes(view, marks, unit),
-    ...(lit ? [fillShape(view, lit, colours.brand, 0.45)] : []),
-  ]);
+  // Each layer is a list of its own, so that a new mark moves no shape of the others.
+  return (
+    <>
+      {drawShapes(painShapes(view, marks, colours, unit))}
+      {drawShapes(badgeShapes(view, marks, unit))}
+      {lit && drawShapes([fillShape(view, lit, colours.brand, 0.45)])}
+    </>
+  );
 }
