@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { launch, press, setClock } from '../../../test/app';
-import { denySigns, describePain, markPain, openMap, tapBody } from '../../../test/map';
+import { describePain, markPain, openMap, tapBody } from '../../../test/map';
 import {
   giveFeedback,
   painIn,
@@ -19,7 +19,6 @@ test('after an urgent sign in a second region, a free user is not asked the sign
   await press(/looks or feels different/, 'checkbox');
   await press('It is swollen', 'checkbox');
   await press('Continue');
-  await denySigns();
   await press('Mark my pain on the map');
 
   await press('Leave this one out');
