@@ -1,3 +1,7 @@
+const fs = require('node:fs');
+const path = require('node:path');
+const { gzipSync } = require('node:zlib');
+
 const {
   audit,
   control,
@@ -19,6 +23,13 @@ test('signs in with a test account, and keeps the token encrypted', async () => 
   const { credentials } = await readStore(page, 'secrets');
   expect(credentials.length).toBeGreaterThan(100);
   expect(credentials.includes('token')).toBe(false);
+});
+
+test('the first screen needs at most 550 KB of gzipped script', () => {
+  const read = (file) => fs.readFileSync(path.join(__dirname, '../dist/web', file));
+  const scripts = String(read('index.html')).match(/[\w.]+\.js/g);
+  const bytes = scripts.reduce((sum, file) => sum + gzipSync(read(file)).length, 0);
+  expect(bytes).toBeLessThanOrEqual(550_000);
 });
 
 test('a second tab waits for the first to close', async () => {

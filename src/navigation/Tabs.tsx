@@ -1,9 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { lazyScreen } from '@/components/common/lazy';
 import { TabBar } from '@/components/common/TabBar';
-import { PreventionScreen } from '@/screens/PreventionScreen';
-import { ProgressScreen } from '@/screens/ProgressScreen';
 import { TodayScreen } from '@/screens/TodayScreen';
+
+import { laterScreens } from './chunks';
 
 const ICONS = {
   Today: 'calendar-check',
@@ -14,5 +15,9 @@ const ICONS = {
 export const Tabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
   tabBar: (props) => <TabBar {...props} icons={ICONS} />,
-  screens: { Today: TodayScreen, Progress: ProgressScreen, Prevention: PreventionScreen },
+  screens: {
+    Today: TodayScreen,
+    Progress: lazyScreen(async () => (await laterScreens()).ProgressScreen),
+    Prevention: lazyScreen(async () => (await laterScreens()).PreventionScreen),
+  },
 });

@@ -1,0 +1,15 @@
+export { AnswersScreen } from './AnswersScreen';
+export { BadDayScreen } from './BadDayScreen';
+export { CauseQuestionsScreen } from './CauseQuestionsScreen';
+export { CompareScreen } from './CompareScreen';
+export { EntryScreen } from './EntryScreen';
+export { FeedbackScreen } from './FeedbackScreen';
+export { HistoryScreen } from './HistoryScreen';
+export { PlayerScreen } from './PlayerScreen';
+export { PreventionScreen } from './PreventionScreen';
+export { PreviewScreen } from './PreviewScreen';
+export { ProgressScreen } from './ProgressScreen';
+export { QuickScoreScreen } from './QuickScoreScreen';
+export { ReportScreen } from './ReportScreen';
+export { SettingsScreen } from './SettingsScreen';
+export { UnlockScreen } from './UnlockScreen';
