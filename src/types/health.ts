@@ -166,7 +166,7 @@ const PAIN_SIGN_IDS = [
 ] as const;
 
 /** Signs about the person: told with one pain or with none, and read for all of them. */
-export const PERSON_SIGN_IDS = [
+const PERSON_SIGN_IDS = [
   'faint-or-confused',
   'breathless',
   'chest-pressure',
