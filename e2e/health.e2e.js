@@ -30,6 +30,7 @@ test('check 2: red-flag block', async () => {
   await see(page, 'You said that you have a fever');
   await finishQuestions(page, FEVER);
   await markPain(page);
+  await tap(page, 'Mark my pain on the map');
   expect(await control(page, 'Analyse').isDisabled()).toBe(true);
 
   await tap(page, 'See why');

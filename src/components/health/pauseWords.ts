@@ -14,7 +14,7 @@ const EMERGENCY = {
 const CRISIS = {
   title: 'You are not alone',
   help: 'Many people in pain have these thoughts, and talking helps. Your answers stay on this device.',
-  paused: 'Your exercises will wait for you. There is no hurry.',
+  paused: 'Your exercises will wait for you.',
 };
 
 /** How to speak of a pause, from its cards, most urgent first. */
