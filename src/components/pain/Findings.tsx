@@ -17,7 +17,7 @@ import { PainWords } from './PainWords';
 const CROP = { width: 132, height: 190 };
 const NARROW_CROP = { width: 100, height: 150 };
 
-/** What Analyse found: the pains on the figure, what they may be, and how they may be linked. */
+/** What Analyse found: the pains on the figure, how they may be linked, and what they may be. */
 export function Findings() {
   const pains = useAppSelector(selectPains);
   const catalogue = useCatalogue();
@@ -55,8 +55,8 @@ export function Findings() {
           onPress={() => setFull(!full)}
         />
       </Card>
-      <PatternCards />
       {links && pains.length > 1 && <LinkCards links={links} />}
+      <PatternCards />
     </Stack>
   );
 }

@@ -1,15 +1,20 @@
 import { Divider } from 'react-native-paper';
 
-import { Card } from '@/components/common';
+import { Card, Text } from '@/components/common';
 import type { FittedAdvice } from '@/services/patterns/advice';
+import { uncapitalise } from '@/utils/text';
 
 import { Section } from './Section';
 
-export function AdviceCards({ advice }: { advice: FittedAdvice }) {
+/** `daily` is what "Add to my plan" would add. */
+export function AdviceCards({ advice, daily }: { advice: FittedAdvice; daily?: string }) {
   return (
     <>
       <Card>
         <Section title="What helps most" lines={advice.helps} />
+        {daily && (
+          <Text tone="secondary">For your daily plan: {uncapitalise(daily)}.</Text>
+        )}
         {advice.easesNow.length > 0 && <Divider />}
         <Section title="On a bad day" lines={advice.easesNow} />
       </Card>

@@ -3,11 +3,11 @@ import { Fragment } from 'react';
 import { Divider } from 'react-native-paper';
 
 import {
-  Button,
   Card,
   Fill,
   Icon,
   Inline,
+  Pill,
   Stack,
   Text,
   Touchable,
@@ -50,12 +50,13 @@ function Summary({ pain, person }: AboutPain) {
         </Inline>
       </Touchable>
       {nextFollowUp(pain, person) && (
-        <Button
-          variant="outline"
-          label="Narrow it down"
-          spokenLabel={`Narrow it down: ${place}`}
-          onPress={() => navigation.navigate('PatternQuestions', params)}
-        />
+        <Inline>
+          <Pill
+            label="Narrow it down"
+            spokenLabel={`Narrow it down: ${place}`}
+            onPress={() => navigation.navigate('PatternQuestions', params)}
+          />
+        </Inline>
       )}
     </Stack>
   );

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { selectPains } from '@/store/slices/health';
+import { saveAnswers, selectPains } from '@/store/slices/health';
 import { saveScores } from '@/store/slices/pain';
 import { savePatternFacts } from '@/store/slices/patterns';
 
@@ -117,4 +117,28 @@ test('a failed save is shown, and the question stays', async () => {
   await press('Yes');
   await see(/could not be saved/);
   await see(/too stiff to go right up/);
+});
+
+test('from Measures, what helps most joins the plan', async () => {
+  await storeWith(SHOULDER);
+  launch();
+  await press('Measures');
+  await press(/Pain like this is often/);
+  await press('Add to my plan: Keep heavy tasks below shoulder height');
+  await press(/^In your plan: Keep heavy tasks/);
+  await see('Keep heavy tasks below shoulder height');
+});
+
+test('no pattern shows beside an urgent card', async () => {
+  await storeWith(SHOULDER);
+  launch();
+  await press('Measures');
+  await see('What it may be');
+  screen.unmount();
+
+  await (await signedInStore()).dispatch(saveAnswers({ fever: true }));
+  launch();
+  await press('See measures');
+  await see('Review or change my answers');
+  expect(screen.queryByText('What it may be')).toBeNull();
 });

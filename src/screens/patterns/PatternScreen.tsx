@@ -5,6 +5,7 @@ import { AdviceCards } from '@/components/patterns/AdviceCards';
 import { ForPain, type AboutPain } from '@/components/patterns/ForPain';
 import { Headline } from '@/components/patterns/Headline';
 import { MoreRows } from '@/components/patterns/MoreRows';
+import { AddToPlan } from '@/components/plan/AddToPlan';
 import { placeLabel } from '@/services/pain/places';
 import { adviceFor } from '@/services/patterns/advice';
 import { nextFollowUp } from '@/services/patterns/questions';
@@ -23,8 +24,19 @@ function Pattern({ instead, ...about }: AboutPain & { instead?: PatternId }) {
   const { pain, person } = about;
   const id = instead ?? leadingPattern(pain, person);
   const advice = adviceFor(id, pain, person);
+  const daily = instead ? undefined : advice.daily;
   return (
-    <Screen look="guided" title={TITLE} help={HELP} scrollKey={`${id} ${pain.told}`}>
+    <Screen
+      look="guided"
+      title={TITLE}
+      help={HELP}
+      scrollKey={`${id} ${pain.told}`}
+      footer={
+        daily && (
+          <AddToPlan offer={{ code: `pattern:${id}`, label: daily, painId: pain.id }} />
+        )
+      }
+    >
       <Text centred>{placeLabel(pain)}</Text>
       <Headline id={id} leads={!instead} {...about} />
       {!instead && nextFollowUp(pain, person) && (
@@ -36,7 +48,7 @@ function Pattern({ instead, ...about }: AboutPain & { instead?: PatternId }) {
           />
         </Card>
       )}
-      {pain.told !== 'other' && <AdviceCards advice={advice} />}
+      {pain.told !== 'other' && <AdviceCards advice={advice} daily={daily} />}
       {!instead && <MoreRows link={advice.link} {...about} />}
     </Screen>
   );

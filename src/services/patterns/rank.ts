@@ -12,7 +12,7 @@ const POSSIBLE = 0.002;
 const FITS = 0.35;
 
 /** A clinician's word counts only where that pattern is felt, so never for the chest or belly. */
-export const toldPattern = (pain: SignedPain) =>
+const toldPattern = (pain: SignedPain) =>
   pain.told && patternsAt(pain).find((id) => id === pain.told);
 
 /**
