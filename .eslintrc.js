@@ -43,6 +43,13 @@ module.exports = {
   env: { es2022: true },
   rules: {
     'no-console': 'error',
+    'no-restricted-syntax': [
+      'error',
+      {
+        selector: 'JSXOpeningElement[name.name!="Text"] > [name.name="aria-live"]',
+        message: 'Phones speak a change only for aria-live on the app’s own Text.',
+      },
+    ],
     'no-void': 'off',
     'react/react-in-jsx-scope': 'off',
   },

@@ -6,15 +6,15 @@ import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useAction } from '@/hooks/useAction';
 import { useSession } from '@/hooks/useSession';
 import { chooseBackup, layBackup, readBackup } from '@/store/backup';
-import { selectAnswers } from '@/store/slices/health';
+import { selectLife } from '@/store/slices/health';
 import type { Backup } from '@/types/backup';
 import { dateWords } from '@/utils/dates';
 
 export function OpenBackupScreen() {
   const dispatch = useAppDispatch();
   const { replaceData } = useSession();
-  // Nothing else can be recorded before the first answer.
-  const hasRecords = Object.keys(useAppSelector(selectAnswers)).length > 0;
+  const { record, facts } = useAppSelector(selectLife);
+  const hasRecords = Object.keys(record.answers).length + facts.length > 0;
   const { run, busy, error } = useAction(
     'The backup could not be opened. Check that the file is on this device and that there is free space, then try again.'
   );

@@ -23,7 +23,7 @@ export function PrivacyScreen({ onBack }: { onBack?(): void }) {
       <Group title="What stays here">
         <Row label="Your health answers" value="The app encrypts them." />
         <Row
-          label="Your pain maps, programmes and sessions"
+          label="Your pain maps, diary, plan and sessions"
           value="These rely on your device’s own encryption, so use a screen lock."
         />
         <Row

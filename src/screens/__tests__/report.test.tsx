@@ -237,7 +237,9 @@ describe('mood and self-harm', () => {
       })
     );
     const flagIds = selectFlags(store.getState()).map(({ id }) => id);
-    await store.dispatch(confirmClearance({ flagIds, examined: true, fresh: {} }));
+    await store.dispatch(
+      confirmClearance({ flagIds, examined: true, fresh: {}, selfHarm: 'no' })
+    );
     const { text } = await reportOf(store);
     expect(text).not.toMatch(MOOD);
     expect(text).toMatch(/Medical clearance.*weight loss.*painkillers on 25 days/);
