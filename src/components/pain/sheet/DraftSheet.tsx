@@ -49,7 +49,7 @@ export function DraftSheet({ children, ...props }: Props) {
   const covers = open && settled;
 
   return (
-    <Fill style={styles.frame}>
+    <Fill>
       <Fill
         collapsable={false}
         {...outOfReach(covers)}
@@ -58,12 +58,7 @@ export function DraftSheet({ children, ...props }: Props) {
         {children}
       </Fill>
       {(open || settled) && (
-        <Offstage
-          key={turn.count}
-          hidden={!covers}
-          seen={open}
-          style={StyleSheet.absoluteFill}
-        >
+        <Offstage key={turn.count} hidden={!covers} seen={open} style={styles.cover}>
           <BuiltSheet
             {...props}
             open={open}
@@ -78,6 +73,6 @@ export function DraftSheet({ children, ...props }: Props) {
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden' },
+  cover: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
   untouched: { pointerEvents: 'none' },
 });
