@@ -12,7 +12,7 @@ test('three pains take at most 40 taps from launch to the first exercise, on a b
   const body = page.getByTestId('body-map');
   const sizes = [];
   async function mark(regionCode, ...answers) {
-    await body.click({ trial: true });
+    await body.hover();
     sizes.push(await body.boundingBox());
     const [{ anchor }] = areasOf('front', { regionCode, side: 'left' });
     const { x, y } = await onScreen(page, 'front', anchor);
