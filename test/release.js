@@ -19,6 +19,7 @@ import { device, setClock, signedInStore } from './app';
 import { saveBackup } from './backup';
 import { JOURNEY } from './faults';
 import { aPain } from './pain';
+import { makePlan } from './plan';
 import { playSession } from './programme';
 import { mapPains } from './record';
 
@@ -61,6 +62,7 @@ async function recordRelease(version) {
       bad: true,
     }))
   );
+  await makePlan(store);
   await store.dispatch(prepareDraft());
   await store.dispatch(acceptDraft());
   await playSession(store, (index) => index < 3 && 'completed');

@@ -11,6 +11,9 @@ import { Bullets } from './Bullets';
 import { MeasureDetails } from './MeasureDetails';
 import { stripFor } from './strips';
 
+/** Any larger, and "physiotherapist" would not fit a small phone. */
+const TITLE_GROWTH = 1.6;
+
 interface Props {
   measure: Measure;
   /** In place of the urgency, across the top. */
@@ -27,7 +30,7 @@ export function MeasureCard({ measure, status, children }: Props) {
   return (
     <>
       <Card strip={{ ...stripFor(urgency), ...(status && { label: status }) }}>
-        <Text variant="section" heading={2}>
+        <Text variant="section" heading={2} maxFontSizeMultiplier={TITLE_GROWTH}>
           {title}
         </Text>
         <Text tone={urgent ? 'text' : 'secondary'}>{reason}</Text>
@@ -37,6 +40,8 @@ export function MeasureCard({ measure, status, children }: Props) {
           <Button
             variant="link"
             label={toggle}
+            icon={unfolded ? 'chevron-up' : 'chevron-down'}
+            style={styles.toggle}
             spokenLabel={`${toggle}: ${title}`}
             onPress={() => setUnfolded(!unfolded)}
           />
@@ -56,5 +61,6 @@ export function MeasureCard({ measure, status, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  actions: { columnGap: SPACE.m, marginTop: SPACE.xs },
+  actions: { marginTop: SPACE.xs },
+  toggle: { marginLeft: 'auto', gap: 0 },
 });

@@ -23,7 +23,7 @@ export function GoalCard({ goal }: { goal: Goal }) {
       <Text tone="secondary" aria-live="polite">
         {goalRecord(goal)}
       </Text>
-      <Inline wrap gap="l">
+      <Inline wrap gap="xl">
         {(['Score it', 'Finish'] as const).map((label) => (
           <Button
             key={label}

@@ -27,7 +27,7 @@ export function HabitCard({ habit, today }: { habit: PlannedHabit; today: string
         {habitRecord(habit, today)}.{' '}
         {hold
           ? HOLD_WORDS[hold]
-          : `We ask whether it helps ${dayPhrase(reviewDay, today)}.`}
+          : `Its review is ${dayPhrase(reviewDay, today)}. Tap a day to tick it.`}
       </Text>
       {!hold && (
         <Inline wrap role="group" aria-label={`Days done: ${label}`}>

@@ -71,7 +71,7 @@ export function HabitReview({ habit, standing: { person, next }, today }: Props)
               onPress={() => save(addHabit(next, id))}
             />
           )}
-          <Inline wrap gap="l">
+          <Inline wrap gap="xl">
             <Button variant="link" label="Stop it" onPress={() => save(stopHabit(id))} />
             <Button
               variant="link"

@@ -16,11 +16,10 @@ export function MeasureList({ standing }: { standing: PlanStanding }) {
   const { date } = useToday();
   const [unfolded, setUnfolded] = useState(false);
   const { measures } = standing;
-  const leading = measures.filter(
-    ({ urgency, findings }, index) =>
-      index < LEADING || findings[0]?.warning || blocks(urgency)
-  );
-  const rest = measures.filter((measure) => !leading.includes(measure));
+  const rest = measures
+    .filter(({ findings }) => !findings[0]?.warning)
+    .filter(({ urgency }, index) => index >= LEADING && !blocks(urgency));
+  const leading = measures.filter((measure) => !rest.includes(measure));
   const card = (measure: Measure) => (
     <PlannedMeasure
       key={measure.visit ?? measure.code}

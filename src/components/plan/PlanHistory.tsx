@@ -2,12 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Group, Row } from '@/components/common';
 import { pastVisits } from '@/services/plan/visits';
-import {
-  bookingTitle,
-  goalRecord,
-  habitRecord,
-  resultWords,
-} from '@/services/plan/words';
+import { visitTitle, goalRecord, habitRecord, resultWords } from '@/services/plan/words';
 import type { Plan } from '@/types/plan';
 
 const endedOf = <T extends { endedAt: unknown }>(items: T[]) =>
@@ -21,7 +16,7 @@ export function PlanHistory({ plan, today }: { plan: Plan; today: string }) {
       <Row
         key={visit.id}
         icon="doctor"
-        label={bookingTitle(visit, today)}
+        label={visitTitle(visit, today)}
         value={resultWords(visit) || undefined}
         onPress={() =>
           navigation.navigate('VisitDone', { clinician: visit.clinician, id: visit.id })

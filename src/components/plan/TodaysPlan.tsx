@@ -76,7 +76,12 @@ export function TodaysPlan() {
             </View>
           ))}
           {bookings.map((booking) => (
-            <BookingRow key={booking.id} booking={booking} today={date} />
+            <BookingRow
+              key={booking.id}
+              booking={booking}
+              measures={measures}
+              today={date}
+            />
           ))}
           {advised && (
             <Row

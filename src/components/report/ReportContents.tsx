@@ -1,6 +1,7 @@
 import { Group, Row } from '@/components/common';
 import { BACKGROUND_QUESTIONS } from '@/config/health/questions/background';
 import { useAppSelector } from '@/hooks/store';
+import { usePlan } from '@/hooks/usePlan';
 import { chipLabel } from '@/services/pain/words';
 import { selectBlocked, selectPains } from '@/store/slices/health';
 import { selectSharedHealth } from '@/store/slices/health/shared';
@@ -12,9 +13,10 @@ const lines = (items: string[]) => items.join('\n');
 
 /** What the PDF will hold, so that nobody shares more than they meant to. */
 export function ReportContents({ withMood }: { withMood: boolean }) {
+  const plan = usePlan().standing?.plan;
   const pains = useAppSelector(selectPains);
   const { answers, flags, measures, dismissed } = useAppSelector((state) =>
-    selectSharedHealth(state, withMood)
+    selectSharedHealth(state, withMood, plan)
   );
   const paused = useAppSelector(selectBlocked);
   const programme = useAppSelector(selectActiveProgramme);
@@ -30,7 +32,7 @@ export function ReportContents({ withMood }: { withMood: boolean }) {
     <Group title="What goes in it">
       <Row
         icon="human"
-        label="Your pain map and notes"
+        label="Your pain map, patterns and notes"
         value={lines(pains.map(chipLabel)) || 'No pain is marked'}
       />
       <Row
@@ -50,6 +52,15 @@ export function ReportContents({ withMood }: { withMood: boolean }) {
         label="Measures"
         value={
           lines([...measures, ...dismissed].map(({ title }) => title)) || 'None suggested'
+        }
+      />
+      <Row
+        icon="calendar-check-outline"
+        label="Your plan"
+        value={
+          plan && Object.values(plan).flat().length > 0
+            ? 'Your goals, what you have tried, and your visits with their questions and notes'
+            : 'Nothing in it yet'
         }
       />
       <Row

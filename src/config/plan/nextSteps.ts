@@ -50,10 +50,11 @@ export const noBetterAfter = (clinician: Clinician): NextStep => ({
   id: `no-better-after-${clinician}`,
   urgency: 'routine',
   visit: 'doctor',
-  title: clinician === 'doctor' ? 'Go back to your doctor' : 'Take it to your doctor now',
-  why: 'It needs a fresh look.',
+  title:
+    clinician === 'doctor' ? 'Go back to your doctor' : 'Ask your doctor what comes next',
+  why: 'It should have eased since your visit.',
   steps: [
-    'Say what has been tried, and ask what comes next.',
+    'Say what has been tried, and for how long.',
     'Take your report from this app.',
   ],
   topic: 'what comes next',

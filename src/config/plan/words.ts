@@ -1,6 +1,13 @@
 import type { BodyArea } from '@/config/regions';
 import type { Clinician, Outcome, VisitResult } from '@/types/plan';
 
+export const CLINICIAN_WORDS: Record<Clinician, string> = {
+  doctor: 'Doctor',
+  physiotherapist: 'Physio',
+  dentist: 'Dentist',
+  pharmacist: 'Pharmacist',
+};
+
 export const OUTCOME_WORDS: Record<Outcome, { reply: string; told: string }> = {
   helped: { reply: 'Yes', told: 'Helped' },
   'not-yet': { reply: 'Not yet', told: 'Had not helped' },

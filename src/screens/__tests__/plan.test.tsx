@@ -4,14 +4,24 @@ import { saveAnswers } from '@/store/slices/health';
 import { addGoal } from '@/store/slices/plan/goals';
 import { addHabit } from '@/store/slices/plan/habits';
 import { bookVisit } from '@/store/slices/plan/visits';
+import { createReport } from '@/store/slices/report';
 
-import { launch, press, relaunch, setClock, signedInStore } from '../../../test/app';
+import {
+  device,
+  launch,
+  press,
+  relaunch,
+  setClock,
+  signedInStore,
+} from '../../../test/app';
 import { failWrites, mendWrites } from '../../../test/faults';
 import { answerQuestionnaire } from '../../../test/health';
 import { aPain } from '../../../test/pain';
+import { readPdf } from '../../../test/pdf';
+import { makePlan } from '../../../test/plan';
 import { markPain } from '../../../test/record';
 
-const SLEEP = 'Wind down before bed';
+const SLEEP = 'My sleep routine';
 const WALK = { code: 'pace-lasting-back', label: 'A steady walk' };
 const tick = (checked: boolean) =>
   screen.findByRole('checkbox', { name: new RegExp(SLEEP), checked });
@@ -49,7 +59,7 @@ test('a home measure is ticked, reviewed after two weeks, and swapped for the ne
   await press(`Swap for: ${WALK.label}`);
   await screen.findByRole('checkbox', { name: /steady walk/ });
   await press(/change the plan/);
-  expect(await screen.findByText('Had not helped. Done on 1 of 15 days')).toBeVisible();
+  expect(await screen.findByText('Had not helped. Ticked on 1 of 15 days')).toBeVisible();
 });
 
 test('a visit goes from advised to booked to done, and can be taken back', async () => {
@@ -65,7 +75,7 @@ test('a visit goes from advised to booked to done, and can be taken back', async
 
   setClock('2027-01-08T10:00');
   await relaunch();
-  await press(/Physiotherapist yesterday/);
+  await press(/Physio yesterday/);
   await press('I have been');
   await press('Exercises to do', 'checkbox');
   fireEvent.changeText(screen.getByLabelText(/Anything else/), 'Walk daily');
@@ -75,7 +85,7 @@ test('a visit goes from advised to booked to done, and can be taken back', async
   expect(screen.queryByText('See a physiotherapist')).toBeNull();
 
   await press('Your plan and goals');
-  await press(/Physiotherapist yesterday/);
+  await press(/Physio yesterday/);
   await screen.findByDisplayValue('Walk daily');
   await press('Delete this visit');
   await press('Delete');
@@ -97,4 +107,27 @@ test('the plan keeps its limits, and is on hold during a pause', async () => {
   launch();
   await screen.findByText('Do not wait for the visit that you have booked.');
   expect(screen.queryByText(/steady walk|Swim/)).toBeNull();
+});
+
+test('the report has the pattern and the plan, and keeps a question on mood to itself', async () => {
+  const store = await withLastingBackPain();
+  await store.dispatch(saveAnswers({ 'gad-nervous': 3, 'gad-worry': 3 }));
+  await makePlan(store);
+  const report = async (withMood: boolean) => {
+    const { uri } = await store.dispatch(createReport({ withMood }));
+    return readPdf(device.disk.get(uri.replace('file://', '')));
+  };
+  const { text } = await report(false);
+  for (const words of [
+    /it fits: Persistent low back pain/,
+    /Dig the <b>garden<\/b> ?: ability 3 of 10 on 4 Jan 2027/,
+    /Two short walks ?: Helped/,
+    /Physiotherapist, 4 Jan 2027. Exercises to do/,
+    /What do you think is causing this/,
+  ]) {
+    expect(text).toMatch(words);
+  }
+  expect(text).toContain('Go slowly');
+  expect(text).not.toMatch(/worry/i);
+  expect((await report(true)).text).toContain('What help is there for worry?');
 });

@@ -13,7 +13,7 @@ import { MAX_GOALS, MAX_HABITS } from '@/types/plan';
 
 const TITLE = 'Your plan';
 
-function WholePlan({ standing: { plan, habits, paused }, today }: PlanProps) {
+function WholePlan({ standing: { plan, habits, measures, paused }, today }: PlanProps) {
   const navigation = useNavigation();
   const goals = activeGoals(plan);
   const bookings = bookedVisits(plan);
@@ -56,7 +56,12 @@ function WholePlan({ standing: { plan, habits, paused }, today }: PlanProps) {
       {bookings.length > 0 && (
         <Group title="Booked">
           {bookings.map((booking) => (
-            <BookingRow key={booking.id} booking={booking} today={today} />
+            <BookingRow
+              key={booking.id}
+              booking={booking}
+              measures={measures}
+              today={today}
+            />
           ))}
         </Group>
       )}

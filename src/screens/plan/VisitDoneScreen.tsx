@@ -26,7 +26,7 @@ import { RESULT_WORDS } from '@/config/plan/words';
 import { useAppDispatch } from '@/hooks/store';
 import { useDraft } from '@/hooks/useDraft';
 import { bookingWith } from '@/services/plan/visits';
-import { dayPhrase } from '@/services/plan/words';
+import { visitTitle } from '@/services/plan/words';
 import { changeVisit, deleteVisit, finishVisit } from '@/store/slices/plan/visits';
 import { visitStorySchema, type Clinician, type VisitStory } from '@/types/plan';
 import { keysOf, toggled } from '@/utils/collections';
@@ -108,7 +108,7 @@ function VisitDone({
     >
       <Group>
         <Row
-          label={`You saw the ${clinician} ${dayPhrase(story.day, today)}`}
+          label={visitTitle({ clinician, day: story.day }, today)}
           value="Change the day"
           onPress={() => setDoing('day')}
         />

@@ -10,7 +10,7 @@ import { VisitQuestions } from '@/components/plan/VisitQuestions';
 import { withPlan, type PlanProps } from '@/components/plan/withPlan';
 import { useAppDispatch } from '@/hooks/store';
 import { bookingWith } from '@/services/plan/visits';
-import { bookingTitle } from '@/services/plan/words';
+import { visitTitle } from '@/services/plan/words';
 import { changeVisit, deleteVisit } from '@/store/slices/plan/visits';
 import type { Appointment, Clinician } from '@/types/plan';
 
@@ -28,7 +28,7 @@ function Booking({ booking, today }: { booking: Appointment; today: string }) {
   if (doing === 'day') {
     return (
       <DayStep
-        question={`When do you see the ${clinician}?`}
+        question="When is it?"
         first={day && day > today ? day : today}
         min={today}
         error={error}
@@ -57,7 +57,7 @@ function Booking({ booking, today }: { booking: Appointment; today: string }) {
       <Group>
         <Row
           icon="calendar-check-outline"
-          label={bookingTitle(booking, today)}
+          label={visitTitle(booking, today)}
           value={day ? 'Change the day' : 'Add the day'}
           onPress={() => setDoing('day')}
         />

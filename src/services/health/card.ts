@@ -41,9 +41,16 @@ function roomFor(words: number) {
 }
 
 /** A visit with several causes names them in one line, so that none is folded out of sight. */
-function agendaOf(findings: Finding[]) {
+function withAgenda(findings: Finding[]) {
   const topics = unique(findings.flatMap(({ topic }) => topic ?? []));
-  return topics.length > 1 ? [`Ask about ${listOf(topics.slice(0, MAX_TOPICS))}.`] : [];
+  const steps = inTurn(findings);
+  return topics.length < 2
+    ? steps
+    : unique([
+        `Ask about ${listOf(topics.slice(0, MAX_TOPICS))}.`,
+        ...steps.filter((step) => !step.startsWith('Ask ')),
+        ...steps,
+      ]);
 }
 
 /** What shows before the card is unfolded. */
@@ -76,7 +83,7 @@ export function toMeasure(findings: [Finding, ...Finding[]], retitled?: string):
   const title = retitled ?? ((shared && SHARED_VISIT_TITLES[visit]) || lead.title);
   // Someone who must act now needs one or two reasons, not a list of what it might be.
   const advising = leading.slice(0, blocks(urgency) ? 2 : undefined);
-  const steps = [...agendaOf(advising), ...inTurn(advising)];
+  const steps = withAgenda(advising);
   const face = faceOf(title, lead, steps);
   return {
     code,

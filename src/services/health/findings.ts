@@ -2,12 +2,14 @@ import { AREA_LINKS, REGION_PAGES } from '@/config/health/links';
 import { RULES } from '@/config/health/rules';
 import { REGIONS } from '@/config/regions';
 import { descriptorId } from '@/services/pain/descriptors';
+import { samePlace } from '@/services/pain/places';
 import type { Advice, Finding, HealthInput } from '@/types/health';
 import type { Evidence } from '@/types/healthRule';
+import type { Place } from '@/types/region';
 import { unique } from '@/utils/collections';
 
 import { asksForADoctor, maySpeakFor } from './agreement';
-import { clueOf, describedPain } from './reason';
+import { cluesOf, describedPain } from './reason';
 import { placeOf } from './signLists';
 
 const uniqueBy = <T>(items: T[], key: (item: T) => string) => [
@@ -22,11 +24,10 @@ export function findingOf(
     placeOf
   );
   const region = places[0]?.regionCode;
-  const clues = uniqueBy(evidence.map(clueOf), ({ pain, said }) => `${pain}|${said}`);
   return {
     ...advice,
     code: id,
-    clues,
+    clues: cluesOf(evidence),
     icdCode: advice.icdCode ?? (region && REGIONS[region].icdCode),
     link:
       advice.link ??
@@ -46,7 +47,21 @@ export function findingOf(
   };
 }
 
-/** One finding for each rule that fires, in the table's order. */
+/** At home, each pain gets its main card before any gets a second. The rest keep the table's order. */
+function eachPainFirst(findings: Finding[], pains: readonly Place[]) {
+  const isFor =
+    (pain: Place) =>
+    ({ reassuring, places }: Finding) =>
+      reassuring &&
+      (places.length === 0 || places.some((place) => samePlace(place, pain)));
+  return unique([
+    ...findings.filter(({ visit, warning }) => visit || warning),
+    ...pains.flatMap((pain) => findings.find(isFor(pain)) ?? []),
+    ...findings,
+  ]);
+}
+
+/** One finding for each rule that fires. */
 export function findingsFor(
   given: HealthInput,
   reword = (evidence: Evidence) => evidence,
@@ -75,7 +90,9 @@ export function findingsFor(
       held.flatMap(({ evidence }) => evidence).map(reword)
     );
   });
-  return findings.some(asksForADoctor)
-    ? findings.filter(({ allClear }) => !allClear)
-    : findings;
+  const needsADoctor = findings.some(asksForADoctor);
+  return eachPainFirst(
+    findings.filter(({ allClear }) => !(allClear && needsADoctor)),
+    pains
+  );
 }

@@ -4,7 +4,7 @@ import { placePhrase } from '@/services/pain/places';
 import type { Clue } from '@/types/health';
 import type { Evidence } from '@/types/healthRule';
 import type { Pain } from '@/types/pain';
-import { unique } from '@/utils/collections';
+import { groupBy, unique } from '@/utils/collections';
 import { capitalise, listOf, uncapitalise } from '@/utils/text';
 
 import { isPersonSign } from './signLists';
@@ -18,6 +18,8 @@ const painPhrase = (pain: Pain) =>
 const briefly = (pain: string) =>
   pain.replace(/(the \w+ side|both sides|the middle|the centre) of /, '');
 
+const placeIn = (pain: string) => briefly(pain).replace(/^.*? (in|from|over) /, '');
+
 const lastingFor = (pain: Pain) =>
   durationPhrase(pain)
     .replace(/^since/, 'it began')
@@ -27,16 +29,32 @@ const lastingFor = (pain: Pain) =>
 export const describedPain = ({ pain, sign }: Evidence) =>
   sign && isPersonSign(sign) ? undefined : pain;
 
-export function clueOf(evidence: Evidence): Clue {
-  const pain = describedPain(evidence);
-  const said = pain && evidence.duration ? lastingFor(pain) : evidence.said;
-  return { ...(pain && { pain: painPhrase(pain) }), ...(said && { said }) };
+const wordings = new WeakMap<Pain, { phrase: string; lasting: string }>();
+
+/** Dozens of rules can speak of one pain, which is worded once for them all. */
+function wordsFor(pain: Pain) {
+  const words = wordings.get(pain) ?? {
+    phrase: painPhrase(pain),
+    lasting: lastingFor(pain),
+  };
+  wordings.set(pain, words);
+  return words;
 }
 
-const painsOf = (clues: readonly Clue[]) =>
-  unique(clues.flatMap(({ pain }) => pain ?? []));
-const saidOf = (clues: readonly Clue[]) =>
-  unique(clues.flatMap(({ said }) => said ?? []));
+export const cluesOf = (evidence: readonly Evidence[]) =>
+  evidence.map((item): Clue => {
+    const pain = describedPain(item);
+    const words = pain && wordsFor(pain);
+    return {
+      pain: words?.phrase,
+      said: words && item.duration ? words.lasting : item.said,
+    };
+  });
+
+const distinct = (texts: (string | undefined)[]) =>
+  unique(texts).filter((text) => text !== undefined);
+const painsOf = (clues: readonly Clue[]) => distinct(clues.map(({ pain }) => pain));
+const saidOf = (clues: readonly Clue[]) => distinct(clues.map(({ said }) => said));
 
 /** Age and duration only narrow a rule down, so they are the first to be left out. */
 const isBackground = (said: string) =>
@@ -71,14 +89,18 @@ export function briefReasons(clues: readonly Clue[]) {
 /** All that the person told us, each thing once, with its pains unless it is true of them all. */
 export function everythingTold(clues: readonly Clue[]) {
   const pains = painsOf(clues);
-  const lines = saidOf([...clues].sort((a, b) => Number(!a.pain) - Number(!b.pain))).map(
-    (said) => {
-      const about = painsOf(clues.filter((clue) => clue.said === said));
-      const places = about.map((pain) => briefly(pain).replace(/^.*? (in|from) /, ''));
-      return about.length > 0 && about.length < pains.length
-        ? `${capitalise(said)} (${listOf(places)}).`
-        : `${capitalise(said)}.`;
-    }
-  );
+  const lines = groupBy(
+    clues.filter(({ said }) => said),
+    ({ said }) => said
+  )
+    .sort(([a], [b]) => Number(!a.pain) - Number(!b.pain))
+    .map((alike) => {
+      const about = painsOf(alike);
+      const which =
+        about.length > 0 && about.length < pains.length
+          ? ` (${listOf(about.map(placeIn))})`
+          : '';
+      return capitalise(`${alike[0].said}${which}.`);
+    });
   return pains.length > 0 ? [`You marked ${listOf(pains)}.`, ...lines] : lines;
 }

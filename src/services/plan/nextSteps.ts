@@ -13,6 +13,7 @@ import { painRose } from '@/services/programme/intensity';
 import type { Finding } from '@/types/health';
 import type { PainNow, Person } from '@/types/person';
 import { keysOf } from '@/utils/collections';
+import { dateWords } from '@/utils/dates';
 
 import { scoreAt, type PastVisit } from './visits';
 
@@ -62,7 +63,7 @@ function stepUp(pain: PainNow, person: Person, visits: PastVisit[]): Finding[] {
     !last.results.includes('referral')
     ? [
         findingOf(noBetterAfter(last.clinician), [
-          { pain, said: 'it has not eased since your visit' },
+          { pain, said: `it scored ${pain.intensity} on ${dateWords(pain.scoredAt)}` },
         ]),
       ]
     : [];

@@ -1,14 +1,14 @@
 import moment from 'moment';
 
 import { QUESTIONS } from '@/config/health/questions';
-import { OUTCOME_WORDS, RESULT_WORDS } from '@/config/plan/words';
+import { CLINICIAN_WORDS, OUTCOME_WORDS, RESULT_WORDS } from '@/config/plan/words';
 import { placeLabel } from '@/services/pain/places';
 import type { AnswerId } from '@/types/health';
 import type { Person } from '@/types/person';
 import type { Appointment, Goal, Habit, Outcome } from '@/types/plan';
 import { lastOf } from '@/utils/collections';
 import { dateWords, daysBetween } from '@/utils/dates';
-import { capitalise, countOf } from '@/utils/text';
+import { countOf } from '@/utils/text';
 
 import { isWorthKeeping } from './habits';
 
@@ -21,20 +21,22 @@ export function dayPhrase(day: string, today: string) {
   );
 }
 
-export const bookingTitle = ({ clinician, day }: Appointment, today: string) =>
-  `${capitalise(clinician)} ${day ? dayPhrase(day, today) : 'booked'}`;
+export const visitTitle = (
+  { clinician, day }: Pick<Appointment, 'clinician' | 'day'>,
+  today: string
+) => `${CLINICIAN_WORDS[clinician]} ${day ? dayPhrase(day, today) : 'booked'}`;
 
 export const resultWords = ({ results }: Appointment) =>
   results.map((result) => RESULT_WORDS[result]).join('; ');
 
-/** "Helped. Done on 12 of 15 days". */
+/** "Helped. Ticked on 12 of 15 days". */
 export function habitRecord(
   { startedAt, endedAt, reviews, daysDone }: Habit,
   today: string
 ) {
   const outcome = lastOf(reviews)?.outcome;
   const days = Math.max(daysDone, daysBetween(startedAt, endedAt ?? today) + 1);
-  const done = `Done on ${daysDone} of ${countOf(days, 'day')}`;
+  const done = `Ticked on ${daysDone} of ${countOf(days, 'day')}`;
   return outcome ? `${OUTCOME_WORDS[outcome].told}. ${done}` : done;
 }
 

@@ -2,7 +2,8 @@ import type { SharedHealth } from '@/services/health/mood';
 import type { HistoryEntry, Told } from '@/services/pain/history';
 import type { DiaryDay, PainDay } from '@/types/diary';
 import type { DetectedLink } from '@/types/link';
-import type { PainNow } from '@/types/person';
+import type { PainNow, Person } from '@/types/person';
+import type { Plan } from '@/types/plan';
 import type { Programme, SessionFeedback } from '@/types/programme';
 import type { Trend } from '@/types/trend';
 
@@ -13,6 +14,9 @@ export interface ReportInput extends SharedHealth {
   /** Newest first. */
   notes: Told[];
   pains: readonly PainNow[];
+  /** For the patterns, which read no answer on mood. */
+  person: Person;
+  plan: Plan;
   links: DetectedLink[];
   /** The person chose to share their answers on mood. */
   withMood: boolean;

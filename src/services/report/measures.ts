@@ -21,6 +21,7 @@ import {
   table,
   together,
 } from './parts';
+import { hasPlan } from './plan';
 
 const ON_FIRST_PAGE = 4;
 const CLEARANCES_LISTED = 5;
@@ -48,9 +49,11 @@ const when = ({ urgency }: Measure) =>
     ? strong(URGENCY_WORDS[urgency].label.toUpperCase(), INK.alarm)
     : URGENCY_WORDS[urgency].label;
 
-export function measureSection({ measures, dismissed, answers }: ReportInput) {
+export function measureSection(input: ReportInput) {
+  const { measures, dismissed, answers } = input;
+  // What the person has tried at home takes the room of what they could try.
   const shown = measures.filter(
-    ({ urgency }, index) => index < ON_FIRST_PAGE || blocks(urgency)
+    ({ visit }, index) => visit || (index < ON_FIRST_PAGE && !hasPlan(input))
   );
   const more = measures.length + dismissed.length - shown.length;
   return section(
@@ -66,7 +69,13 @@ export function measureSection({ measures, dismissed, answers }: ReportInput) {
     ),
     shown.length + more === 0 && line('None so far.', 4),
     more > 0 &&
-      small(`${countOf(more, 'more measure')} under “Why each measure was suggested”.`, 3)
+      small(
+        `${countOf(
+          more,
+          shown.length > 0 ? 'more measure' : 'measure'
+        )} under “Why each measure was suggested”.`,
+        3
+      )
   );
 }
 
@@ -81,7 +90,12 @@ export const reasonSection = ({ measures, dismissed }: ReportInput) =>
         ],
         5
       ),
-      line([quiet('They were told: '), measure.reason]),
+      line([
+        quiet('They were told: '),
+        [...measure.more.told, ...unique(measure.findings.map(({ why }) => why))].join(
+          ' '
+        ),
+      ]),
       small(
         unique(
           measure.findings.flatMap(({ guideline, icdCode }) =>

@@ -10,16 +10,25 @@ import {
   painSection,
 } from './pains';
 import { documentOf, newPage } from './parts';
+import { planDetails, planSection } from './plan';
 import { programmeSection, sessionSection } from './programme';
 import { trendSection } from './trend';
 
 /** What a clinician reads in a minute. */
-const FIRST_PAGE = [summaryBox, painSection, linkSection, flagSection, measureSection];
+const FIRST_PAGE = [
+  summaryBox,
+  painSection,
+  linkSection,
+  flagSection,
+  planSection,
+  measureSection,
+];
 
 const DETAILS = [
   noteSection,
   answerSection,
   clearanceSection,
+  planDetails,
   programmeSection,
   trendSection,
   sessionSection,

@@ -18,7 +18,6 @@ import {
   dayOf,
   figure,
   heading,
-  labelled,
   lead,
   line,
   minuteOf,
@@ -30,6 +29,7 @@ import {
   together,
   typed,
 } from './parts';
+import { patternLine } from './pattern';
 
 const MAP_PERCENT = 42;
 const ENTRIES_LISTED = 7;
@@ -61,7 +61,9 @@ function painBlock({ note, signs, ...pain }: PainNow, index: number) {
       ],
       1
     ),
-    painDetails(pain).map(labelled),
+    line(
+      painDetails(pain).map(({ label, value }) => [quiet(`${label}: `), `${value}. `])
+    ),
     line([
       quiet('Signs: '),
       signs.length > 0
@@ -71,7 +73,8 @@ function painBlock({ note, signs, ...pain }: PainNow, index: number) {
   ];
 }
 
-export function painSection({ now, pains, links }: ReportInput) {
+export function painSection(input: ReportInput) {
+  const { now, pains, links } = input;
   if (pains.length === 0) {
     return section('Pain', line('No pain is marked on the body map.', 4));
   }
@@ -89,7 +92,7 @@ export function painSection({ now, pains, links }: ReportInput) {
           figure((width) => drawPainMap(pains, links, COLOURS.light, width), MAP_PERCENT),
           small(key, 2),
         ],
-        pains.map(painBlock),
+        pains.map((pain, index) => [painBlock(pain, index), patternLine(pain, input)]),
       ],
       6
     ),

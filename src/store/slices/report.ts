@@ -1,4 +1,5 @@
 import { readDiaryDays, readPainDays } from '@/platform/database/tables/diary';
+import { readPlan } from '@/platform/database/tables/plan';
 import { readTrend } from '@/platform/database/trend';
 import { NotDownloaded, notDownloaded } from '@/platform/failures';
 import { makePdf } from '@/platform/pdf';
@@ -12,8 +13,13 @@ import { PlainError } from '@/utils/errors';
 
 import type { AppThunk } from '../types';
 import { recentFrom } from './diary';
-import { reviewHealth, selectBlocked, selectLife, selectPains } from './health';
-import { selectSharedHealth } from './health/shared';
+import {
+  reviewHealth,
+  selectBlocked,
+  selectLife,
+  selectPains,
+  selectPerson,
+} from './health';
 import { selectActiveProgramme, selectRecentFeedback } from './programme';
 
 /** The chart covers the rest, so the report does not grow with the years. */
@@ -41,9 +47,11 @@ const buildReport =
   (withMood: boolean): AppThunk<SharedFile> =>
   async (dispatch, getState, { catalogue, db, now }) => {
     const today = dayOf(stampOf(now()));
-    const [{ painReport }, trend] = await Promise.all([
+    const [{ painReport }, { selectSharedHealth }, trend, plan] = await Promise.all([
       loadTemplates(),
+      import(/* webpackChunkName: "pdf" */ './health/shared').catch(notDownloaded),
       readTrend(db, { to: today }, POINTS_ON_PAPER),
+      readPlan(db),
       // Every date in it is worked out for today, even if the disk is full.
       dispatch(reviewHealth()).catch(() => undefined),
     ]);
@@ -66,7 +74,9 @@ const buildReport =
         },
         pains,
         links: pains.length > 1 ? detectLinks(pains, (await catalogue()).links) : [],
-        ...selectSharedHealth(state, withMood),
+        person: selectPerson(state),
+        plan,
+        ...selectSharedHealth(state, withMood, plan),
         withMood,
         paused: selectBlocked(state),
         programme: selectActiveProgramme(state),

@@ -9,7 +9,7 @@ import { EASING, STALLED } from './trends';
 const REPORT = 'Take your report from this app.';
 const STRENGTH = only(
   WORN_JOINT,
-  'Ask for strength work, the main treatment for such a joint.'
+  'Strength work is the main treatment for such a joint.'
 );
 
 export const PHYSIOTHERAPY_RULES = [
@@ -19,7 +19,6 @@ export const PHYSIOTHERAPY_RULES = [
     why: 'They can look for the cause, and make a plan.',
     steps: [STRENGTH, 'You can often book without a doctor’s letter.', REPORT],
     topic: 'an exercise plan',
-    ask: 'What is keeping this pain going?',
     guideline: 'NICE NG59 and NG226',
   }),
   physiotherapist('physiotherapist-if-no-better', {
@@ -31,7 +30,6 @@ export const PHYSIOTHERAPY_RULES = [
     why: 'Most pains are easing by now.',
     steps: ['Book if this week is no better than last.', STRENGTH, REPORT],
     topic: 'an exercise plan',
-    ask: 'Why is it not easing yet?',
     guideline: 'NHS advice on joint and back pain',
   }),
   physiotherapist('progress-stalled', {

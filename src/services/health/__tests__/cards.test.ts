@@ -230,3 +230,25 @@ describe('advice is this person’s', () => {
     expect(advice(answers, ...pains)).not.toMatch(unsaid);
   });
 });
+
+test('at home, each pain has its main card first, from the strongest down', () => {
+  const pains = [
+    pain({ painType: 'stiff' }),
+    pain({ regionCode: 'heel', painType: 'sharp', intensity: 6 }),
+  ];
+  const codes = assess({ answers: { age: 40 }, pains }).measures.map(({ code }) => code);
+  expect(codes.slice(0, 2)).toEqual(['heel-care', 'keep-moving-back']);
+});
+
+test('a pain’s own scores make a trend by days, and one bad day is only a flare', () => {
+  const codesFor = (...scored) => {
+    const scores = scored.map(([daysAgo, painNow]) => ({ daysAgo, painNow }));
+    const pains = [pain({ scores }), pain({ regionCode: 'heel', intensity: 2 })];
+    return assess({ answers: { age: 40 }, pains }).measures.map(({ code }) => code);
+  };
+  expect(codesFor([14, 3], [7, 3], [2, 5], [0, 6])).toEqual([
+    'pain-rising-with-exercise',
+    'heel-care',
+  ]);
+  expect(codesFor([14, 3], [7, 3], [0, 7], [0, 7], [0, 7])[0]).toBe('flare-up');
+});

@@ -34,6 +34,7 @@ const personOn = (day, { pains, ...rest }) => ({
       ...durationSince(onset, at(day)),
       onset,
       markedAt: at(0),
+      scoredAt: at(day),
       describedAt: at(0),
     };
   }),

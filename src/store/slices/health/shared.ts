@@ -1,8 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { withoutMood } from '@/services/health/mood';
+import type { Plan } from '@/types/plan';
 
 import type { RootState } from '../../types';
+import { selectPlanStanding } from '../plan/standing';
 import {
   selectAnswers,
   selectClearances,
@@ -17,7 +19,8 @@ export const selectSharedHealth = createSelector(
     selectAnswers,
     selectFlagReport,
     selectClearances,
-    selectMeasures,
+    (state: RootState, _: boolean, plan?: Plan) =>
+      plan ? selectPlanStanding(state, plan).measures : selectMeasures(state),
     selectDismissed,
     (_: RootState, withMood: boolean) => withMood,
   ],

@@ -32,7 +32,7 @@ export const BACK_RULES = [
       only(THIN_BONES, 'Bend at your hips and knees, not your back.'),
       NETS.back,
     ],
-    habit: 'Two short walks',
+    habit: 'Keep my back moving',
     guideline: 'NICE NG59',
   }),
   homeCare('pace-lasting-back', {
@@ -40,8 +40,8 @@ export const BACK_RULES = [
     title: 'Build your back up steadily',
     why: 'Regular exercise is the main treatment.',
     steps: [
+      only(not(ON_FEET), 'Pick a walk that you can manage on bad days too.'),
       ...BACK_STEPS,
-      'Walk as far on bad days as on good.',
       'Add a few minutes each week.',
       only(THIN_BONES, 'Bend at your hips and knees, not your back.'),
       NETS.back,

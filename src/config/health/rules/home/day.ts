@@ -75,9 +75,9 @@ export const DAY_RULES = [
     title: 'Stand up every half hour',
     why: 'Joints stiffen while you sit.',
     steps: [
+      'Walk about for two minutes each time.',
       only(at(KNEE), 'Bend and straighten your knees before you rise.'),
       only(MAY_FALL, 'Rise slowly, and get your balance before you step.'),
-      'Walk about for two minutes each time.',
       'Let a timer or the kettle remind you.',
     ],
     habit: 'Stand up every half hour',

@@ -29,7 +29,7 @@ export const HABIT_RULES = [
       only(at(BACK, HIP, KNEE), 'Try a pillow between your knees.'),
       'If bad nights last a month, tell your doctor.',
     ],
-    habit: 'Wind down before bed',
+    habit: 'My sleep routine',
     guideline: 'NHS advice on sleep',
     link: LINKS.sleep,
     icdCode: 'G47.0',

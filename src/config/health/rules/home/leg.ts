@@ -51,7 +51,7 @@ export const LEG_RULES = [
       only(at('knee-back'), NETS.calf),
       NETS.joint,
     ],
-    habit: 'Short, flat walks',
+    habit: 'Go easy on my knee',
     guideline: 'NHS advice on knee pain',
   }),
   homeCare('hip-care', {
@@ -65,7 +65,7 @@ export const LEG_RULES = [
       'Sleep with a pillow between your knees.',
       NETS.weight,
     ],
-    habit: 'Pillow between my knees',
+    habit: 'Keep pressure off my hip',
     guideline: 'NHS advice on hip pain',
   }),
   homeCare('leg-muscle-care', {

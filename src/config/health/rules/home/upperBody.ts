@@ -44,12 +44,12 @@ export const UPPER_BODY_RULES = [
     title: 'Ease everyday headaches',
     why: 'A regular day prevents many.',
     steps: [
+      'Drink, eat and sleep at regular times.',
       only(feels('throbbing'), 'When it throbs, rest in a dark, quiet room.'),
       only(
         any(at('head-back'), anotherPain(at(NECK))),
         'Change the position of your neck every half hour.'
       ),
-      'Drink, eat and sleep at regular times.',
       'Keep painkillers to two days a week.',
       NETS.head,
     ],
