@@ -1,5 +1,5 @@
 import { Group, Row } from '@/components/common';
-import { BACKGROUND_QUESTIONS } from '@/config/health/questions/background';
+import { QUESTIONS } from '@/config/health/questions';
 import { useAppSelector } from '@/hooks/store';
 import { usePlan } from '@/hooks/usePlan';
 import { chipLabel } from '@/services/pain/words';
@@ -24,9 +24,9 @@ export function ReportContents({ withMood }: { withMood: boolean }) {
   const warnings = flags.filter(
     ({ status }) => status === 'present' || status === 'cleared'
   );
-  const yeses = keysOf(BACKGROUND_QUESTIONS)
+  const yeses = keysOf(QUESTIONS)
     .filter((id) => answers[id] === true)
-    .map((id) => `Yes: ${BACKGROUND_QUESTIONS[id].clinical}`);
+    .map((id) => `Yes: ${QUESTIONS[id].clinical}`);
 
   return (
     <Group title="What goes in it">
@@ -43,7 +43,7 @@ export function ReportContents({ withMood }: { withMood: boolean }) {
             ...warnings.map(({ label, status }) =>
               status === 'cleared' ? `${label}, since cleared` : label
             ),
-            ...(paused ? ['That exercise is paused'] : []),
+            ...(paused ? ['Exercise is paused'] : []),
           ]) || 'None reported'
         }
       />
