@@ -9,7 +9,7 @@ export function ClinicianWordScreen({ route }: StaticScreenProps<{ painId: strin
     <Screen look="guided" title="What you were told">
       <Prompt
         question="What did the clinician say it is?"
-        hint="Your advice and exercises then follow their word."
+        hint="Your advice then follows their word."
         centred
       />
       <Card>
