@@ -21,6 +21,9 @@ export function withParentAnswers(answers: Answers): Answers {
   return { ...answers, ...Object.fromEntries(parents.map((flag) => [flag, true])) };
 }
 
+/** A sign, after the one that had to be ticked to reach it. */
+export const withParentSign = (sign: SignId) => [SIGNS[sign].detailOf ?? sign, sign];
+
 /** Keeps the signs that the app would show, with any that had to be ticked to reach them. */
 export function asInTheApp<T extends SignedPain>(pains: readonly T[], answers: Answers) {
   const shown = pains.map((pain, index) =>
@@ -32,9 +35,7 @@ export function asInTheApp<T extends SignedPain>(pains: readonly T[], answers: A
       IMPLIED.includes(sign) ||
       (isPersonSign(sign) ? shown.flat() : shown[index])?.includes(sign);
     pain.signs.filter((sign) => !isShown(sign)).forEach((sign) => notAsked.add(sign));
-    const signs = pain.signs
-      .filter(isShown)
-      .flatMap((sign) => [SIGNS[sign].detailOf ?? sign, sign]);
+    const signs = pain.signs.filter(isShown).flatMap(withParentSign);
     return { ...pain, signs: unique(signs) };
   });
   return { pains: counted, notAsked: [...notAsked] };

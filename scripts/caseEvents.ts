@@ -8,6 +8,7 @@ import { listOf } from '@/utils/text';
 
 const MAX_EVENTS = 1000;
 const MAX_DAY = 36_500;
+const CORRECTABLE = ['pain', 'answers', 'score', 'remove'];
 
 const redFlagSchema = z.enum(RED_FLAG_IDS);
 const tickSchema = z.union([
@@ -39,6 +40,10 @@ export function eventsSchema<PainSchema extends z.ZodType>(pain: PainSchema) {
     .refine(
       (given) => names.filter((name) => name in given).length <= 1,
       `an event holds only one of ${listOf(names, 'or')}`
+    )
+    .refine(
+      (given) => !given.correction || CORRECTABLE.some((name) => name in given),
+      `"correction" goes with ${listOf(CORRECTABLE, 'or')}`
     );
   return z
     .array(event)

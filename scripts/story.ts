@@ -1,29 +1,30 @@
 // Plays a case through the app's own record: day 0, then its events.
 import { recordAnswers } from '@/services/health/record/answers';
-import { causeKey, causesOf } from '@/services/health/record/causes';
+import { causesOf } from '@/services/health/record/causes';
 import { applyCheckIn } from '@/services/health/record/checkIn';
 import { causesToReconfirm } from '@/services/health/record/checkInDue';
 import {
-  applyClearance,
-  concernsOf,
-  freshQuestions,
-  stillNeedsHelp,
-} from '@/services/health/record/clearance';
-import { correctAnswers, takeBackTick } from '@/services/health/record/corrections';
+  correctAnswers,
+  correctFacts,
+  disownPain,
+  takeBackTick,
+} from '@/services/health/record/corrections';
 import { dismissFindings } from '@/services/health/record/dismissals';
 import { advanceLife } from '@/services/health/record/life';
 import { personNow } from '@/services/health/record/person';
-import { applySheet } from '@/services/health/record/sheet';
 import { standingOf } from '@/services/health/record/standing';
 import { EMPTY_RECORD } from '@/services/health/record/stored';
 import { removePain, scorePains } from '@/services/pain/changes';
+import { newestWith } from '@/services/pain/facts';
 import { overlaps, placeKey } from '@/services/pain/places';
-import { RED_FLAG_IDS, signIdSchema, type SignedPain, type SignId } from '@/types/health';
+import { RED_FLAG_IDS } from '@/types/health';
 import type { Life, LifeChange } from '@/types/person';
 import type { Place } from '@/types/region';
 
-import { asInTheApp, withParentAnswers } from './asAsked';
+import { asInTheApp, withParentAnswers, withParentSign } from './asAsked';
 import type { Case, CaseEvent } from './caseFile';
+import { recordAfterClearance } from './storyClearance';
+import { markPain, sheetFor } from './storySheet';
 
 /** A Monday noon. A story reads the same whenever and wherever it is run. */
 const START = Date.parse('2027-01-04T12:00:00Z');
@@ -40,63 +41,27 @@ function painAt(life: Life, place: Place) {
   return pain;
 }
 
-/** A clearance that the app would refuse leaves the person as they were. */
-function clear(life: Life, how: 'gone' | 'same', formId: string) {
-  const reconfirmed = standingOf(life).inDoubt.map((cause) => ({
-    cause,
-    isTrue: how === 'same',
-  }));
-  const asked = advanceLife(life, {
-    record: applyCheckIn(life, { formId, reconfirmed, isUnfinished: true }),
-  });
-  const { flags } = asked.record;
-  const fresh = Object.fromEntries(
-    freshQuestions(flags).map((one) => [causeKey(one), how])
-  );
-  const selfHarm = how === 'same' ? asked.record.answers['self-harm'] ?? 'no' : 'no';
-  const claim = {
-    flagIds: flags.map(({ id }) => id),
-    examined: true,
-    fresh,
-    ...(concernsOf(flags).mind && { selfHarm }),
-  };
-  return stillNeedsHelp(flags, claim) ? asked.record : applyClearance(asked, claim);
-}
-
-function markPain(life: Life, event: CaseEvent, formId: string, notAsked: Set<SignId>) {
-  const { pain: given, correction } = event;
-  const { answers, pains } = personNow(life);
-  const others = pains.filter((other) => given && !overlaps(other, given));
-  const shown = asInTheApp(
-    [...others.map((other) => ({ ...other, signs: [] })), ...(given ? [given] : [])],
-    answers
-  );
-  shown.notAsked.forEach((sign) => notAsked.add(sign));
-  const pain = shown.pains[others.length];
-  return pain && sheetFor(life, pain, formId, correction);
-}
-
-function sheetFor(life: Life, pain: SignedPain, formId: string, isCorrection?: boolean) {
-  const signs = pain.signs.filter((sign) => sign !== 'new-or-worse');
-  return applySheet(life, {
-    formId,
-    pain,
-    isCorrection,
-    editing: personNow(life).pains.find((other) => overlaps(other, pain)),
-    signs,
-    newSigns: signs.length < pain.signs.length ? signs : pain.newSigns ?? [],
-    asked: signIdSchema.options,
-  });
-}
-
 function changeFor(life: Life, event: CaseEvent, formId: string): LifeChange {
   const { record } = life;
-  const { answers, remove, score, clearance, checkIn, takeBack, dismiss } = event;
+  const { answers, remove, score, clearance, checkIn, takeBack, dismiss, correction } =
+    event;
   if (remove) {
-    return { record, facts: removePain(life, formId, painAt(life, remove).id) };
+    const { id } = painAt(life, remove);
+    const change = { record, facts: removePain(life, formId, id) };
+    return correction
+      ? { ...change, record: disownPain(advanceLife(life, change), id) }
+      : change;
   }
   if (score) {
     const scored = { painId: painAt(life, score).id, score: score.intensity };
+    const wrong = newestWith(
+      life.facts.filter(({ painId }) => painId === scored.painId),
+      'score'
+    );
+    if (correction && wrong) {
+      const put = [{ ...wrong, ...scored }];
+      return { record: correctFacts(record, put), facts: { put, drop: [] } };
+    }
     return { record, facts: scorePains(life, formId, [scored]) };
   }
   if (answers) {
@@ -104,17 +69,19 @@ function changeFor(life: Life, event: CaseEvent, formId: string): LifeChange {
     // A yes to a red flag is a new report, even if the last answer was yes.
     const redFlags = RED_FLAG_IDS.filter((id) => all[id]);
     return {
-      record: event.correction
+      record: correction
         ? correctAnswers(life, all)
         : applyCheckIn(life, { formId, redFlags, answers: all, isUnfinished: true }),
     };
   }
   if (checkIn) {
     const [first] = personNow(life).pains;
-    const signs = checkIn.signs.map((told) => ({
-      sign: told.sign,
-      painId: 'side' in told ? painAt(life, told).id : first?.id,
-    }));
+    const signs = checkIn.signs.flatMap((told) =>
+      withParentSign(told.sign).map((sign) => ({
+        sign,
+        painId: 'side' in told ? painAt(life, told).id : first?.id,
+      }))
+    );
     const reconfirmed = causesToReconfirm(life).map((cause) => ({
       cause,
       isTrue: checkIn.stillTrue,
@@ -135,7 +102,7 @@ function changeFor(life: Life, event: CaseEvent, formId: string): LifeChange {
     }
     return { record: dismissFindings(life, card.findings) };
   }
-  return { record: clearance ? clear(life, clearance, formId) : record };
+  return { record: clearance ? recordAfterClearance(life, clearance, formId) : record };
 }
 
 /** The person's life after the last event, and the signs that they were never shown. */
