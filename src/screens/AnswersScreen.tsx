@@ -9,9 +9,10 @@ import { DEEPER_GROUPS, QUESTIONNAIRE, single } from '@/config/health/steps';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { answerLabel, stepsFor } from '@/services/health/questionnaire';
 import { isWarning } from '@/services/health/record/causes';
-import { saveAnswers, selectAnswers } from '@/store/slices/health';
+import { saveAnswers, selectRecord } from '@/store/slices/health';
 import type { AnswerId } from '@/types/health';
 import { keysOf } from '@/utils/collections';
+import { dateWords } from '@/utils/dates';
 
 const WARNING_STEPS = QUESTIONNAIRE.filter(({ questions }) => questions.some(isWarning));
 
@@ -26,7 +27,7 @@ const SECTIONS = [
 
 export function AnswersScreen() {
   const navigation = useNavigation();
-  const answers = useAppSelector(selectAnswers);
+  const { answers, answeredAt } = useAppSelector(selectRecord);
   const dispatch = useAppDispatch();
   const [deleting, setDeleting] = useState<AnswerId[]>();
   const askedLater = keysOf(WHEN_NEEDED_QUESTIONS).filter((id) => id in answers);
@@ -46,13 +47,17 @@ export function AnswersScreen() {
         return untouched ? null : (
           <Group key={title} title={title}>
             {ids.map((id) => {
-              const value = answers[id];
+              const [value, at] = [answers[id], answeredAt[id]];
+              const when =
+                value === true && at && isWarning(id) ? `, on ${dateWords(at)}` : '';
               return (
                 <Row
                   key={id}
                   label={QUESTIONS[id].label}
                   value={
-                    value === undefined ? 'Not answered yet' : answerLabel(id, value)
+                    value === undefined
+                      ? 'Not answered yet'
+                      : answerLabel(id, value) + when
                   }
                   onPress={() => navigation.navigate('Question', { ids: [id] })}
                 />

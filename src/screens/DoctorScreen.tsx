@@ -14,6 +14,7 @@ import { EmergencyCall } from '@/components/health/EmergencyCall';
 import { InDoubt } from '@/components/health/InDoubt';
 import { MeasureCard } from '@/components/health/MeasureCard';
 import { pauseWords } from '@/components/health/pauseWords';
+import { SeenSince } from '@/components/health/SeenSince';
 import { WrongAnswer } from '@/components/health/WrongAnswer';
 import { URGENCY_WORDS } from '@/config/health/urgency';
 import { useAppSelector } from '@/hooks/store';
@@ -79,6 +80,7 @@ export function DoctorScreen() {
     >
       <EmergencyCall />
       <InDoubt />
+      <SeenSince flags={flags} />
       {done && !emergency && ids.length > 0 && (
         <Notice
           action={{

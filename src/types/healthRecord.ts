@@ -30,9 +30,8 @@ export const signAnswersSchema = signReportSchema
   .extend({ asked: z.array(signIdSchema) });
 
 /** All that the warning rules read at one time. It holds none of the person's own words. */
-export const situationSchema = z.object({
+export const situationSchema = datedAnswersSchema.extend({
   at: stampSchema,
-  answers: answersSchema,
   reports: z.array(signReportSchema),
   pains: z.array(
     painSchema.omit({ note: true, durationOn: true }).extend({

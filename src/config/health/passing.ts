@@ -9,6 +9,8 @@ export const PASSING_DAYS = 7;
  */
 export const PASSING: Partial<Record<AnswerId | SignId, string>> = {
   fever: 'you had a fever or shivers',
+  numbness: 'you had new or spreading numbness',
+  'bladder-change': 'you had new trouble with your pee or poo',
   'recent-trauma': 'you had lately had a hard fall, blow or crash',
   'getting-worse': 'it was getting worse',
   'worse-over-days': 'it was getting worse',

@@ -3,7 +3,8 @@ import type { Flag, HealthRecord, SignReport } from '@/types/healthRecord';
 import type { PainFact, TrackedPain } from '@/types/painFact';
 import type { Life } from '@/types/person';
 import type { Stamp } from '@/types/time';
-import { groupBy, keysOf, unique } from '@/utils/collections';
+import { groupBy, keysOf, pickBy, unique } from '@/utils/collections';
+import { compareStamps } from '@/utils/dates';
 
 import { findingsFor } from '../health/findings';
 import { causeKey, causesOf, warningOf } from '../health/record/causes';
@@ -60,6 +61,8 @@ export function upgradeRecord(old: Record1, facts: PainFact[], now: Stamp): Heal
   const clearedAt = old.clearances[0]?.clearedAt;
   const seenPains = clearedAt ? mapAt(facts, clearedAt) : [];
   const toReports = reportsOf(old, seenPains);
+  const answeredBy = (time: Stamp) =>
+    pickBy(answeredAt, (_, at = time) => compareStamps(at, time) <= 0);
 
   const reports = pains.flatMap((pain) => {
     const noted = old.signs.find((other) => samePlace(other, pain));
@@ -83,7 +86,11 @@ export function upgradeRecord(old: Record1, facts: PainFact[], now: Stamp): Heal
       rules: Object.fromEntries(
         alike.map(({ finding }) => [finding.code, finding.urgency])
       ),
-      situation: situationWith({ answers: input.answers, reports: told }, then, at),
+      situation: situationWith(
+        { answers: input.answers, answeredAt: answeredBy(at), reports: told },
+        then,
+        at
+      ),
     };
   });
 
@@ -104,7 +111,9 @@ export function upgradeRecord(old: Record1, facts: PainFact[], now: Stamp): Heal
       at: answeredAt[warning] ?? now,
       before: { answers: {}, answeredAt: {} },
     })),
-    seen: clearedAt ? situationWith({ answers, reports }, seenPains, clearedAt) : null,
+    seen: clearedAt
+      ? situationWith({ answers, answeredAt, reports }, seenPains, clearedAt)
+      : null,
     clearances: old.clearances.map(({ findings, ...clearance }) => ({
       ...clearance,
       cards: findings.map((finding) => ({ ...finding, causes: causesOf(finding) })),

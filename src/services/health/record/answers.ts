@@ -1,3 +1,4 @@
+import { PASSING } from '@/config/health/passing';
 import type { AnswerId, Answers } from '@/types/health';
 import type { HealthRecord } from '@/types/healthRecord';
 import type { Life } from '@/types/person';
@@ -7,6 +8,8 @@ import { nextStep, withAnswers } from '../questionnaire';
 import { bringsNewSigns } from '../signLists';
 import { warningOf } from './causes';
 import { personNow } from './person';
+
+export const isYes = (value: Answers[AnswerId]) => Boolean(value) && value !== 'no';
 
 /** Marks a red flag as told afresh, and keeps what it replaces. */
 export function tellWarning(
@@ -33,13 +36,19 @@ export function tellWarning(
 export function recordAnswers(life: Life, changes: Answers): HealthRecord {
   const { now, record: before } = life;
   const changed = keysOf(changes).filter((id) => changes[id] !== before.answers[id]);
-  const record = unique(
-    changed
-      .filter((id) => changes[id] && changes[id] !== 'no')
+  // Another yes to a passing fact, such as a fever, is a tick like that of a check-in.
+  const repeated = keysOf(changes).filter((id) => id in PASSING && !changed.includes(id));
+  const told = unique(
+    [...changed, ...repeated]
+      .filter((id) => isYes(changes[id]))
       .flatMap((id) => warningOf(id) ?? [])
-  )
+  );
+  const record = told
     .filter((warning) => !before.tellings.some((one) => one.warning === warning))
-    .reduce((next, warning) => tellWarning({ ...life, record: next }, warning), before);
+    .reduce((next, warning) => {
+      const formId = repeated.includes(warning) ? `${warning} ${now}` : undefined;
+      return tellWarning({ ...life, record: next }, warning, formId);
+    }, before);
 
   const answers = pickBy(
     withAnswers(record.answers, changes),
@@ -52,7 +61,7 @@ export function recordAnswers(life: Life, changes: Answers): HealthRecord {
     answeredAt: Object.fromEntries(
       keysOf(answers).map((id) => [
         id,
-        id in changes ? now : record.answeredAt[id] ?? now,
+        id in changes || told.includes(id) ? now : record.answeredAt[id] ?? now,
       ])
     ),
     dismissals: pickBy(

@@ -2,6 +2,7 @@ import { QUESTIONS } from '@/config/health/questions';
 import { placeKey, samePlace } from '@/services/pain/places';
 import { RED_FLAG_IDS, type AnswerId, type Finding } from '@/types/health';
 import type { Cause, SignReport, Situation } from '@/types/healthRecord';
+import { lastOf } from '@/utils/collections';
 
 import { isPersonSign, placeOf } from '../signLists';
 
@@ -44,3 +45,9 @@ export const tellsOf =
       pains.some(
         (pain) => pain.id === report.painId && cause.place && samePlace(pain, cause.place)
       ));
+
+/** When the person last reported this cause. A follow-up has the date of its warning. */
+export const toldAt = (cause: Cause, { at, answeredAt, reports, pains }: Situation) =>
+  ('answer' in cause
+    ? answeredAt[warningOf(cause.answer) ?? cause.answer]
+    : lastOf(reports.filter(tellsOf(cause, pains)))?.at) ?? at;

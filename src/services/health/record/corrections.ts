@@ -8,7 +8,7 @@ import { keysOf, lastOf, pickBy } from '@/utils/collections';
 import { compareStamps } from '@/utils/dates';
 
 import { withAnswers } from '../questionnaire';
-import { recordAnswers } from './answers';
+import { isYes, recordAnswers } from './answers';
 import { tellsOf, warningOf } from './causes';
 import { findingsOfFlag } from './flagFindings';
 import { reworkFlags } from './flags';
@@ -26,13 +26,28 @@ const contradicts = (changes: Answers, flag: Flag) =>
 export const contradictsFlag = (flags: Flag[], changes: Answers) =>
   flags.some((flag) => contradicts(changes, flag));
 
+/** Whether a warning holds, and says only what it did before this telling. A tick says more. */
+const isAsBefore = ({ warning, formId, before }: Telling, answers: Answers) =>
+  !formId &&
+  isYes(answers[warning]) &&
+  keysOf(answers).every(
+    (id) => warningOf(id) !== warning || answers[id] === (before.answers[id] ?? false)
+  );
+
 /** The earlier answers were mistakes. The right ones take their dates. */
 export function correctAnswers(life: Life, changes: Answers): HealthRecord {
-  const record = recordAnswers(life, changes);
+  const record = recordAnswers(
+    life,
+    pickBy(changes, (id, value) => value !== life.record.answers[id])
+  );
   const dates = pickBy(life.record.answeredAt, (id) => id in record.answers);
+  const warnings = keysOf(changes).map(warningOf);
+  const tellings = record.tellings.filter(
+    (one) => !(warnings.includes(one.warning) && isAsBefore(one, record.answers))
+  );
   return reworkFlags(
     record,
-    { answeredAt: { ...record.answeredAt, ...dates } },
+    { answeredAt: { ...record.answeredAt, ...dates }, tellings },
     ({ situation }) =>
       keysOf(changes).some(
         (id) => id in situation.answers && changes[id] !== situation.answers[id]
@@ -42,21 +57,20 @@ export function correctAnswers(life: Life, changes: Answers): HealthRecord {
 
 function untell(record: HealthRecord, telling: Telling): HealthRecord {
   const isOther = (id: AnswerId) => warningOf(id) !== telling.warning;
-  const restore = (answers: Answers) => ({
-    ...pickBy(answers, isOther),
-    ...telling.before.answers,
+  const restore = ({ answers, answeredAt }: Telling['before']) => ({
+    answers: { ...pickBy(answers, isOther), ...telling.before.answers },
+    answeredAt: { ...pickBy(answeredAt, isOther), ...telling.before.answeredAt },
   });
   return reworkFlags(
     record,
     {
-      answers: restore(record.answers),
-      answeredAt: { ...pickBy(record.answeredAt, isOther), ...telling.before.answeredAt },
+      ...restore(record),
       tellings: record.tellings.filter((other) => other !== telling),
     },
     ({ situation }) =>
       compareStamps(situation.at, telling.at) >= 0 && {
         ...situation,
-        answers: restore(situation.answers),
+        ...restore(situation),
       }
   );
 }
@@ -71,7 +85,7 @@ const untick = (record: HealthRecord, isWrong: Parameters<typeof withoutSigns>[1
       ) && { ...situation, reports: withoutSigns(situation.reports, isWrong) }
   );
 
-/** The check-in's tick of this red flag, if that is how it was last told. */
+/** The tick of this red flag, if that is how it was last told. */
 export function tickOf({ tellings }: HealthRecord, answer: AnswerId) {
   const last = lastOf(tellings.filter(({ warning }) => warning === answer));
   return last?.formId ? last : undefined;

@@ -15,7 +15,7 @@ export function findingsOfFlag(
   { rules, situation }: Flag,
   now = situation.at
 ): Finding[] {
-  const dated = inPastTense(situation, {}, now);
+  const dated = inPastTense(situation, now);
   const reword = (evidence: Evidence) =>
     dated(
       dayOf(now) === dayOf(situation.at) ? evidence : { ...evidence, duration: false }
@@ -40,5 +40,6 @@ export function findingsOfFlag(
   );
 }
 
+/** Newest first, so that what has just been said leads its card. */
 export const findingsOfFlags = (flags: readonly Flag[], now?: Stamp) =>
-  flags.flatMap((flag) => findingsOfFlag(flag, now));
+  [...flags].reverse().flatMap((flag) => findingsOfFlag(flag, now));

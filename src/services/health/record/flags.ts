@@ -1,10 +1,10 @@
 import type { Finding } from '@/types/health';
 import type { Flag, HealthRecord, Situation } from '@/types/healthRecord';
 import type { Life } from '@/types/person';
-import { compareStamps } from '@/utils/dates';
+import { compareStamps, dayOf } from '@/utils/dates';
 
 import { findingsFor } from '../findings';
-import { causeKey, causesOf } from './causes';
+import { causeKey, causesOf, toldAt } from './causes';
 import { unclearedFindings, type LowestScores } from './coverage';
 import { findingsOfFlag } from './flagFindings';
 import { withoutRunOut } from './passing';
@@ -24,10 +24,11 @@ export function lowestScores({ record: { seen }, facts }: Life) {
   return lowest;
 }
 
-const groundsOf = (finding: Finding, { pains }: Situation) => [
+/** A sign that is told again on a later day is news, even while its first flag stands. */
+const groundsOf = (finding: Finding, situation: Situation) => [
   `rule:${finding.code}`,
-  ...causesOf(finding).map(causeKey),
-  ...painsBehind(finding, pains).map(({ id }) => id),
+  ...causesOf(finding).map((one) => `${causeKey(one)} ${dayOf(toldAt(one, situation))}`),
+  ...painsBehind(finding, situation.pains).map(({ id }) => id),
 ];
 
 /** The findings that no flag holds yet. */
@@ -48,12 +49,13 @@ interface Raising {
   kept?: string[];
 }
 
-/** Adds one flag for all that stops exercise in this situation and has none yet. */
+/** Adds one flag for all that stops exercise and has none yet. A fact that ran out raises none. */
 function raiseFlag(
   record: HealthRecord,
-  situation: Situation,
+  whole: Situation,
   { id, lowest, kept }: Raising
 ): HealthRecord {
+  const situation = withoutRunOut(whole);
   const findings = findingsFor(inputOf(situation));
   const raised = withoutFlagged(
     record.flags,
@@ -74,12 +76,9 @@ function raiseFlag(
   return { ...record, flags: [...record.flags, flag] };
 }
 
-/** Every change ends with this. It never lifts a flag, and raises none on a fact that ran out. */
+/** Every change ends with this. It never lifts a flag. */
 export const reviewLife = (life: Life, situation = situationNow(life), id?: string) =>
-  raiseFlag(life.record, withoutRunOut(situation, life.record.answeredAt), {
-    id,
-    lowest: lowestScores(life),
-  });
+  raiseFlag(life.record, situation, { id, lowest: lowestScores(life) });
 
 /** The rules that were flagged for more than the situation shows, such as a return of the pain. */
 function rulesBeyond({ rules, situation }: Flag, record: HealthRecord) {

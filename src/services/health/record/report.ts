@@ -5,7 +5,7 @@ import { RED_FLAG_IDS } from '@/types/health';
 import type { Cause, HealthRecord } from '@/types/healthRecord';
 import type { Stamp } from '@/types/time';
 
-import { causeKey, causesOf, distinctCauses } from './causes';
+import { causeKey, causesOf, distinctCauses, toldAt } from './causes';
 import { findingsOfFlag } from './flagFindings';
 
 export interface FlagStatus {
@@ -13,7 +13,7 @@ export interface FlagStatus {
   /** In clinical words. */
   label: string;
   status: 'present' | 'cleared' | 'denied' | 'unanswered';
-  /** When it was raised, cleared or last denied. */
+  /** When it was last reported, cleared or last denied. */
   at?: Stamp;
 }
 
@@ -29,24 +29,28 @@ function clinicalLabel(cause: Cause) {
 export function flagReport(record: HealthRecord): FlagStatus[] {
   const { answers, answeredAt } = record;
   const told = [
-    ...record.flags.map((flag) => ({
-      status: 'present' as const,
-      at: flag.situation.at,
-      causes: findingsOfFlag(flag).flatMap(causesOf),
-    })),
-    ...record.clearances.map(({ clearedAt, cards }) => ({
-      status: 'cleared' as const,
-      at: clearedAt,
-      causes: cards.flatMap(({ causes }) => causes),
-    })),
+    ...[...record.flags].reverse().flatMap((flag) =>
+      findingsOfFlag(flag)
+        .flatMap(causesOf)
+        .map((cause) => ({
+          cause,
+          status: 'present' as const,
+          at: toldAt(cause, flag.situation),
+        }))
+    ),
+    ...record.clearances.flatMap(({ clearedAt, cards }) =>
+      cards
+        .flatMap(({ causes }) => causes)
+        .map((cause) => ({ cause, status: 'cleared' as const, at: clearedAt }))
+    ),
   ];
   return distinctCauses([
     ...RED_FLAG_IDS.map((answer) => ({ answer })),
-    ...told.flatMap(({ causes }) => causes),
+    ...told.map(({ cause }) => cause),
   ]).map((cause) => {
     const key = causeKey(cause);
     const row = { key, label: clinicalLabel(cause) };
-    const last = told.find(({ causes }) => causes.map(causeKey).includes(key));
+    const last = told.find((one) => causeKey(one.cause) === key);
     if (last || !('answer' in cause)) {
       return { ...row, status: last?.status ?? 'cleared', at: last?.at };
     }

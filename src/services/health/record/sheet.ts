@@ -46,8 +46,27 @@ export function heldSigns(life: Life, sheet: OpenSheet): Ticked {
   return signsOf(withoutSigns(life.record.reports, isAskedAfresh), painId, life.now);
 }
 
+/** A sign that was told with no pain has no sheet of its own, so any that asks it can end it. */
+function withoutUnticked(
+  reports: SignReport[],
+  painId: string,
+  { asked, signs, newSigns }: SignAnswers
+) {
+  const isOwn = (report: SignReport) => (report.painId ?? painId) === painId;
+  const stays = (sign: SignId, ticked: SignId[]) =>
+    ticked.includes(sign) || !asked.includes(sign);
+  return withoutSigns(
+    reports,
+    (sign, report) => isOwn(report) && !stays(sign, signs)
+  ).map((report) =>
+    isOwn(report)
+      ? { ...report, newSigns: report.newSigns.filter((sign) => stays(sign, newSigns)) }
+      : report
+  );
+}
+
 function reportsAfter(life: Life, sheet: Sheet, painId: string) {
-  const { formId, signs, newSigns, asked } = sheet;
+  const { formId, signs, newSigns } = sheet;
   const held = heldSigns(life, sheet);
   // A sheet can wait at the paywall while what it reported is cleared.
   const cleared = life.record.reports.find((report) => report.formId === formId);
@@ -57,20 +76,9 @@ function reportsAfter(life: Life, sheet: Sheet, painId: string) {
       !(newSigns.includes(sign) ? held.newSigns : held.signs).includes(sign)
   );
   const isMapped = savedPainOf(life, sheet) !== undefined;
-  const isUnticked = (sign: SignId, ticked: SignId[]) =>
-    asked.includes(sign) && !ticked.includes(sign);
   const kept = withoutSigns(
-    life.record.reports,
-    (sign, report) =>
-      report.painId === painId &&
-      (isUnticked(sign, signs) || (!isMapped && report !== cleared))
-  ).map((report) =>
-    report.painId === painId
-      ? {
-          ...report,
-          newSigns: report.newSigns.filter((sign) => !isUnticked(sign, newSigns)),
-        }
-      : report
+    withoutUnticked(life.record.reports, painId, sheet),
+    (_, report) => report.painId === painId && !isMapped && report !== cleared
   );
   return withReport(kept, {
     formId,

@@ -1,23 +1,26 @@
 import { withoutOwnWords } from '@/services/pain/entry';
 import { samePlace } from '@/services/pain/places';
 import type { Finding, HealthInput } from '@/types/health';
-import { situationSchema, type HealthRecord, type Situation } from '@/types/healthRecord';
+import { situationSchema, type Situation } from '@/types/healthRecord';
 import type { Life } from '@/types/person';
 import type { Place } from '@/types/region';
 import type { Stamp } from '@/types/time';
+import { pickBy } from '@/utils/collections';
 
+import { warningOf } from './causes';
 import { personNow, signsOf } from './person';
 
 const painSchema = situationSchema.shape.pains.element;
 
 /** The person with these pains. No rule reads their own words, so those stay out. */
 export const situationWith = (
-  { answers, reports }: Pick<HealthRecord, 'answers' | 'reports'>,
+  { answers, answeredAt, reports }: Omit<Situation, 'at' | 'pains'>,
   pains: Situation['pains'],
   at: Stamp
 ): Situation => ({
   at,
   answers,
+  answeredAt: pickBy(answeredAt, (id) => warningOf(id) === id && answers[id] !== false),
   reports: reports.filter(
     ({ painId }) => painId === undefined || pains.some(({ id }) => id === painId)
   ),

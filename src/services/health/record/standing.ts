@@ -1,3 +1,4 @@
+import { PASSING } from '@/config/health/passing';
 import type { Finding } from '@/types/health';
 import type { Life } from '@/types/person';
 
@@ -16,7 +17,7 @@ import { situationWith } from './situation';
 export function standingOf(life: Life, person = personNow(life)) {
   const { record, now } = life;
   const situation = situationWith(record, person.pains, now);
-  const { findings, unsure } = findingsIn(person, situation, record.answeredAt);
+  const { findings, unsure } = findingsIn(person, situation);
 
   const unflagged = withoutFlagged(
     record.flags,
@@ -27,16 +28,16 @@ export function standingOf(life: Life, person = personNow(life)) {
   const others = findings.filter(({ urgency }) => !blocks(urgency));
   const hides = (finding: Finding) => isDismissed(record, situation, finding);
 
-  // A yes to a red flag stops exercise again, so a mere tip is not worth that question.
+  // A yes to a red flag or a lasting sign stops exercise again: no mere tip is worth that.
   const inDoubt = unsure
     .flatMap((finding) =>
       unflagged.includes(finding)
         ? causesOf(finding)
         : others.includes(finding)
-        ? causesOf({ ...finding, answers: [] })
+        ? causesOf(finding).filter((cause) => 'sign' in cause && cause.sign in PASSING)
         : []
     )
-    .filter((cause) => pastWords(cause, situation, record.answeredAt, now))
+    .filter((cause) => pastWords(cause, situation, now))
     .map((cause) =>
       'answer' in cause ? { answer: warningOf(cause.answer) ?? cause.answer } : cause
     );

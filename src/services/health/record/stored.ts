@@ -31,7 +31,13 @@ export const EMPTY_RECORD: HealthRecord = {
 const mergeFlags = (first: Flag, second = first): Flag => ({
   id: first.id,
   rules: { ...first.rules, ...second.rules },
-  situation: { at: first.situation.at, answers: {}, reports: [], pains: [] },
+  situation: {
+    at: first.situation.at,
+    answers: {},
+    answeredAt: {},
+    reports: [],
+    pains: [],
+  },
 });
 
 /** Lets go of the least that matters: ended pains, then the detail of old flags and clearances. */
