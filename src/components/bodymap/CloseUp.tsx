@@ -55,7 +55,11 @@ export function CloseUp({ view, pain, point, onPick }: Props) {
       }
     >
       <GestureDetector gesture={tap}>
-        <View testID="close-up" collapsable={false} style={styles.picture}>
+        <View
+          testID="close-up"
+          collapsable={false}
+          style={[CLOSE_UP, onPick ? styles.tappable : styles.untouched]}
+        >
           <Canvas drawing={{ box, shapes }} />
         </View>
       </GestureDetector>
@@ -65,5 +69,6 @@ export function CloseUp({ view, pain, point, onPick }: Props) {
 
 const styles = StyleSheet.create({
   window: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  picture: { ...CLOSE_UP, pointerEvents: 'box-only' },
+  tappable: { pointerEvents: 'box-only' },
+  untouched: { pointerEvents: 'none' },
 });

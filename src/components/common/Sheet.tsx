@@ -1,13 +1,6 @@
 // The only user of react-native-modal.
-import { useEffect, useState, type ReactNode } from 'react';
-import {
-  Animated,
-  Easing,
-  KeyboardAvoidingView,
-  Platform,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import type { ReactNode } from 'react';
+import { Animated, KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,6 +9,7 @@ import { makeStyles, MOTION_MS, RADIUS, SHADOW, SIZE, SPACE } from '@/theme';
 
 import { GradientFill } from './GradientFill';
 import { OnGradient } from './ground';
+import { useEntrance } from './useEntrance';
 
 interface PanelProps {
   /** On the gradient, in the room that the sheet leaves. */
@@ -67,30 +61,6 @@ export function Sheet({ label, onBack, children }: Props) {
       <Panel>{children}</Panel>
     </Modal>
   );
-}
-
-function useEntrance(open: boolean) {
-  const [risen] = useState(() => new Animated.Value(0));
-  const [style] = useState(() => ({
-    opacity: risen.interpolate({ inputRange: [0, 1], outputRange: [0.4, 1] }),
-    transform: [
-      { translateY: risen.interpolate({ inputRange: [0, 1], outputRange: [64, 0] }) },
-    ],
-  }));
-  const still = useReducedMotion();
-  useEffect(() => {
-    if (open) {
-      const motion = Animated.timing(risen, {
-        toValue: 1,
-        duration: still ? 0 : MOTION_MS.quick,
-        easing: Easing.out(Easing.cubic),
-        useNativeDriver: Platform.OS !== 'web',
-      });
-      motion.start();
-      return () => motion.stop();
-    }
-  }, [risen, open, still]);
-  return style;
 }
 
 /** Fills its parent instead of opening a window, so it can be built offstage before it opens. */

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -42,7 +42,8 @@ export function Touchable({
       role={role}
       onPress={press}
       onPressIn={() => setPressed(true)}
-      onPressOut={() => setPressed(false)}
+      // What the press does is drawn first.
+      onPressOut={() => startTransition(() => setPressed(false))}
       {...props}
       style={[
         styles.target,

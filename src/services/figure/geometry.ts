@@ -25,8 +25,8 @@ export const distanceToBox = ([x, y]: Point, [left, top, width, height]: Box) =>
     Math.max(top - y, 0, y - top - height)
   );
 
-/** Negative inside the polygon. */
-export function distanceToEdge([x, y]: Point, corners: readonly Point[]) {
+/** Zero inside the polygon. */
+export function distanceToPolygon([x, y]: Point, corners: readonly Point[]) {
   let from = corners[corners.length - 1] ?? [0, 0];
   let inside = false;
   let nearestSquared = Infinity;
@@ -44,9 +44,5 @@ export function distanceToEdge([x, y]: Point, corners: readonly Point[]) {
     nearestSquared = squared < nearestSquared ? squared : nearestSquared;
     from = to;
   }
-  return (inside ? -1 : 1) * Math.sqrt(nearestSquared);
+  return inside ? 0 : Math.sqrt(nearestSquared);
 }
-
-/** Zero inside the polygon. */
-export const distanceToPolygon = (point: Point, corners: readonly Point[]) =>
-  Math.max(0, distanceToEdge(point, corners));

@@ -21,7 +21,7 @@ type Said = Pick<PainFact, 'painId'> & Partial<PainFact>;
 
 const SITTING_MS = 60 * 60_000;
 
-export const isSameSitting = (start: PainFact, { now }: Diary) =>
+const isSameSitting = (start: PainFact, { now }: Diary) =>
   compareStamps(now, start.at) >= 0 && compareStamps(now, start.at) < SITTING_MS;
 
 /** They join the entry of this sitting, unless it tells of one of their pains already. */
