@@ -121,7 +121,8 @@ describe('when the network drops after the start', () => {
     const page = await openApp();
     let dropped = true;
     await page.route(
-      ({ pathname }) => pathname.endsWith('.js') && !pathname.startsWith('/main.'),
+      ({ pathname }) =>
+        pathname.endsWith('.js') && !/^\/(main|map|later)\./.test(pathname),
       (route) => (dropped ? route.abort() : route.continue())
     );
     await page.reload();

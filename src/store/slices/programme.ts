@@ -17,7 +17,7 @@ import { lastOf } from '@/utils/collections';
 import { compareStamps, isAhead } from '@/utils/dates';
 
 import type { AppThunk, RootState } from '../types';
-import { selectPains } from './health/selectors';
+import { selectPerson } from './health/selectors';
 
 export interface ProgrammeState {
   active: Programme | null;
@@ -88,25 +88,21 @@ export function selectUnratedSession(state: RootState) {
   return isRated || session.feedbackDeclined ? null : session;
 }
 
-/** The newest feedback, unless a pain has been scored or removed since. */
+/** The newest feedback, unless a pain on the map has been scored since. */
 export function selectFeedbackSinceEntry(state: RootState) {
-  const { facts, now } = state.health;
-  const feedback = lastOf(
+  const { now, pains } = selectPerson(state);
+  const newest = lastOf(
     state.programme.feedback.filter(({ createdAt }) => !isAhead(createdAt, now))
   );
-  const isOvertaken = facts.some(
-    ({ at, score, ended }) =>
-      (score !== null || ended) &&
-      !isAhead(at, now) &&
-      compareStamps(at, feedback?.createdAt ?? at) > 0
-  );
-  return isOvertaken ? undefined : feedback;
+  return newest &&
+    pains.every((pain) => compareStamps(pain.scoredAt, newest.createdAt) <= 0)
+    ? newest
+    : undefined;
 }
 
 export function selectCurrentPain(state: RootState) {
-  const pains = selectPains(state);
-  return (
-    selectFeedbackSinceEntry(state)?.painNow ??
-    (pains.length > 0 ? highestIntensity(pains) : undefined)
-  );
+  const { pains } = selectPerson(state);
+  return pains.length > 0
+    ? selectFeedbackSinceEntry(state)?.painNow ?? highestIntensity(pains)
+    : undefined;
 }
