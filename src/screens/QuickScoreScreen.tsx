@@ -57,7 +57,7 @@ export function QuickScoreScreen({ route: { params } }: Props) {
   const ending = (
     <>
       <Notice tint="danger">{error}</Notice>
-      <Text variant="strong">{safetyQuestion(pains)}</Text>
+      <Text>{safetyQuestion(pains)}</Text>
       <Pill label="Yes, something is new" onPress={() => run(() => finish(true))} />
       <Button
         label="Nothing new. Save"

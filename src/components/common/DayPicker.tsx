@@ -108,7 +108,7 @@ export function DayPicker({ value, min = '0', max = '9', onChange, about }: Prop
       </View>
       <View role="radiogroup" aria-label="Day" style={styles.days}>
         {weeksAround(value).map((week, nth) => (
-          <View key={nth} style={styles.week}>
+          <View key={nth} style={[styles.week, about && styles.ruled]}>
             {week.map(cell)}
           </View>
         ))}
@@ -121,6 +121,7 @@ const useStyles = makeStyles((colours) => ({
   bar: { padding: SPACE.m },
   days: { paddingBottom: SPACE.m },
   week: { flexDirection: 'row' },
+  ruled: { borderTopWidth: 1, borderColor: colours.line, paddingBottom: SPACE.xs },
   day: {
     flex: 1,
     alignItems: 'center',

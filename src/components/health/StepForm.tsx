@@ -29,8 +29,8 @@ interface Props {
 }
 
 const YES_NO = [
-  { value: true, label: 'Yes', icon: 'check' },
-  { value: false, label: 'No', icon: 'close' },
+  { value: true, label: 'Yes' },
+  { value: false, label: 'No' },
 ] as const;
 
 /** One screen's question, checked by the schema that the record uses. */
@@ -111,7 +111,6 @@ export function StepForm({ step, why, answers, onAnswer }: Props) {
         key={choice.label}
         title={choice.label}
         description={'hint' in choice ? choice.hint : undefined}
-        icon={'icon' in choice ? choice.icon : undefined}
         selected={answers[id] === choice.value}
         onPress={() => {
           setValue(id, choice.value as AnswerValue);

@@ -1,4 +1,5 @@
 import { memo, useDeferredValue, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Group, Notice, Row, Screen, Text, TextField } from '@/components/common';
 import { BODY_AREAS, REGIONS } from '@/config/regions';
@@ -41,6 +42,8 @@ export function PlaceSearch({ onPick, onBack }: Props) {
     <Screen title="Find the place" onBack={onBack}>
       <TextField
         autoFocus
+        multiline
+        blurOnSubmit
         label="Say where it hurts"
         placeholder="For example: left knee"
         autoCapitalize="none"
@@ -48,6 +51,7 @@ export function PlaceSearch({ onPick, onBack }: Props) {
         value={query}
         onChangeText={setQuery}
         onSubmitEditing={() => best && !note && matches.length === 1 && onPick(best)}
+        style={styles.field}
       />
       {!query && (
         <Text tone="secondary">
@@ -81,3 +85,5 @@ export function PlaceSearch({ onPick, onBack }: Props) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ field: { minHeight: 84 } });

@@ -2,8 +2,7 @@ import type { TrackedPain } from '@/types/painFact';
 import { groupBy, mean } from '@/utils/collections';
 import { countOf } from '@/utils/text';
 
-import { painRose } from '../programme/intensity';
-import { courseOf, type Direction } from '../progress/course';
+import { courseOf, jumpIn, type Direction } from '../progress/course';
 
 const DAYS_LOOKED_AT = 28;
 
@@ -28,10 +27,7 @@ export function directionOf({ scores }: Pick<TrackedPain, 'scores'>) {
   if (!before || !newest) {
     return undefined;
   }
-  if (
-    painRose(newest.painNow, before.painNow) ||
-    painRose(before.painNow, newest.painNow)
-  ) {
+  if (jumpIn(scores.map(({ painNow }) => painNow))) {
     return moved(newest.painNow - before.painNow, before.daysAgo);
   }
   const recent = scores.filter(

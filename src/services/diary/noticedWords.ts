@@ -1,4 +1,5 @@
 import { DAY_TAGS, TIME_MEASURES } from '@/config/dayTags';
+import { LIMB, SPINE } from '@/config/health/zones';
 import type { DiaryDay, PainDay } from '@/types/diary';
 import type { TrackedPain } from '@/types/painFact';
 import { countOf } from '@/utils/text';
@@ -22,10 +23,14 @@ function noticedWords({ tag, points, days, otherDays }: Noticed) {
 }
 
 /** The ids of the rules whose measures fit it, the most general last. */
-const measuresFor = ({ tag, points }: Noticed) =>
-  tag
-    ? DAY_TAGS.get(tag)?.measures ?? []
-    : TIME_MEASURES[points > 0 ? 'morning' : 'later'];
+function measuresFor({ tag, points }: Noticed, { regionCode }: TrackedPain) {
+  if (tag) {
+    return DAY_TAGS.get(tag)?.measures ?? [];
+  }
+  // A morning headache or a chest pain is nothing to loosen up.
+  const moves = [SPINE, LIMB].some(({ regions }) => regions.has(regionCode));
+  return moves ? TIME_MEASURES[points > 0 ? 'morning' : 'later'] : [];
+}
 
 const MOST_SHOWN = 4;
 
@@ -47,7 +52,7 @@ export function noticedFor<P extends TrackedPain>(
         pain,
         place: placeLabel(pain),
         words: noticedWords(found),
-        measures: measuresFor(found),
+        measures: measuresFor(found, pain),
       }))
     );
 }

@@ -1,5 +1,6 @@
 import {
   SPINE_OR_BUTTOCK,
+  HEAD,
   HEAD_AND_NECK,
   HEART_ZONE,
   LEG,
@@ -14,9 +15,10 @@ import { listOf } from '@/utils/text';
 const GRAVEST: [words: string, ...zones: Zone[]][] = [
   ['weakness'],
   ['numbness'],
-  ['bladder or bowel trouble', SPINE_OR_BUTTOCK],
-  ['trouble with speech or sight', HEAD_AND_NECK],
-  ['sudden severe headache', HEAD_AND_NECK],
+  ['trouble peeing', SPINE_OR_BUTTOCK],
+  ['slurred speech', HEAD_AND_NECK],
+  ['sight loss', HEAD],
+  ['sudden severe headache', HEAD],
   ['chest pressure', HEART_ZONE],
   ['breathlessness', TRUNK, LEG],
   ['vomiting or bleeding', TRUNK],

@@ -1,6 +1,21 @@
-import { mean } from '@/utils/collections';
+import { lastOf, mean } from '@/utils/collections';
+
+import { painRose } from '../programme/intensity';
 
 const MOST_AT_EACH_END = 5;
+
+/** The newest score and the one before, if it has clearly left the range of the last few. */
+export function jumpIn(scores: readonly number[]) {
+  const earlier = scores.slice(-MOST_AT_EACH_END).map(Math.round);
+  const after = earlier.pop();
+  const before = lastOf(earlier);
+  if (after === undefined || before === undefined) {
+    return undefined;
+  }
+  const rose = painRose(after, before) && after > Math.max(...earlier);
+  const fell = painRose(before, after) && after < Math.min(...earlier);
+  return rose || fell ? { before, after } : undefined;
+}
 
 /**
  * How a run of daily scores went. Several days stand for each end, and a change counts once it

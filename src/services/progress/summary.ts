@@ -5,8 +5,7 @@ import { countOf } from '@/utils/text';
 
 import { reachChange } from '../diary/reach';
 import { placeLabel } from '../pain/places';
-import { painRose } from '../programme/intensity';
-import { courseOf, type Direction } from './course';
+import { courseOf, jumpIn, type Direction } from './course';
 
 function headlineOf({ points, pain }: TrendLine): [Direction, string] {
   if (pain?.goneOn) {
@@ -19,9 +18,9 @@ function headlineOf({ points, pain }: TrendLine): [Direction, string] {
     return ['Steady', `${newest} of 10`];
   }
   // No line says "better" on the day of a flare.
-  const lately = courseOf(scores.slice(0, -1))?.after ?? newest;
-  if (course.direction !== 'Worse' && painRose(newest, lately + 1)) {
-    return ['Worse', `Flared: ${lately} to ${newest}`];
+  const jump = jumpIn(scores);
+  if (jump && jump.after > jump.before && course.direction !== 'Worse') {
+    return ['Worse', `Flared: ${jump.before} to ${jump.after}`];
   }
   const { direction, before, after, usual } = course;
   const change = direction === 'Steady' ? `about ${usual}` : `${before} to ${after}`;

@@ -1,7 +1,11 @@
+import { DAY_TAGS, TIME_MEASURES } from '@/config/dayTags';
+import { RULES } from '@/config/health/rules';
 import { addDays } from '@/utils/dates';
 
 import { directionOf } from '../direction';
 import { followUp } from '../followUp';
+import { movedFacts } from '../move';
+import { noticedFor } from '../noticedWords';
 import { reachChange, reachChoices } from '../reach';
 import { safetyQuestion } from '../safetyQuestion';
 import { blankDay, withTypedTag } from '../tags';
@@ -29,6 +33,7 @@ it.each([
   [[5, 4], 'Down 1 since yesterday'],
   [[6, 6, 5, 5, 4, 4, 3, 3], 'Down 3 in 7 days'],
   [[4, 5, 4, 3, 4, 5, 4], 'Steady for 7 days'],
+  [[4, 6, 4, 3, 5, 3, 5], 'Steady for 7 days'],
   [[7, 7, 6, 5, 4, 3, 3, 6], 'Up 3 since yesterday'],
   [[6, ...Array(41).fill(null), 5], 'Down 1 in 6 weeks'],
 ])('gives the direction of %j', (daily, words) => {
@@ -78,10 +83,10 @@ it.each([
 
 it('asks about the gravest signs for the places that hurt', () => {
   expect(safetyQuestion([BACK])).toBe(
-    'Any new weakness, numbness, bladder or bowel trouble, fever or anything else new?'
+    'Any new weakness, numbness, trouble peeing, fever or anything else new?'
   );
   expect(safetyQuestion(left('calf'))).toMatch(/breathlessness, hot swelling/);
-  expect(safetyQuestion(left('forehead'))).toMatch(/speech or sight/);
+  expect(safetyQuestion(left('forehead'))).toMatch(/speech, sight loss/);
   expect(safetyQuestion(left('shoulder'))).toMatch(/chest pressure/);
 });
 
@@ -90,4 +95,44 @@ it('counts a typed tag with the one that it repeats', () => {
   expect(withTypedTag([], ' STRESS ', offered)).toEqual(['stress']);
   expect(withTypedTag(['Gardening'], 'gardening', offered)).toEqual(['Gardening']);
   expect(withTypedTag([], ' ', offered)).toEqual([]);
+});
+
+it('words a finding, and offers loosening up for a back but not for a headache', () => {
+  const scored = [9, 8, 7, 6, 5, 4].map((ago) => ({
+    painId: 'one',
+    day: addDays(TODAY, -ago),
+    score: 4,
+    morning: 5,
+    later: 3,
+  }));
+  const noticedAt = (place) => noticedFor([{ id: 'one', ...place }], scored, []);
+  expect(noticedAt(BACK)).toMatchObject([
+    {
+      words:
+        'About 2 points worse in the morning (6 days) than later in the day (6 days).',
+      measures: ['loosen-stiffness'],
+    },
+  ]);
+  expect(noticedAt(...left('forehead'))).toMatchObject([{ measures: [] }]);
+});
+
+it('leads only to measures that exist', () => {
+  const named = [
+    ...Object.values(TIME_MEASURES),
+    ...[...DAY_TAGS.values()].map(({ measures = [] }) => measures),
+  ];
+  expect(RULES.map(({ id }) => id)).toEqual(expect.arrayContaining(named.flat()));
+});
+
+it('keeps a pain described from its first fact when facts change places', () => {
+  const at = (day) => `2027-01-0${day}T09:00:00.000+00:00`;
+  const first = { id: 'a', at: at(2), description: BACK };
+  const second = { id: 'b', at: at(3), description: null };
+  expect(movedFacts([first, second], second, at(1))).toEqual([
+    { id: 'b', at: at(1), description: BACK },
+  ]);
+  expect(movedFacts([first, second], first, at(4))).toEqual([
+    { ...second, description: BACK },
+    { ...first, at: at(4) },
+  ]);
 });
