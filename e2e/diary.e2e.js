@@ -64,15 +64,18 @@ test.each(LOOKS)('every screen of the diary is clean: %s', async (look, options)
 test('a score is given and read back offline, by keyboard', async () => {
   const page = await openDiary();
   // The screens that load on demand are fetched ahead.
-  await page.waitForFunction(() =>
-    performance.getEntriesByType('resource').some(({ name }) => name.includes('diary'))
-  );
+  await Promise.all([page.waitForResponse(/\/later\./), page.reload()]);
   await page.waitForLoadState('networkidle');
   await page.context().setOffline(true);
   async function reach(name, role) {
     const target = control(page, name, role);
     await target.click({ trial: true });
-    while (!(await target.evaluate((node) => node === document.activeElement))) {
+    for (
+      let tabs = 0;
+      !(await target.evaluate((node) => node === document.activeElement));
+      tabs++
+    ) {
+      expect(tabs).toBeLessThan(100);
       await page.keyboard.press('Tab');
     }
     await page.keyboard.press('Enter');

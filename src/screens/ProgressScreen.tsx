@@ -1,19 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Card, EmptyState, Group, Row, Screen } from '@/components/common';
-import { lazyPart } from '@/components/common/lazy';
+import { PainOverTime } from '@/components/progress/PainOverTime';
 import { PreventionGate } from '@/components/progress/PreventionGate';
 import { WeeklySessions } from '@/components/progress/WeeklySessions';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/hooks/useToday';
 import { selectLife } from '@/store/slices/health';
 import { selectActiveProgramme } from '@/store/slices/programme';
-
-const PainOverTime = lazyPart(
-  async () =>
-    (await import(/* webpackChunkName: "diary" */ '@/components/progress/PainOverTime'))
-      .PainOverTime
-);
 
 export function ProgressScreen() {
   const navigation = useNavigation();

@@ -68,7 +68,11 @@ export function TodayScreen() {
           <EmptyState
             icon="human-handsup"
             title="No programme yet — map your pain"
-            message="Show us where it hurts, and we will choose exercises for you."
+            message={
+              pains.length > 0
+                ? 'Check your map and press Analyse, and we will choose exercises for you.'
+                : 'Show us where it hurts, and we will choose exercises for you.'
+            }
             action={mapPain}
           />
         </Card>

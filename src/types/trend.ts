@@ -34,4 +34,6 @@ export interface TrendLine {
 export interface Trend {
   span: Span;
   lines: TrendLine[];
+  /** How many pains that went long ago have no line. */
+  omitted: number;
 }

@@ -59,7 +59,7 @@ export function DayPicker({ value, min = '0', max = '9', onChange, about }: Prop
         aria-label={[date.format('D MMMM, dddd'), words].filter(Boolean).join('. ')}
         disabled={day < min || day > max}
         onPress={() => onChange(day)}
-        style={[styles.day, day === value && styles.chosen]}
+        style={[styles.day, !about && styles.plain, day === value && styles.chosen]}
       >
         <Text variant="caption" maxFontSizeMultiplier={GROWTH}>
           {date.date()}
@@ -125,10 +125,10 @@ const useStyles = makeStyles((colours) => ({
   day: {
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: RADIUS.input,
     borderWidth: 2,
     borderColor: 'transparent',
   },
+  plain: { justifyContent: 'center' },
   chosen: { borderColor: colours.brand, backgroundColor: colours.tints.brand.ground },
 }));

@@ -37,7 +37,7 @@ export function Calendar({ day, today, entries, written, onChange }: Props) {
       const isWritten = written.includes(shown);
       return {
         words: isWritten ? 'Has entries' : undefined,
-        picture: (
+        picture: (shown <= today || isWritten) && (
           <View style={styles.cell}>{isWritten && <Icon name="circle-small" />}</View>
         ),
       };

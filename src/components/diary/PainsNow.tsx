@@ -23,8 +23,6 @@ import { daysBetween } from '@/utils/dates';
 
 import { TONES } from './tones';
 
-const BODY_HEIGHT = 230;
-
 function PainLines({ pain, today }: { pain: TrackedPain; today: string }) {
   const heading = directionOf(pain);
   const reach = reachOf(pain).name;
@@ -60,13 +58,13 @@ function PainLines({ pain, today }: { pain: TrackedPain; today: string }) {
 export function PainsNow({ pains }: { pains: readonly TrackedPain[] }) {
   const navigation = useNavigation();
   const colours = useColours();
-  const { largeText } = useLayoutRoom();
+  const { narrow } = useLayoutRoom();
+  const height = narrow ? 150 : 230;
   const { date } = useToday();
-  const width =
-    Math.min(useWindowDimensions().width, SIZE.column) * (largeText ? 0.7 : 0.4);
+  const width = Math.min(useWindowDimensions().width, SIZE.column) * (narrow ? 0.7 : 0.4);
   const { drawing, size } = useMemo(
-    () => drawPains(pains, colours, { width, height: BODY_HEIGHT }),
-    [pains, colours, width]
+    () => drawPains(pains, colours, { width, height }),
+    [pains, colours, width, height]
   );
   return (
     <Card>
@@ -77,7 +75,7 @@ export function PainsNow({ pains }: { pains: readonly TrackedPain[] }) {
         >
           <DrawingView drawing={drawing} style={size} />
         </Touchable>
-        <Stack gap="s" style={largeText ? styles.below : styles.beside}>
+        <Stack gap="s" style={narrow ? styles.below : styles.beside}>
           {pains.map((pain) => (
             <PainLines key={pain.id} pain={pain} today={date} />
           ))}

@@ -42,16 +42,19 @@ export function WhenSheet({ day: start, onChoose, onClose }: Props) {
       </SheetBar>
       <SheetPage
         footer={
-          <Inline wrap gap="xs">
-            {past.map(([name, time]) => (
-              <Pill
-                key={name}
-                label={name}
-                onPress={() => onChoose(stampAt(day, time))}
-              />
-            ))}
-            {day === today && <Pill label="Now" onPress={() => onChoose()} />}
-          </Inline>
+          <>
+            <Text variant="strong">At what time of that day?</Text>
+            <Inline wrap gap="xs">
+              {past.map(([name, time]) => (
+                <Pill
+                  key={name}
+                  label={name}
+                  onPress={() => onChoose(stampAt(day, time))}
+                />
+              ))}
+              {day === today && <Pill label="Now" onPress={() => onChoose()} />}
+            </Inline>
+          </>
         }
       >
         <DayPicker value={day} max={today} onChange={setDay} />

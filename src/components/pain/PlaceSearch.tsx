@@ -43,7 +43,7 @@ export function PlaceSearch({ onPick, onBack }: Props) {
       <TextField
         autoFocus
         multiline
-        blurOnSubmit
+        submitBehavior="blurAndSubmit"
         label="Say where it hurts"
         placeholder="For example: left knee"
         autoCapitalize="none"

@@ -10,7 +10,7 @@ import { SIZE, SPACE, TYPE, useColours } from '@/theme';
 import type { Span, TrendLine } from '@/types/trend';
 import { daysBetween } from '@/utils/dates';
 
-const MANY_POINTS = 20;
+const MANY_POINTS = 10;
 
 /** One place's line, or that of the scores after exercise, with how it went. */
 export function PainChart({ line, span }: { line: TrendLine; span: Span }) {
@@ -29,11 +29,11 @@ export function PainChart({ line, span }: { line: TrendLine; span: Span }) {
   };
   return (
     <Card>
-      <Inline wrap gap="xs" style={styles.heading}>
-        <Text variant="label" heading={3}>
+      <Inline wrap style={styles.heading}>
+        <Text variant="label" heading={3} style={styles.words}>
           {title}
         </Text>
-        <Text variant="strong" tone={TONES[direction]}>
+        <Text variant="strong" tone={TONES[direction]} style={styles.words}>
           {headline}
         </Text>
       </Inline>
@@ -50,4 +50,7 @@ export function PainChart({ line, span }: { line: TrendLine; span: Span }) {
   );
 }
 
-const styles = StyleSheet.create({ heading: { justifyContent: 'space-between' } });
+const styles = StyleSheet.create({
+  heading: { justifyContent: 'space-between' },
+  words: { maxWidth: '100%' },
+});

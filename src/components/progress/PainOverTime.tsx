@@ -5,6 +5,7 @@ import { WorthNoticing } from '@/components/diary/WorthNoticing';
 import { useInView } from '@/hooks/useInView';
 import { usePainTrendQuery } from '@/store/slices/progress';
 import type { Trend } from '@/types/trend';
+import { countOf } from '@/utils/text';
 
 import { PainChart } from './PainChart';
 
@@ -48,6 +49,12 @@ export function PainOverTime({ today }: { today: string }) {
         {error?.message}
       </Notice>
       {data ? <Lines {...data} /> : !error && <Loading label="Reading your scores" />}
+      {!!data?.omitted && (
+        <Text tone="secondary">{`Pain history has ${countOf(
+          data.omitted,
+          'earlier pain'
+        )}.`}</Text>
+      )}
       <WorthNoticing today={today} />
     </Stack>
   );

@@ -3,10 +3,13 @@ import { z } from 'zod';
 import { painDescriptionSchema } from '@/types/painFact';
 import { trendPointSchema, type Trend, type TrendLine } from '@/types/trend';
 import { groupBy, lastOf } from '@/utils/collections';
+import { daysBetween } from '@/utils/dates';
 
 import { jsonColumn } from './sql';
 import { FACT_DAY } from './tables/diary';
 import type { Database } from './types';
+
+const MOST_GONE = 3;
 
 const POINTS = `
   WITH daily AS (
@@ -39,8 +42,8 @@ const descriptionsSchema = z
   .array();
 
 /**
- * A line of at most `most` points for each pain that was scored in the span, those that have
- * gone last, and one for the scores after exercise. With no `from`, it is the whole history.
+ * Lines of at most `most` points: for each pain on the map, for the few that went last, and for
+ * the scores after exercise. With no `from`, it is the whole history.
  */
 export async function readTrend(
   db: Database,
@@ -50,18 +53,26 @@ export async function readTrend(
   const points = pointsSchema.parse(await db.read(POINTS, [from, to, most]));
   const described = descriptionsSchema.parse(await db.read(DESCRIPTIONS, [to]));
   const pointsOf = (id: string | null) => points.filter(({ painId }) => painId === id);
-  const ofPains = groupBy(described, ({ painId }) => painId)
-    .sort(([a], [b]) => Number(!!a.goneOn) - Number(!!b.goneOn))
-    .map((own): TrendLine => {
-      const [{ painId: id, goneOn, description }] = own;
-      const before = own.filter(({ day }) => day < from).length;
-      const during = own.slice(Math.max(0, before - 1)).map((one) => one.description);
-      return {
-        points: pointsOf(id),
-        pain: { id, goneOn, during, now: lastOf(during) ?? description },
-      };
-    });
+  const scored = groupBy(described, ({ painId }) => painId).filter(
+    ([{ painId }]) => pointsOf(painId).length > 0
+  );
+  const gone = scored
+    .filter(([{ goneOn }]) => goneOn)
+    .sort(([a], [b]) => daysBetween(a.goneOn ?? to, b.goneOn ?? to));
+  const ofPains = [
+    ...scored.filter((own) => !gone.includes(own)),
+    ...gone.slice(0, MOST_GONE),
+  ].map((own): TrendLine => {
+    const [{ painId: id, goneOn, description }] = own;
+    const before = own.filter(({ day }) => day < from).length;
+    const during = own.slice(Math.max(0, before - 1)).map((one) => one.description);
+    return {
+      points: pointsOf(id),
+      pain: { id, goneOn, during, now: lastOf(during) ?? description },
+    };
+  });
   return {
+    omitted: gone.slice(MOST_GONE).length,
     span: { from: from || (points[0]?.first ?? to), to },
     lines: [...ofPains, { points: pointsOf(null) }].filter(
       (line) => line.points.length > 0

@@ -6,7 +6,14 @@ import { ACCOUNT_MIGRATIONS } from '@/platform/database/migrations';
 import { readTrend } from '@/platform/database/trend';
 import { sum } from '@/utils/collections';
 
-import { dailyRows, daysAgo, mapRows, sessionRows } from '../../../../test/progress';
+import { aPain } from '../../../../test/pain';
+import {
+  dailyRows,
+  daysAgo,
+  mapRows,
+  painRows,
+  sessionRows,
+} from '../../../../test/progress';
 import { drawPainChart } from '../painChart';
 import { summarise } from '../summary';
 
@@ -43,6 +50,23 @@ test('each place has its own line, so the worst hides no other', async () => {
     'Left hip. Better: 4 to 0',
     'Left neck. Better: 6 to 3',
     'After exercise. Steady: about 2',
+  ]);
+});
+
+test('of the pains that have gone, only the last three keep a line', async () => {
+  const rows = ['wrist', 'thumb', 'calf', 'ankle', 'hip'].flatMap((regionCode, nth) =>
+    painRows(new Date(2027, 0, 1 + nth), [aPain({ regionCode })])
+  );
+  const trend = await trendOf(
+    [...rows, ["UPDATE PainFact SET ended = painId != 'wrist'"]],
+    { to: '2027-01-09' }
+  );
+  expect(trend.omitted).toBe(1);
+  expect(inWords(trend)).toEqual([
+    'Left wrist. 5 of 10',
+    'Left hip. Gone since 5 Jan 2027',
+    'Left ankle. Gone since 4 Jan 2027',
+    'Left calf. Gone since 3 Jan 2027',
   ]);
 });
 
