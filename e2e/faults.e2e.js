@@ -121,8 +121,7 @@ describe('when the network drops after the start', () => {
     const page = await openApp();
     let dropped = true;
     await page.route(
-      ({ pathname }) =>
-        pathname.endsWith('.js') && !/^\/(main|map|later)\./.test(pathname),
+      ({ pathname }) => /^\/(catalogue|pdf)\./.test(pathname),
       (route) => (dropped ? route.abort() : route.continue())
     );
     await page.reload();

@@ -57,7 +57,11 @@ const readCatalogue = () =>
   readDownload('content')
     .then((row): Catalogue => JSON.parse(z.string().parse(row?.content)))
     .catch(async () =>
-      (await import('@/services/catalogue/build').catch(notDownloaded)).buildCatalogue()
+      (
+        await import(
+          /* webpackChunkName: "catalogue" */ '@/services/catalogue/build'
+        ).catch(notDownloaded)
+      ).buildCatalogue()
     );
 
 /** Nothing is read or built until it is first asked for. */
