@@ -86,6 +86,15 @@ function rulesBeyond({ rules, situation }: Flag, record: HealthRecord) {
   return Object.keys(rules).filter((code) => !shown.some((one) => one.code === code));
 }
 
+/** Its rules that have lost their detail, or that a later release narrowed. No mistake explains them. */
+function unexplainedPart({ id, rules, situation }: Flag): Flag[] {
+  const fired = findingsFor(inputOf(situation)).map(({ code }) => code);
+  const rest = Object.entries(rules).filter(([code]) => !fired.includes(code));
+  return rest.length > 0
+    ? [{ id: `${id}+`, rules: Object.fromEntries(rest), situation }]
+    : [];
+}
+
 /**
  * Works a flag out again wherever `correct` gives its situation with a mistake put right.
  * Besides clearance, this is the only way that a flag ends.
@@ -98,9 +107,13 @@ export const reworkFlags = (
   before.flags.reduce<HealthRecord>(
     (next, flag) => {
       const situation = correct(flag);
+      const flags = [...next.flags, ...(situation ? unexplainedPart(flag) : [flag])];
       return situation
-        ? raiseFlag(next, situation, { id: flag.id, kept: rulesBeyond(flag, before) })
-        : { ...next, flags: [...next.flags, flag] };
+        ? raiseFlag({ ...next, flags }, situation, {
+            id: flag.id,
+            kept: rulesBeyond(flag, before),
+          })
+        : { ...next, flags };
     },
     { ...before, ...change, flags: [] }
   );

@@ -73,6 +73,13 @@ describe('a correction', () => {
     );
   });
 
+  it('of something else leaves a flag whose rule has since been narrowed', () => {
+    const person = new Person({ 'weight-loss': true });
+    person.record.flags[0].rules['stroke-signs'] = 'emergency';
+    person.does(correctAnswers, { 'weight-loss': false });
+    expect(person.rules).toEqual(['stroke-signs']);
+  });
+
   it('of a score leaves the flag of a sign that has passed', () => {
     const person = new Person().marks(NECK, ['stroke-signs']).waits(7);
     const mended = { ...NECK, durationWeeks: 4, intensity: 3 };
