@@ -89,6 +89,12 @@ export const ADVANCING = named(
   any(QUICKLY_WORSE, all('getting-worse', UP_TO_6_MONTHS))
 );
 
+/** Leaves out a pain that has crept up over years, as worn joints do. */
+export const WORSE_THIS_YEAR = named(
+  'worse this year',
+  any(QUICKLY_WORSE, all('getting-worse', UNDER_A_YEAR))
+);
+
 /** A sign that can be there for years, when it began or worsened in the last two weeks. */
 export const newly = (sign: SignId): Condition => ({
   ...any(all(sign, FRESH), askedIf(markedNew(sign), weeks(NEW_WEEKS + 1))),

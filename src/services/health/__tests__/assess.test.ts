@@ -44,7 +44,7 @@ test('rules that ask for one visit share a card, and an emergency stands alone',
 test('a routine visit is not offered for a pain that an urgent visit will examine', () => {
   const jaw = pain({ regionCode: 'jaw', triggers: ['chewing'] });
   const visits = (...pains) =>
-    assess({ answers: { age: 79 }, pains }).measures.flatMap(({ visit }) => visit ?? []);
+    assess({ answers: { age: 66 }, pains }).measures.flatMap(({ visit }) => visit ?? []);
   expect(visits(jaw)).toEqual(['dentist']);
   expect(visits(jaw, pain({ regionCode: 'forehead' }))).toEqual(['urgent-care']);
   expect(visits(jaw, calf)).toEqual(['urgent-care', 'dentist']);

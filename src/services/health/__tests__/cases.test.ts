@@ -2,6 +2,7 @@ import { RULES } from '@/config/health/rules';
 
 import { assessCase } from '../../../../scripts/assessCases';
 import { deeperGroupsFor } from '../questionnaire';
+import borderline from './cases/borderline.json';
 import disguised from './cases/disguised.json';
 import emergency from './cases/emergency.json';
 import more from './cases/more.json';
@@ -22,6 +23,7 @@ const CASES = [
   ...presentations,
   ...disguised,
   ...settled,
+  ...borderline,
 ];
 
 test.each(CASES)('$name is $expected', (given) => {

@@ -11,7 +11,7 @@ export const HISTORY_RULES = [
     why: 'They will want to know.',
     steps: [
       'Tell your doctor or cancer nurse where it hurts.',
-      'Ring within days if it worsens or wakes you.',
+      'Ring within days if it worsens fast or wakes you.',
     ],
     topic: 'your cancer history',
     ask: 'Could this be linked to my cancer or its treatment?',

@@ -26,7 +26,7 @@ import {
   aged,
   named,
 } from '../terms';
-import { AROUND_BIRTH, FRAGILE_BONES, THIN_BONES } from './risks';
+import { AROUND_BIRTH, FRAGILE_BONES, THIN_BONES, UNRELENTING } from './risks';
 
 const STRESS = 'Ask about a stress fracture. An early X-ray can miss one.';
 
@@ -124,12 +124,25 @@ export const BONE_RULES = [
           // In the young, pain on both sides is nearly always the pubic joint.
           any(ONE_SIDE, aged(40)),
           worseWith('walking', 'running'),
-          any('hurts-each-step', not(LIKE_JOINT_OR_MUSCLE))
+          any(
+            'hurts-each-step',
+            all(
+              not(LIKE_JOINT_OR_MUSCLE),
+
+              // From 45, months of this is usually wear.
+              any(UNDER_3_MONTHS, not(aged(45)), SPORT, THIN_BONES)
+            )
+          )
         ),
         all(
           at(HIP),
           any(
-            all(RECENT, scoreFrom(6), FRAGILE_BONES),
+            all(
+              RECENT,
+              scoreFrom(6),
+              any(worseWith('walking', 'standing', 'getting-up'), SUDDEN, UNRELENTING),
+              FRAGILE_BONES
+            ),
             all('hurts-each-step', AROUND_BIRTH)
           )
         ),

@@ -21,7 +21,7 @@ import {
   scoreFrom,
 } from '../conditions';
 import { GENERAL_PRACTICE, emergency } from '../levels';
-import { ACTIVE, FRESH, INJURED, NO_PAIN, ONE_SIDE, UNDER_A_WEEK } from '../terms';
+import { ACTIVE, FRESH, INJURED, NO_PAIN, ONE_SIDE, UNDER_A_WEEK, aged } from '../terms';
 import { HEADACHE, NOT_ALONE } from './advice';
 import {
   HEAD_INJURY,
@@ -67,7 +67,15 @@ export const BRAIN_RULES = [
       all(at(HEAD_AND_NECK), 'sudden-severe'),
       all(
         at(HEAD),
-        any(SUDDEN_AGONY, all(scoreFrom(9), UNDER_A_WEEK, not('usual-attack')))
+        any(
+          SUDDEN_AGONY,
+          all(
+            UNDER_A_WEEK,
+            not('usual-attack'),
+            // A first migraine is rare after 50.
+            any(scoreFrom(9), all(scoreFrom(8), aged(50), 'sweaty-or-sick'))
+          )
+        )
       )
     ),
     why: 'Head or neck pain this sudden or strong needs checking in hospital at once.',

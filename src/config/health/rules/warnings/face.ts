@@ -27,7 +27,7 @@ import {
   travelsTo,
 } from '../terms';
 import { HEADACHE, HEAD_WARNING } from './advice';
-import { AROUND_BIRTH, FAMILIAR_HEADACHE, THIN_BONES } from './risks';
+import { AROUND_BIRTH, FAMILIAR_HEADACHE, HIGH_CLOT_RISK, THIN_BONES } from './risks';
 
 // Aching shoulders, arms or hips over 50 can go with an inflamed temple artery.
 const NEAR_TEMPLES = named(
@@ -52,6 +52,8 @@ const TEMPLE_ARTERY = named(
     any(
       askedIf('tender-scalp', NEAR_TEMPLES),
       all(NEAR_TEMPLES, 'jaw-tires', any(UNDER_A_YEAR, newly('jaw-tires'))),
+      // Trouble in the jaw joint seldom begins this late.
+      all(at('jaw'), UNDER_3_MONTHS, aged(70), worseWith('chewing')),
       all(
         NEW_HEADACHE,
         any(
@@ -78,7 +80,7 @@ export const FACE_RULES = [
           all(
             at(HEAD),
             not('usual-attack'),
-            any(ADVANCING, all(ACTIVE, any(scoreFrom(8), aged(50))))
+            any(ADVANCING, all(ACTIVE, any(scoreFrom(8), aged(50), HIGH_CLOT_RISK)))
           )
         )
       )

@@ -8,12 +8,11 @@ import { FRAGILE_BONES } from './risks';
 const SUPPORT = 'Keep the injured part still and supported. Do not try to straighten it.';
 
 const NEAR_BONE = zone(
-  'forearm, wrist, hand, hip, shin, ankle or foot',
+  'forearm, wrist, hand, hip, shin or foot',
   'forearm',
   HAND,
   'hip',
   'shin',
-  'ankle',
   'foot'
 );
 
@@ -30,6 +29,8 @@ export const FRACTURE_RULES = [
       JUST_INJURED,
       any(
         at(NEAR_BONE),
+        // Many a sprained ankle pops. It is still seen the same day.
+        all(at('ankle'), any(scoreFrom(7), 'bone-tender')),
         all(at(ELBOW), 'recent-trauma'),
         all('cannot-use', not(at('achilles', 'calf', 'heel')))
       )

@@ -1,4 +1,4 @@
-import { BIG_MUSCLES, CHEST_SPINE, HIP, LIMB, TRUNK } from '../../zones';
+import { BIG_MUSCLES, CHEST_SPINE, HIP, LIMB, SPINE, TRUNK } from '../../zones';
 import { all, any, at, atLeast, not, scoreFrom } from '../conditions';
 import { GENERAL_PRACTICE, emergency, thisWeek, today } from '../levels';
 import {
@@ -107,7 +107,14 @@ export const GENERAL_RULES = [
     guideline: GENERAL_PRACTICE,
   }),
   thisWeek('severe-and-worsening', {
-    when: all(scoreFrom(8), any(ADVANCING, all(SELDOM_SEVERE, UP_TO_6_MONTHS))),
+    when: all(
+      scoreFrom(8),
+      any(
+        ADVANCING,
+        all(at(SPINE), 'getting-worse', NO_TRIGGER),
+        all(SELDOM_SEVERE, UP_TO_6_MONTHS)
+      )
+    ),
     why: 'Pain this strong should be examined before you exercise.',
     steps: ['Note your pain score each day, and take the list with you.'],
     guideline: IFOMPT,

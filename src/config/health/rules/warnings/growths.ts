@@ -36,6 +36,7 @@ import {
   UNDER_3_MONTHS,
   UNDER_A_YEAR,
   UP_TO_6_MONTHS,
+  WORSE_THIS_YEAR,
   aged,
   newly,
 } from '../terms';
@@ -51,13 +52,13 @@ export const GROWTH_RULES = [
     when: all(
       'lump',
       any(
-        'cancer',
         QUICKLY_WORSE,
         all(newly('lump'), not(all(FRESH, at(HAND)))),
         all(not(HAND_OR_FOOT), 'getting-worse'),
         all(
           UNDER_A_YEAR,
           any(
+            'cancer',
             all(at(BIG_MUSCLES, SHOULDER, NECK, 'hip', 'chest', 'ribs'), DEEP),
             all(at('ankle', 'foot'), 'getting-worse')
           )
@@ -74,12 +75,14 @@ export const GROWTH_RULES = [
       'cancer',
       at(LIMB, TRUNK),
       any(
-        'getting-worse',
+        WORSE_THIS_YEAR,
         ACHES_AT_NIGHT,
         'bone-tender',
+        all(at(LONG_BONES, AROUND_HIP, TRUNK), any(UP_TO_6_MONTHS, 'getting-worse')),
         all(
           UP_TO_6_MONTHS,
-          any(at(LONG_BONES, AROUND_HIP), scoreFrom(7), all(weeks(2), NO_TRIGGER))
+          not(HAND_OR_FOOT),
+          any(scoreFrom(7), all(weeks(2), NO_TRIGGER))
         )
       )
     ),
@@ -93,15 +96,19 @@ export const GROWTH_RULES = [
       DEEP,
       not(onSide('both')),
       any(
+        // Wear explains none of this away from a joint, and little in a hip's first year.
         all(
-          at(LONG_BONES),
-          atLeast(2, 'getting-worse', ACHES_AT_NIGHT, 'swollen', 'bone-tender')
-        ),
-        all(
-          at(LONG_BONES, 'groin'),
-          not(NERVE_LIKE),
-          any('getting-worse', ACHES_AT_NIGHT),
-          any(NO_TRIGGER, CONSTANT, 'hurts-each-step')
+          any(at(LONG_BONES), all(at('groin'), UNDER_A_YEAR)),
+          atLeast(
+            2,
+            'getting-worse',
+            ACHES_AT_NIGHT,
+            'bone-tender',
+            any(
+              'swollen',
+              all(not(NERVE_LIKE), any(NO_TRIGGER, CONSTANT, 'hurts-each-step'))
+            )
+          )
         ),
         all(at(SPINE), UNDER_3_MONTHS, not(NERVE_LIKE), 'getting-worse', CONSTANT),
         all(
@@ -112,10 +119,11 @@ export const GROWTH_RULES = [
           any('getting-worse', 'swollen', easedBy('painkillers'), NO_TRIGGER)
         ),
         all(
-          at(KNEE, SHOULDER, AROUND_HIP),
           'swollen',
-          'getting-worse',
-          any(not(at(KNEE)), not(aged(45)))
+          any(
+            all(at(SHOULDER, AROUND_HIP), WORSE_THIS_YEAR),
+            all(at(KNEE, SHOULDER, AROUND_HIP), not(aged(45)), 'getting-worse')
+          )
         ),
         all(
           at(LEG, BACK),

@@ -25,6 +25,7 @@ import {
 import { GENERAL_PRACTICE, emergency, today } from '../levels';
 import {
   ACTIVE,
+  CONSTANT,
   DEEP,
   FRESH,
   NO_PAIN,
@@ -168,7 +169,7 @@ export const HEART_RULES = [
       ),
       all(
         at(NEAR_HEART, NECK, TRUNK, 'mid-back'),
-        UNDER_A_WEEK,
+        any(UNDER_A_WEEK, all(FRESH, CONSTANT)),
         NO_TRIGGER,
         any(scoreFrom(7), atLeast(2, scoreFrom(6), SUDDEN, HEART_RISK))
       )

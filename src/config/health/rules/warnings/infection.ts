@@ -2,7 +2,14 @@ import { LINKS } from '../../links';
 import { JOINT, LIMB } from '../../zones';
 import { all, any, at, atLeast, not, scoreFrom } from '../conditions';
 import { GENERAL_PRACTICE, emergency, today } from '../levels';
-import { ACTIVE, FRESH, QUICKLY_WORSE, UNDER_A_WEEK, flaring } from '../terms';
+import {
+  ACTIVE,
+  FRESH,
+  QUICKLY_WORSE,
+  UNDER_A_WEEK,
+  UNDER_A_YEAR,
+  flaring,
+} from '../terms';
 import { FEVER_WARNING } from './advice';
 import { INFECTION_RISK, NO_TRIGGER, REPLACED_JOINT } from './risks';
 
@@ -47,7 +54,7 @@ export const INFECTION_RULES = [
         2,
         'hot-or-red',
         any('skin-broken', 'wound'),
-        any('agony-on-stretch', 'cannot-use')
+        any('agony-on-stretch', 'cannot-use', all(scoreFrom(8), QUICKLY_WORSE))
       )
     ),
     why: 'An infection round a finger tendon needs ruling out at once, even with no fever.',
@@ -59,7 +66,9 @@ export const INFECTION_RULES = [
     when: all(
       at(JOINT),
       any(
-        'hot-or-red',
+        // A shoe can rub a bunion red for years.
+        flaring('hot-or-red'),
+        all('hot-or-red', any(not(at('foot')), UNDER_A_YEAR, 'swollen', scoreFrom(7))),
         all('fever', any(FRESH, 'getting-worse', at('shoulder'))),
         all(
           flaring('swollen'),

@@ -28,12 +28,7 @@ export const JOINT_RULES = [
       any(
         all(
           at(SMALL_JOINTS),
-          any(
-            'morning-stiffness',
-            'inflammatory-history',
-            all(BOTH_SIDES, not(aged(50))),
-            all(at('foot'), weeks(6, 12))
-          )
+          any('morning-stiffness', 'inflammatory-history', all(BOTH_SIDES, not(aged(50))))
         ),
         all(
           any(BOTH_SIDES, anotherPain(at(JOINT), 'swollen')),

@@ -117,7 +117,15 @@ export const LUNG_RULES = [
         ONE_SIDE,
         weeks(3),
         aged(45),
-        atLeast(2, 'getting-worse', scoreFrom(7), CONSTANT, NERVE_LIKE, worstAt('night')),
+        atLeast(
+          3,
+          'getting-worse',
+          scoreFrom(7),
+          CONSTANT,
+          NERVE_LIKE,
+          worstAt('night'),
+          not(all(at('shoulder', 'upper-arm'), worseWith('reaching', 'dressing')))
+        ),
         SMOKED
       )
     ),

@@ -29,6 +29,7 @@ import {
 } from '../conditions';
 import {
   ACTIVE,
+  CONSTANT,
   INJURED,
   NERVE_LIKE,
   NO_PAIN,
@@ -36,6 +37,7 @@ import {
   QUICKLY_WORSE,
   SUDDEN,
   UNDER_3_MONTHS,
+  UNDER_A_YEAR,
   aged,
   flaring,
   named,
@@ -59,9 +61,10 @@ export const HEART_RISK = named(
     all(aged(45), any(SMOKED, 'high-blood-pressure'))
   )
 );
+const NEW_CLOT_RISK = any('recent-surgery', AROUND_BIRTH, 'immobile');
 export const HIGH_CLOT_RISK = named(
   'high clot risk',
-  any('recent-surgery', AROUND_BIRTH, 'cancer', 'past-clot', 'immobile')
+  any(NEW_CLOT_RISK, 'cancer', 'past-clot')
 );
 export const CLOT_RISK = named(
   'clot risk',
@@ -92,7 +95,10 @@ export const CLOT_SIGNS = named(
     any(
       'hot-or-red',
       flaring('swollen'),
-      all('swollen', any(UNDER_3_MONTHS, HIGH_CLOT_RISK))
+      all(
+        'swollen',
+        any(UNDER_3_MONTHS, NEW_CLOT_RISK, all(UNDER_A_YEAR, HIGH_CLOT_RISK))
+      )
     )
   )
 );
@@ -108,10 +114,17 @@ export const NERVES_IN_DOUBT = named(
     NO_PAIN
   )
 );
-export const NO_TRIGGER = painTest(
-  'nothing named makes it worse',
-  ({ triggers }) => triggers.length === 0,
-  () => 'nothing special makes it worse'
+/** "Nothing special" is also the quick way past the step, so the rest of the sheet must agree. */
+export const NO_TRIGGER = named(
+  'no trigger',
+  all(
+    painTest(
+      'nothing named makes it worse',
+      ({ triggers }) => triggers.length === 0,
+      () => 'nothing special makes it worse'
+    ),
+    not(any(feels('stiff'), easedBy('movement'), easedBy('position'), easedBy('massage')))
+  )
 );
 export const SUDDEN_AGONY = named(
   'sudden agony',
@@ -175,4 +188,8 @@ export const ACHES_AT_NIGHT = named(
     not(easedBy('movement')),
     not(worseWith('lying'))
   )
+);
+export const UNRELENTING = named(
+  'unrelenting',
+  any(CONSTANT, NO_TRIGGER, ACHES_AT_NIGHT)
 );

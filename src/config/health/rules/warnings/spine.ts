@@ -7,10 +7,12 @@ import {
   CONSTANT,
   FRESH,
   NERVE_LIKE,
+  QUICKLY_WORSE,
   RECENT,
   SUDDEN,
   UNDER_3_MONTHS,
   UP_TO_6_MONTHS,
+  WORSE_THIS_YEAR,
   aged,
   newly,
 } from '../terms';
@@ -21,6 +23,7 @@ import {
   FRAGILE_BONES,
   SPINE_INJURY,
   THIN_BONES,
+  UNRELENTING,
 } from './risks';
 
 const FRACTURE = 'Henschke and others (2009), on signs of spinal fracture';
@@ -39,12 +42,12 @@ export const SPINE_RULES = [
       any(
         all(
           any('weak-immunity', 'recent-surgery', 'skin-broken'),
-          any('getting-worse', 'bone-tender', all(RECENT, scoreFrom(7)))
+          any(WORSE_THIS_YEAR, 'bone-tender', all(RECENT, scoreFrom(7)))
         ),
         all(RECENT, any(scoreFrom(6), 'getting-worse', CONSTANT), 'recent-infection'),
         all(
           ADVANCING,
-          any(scoreFrom(6), 'bone-tender'),
+          any('bone-tender', all(scoreFrom(6), any(QUICKLY_WORSE, UNRELENTING))),
           any('diabetes', 'steroids', 'kidney-disease', 'heavy-drinking')
         )
       )

@@ -8,17 +8,7 @@ import {
   SPINE,
   TRUNK,
 } from '../../zones';
-import {
-  all,
-  any,
-  at,
-  atLeast,
-  feels,
-  not,
-  onSide,
-  scoreFrom,
-  weeks,
-} from '../conditions';
+import { all, any, at, atLeast, not, onSide, scoreFrom, weeks } from '../conditions';
 import { thisWeek } from '../levels';
 import {
   CONSTANT,
@@ -53,7 +43,7 @@ export const UNEXPLAINED_RULES = [
         all(
           NO_TRIGGER,
           scoreFrom(6),
-          not(feels('stiff')),
+
           any(
             all(at(TRUNK, CHEST_SPINE), weeks(0, 13)),
             all(at(LONG_BONES, AROUND_HIP), weeks(2), not(onSide('both')))
