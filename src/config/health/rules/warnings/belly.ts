@@ -11,6 +11,7 @@ export const BELLY_RULES = [
   emergency('sudden-severe-trunk-pain', {
     when: any(
       all(at('chest', 'abdomen', 'upper-back', 'shoulder-blade'), SUDDEN_AGONY),
+      all(at('upper-back', 'shoulder-blade'), UNDER_A_WEEK, scoreFrom(9), NO_TRIGGER),
       all(at('groin'), 'sudden-severe'),
       all(
         at(BACK, 'ribs'),

@@ -60,7 +60,10 @@ export const GROWTH_RULES = [
           any(
             'cancer',
             all(at(BIG_MUSCLES, SHOULDER, NECK, 'hip', 'chest', 'ribs'), DEEP),
-            all(at('ankle', 'foot'), 'getting-worse')
+            all(
+              any(at('ankle'), all(at('foot'), not(worseWith('shoes')))),
+              'getting-worse'
+            )
           )
         )
       )

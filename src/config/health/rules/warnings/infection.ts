@@ -8,6 +8,7 @@ import {
   QUICKLY_WORSE,
   UNDER_A_WEEK,
   UNDER_A_YEAR,
+  aged,
   flaring,
 } from '../terms';
 import { FEVER_WARNING } from './advice';
@@ -34,7 +35,11 @@ export const INFECTION_RULES = [
   }),
   emergency('spreading-infection-signs', {
     when: any(
-      all('fever', 'hot-or-red', any(scoreFrom(8), 'weak-immunity')),
+      all(
+        'fever',
+        any('hot-or-red', all(at(LIMB), FRESH, any('skin-broken', 'rash'))),
+        any(scoreFrom(8), 'weak-immunity')
+      ),
       all(
         at(LIMB),
         scoreFrom(8),
@@ -72,7 +77,14 @@ export const INFECTION_RULES = [
         all('fever', any(FRESH, 'getting-worse', at('shoulder'))),
         all(
           flaring('swollen'),
-          any('weak-immunity', 'steroids', 'diabetes', 'recent-infection', REPLACED_JOINT)
+          any(
+            'weak-immunity',
+            'steroids',
+            'diabetes',
+            'recent-infection',
+            aged(80),
+            REPLACED_JOINT
+          )
         ),
         all(QUICKLY_WORSE, scoreFrom(7), any('swollen', INFECTION_RISK)),
         all(

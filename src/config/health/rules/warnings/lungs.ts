@@ -58,7 +58,11 @@ const LIKE_A_STRAIN = named(
 export const LUNG_RULES = [
   emergency('lung-clot-signs', {
     when: any(
-      all(at('chest'), ACTIVE, anotherPain(CLOT_SIGNS)),
+      all(
+        at('chest'),
+        ACTIVE,
+        anotherPain(any(CLOT_SIGNS, all(at('calf'), ONE_SIDE, FRESH, CLOT_RISK)))
+      ),
       all(NEW_PAIN_ON_BREATHING, CLOT_RISK)
     ),
     why: 'Your lungs need checking for a blood clot at once.',

@@ -42,7 +42,7 @@ export const SPINE_RULES = [
       any(
         all(
           any('weak-immunity', 'recent-surgery', 'skin-broken'),
-          any(WORSE_THIS_YEAR, 'bone-tender', all(RECENT, scoreFrom(7)))
+          any(WORSE_THIS_YEAR, 'bone-tender', all(UNDER_3_MONTHS, scoreFrom(7)))
         ),
         all(RECENT, any(scoreFrom(6), 'getting-worse', CONSTANT), 'recent-infection'),
         all(
