@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Card, Inline, Text } from '@/components/common';
-import { safetyNetOf } from '@/services/health/card';
+import { safetyNetOf, sequelsOf } from '@/services/health/card';
 import { blocks } from '@/services/health/urgency';
 import { SPACE } from '@/theme';
 import type { Measure } from '@/types/health';
@@ -23,7 +23,7 @@ interface Props {
 }
 
 export function MeasureCard({ measure, status, children }: Props) {
-  const { title, urgency, reason, steps, more } = measure;
+  const { title, urgency, reason, steps } = measure;
   const [unfolded, setUnfolded] = useState(false);
   const urgent = blocks(urgency);
   const toggle = unfolded ? 'Less' : 'More';
@@ -48,14 +48,14 @@ export function MeasureCard({ measure, status, children }: Props) {
         </Inline>
         {unfolded && <MeasureDetails measure={measure} />}
       </Card>
-      {urgent && more.steps.length > 0 && (
-        <Card>
+      {sequelsOf(measure).map((sequel) => (
+        <Card key={sequel.title}>
           <Text variant="label" heading={2}>
-            Also
+            {sequel.title}
           </Text>
-          <Bullets lines={more.steps} />
+          <Bullets lines={sequel.steps} />
         </Card>
-      )}
+      ))}
     </>
   );
 }

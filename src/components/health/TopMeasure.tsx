@@ -8,6 +8,7 @@ import { selectMeasures } from '@/store/slices/health';
 import { countOf, uncapitalise } from '@/utils/text';
 
 import { EmergencyCall } from './EmergencyCall';
+import { InDoubt } from './InDoubt';
 import { stripFor } from './strips';
 
 const ALL_CLEAR = {
@@ -22,6 +23,7 @@ export function TopMeasure() {
   const fromRules = useAppSelector(selectMeasures);
   const measures = usePlan().standing?.measures ?? fromRules;
   const [top] = measures;
+  const openDoctor = () => navigation.navigate('Doctor');
   const seeAll = (
     <Button
       variant="link"
@@ -32,19 +34,23 @@ export function TopMeasure() {
 
   if (top && blocks(top.urgency)) {
     return (
-      <Card strip={stripFor(top.urgency)}>
-        <Text variant="section" heading={2}>
-          {top.title}
-        </Text>
-        <Text>{top.reason}</Text>
-        <EmergencyCall />
-        <Button
-          variant="outline"
-          label="Why exercise is paused"
-          onPress={() => navigation.navigate('Doctor')}
-        />
-        <Inline>{seeAll}</Inline>
-      </Card>
+      <>
+        <InDoubt />
+        <Card strip={stripFor(top.urgency)}>
+          <Text variant="section" heading={2}>
+            {top.title}
+          </Text>
+          <Text>{top.reason}</Text>
+          <EmergencyCall />
+          <Button variant="outline" label="Why exercise is paused" onPress={openDoctor} />
+          <Inline wrap gap="xl">
+            {top.visit === 'urgent-care' && (
+              <Button variant="link" label="I have been seen" onPress={openDoctor} />
+            )}
+            {seeAll}
+          </Inline>
+        </Card>
+      </>
     );
   }
   return (

@@ -10,7 +10,7 @@ import type { Goal } from '@/types/plan';
 import { AbilityScale } from './AbilityScale';
 import { usePlanAction } from './usePlanAction';
 
-export function GoalCard({ goal }: { goal: Goal }) {
+export function GoalCard({ goal, paused }: { goal: Goal; paused: boolean }) {
   const dispatch = useAppDispatch();
   const { save, error } = usePlanAction();
   const [doing, setDoing] = useState<'Score it' | 'Finish'>();
@@ -29,6 +29,7 @@ export function GoalCard({ goal }: { goal: Goal }) {
             key={label}
             variant="link"
             label={label}
+            disabled={paused && label === 'Score it'}
             spokenLabel={`${label}: ${goal.activity}`}
             onPress={() => setDoing(doing === label ? undefined : label)}
           />

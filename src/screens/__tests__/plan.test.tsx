@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { saveAnswers } from '@/store/slices/health';
 import { addGoal } from '@/store/slices/plan/goals';
 import { addHabit } from '@/store/slices/plan/habits';
-import { bookVisit } from '@/store/slices/plan/visits';
+import { bookVisit, finishVisit } from '@/store/slices/plan/visits';
 import { createReport } from '@/store/slices/report';
 
 import {
@@ -130,4 +130,16 @@ test('the report has the pattern and the plan, and keeps a question on mood to i
   expect(text).toContain('Go slowly');
   expect(text).not.toMatch(/worry/i);
   expect((await report(true)).text).toContain('What help is there for worry?');
+});
+
+test('a worsening pain holds its habit, and a visit from before it does not answer it', async () => {
+  const store = await withLastingBackPain();
+  await store.dispatch(addHabit(WALK));
+  await store.dispatch(markPain(aPain({ durationWeeks: 17 }), ['getting-worse']));
+  await store.dispatch(
+    finishVisit('doctor', { day: '2026-12-30', results: [], note: '' })
+  );
+  launch();
+  await screen.findByText(/On hold while the pain is getting worse/);
+  expect(screen.getByText('Book a visit with your doctor')).toBeVisible();
 });

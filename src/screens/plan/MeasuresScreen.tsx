@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Group, Row, Screen } from '@/components/common';
 import { DeeperQuestions } from '@/components/health/DeeperQuestions';
 import { EmergencyCall } from '@/components/health/EmergencyCall';
+import { InDoubt } from '@/components/health/InDoubt';
 import { MeasureCard } from '@/components/health/MeasureCard';
 import { ClearedMeasures, DismissedMeasures } from '@/components/health/PastMeasures';
 import { PausedNotice } from '@/components/health/PausedNotice';
@@ -24,6 +25,7 @@ export function MeasuresScreen() {
       help="These are next steps worked out from your own answers, with the most urgent first. They are not a diagnosis. A card that you dismiss comes back if what is behind it gets worse."
     >
       <EmergencyCall />
+      <InDoubt />
       <PausedNotice />
       <Unread {...reading} />
       {standing ? (

@@ -27,7 +27,7 @@ function WholePlan({ standing: { plan, habits, measures, paused }, today }: Plan
         What you want back
       </Text>
       {goals.map((goal) => (
-        <GoalCard key={goal.id} goal={goal} />
+        <GoalCard key={goal.id} goal={goal} paused={paused} />
       ))}
       {goals.length < MAX_GOALS && (
         <Button

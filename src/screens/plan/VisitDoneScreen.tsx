@@ -6,30 +6,19 @@ import {
 import { useState } from 'react';
 import { z } from 'zod';
 
-import {
-  Button,
-  Card,
-  CheckRow,
-  Group,
-  Notice,
-  Row,
-  Screen,
-  Text,
-  TextField,
-} from '@/components/common';
+import { Button, Group, Notice, Row, Screen } from '@/components/common';
 import { ConfirmDelete } from '@/components/common/ConfirmDelete';
 import { DayStep } from '@/components/plan/DayStep';
 import { usePlanAction } from '@/components/plan/usePlanAction';
+import { VisitResults } from '@/components/plan/VisitResults';
 import { WhatItIs } from '@/components/plan/WhatItIs';
 import { withPlan, type PlanProps } from '@/components/plan/withPlan';
-import { RESULT_WORDS } from '@/config/plan/words';
 import { useAppDispatch } from '@/hooks/store';
 import { useDraft } from '@/hooks/useDraft';
 import { bookingWith } from '@/services/plan/visits';
 import { visitTitle } from '@/services/plan/words';
 import { changeVisit, deleteVisit, finishVisit } from '@/store/slices/plan/visits';
 import { visitStorySchema, type Clinician, type VisitStory } from '@/types/plan';
-import { keysOf, toggled } from '@/utils/collections';
 
 const TITLE = 'After your visit';
 const draftSchema = visitStorySchema.extend({ note: z.string() }).partial();
@@ -114,28 +103,7 @@ function VisitDone({
         />
       </Group>
       {clinician !== 'pharmacist' && <WhatItIs pains={person.pains} />}
-      <Card>
-        <Text variant="label" heading={2}>
-          What came of it?
-        </Text>
-        {keysOf(RESULT_WORDS).map((result) => (
-          <CheckRow
-            key={result}
-            label={RESULT_WORDS[result]}
-            checked={story.results.includes(result)}
-            onChange={() => change({ results: toggled(story.results, result) })}
-          />
-        ))}
-      </Card>
-      <Card>
-        <TextField
-          label="Anything else they said (optional)"
-          multiline
-          value={story.note}
-          error={fault}
-          onChangeText={(note) => change({ note })}
-        />
-      </Card>
+      <VisitResults story={story} fault={fault} onChange={change} />
       {id && (
         <Button
           variant="link"

@@ -41,16 +41,12 @@ function roomFor(words: number) {
 }
 
 /** A visit with several causes names them in one line, so that none is folded out of sight. */
-function withAgenda(findings: Finding[]) {
+function withAgenda(findings: Finding[], steps: string[]) {
   const topics = unique(findings.flatMap(({ topic }) => topic ?? []));
-  const steps = inTurn(findings);
+  const agenda = `Ask about ${listOf(topics.slice(0, MAX_TOPICS))}.`;
   return topics.length < 2
     ? steps
-    : unique([
-        `Ask about ${listOf(topics.slice(0, MAX_TOPICS))}.`,
-        ...steps.filter((step) => !step.startsWith('Ask ')),
-        ...steps,
-      ]);
+    : [agenda, ...steps.filter((step) => !step.startsWith('Ask '))];
 }
 
 /** What shows before the card is unfolded. */
@@ -83,8 +79,8 @@ export function toMeasure(findings: [Finding, ...Finding[]], retitled?: string):
   const title = retitled ?? ((shared && SHARED_VISIT_TITLES[visit]) || lead.title);
   // Someone who must act now needs one or two reasons, not a list of what it might be.
   const advising = leading.slice(0, blocks(urgency) ? 2 : undefined);
-  const steps = withAgenda(advising);
-  const face = faceOf(title, lead, steps);
+  const steps = inTurn(advising);
+  const face = faceOf(title, lead, withAgenda(advising, steps));
   return {
     code,
     urgency,
@@ -105,4 +101,13 @@ export function toMeasure(findings: [Finding, ...Finding[]], retitled?: string):
     link: advising.find(({ link }) => link)?.link,
     findings,
   };
+}
+
+/** Nothing urgent is folded away: the steps that did not fit follow on cards of their own. */
+export function sequelsOf({ urgency, more: { steps } }: Measure) {
+  const nets = steps.filter((step) => safetyNetOf([step]));
+  return [
+    { title: 'Also', steps: steps.filter((step) => !nets.includes(step)) },
+    { title: 'Do not wait', steps: nets },
+  ].filter((sequel) => blocks(urgency) && sequel.steps.length > 0);
 }

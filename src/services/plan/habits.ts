@@ -46,7 +46,7 @@ export function openReview({ reviews }: StoredHabit) {
   return last?.kept ? undefined : last;
 }
 
-export const reviewedAt = ({ reviews, startedAt }: StoredHabit) =>
+const reviewedAt = ({ reviews, startedAt }: StoredHabit) =>
   lastOf(reviews)?.at ?? startedAt;
 
 /** What helps is asked about half as often. */

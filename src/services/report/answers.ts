@@ -1,4 +1,5 @@
 import { QUESTIONS } from '@/config/health/questions';
+import { RED_FLAG_QUESTIONS } from '@/config/health/questions/redFlags';
 import { answerLabel } from '@/services/health/questionnaire';
 import type { AnswerId, AnswerValue } from '@/types/health';
 import { keysOf } from '@/utils/collections';
@@ -17,7 +18,8 @@ export const clinicalAnswer = (id: AnswerId, value: AnswerValue) =>
 export function answerSection({ answers }: ReportInput) {
   const given = keysOf(QUESTIONS).flatMap((id) => {
     const value = answers[id];
-    if (value === undefined) {
+    // A red flag means nothing without its date, which the first page gives.
+    if (value === undefined || id in RED_FLAG_QUESTIONS) {
       return [];
     }
     const [question, answer] = [QUESTIONS[id].clinical, clinicalAnswer(id, value)];

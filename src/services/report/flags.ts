@@ -1,7 +1,6 @@
 import { QUESTIONS } from '@/config/health/questions';
 import { BACKGROUND_QUESTIONS } from '@/config/health/questions/background';
 import { URGENCY_WORDS } from '@/config/health/urgency';
-import { nextStep } from '@/services/health/questionnaire';
 import type { FlagStatus } from '@/services/health/record/report';
 import { blocks } from '@/services/health/urgency';
 import { keysOf, unique } from '@/utils/collections';
@@ -56,9 +55,8 @@ function verdict({ flags, paused, measures: [first] }: ReportInput) {
   );
 }
 
-function history({ answers }: ReportInput) {
+function history({ answers, unfinished }: ReportInput) {
   const reported = keysOf(BACKGROUND_QUESTIONS).filter((id) => answers[id] === true);
-  const unfinished = nextStep(answers) !== undefined;
   return [
     answers.age !== undefined && `Age ${answers.age}. `,
     reported.length > 0
@@ -66,7 +64,7 @@ function history({ answers }: ReportInput) {
           quiet('History: '),
           `${reported.map((id) => QUESTIONS[id].clinical).join('; ')}. `,
         ]
-      : !unfinished && 'None of the conditions or medicines that the app asks about. ',
+      : !unfinished && 'None of the conditions or medicines that the app asked about. ',
     unfinished && 'The health questions are not finished.',
   ];
 }

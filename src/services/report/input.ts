@@ -22,6 +22,8 @@ export interface ReportInput extends SharedHealth {
   withMood: boolean;
   /** It holds even when the reason is left out. */
   paused: boolean;
+  /** The first health questions have never been answered to the end. */
+  unfinished: boolean;
   programme: Programme | null;
   /** How often each movement has hurt. */
   hurts: Record<string, number>;

@@ -21,7 +21,6 @@ import {
   table,
   together,
 } from './parts';
-import { hasPlan } from './plan';
 
 const ON_FIRST_PAGE = 4;
 const CLEARANCES_LISTED = 5;
@@ -49,12 +48,8 @@ const when = ({ urgency }: Measure) =>
     ? strong(URGENCY_WORDS[urgency].label.toUpperCase(), INK.alarm)
     : URGENCY_WORDS[urgency].label;
 
-export function measureSection(input: ReportInput) {
-  const { measures, dismissed, answers } = input;
-  // What the person has tried at home takes the room of what they could try.
-  const shown = measures.filter(
-    ({ visit }, index) => visit || (index < ON_FIRST_PAGE && !hasPlan(input))
-  );
+export function measureSection({ measures, dismissed, answers }: ReportInput) {
+  const shown = measures.filter(({ visit }, index) => visit || index < ON_FIRST_PAGE);
   const more = measures.length + dismissed.length - shown.length;
   return section(
     'Measures that the app suggested',
@@ -69,13 +64,7 @@ export function measureSection(input: ReportInput) {
     ),
     shown.length + more === 0 && line('None so far.', 4),
     more > 0 &&
-      small(
-        `${countOf(
-          more,
-          shown.length > 0 ? 'more measure' : 'measure'
-        )} under “Why each measure was suggested”.`,
-        3
-      )
+      small(`${countOf(more, 'more measure')} under “Why each measure was suggested”.`, 3)
   );
 }
 

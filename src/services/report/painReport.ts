@@ -10,21 +10,22 @@ import {
   painSection,
 } from './pains';
 import { documentOf, newPage } from './parts';
-import { planDetails, planSection } from './plan';
+import { hasPlan, planDetails, planSection } from './plan';
 import { programmeSection, sessionSection } from './programme';
 import { trendSection } from './trend';
 
+/** Page one has room for one of the two. What was tried says more, unless something is urgent. */
+const leadsWithPlan = (input: ReportInput) => hasPlan(input) && !input.paused;
+const inFront = (input: ReportInput) =>
+  (leadsWithPlan(input) ? planSection : measureSection)(input);
+const overleaf = (input: ReportInput) =>
+  (leadsWithPlan(input) ? measureSection : planSection)(input);
+
 /** What a clinician reads in a minute. */
-const FIRST_PAGE = [
-  summaryBox,
-  painSection,
-  linkSection,
-  flagSection,
-  planSection,
-  measureSection,
-];
+const FIRST_PAGE = [summaryBox, painSection, linkSection, flagSection, inFront];
 
 const DETAILS = [
+  overleaf,
   noteSection,
   answerSection,
   clearanceSection,

@@ -17,6 +17,18 @@ const ON_PAPER = {
   dayOf: dateWords,
 };
 
+/** So that the report does not grow with the years. */
+const ENDED_CHARTED = 3;
+
+function charted(lines: TrendLine[]) {
+  const goneOn = ({ pain }: TrendLine) => pain?.goneOn ?? '';
+  const longGone = lines
+    .filter(goneOn)
+    .sort((a, b) => goneOn(b).localeCompare(goneOn(a)))
+    .slice(ENDED_CHARTED);
+  return lines.filter((one) => !longGone.includes(one));
+}
+
 function chartOf(trendLine: TrendLine, span: Span) {
   const { title, headline, detail } = summarise(trendLine);
   return together(
@@ -32,7 +44,7 @@ function chartOf(trendLine: TrendLine, span: Span) {
 
 export function trendSection({ trend: { lines, span }, pains, diary }: ReportInput) {
   const noticed = noticedFor(pains, diary.scored, diary.tagged);
-  const [first, ...others] = lines.map((one) => chartOf(one, span));
+  const [first, ...others] = charted(lines).map((one) => chartOf(one, span));
   if (!first) {
     return section('Pain over time', line('No pain scores yet.', 4));
   }

@@ -19,6 +19,7 @@ import {
   selectLife,
   selectPains,
   selectPerson,
+  selectQuestionnaireDone,
 } from './health';
 import { selectActiveProgramme, selectRecentFeedback } from './programme';
 
@@ -78,6 +79,7 @@ const buildReport =
         plan,
         ...selectSharedHealth(state, withMood, plan),
         withMood,
+        unfinished: !selectQuestionnaireDone(state),
         paused: selectBlocked(state),
         programme: selectActiveProgramme(state),
         hurts: state.programme.hurts,

@@ -9,7 +9,7 @@ import { EASING, STALLED } from './trends';
 const REPORT = 'Take your report from this app.';
 const STRENGTH = only(
   WORN_JOINT,
-  'Strength work is the main treatment for such a joint.'
+  'They can plan strength work, the main treatment here.'
 );
 
 export const PHYSIOTHERAPY_RULES = [

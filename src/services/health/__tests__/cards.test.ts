@@ -6,6 +6,7 @@ import { allDescriptors } from '@/services/pain/descriptors';
 import { samePlace } from '@/services/pain/places';
 
 import { assess, findingsFor, toAssessment } from '../assess';
+import { sequelsOf } from '../card';
 import { blocks } from '../urgency';
 import { anyLife } from './lives';
 import { pain } from './people';
@@ -36,6 +37,24 @@ test('a card shows 60 words at most, with its label and buttons, and always a re
         /undefined|null|NaN|\s\s|\s[.,]|\.\.|that that/
       );
       expect(steps).not.toEqual([]);
+    }
+  });
+});
+
+test('every step of an urgent card shows, on further cards of 60 words at most', () => {
+  forAnyone((person) => {
+    for (const measure of assess(person).measures.filter(({ urgency }) =>
+      blocks(urgency)
+    )) {
+      const sequels = sequelsOf(measure);
+      expect(sequels.flatMap(({ steps }) => steps)).toHaveLength(
+        measure.more.steps.length
+      );
+      expect(
+        sequels.filter(
+          ({ title, steps }) => [title, ...steps].join(' ').split(' ').length > 60
+        )
+      ).toEqual([]);
     }
   });
 });

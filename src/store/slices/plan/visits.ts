@@ -2,8 +2,9 @@ import { nanoid } from '@reduxjs/toolkit';
 
 import { dropFromPlan, putAppointment } from '@/platform/database/tables/plan';
 import { questionsFor } from '@/services/plan/questions';
-import type { PlanStanding } from '@/services/plan/standing';
 import { aboutOf, bookingWith, findingsWith } from '@/services/plan/visits';
+import type { Finding } from '@/types/health';
+import type { Person } from '@/types/person';
 import type { Appointment, Clinician, VisitStory } from '@/types/plan';
 import type { Stamp } from '@/types/time';
 import { daysBetween } from '@/utils/dates';
@@ -12,10 +13,10 @@ import { changePlan, withId } from './standing';
 
 function newBooking(
   clinician: Clinician,
-  { measures, person }: PlanStanding,
+  findings: Finding[],
+  person: Person,
   now: Stamp
 ): Appointment {
-  const findings = findingsWith(measures, clinician);
   return {
     id: nanoid(),
     clinician,
@@ -30,10 +31,14 @@ function newBooking(
 }
 
 export const bookVisit = (clinician: Clinician) =>
-  changePlan((standing, now) =>
-    bookingWith(standing.plan, clinician)
+  changePlan(({ plan, measures, person }, now) =>
+    bookingWith(plan, clinician)
       ? []
-      : [putAppointment(newBooking(clinician, standing, now))]
+      : [
+          putAppointment(
+            newBooking(clinician, findingsWith(measures, clinician), person, now)
+          ),
+        ]
   );
 
 export const changeVisit = (
@@ -46,14 +51,15 @@ export const changeVisit = (
 
 /** Closes the booking with that clinician, or records a visit that was never booked here. */
 export const finishVisit = (clinician: Clinician, story: VisitStory) =>
-  changePlan((standing, now) => {
-    const { plan, measures, person } = standing;
-    const booking = bookingWith(plan, clinician) ?? newBooking(clinician, standing, now);
+  changePlan(({ plan, measures, person }, now) => {
     // Told days later, the visit cannot have covered what may have come up since.
-    const about =
-      daysBetween(story.day, now) > 1
-        ? booking.about
-        : aboutOf(findingsWith(measures, clinician), person, booking.about);
+    const isLate = daysBetween(story.day, now) > 1;
+    const findings = findingsWith(measures, clinician).filter(
+      ({ worsening }) => !(isLate && worsening)
+    );
+    const booking =
+      bookingWith(plan, clinician) ?? newBooking(clinician, findings, person, now);
+    const about = isLate ? booking.about : aboutOf(findings, person, booking.about);
     return [putAppointment({ ...booking, ...story, about, doneAt: now })];
   });
 

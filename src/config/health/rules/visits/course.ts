@@ -75,11 +75,11 @@ export const COURSE_RULES = [
   doctor('strong-joint-pain', {
     when: all(at(JOINT), LASTING, scoreFrom(7)),
     title: 'Ask your doctor what else can help',
-    why: 'Less pain lets you exercise.',
+    why: 'Pain this strong needs more help.',
     steps: [
       'Ask about pain relief for the joint.',
       only(all(WORN_JOINT, ONE_LEG), 'Try a stick in the opposite hand.'),
-      'If three months of exercise have not helped, ask about a specialist.',
+      'If three months of treatment have not helped, ask about a specialist.',
     ],
     topic: 'pain relief',
     ask: 'What are my choices if exercise is not enough?',
