@@ -3,6 +3,7 @@ import { drawPainChart } from '@/services/progress/painChart';
 import { summarise } from '@/services/progress/summary';
 import type { Span, TrendLine } from '@/types/trend';
 import { dateWords } from '@/utils/dates';
+import { countOf } from '@/utils/text';
 
 import type { ReportInput } from './input';
 import { INK, TYPE } from './look';
@@ -17,18 +18,6 @@ const ON_PAPER = {
   dayOf: dateWords,
 };
 
-/** So that the report does not grow with the years. */
-const ENDED_CHARTED = 3;
-
-function charted(lines: TrendLine[]) {
-  const goneOn = ({ pain }: TrendLine) => pain?.goneOn ?? '';
-  const longGone = lines
-    .filter(goneOn)
-    .sort((a, b) => goneOn(b).localeCompare(goneOn(a)))
-    .slice(ENDED_CHARTED);
-  return lines.filter((one) => !longGone.includes(one));
-}
-
 function chartOf(trendLine: TrendLine, span: Span) {
   const { title, headline, detail } = summarise(trendLine);
   return together(
@@ -42,9 +31,13 @@ function chartOf(trendLine: TrendLine, span: Span) {
   );
 }
 
-export function trendSection({ trend: { lines, span }, pains, diary }: ReportInput) {
+export function trendSection({
+  trend: { lines, span, omitted },
+  pains,
+  diary,
+}: ReportInput) {
   const noticed = noticedFor(pains, diary.scored, diary.tagged);
-  const [first, ...others] = charted(lines).map((one) => chartOf(one, span));
+  const [first, ...others] = lines.map((one) => chartOf(one, span));
   if (!first) {
     return section('Pain over time', line('No pain scores yet.', 4));
   }
@@ -58,6 +51,8 @@ export function trendSection({ trend: { lines, span }, pains, diary }: ReportInp
       first
     ),
     others,
+    omitted > 0 &&
+      small(`Not charted: ${countOf(omitted, 'pain')} that ended earlier.`, 2),
     noticed.length > 0 &&
       together(
         noticed.map(({ place, words }) => line([strong(`${place}. `), words], 4)),
