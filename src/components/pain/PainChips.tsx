@@ -23,7 +23,7 @@ function Chip({ pain, undo, onEdit, onRemove }: ChipProps) {
   return undo ? (
     <>
       <Touchable
-        aria-label={`Undo: ${place} removed`}
+        aria-label={`${place} removed. Undo`}
         onPress={undo}
         style={[styles.chip, styles.vacant]}
       >

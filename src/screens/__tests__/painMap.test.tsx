@@ -217,7 +217,7 @@ test('a chip can be edited, removed and brought back', async () => {
   await screen.findByText('Removed');
   expect(await stored()).toEqual([]);
 
-  await press('Undo: Left heel removed');
+  await press('Left heel removed. Undo');
   await screen.findByText('Left heel · 8');
   expect(await stored()).toHaveLength(1);
 });

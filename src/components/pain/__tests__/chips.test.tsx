@@ -22,24 +22,24 @@ async function openMapWith(regions, options) {
 
 const chips = () =>
   screen
-    .getAllByRole('button', { name: /^(Edit|Undo:) / })
+    .getAllByRole('button', { name: /^Edit |removed/ })
     .map(({ props }) => props.accessibilityLabel);
 
 test('a removed pain keeps its place in the row, and each has its own Undo', async () => {
   await openMapWith(['neck', 'hip', 'heel'], { unlocked: true });
   await press('Remove Left neck');
-  await screen.findByLabelText('Undo: Left neck removed');
+  await screen.findByLabelText('Left neck removed. Undo');
   await press('Remove Left hip');
-  await screen.findByLabelText('Undo: Left hip removed');
+  await screen.findByLabelText('Left hip removed. Undo');
   expect(chips()).toEqual([
-    'Undo: Left neck removed',
-    'Undo: Left hip removed',
+    'Left neck removed. Undo',
+    'Left hip removed. Undo',
     'Edit Left heel · 4',
   ]);
 
-  await press('Undo: Left neck removed');
+  await press('Left neck removed. Undo');
   await screen.findByText('Left neck · 4');
-  await press('Undo: Left hip removed');
+  await press('Left hip removed. Undo');
   await screen.findByText('Left hip · 4');
   expect(chips()).toEqual([
     'Edit Left neck · 4',

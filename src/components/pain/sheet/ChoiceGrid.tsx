@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { ChoiceCard, Inline } from '@/components/common';
 import { useLayoutRoom } from '@/hooks/useLayoutRoom';
+import { SPACE } from '@/theme';
 
 /** Two columns of answers, or one when the text is large. */
 export function ChoiceGrid({
@@ -10,14 +11,14 @@ export function ChoiceGrid({
 }: {
   choices: ComponentProps<typeof ChoiceCard>[];
 }) {
-  const { largeText } = useLayoutRoom();
+  const { largeText, narrow } = useLayoutRoom();
   return (
     <Inline wrap style={styles.grid}>
       {choices.map((choice) => (
         <ChoiceCard
           key={choice.title}
           {...choice}
-          style={largeText ? styles.whole : styles.half}
+          style={largeText ? styles.whole : [styles.half, narrow && styles.tight]}
         />
       ))}
     </Inline>
@@ -27,5 +28,6 @@ export function ChoiceGrid({
 const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
   half: { flexBasis: '40%', flexGrow: 1, minHeight: 48 },
+  tight: { gap: SPACE.xs, paddingHorizontal: SPACE.s },
   whole: { flexBasis: '100%' },
 });
