@@ -15,7 +15,7 @@ import { selectActiveProgramme } from '@/store/slices/programme';
 /** Safe whatever the cause turns out to be. */
 const WHILE_WAITING = [
   'Rest in the position that is easiest, and change it now and then',
-  'Take only the painkillers that you already use, at the usual dose',
+  'Ask a pharmacist or doctor before you take more painkillers',
   'Do not stretch, rub or heat the place until you have been seen',
 ];
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { Button, Card, Inline, Notice, Text } from '@/components/common';
+import { Button, Card, CheckRow, Inline, Notice, Text } from '@/components/common';
 import { useAppDispatch } from '@/hooks/store';
 import { useAction } from '@/hooks/useAction';
 import { useDraft } from '@/hooks/useDraft';
@@ -10,15 +10,17 @@ import type { DiaryDay } from '@/types/diary';
 
 import { AboutDay } from './AboutDay';
 
+const BAD_DAY = 'A bad day';
 const formSchema = z.object({
   tags: z.string().array(),
   typedTag: z.string(),
   note: z.string(),
+  bad: z.boolean(),
 });
 
 /** A day's tags and note, to read or to put right. An unsaved change waits for that day. */
 export function DayNotes({
-  said: { day, tags, note },
+  said: { day, tags, note, bad },
   today,
 }: {
   said: DiaryDay;
@@ -30,17 +32,18 @@ export function DayNotes({
   const { run, busy, error } = useAction();
 
   if (!form) {
+    const labels = [...(bad ? [BAD_DAY] : []), ...tags.map(tagLabel)];
     return (
       <Card>
-        {tags.length > 0 && (
-          <Text variant="strong">{tags.map(tagLabel).join(' · ')}</Text>
-        )}
+        {labels.length > 0 && <Text variant="strong">{labels.join(' · ')}</Text>}
         {!!note && <Text>{note}</Text>}
         <Inline>
           <Button
             variant="link"
-            label={tags.length > 0 || note ? 'Change tags or note' : 'Add tags or a note'}
-            onPress={() => setForm({ tags, note, typedTag: '' })}
+            label={
+              labels.length > 0 || note ? 'Change tags or note' : 'Add tags or a note'
+            }
+            onPress={() => setForm({ tags, note, bad, typedTag: '' })}
           />
         </Inline>
       </Card>
@@ -52,12 +55,18 @@ export function DayNotes({
         changeDay(day, () => ({
           tags: withTypedTag(form.tags, form.typedTag, offered),
           note: form.note.trim(),
+          bad: form.bad,
         }))
       );
       setForm(undefined);
     });
   return (
     <Card>
+      <CheckRow
+        label={BAD_DAY}
+        checked={form.bad}
+        onChange={(checked) => setForm({ ...form, bad: checked })}
+      />
       <AboutDay
         value={form}
         offered={offered}

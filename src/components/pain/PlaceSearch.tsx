@@ -1,5 +1,4 @@
 import { memo, useDeferredValue, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Group, Notice, Row, Screen, Text, TextField } from '@/components/common';
 import { BODY_AREAS, REGIONS } from '@/config/regions';
@@ -51,7 +50,6 @@ export function PlaceSearch({ onPick, onBack }: Props) {
         value={query}
         onChangeText={setQuery}
         onSubmitEditing={() => best && !note && matches.length === 1 && onPick(best)}
-        style={styles.field}
       />
       {!query && (
         <Text tone="secondary">
@@ -85,5 +83,3 @@ export function PlaceSearch({ onPick, onBack }: Props) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ field: { minHeight: 84 } });

@@ -98,7 +98,13 @@ test('yesterday takes a score, travel, tags and a note, and a failed save loses 
   await press('2 March, Tuesday. Left lower back · 4', 'radio');
   await see('Yesterday, 08:00');
   await see('Slept badly · Gardening');
-  expect(await see('Dug the beds')).toBeOnTheScreen();
+  await see('Dug the beds');
+
+  await press('Change tags or note');
+  await press('Slept badly', 'checkbox');
+  await press('A bad day', 'checkbox');
+  await press('Save');
+  expect(await see('A bad day · Gardening')).toBeOnTheScreen();
 });
 
 test('something new leads to the check-in, with or without a score', async () => {

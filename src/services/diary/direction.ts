@@ -40,7 +40,7 @@ export function directionOf({ scores }: Pick<TrackedPain, 'scores'>) {
     const span = since - newest.daysAgo + 1;
     return {
       direction: course.direction,
-      change: 'Steady',
+      change: course.swings ? 'Up and down' : 'Steady',
       over: `for ${spanWords(span)}`,
     };
   }

@@ -3,6 +3,7 @@ import { lastOf, mean } from '@/utils/collections';
 import { painRose } from '../programme/intensity';
 
 const MOST_AT_EACH_END = 5;
+const WIDE_SWING = 4;
 
 /** The newest score and the one before, if it has clearly left the range of the last few. */
 export function jumpIn(scores: readonly number[]) {
@@ -34,6 +35,8 @@ export function courseOf(scores: readonly number[]) {
   return {
     before: Math.round(before),
     after: Math.round(after),
+    /** It is not called steady then, though it ended where it began. */
+    swings: Math.max(...scores) - Math.min(...scores) >= WIDE_SWING,
     usual: Math.round(mean(scores)),
     direction: Math.abs(after - before) < Math.max(1, step) ? 'Steady' : moved,
   } as const;

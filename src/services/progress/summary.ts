@@ -22,9 +22,10 @@ function headlineOf({ points, pain }: TrendLine): [Direction, string] {
   if (jump && jump.after > jump.before && course.direction !== 'Worse') {
     return ['Worse', `Flared: ${jump.before} to ${jump.after}`];
   }
-  const { direction, before, after, usual } = course;
-  const change = direction === 'Steady' ? `about ${usual}` : `${before} to ${after}`;
-  return [direction, `${direction}: ${change}`];
+  const { direction, before, after, usual, swings } = course;
+  return direction === 'Steady'
+    ? [direction, `${swings ? 'Up and down' : 'Steady'}: about ${usual}`]
+    : [direction, `${direction}: ${before} to ${after}`];
 }
 
 /** A line in words, for the screen and for the report. */

@@ -34,6 +34,7 @@ it.each([
   [[6, 6, 5, 5, 4, 4, 3, 3], 'Down 3 in 7 days'],
   [[4, 5, 4, 3, 4, 5, 4], 'Steady for 7 days'],
   [[4, 6, 4, 3, 5, 3, 5], 'Steady for 7 days'],
+  [[4, 4, 4, 8, 7, 5, 4], 'Up and down for 7 days'],
   [[7, 7, 6, 5, 4, 3, 3, 6], 'Up 3 since yesterday'],
   [[6, ...Array(41).fill(null), 5], 'Down 1 in 6 weeks'],
 ])('gives the direction of %j', (daily, words) => {

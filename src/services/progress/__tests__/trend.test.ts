@@ -127,7 +127,7 @@ test.each([
   [[6, 6, 4, 4, 2, 2], 'Better: 6 to 2'],
   [[2, 2, 3], 'Worse: 2 to 3'],
   [[3, 3, 3, 3, 3, 2], 'Steady: about 3'],
-  [[5, 2, 6, 3, 4], 'Steady: about 4'],
+  [[5, 2, 6, 3, 4], 'Up and down: about 4'],
   [[8, 8, 7, 6, 5, 4, 3, 3, 3, 7], 'Flared: 3 to 7'],
 ])('puts %j into words', async (scores, words) => {
   expect(inWords(await trendOf(dailyRows(scores)))).toEqual([`After exercise. ${words}`]);
