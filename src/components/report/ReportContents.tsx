@@ -82,7 +82,11 @@ export function ReportContents({ withMood }: { withMood: boolean }) {
       <Row
         icon="chart-line"
         label="Pain chart"
-        value={hasScores ? 'From your first score to your latest' : 'No scores yet'}
+        value={
+          hasScores
+            ? 'A line for each place, and any tag or time of day that stands out'
+            : 'No scores yet'
+        }
       />
     </Group>
   );
