@@ -45,8 +45,13 @@ module.exports = {
         test: /\.(ttf|woff)$/,
         issuer: here('src/platform/pdf'),
         oneOf: [
-          // The PDF's own font travels in its chunk, so that making one needs no network.
+          // The PDF's own font, arrows and ticks travel in its chunk, and so need no network.
           { test: /Roboto/, loader: fontLoader, options: { inline: true } },
+          {
+            test: /DejaVuSansCondensed/,
+            loader: fontLoader,
+            options: { inline: true, only: '←↑→↓↔↕↖↗↘↙⇒✓✔✗✘☐☑★☆' },
+          },
           { loader: fontLoader },
         ],
       },

@@ -115,7 +115,7 @@ test('check 8: PDF export', async () => {
 });
 
 test('prints what was typed, and fetches only the fonts that it needs', async () => {
-  const words = ['Болит', 'ปวดหลัง', '腰很痛', '痛い', '→', '✓', '😀'];
+  const words = ['Болит', 'ปวดหลัง', '腰很痛', '痛い', 'ਦਰਦ', '→', '✓', '😀'];
   const note = `${words.join(' ')}\nوجع ركبة`;
   const page = await personWith([pain('knee-front', 5, { note })], { feedbacks: 1 });
   const fonts = new Set();
@@ -126,7 +126,9 @@ test('prints what was typed, and fetches only the fonts that it needs', async ()
   await page.route('**/font.*', (route) => route.fulfill({ body: 'Not a font' }));
   await tap(page, 'Report');
   const without = await createPdf(page, 'report-codes');
-  expect(without.text).toMatch(/Болит.*\[U\+2192\].*a character with no font at hand/);
+  expect(without.text).toMatch(
+    /Болит.*\[U\+8170\].*→.*✓.*a character with no font at hand/
+  );
 
   await page.unrouteAll();
   const { text, pages } = await createPdf(page, 'report-characters');

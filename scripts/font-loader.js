@@ -3,6 +3,7 @@ const { createHash } = require('node:crypto');
 const path = require('node:path');
 
 const fontkit = require('fontkit');
+const subsetFont = require('subset-font');
 
 function charactersOf(content) {
   const font = fontkit.create(content);
@@ -28,10 +29,10 @@ function emit(loader, content) {
   return `/${name}`;
 }
 
-module.exports = function fontLoader(content) {
-  const source = this.getOptions().inline
-    ? content.toString('base64')
-    : emit(this, content);
+module.exports = async function fontLoader(whole) {
+  const { inline, only } = this.getOptions();
+  const content = only ? await subsetFont(whole, only) : whole;
+  const source = inline ? content.toString('base64') : emit(this, content);
   return `export default { source: '${source}', draws: /^[${charactersOf(
     content
   )}]*$/u };`;

@@ -4,22 +4,27 @@ import Emoji from '@fontsource/noto-emoji/files/noto-emoji-emoji-400-normal.woff
 import Arabic from '@fontsource/noto-sans-arabic/files/noto-sans-arabic-arabic-400-normal.woff';
 import Bengali from '@fontsource/noto-sans-bengali/files/noto-sans-bengali-bengali-400-normal.woff';
 import Devanagari from '@fontsource/noto-sans-devanagari/files/noto-sans-devanagari-devanagari-400-normal.woff';
+import Gujarati from '@fontsource/noto-sans-gujarati/files/noto-sans-gujarati-gujarati-400-normal.woff';
+import Gurmukhi from '@fontsource/noto-sans-gurmukhi/files/noto-sans-gurmukhi-gurmukhi-400-normal.woff';
 import Tamil from '@fontsource/noto-sans-tamil/files/noto-sans-tamil-tamil-400-normal.woff';
 import Thai from '@fontsource/noto-sans-thai/files/noto-sans-thai-thai-400-normal.woff';
 import DejaVu from 'dejavu-fonts-ttf/ttf/DejaVuSans.ttf';
+import Signs from 'dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf';
 import pdfMake from 'pdfmake';
 import bold from 'pdfmake/build/fonts/Roboto/Roboto-Medium.ttf';
 import Roboto from 'pdfmake/build/fonts/Roboto/Roboto-Regular.ttf';
 
 import { fontsFor, type Fonts } from './typeset.web';
 
-// The first that has a character draws it. DejaVu has Hebrew, Armenian, Georgian and signs.
+// The first that has a character draws it. DejaVu has Hebrew, Armenian, Georgian and rarer signs.
 // Each is one whole file, so a request tells the server a script and never a word.
 const ON_DEMAND: Fonts = {
   Arabic,
   Thai,
   Devanagari,
   Bengali,
+  Gurmukhi,
+  Gujarati,
   Tamil,
   Emoji,
   DejaVu,
@@ -50,7 +55,7 @@ async function download(address: string) {
 
 /** The fonts to print this text with. One that cannot be fetched is left out. */
 export async function loadFonts(text: string): Promise<Fonts> {
-  const all = { Roboto, ...ON_DEMAND };
+  const all = { Roboto, Signs, ...ON_DEMAND };
   const needed = fontsFor(text, all);
   await Promise.allSettled(
     Object.entries(all)
