@@ -26,8 +26,15 @@ const placedGuideSchema = guideSchema.extend({ regions: z.array(regionCodeSchema
 // Ids are plain strings, so that an older app passes over a new pattern or trigger.
 export const guidesSchema = z.object({
   patterns: z.record(z.string(), guideSchema),
-  /** `next` serves when no pattern fits, and `healing` for a part that is healing or very sore. */
-  regions: z.array(placedGuideSchema.extend({ healing: names })),
+  /** Their `next` also serves when no pattern fits. */
+  regions: z.array(
+    placedGuideSchema.extend({
+      /** For a part that is healing or very sore. */
+      healing: names,
+      /** Not while it heals. */
+      strains: names,
+    })
+  ),
   triggers: z.array(placedGuideSchema.extend({ triggers: z.array(z.string()) })),
 });
 

@@ -41,7 +41,7 @@ export function MapNews() {
       <News isOvertaken={isOutgrown && !isFeedbackNewest} />
       <Notice action={{ label: 'See new exercises', onPress: analyse }}>
         {isOutgrown &&
-          'Your newest map shows more pain, or a new place. Your programme was made before it.'}
+          'Your pain is worse, or in a new place. Your programme was made before that.'}
       </Notice>
     </>
   );

@@ -45,7 +45,7 @@ function movementProblems(catalogue: Catalogue, movementId: string) {
 function guideProblems({ guides, exercises }: Catalogue) {
   const names = [...Object.values(guides.patterns), ...guides.regions, ...guides.triggers]
     .flatMap((g) => [g.first, g.next, g.later, g.settled, g.avoid, g.spare])
-    .concat(guides.regions.map(({ healing }) => healing))
+    .concat(guides.regions.flatMap(({ healing, strains }) => [healing, strains]))
     .flatMap((list) => list ?? []);
   return unique(names)
     .filter((name) => !exercises.some((exercise) => goesBy(exercise, name)))

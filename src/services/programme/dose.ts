@@ -1,6 +1,9 @@
 import { PACE } from '@/config/catalogue/doses';
 import type { Exercise } from '@/types/exercise';
+import { MIN_EXERCISES } from '@/types/programme';
 import { countOf } from '@/utils/text';
+
+const LONGEST_MINUTES = 20;
 
 type Dosed = Pick<Exercise, 'kind' | 'sets' | 'reps' | 'holdSec' | 'eachSide'>;
 
@@ -29,6 +32,9 @@ export const minutesOf = (exercises: readonly Dosed[]) =>
     1,
     Math.round(exercises.reduce((sum, one) => sum + exerciseSeconds(one), 0) / 60)
   );
+
+export const needsShortening = (exercises: readonly Dosed[]) =>
+  exercises.length > MIN_EXERCISES && minutesOf(exercises) > LONGEST_MINUTES;
 
 /** "8 times each side", "2 sets of 10", "5 holds of 8 seconds", "6 breaths". */
 export function doseText({ kind, sets, reps = 1, holdSec, eachSide }: Dosed) {

@@ -71,7 +71,9 @@ export function shortfallNote({
 
 export function swapNote({ from, to, why }: Swap) {
   if (why === 'level') {
-    return `At this level, "${to}" takes the place of "${from}".`;
+    return to
+      ? `At this level, "${to}" takes the place of "${from}".`
+      : `To keep the session short at this level, we have taken out "${from}".`;
   }
   const reason =
     why === 'hurt'

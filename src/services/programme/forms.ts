@@ -4,6 +4,7 @@ import { formsOf } from '@/services/catalogue/lookup';
 import type { Catalogue } from '@/types/catalogue';
 import type { Exercise, ExerciseTag } from '@/types/exercise';
 import type { PainType } from '@/types/region';
+import { lastOf } from '@/utils/collections';
 
 import type { Options } from './guide';
 import type { Needs } from './needs';
@@ -59,8 +60,9 @@ export function formPickerFor(
       return fuller[fuller.length - 1] ?? easiest;
     }
     // Only the middle one of three, so that each movement has a step up left.
+    const hardest = lastOf(formsOf(catalogue, movementId))?.videoId;
     const middle = fuller.find(
-      (form) => !comesAt(catalogue, form, 1) && comesAt(catalogue, form, UNTRIED_LEVEL)
+      (form) => form.videoId !== hardest && comesAt(catalogue, form, UNTRIED_LEVEL)
     );
     return forms.find(options.isNamed) ?? ((isMild && middle) || easiest);
   };

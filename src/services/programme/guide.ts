@@ -38,7 +38,10 @@ export function guideFor({ guides }: Catalogue, pain: PainNeeds) {
       ...(pain.isHealing ? [] : all('next')),
     ],
     later: settled ? [] : all('later'),
-    avoid: all('avoid'),
+    avoid: all('avoid').concat(
+      (pain.suspected && guides.patterns[pain.suspected]?.avoid) ?? [],
+      (pain.isHealing && region?.strains) || []
+    ),
     spare: all('spare'),
   };
 }

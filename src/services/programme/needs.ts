@@ -13,6 +13,8 @@ export interface PainNeeds
   extends PainSummary,
     Partial<Pick<Pain, 'triggers' | 'qualities' | 'travelsTo'>> {
   pattern?: PatternId;
+  /** The best fit when none fits well. It is not treated, and not provoked either. */
+  suspected?: PatternId;
   /** First-line for this person, whatever the pattern. */
   first?: string[];
   /** Freshly injured, or operated on. */

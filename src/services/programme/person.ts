@@ -7,7 +7,7 @@ import {
   startsAtLevelOne,
 } from '@/services/health/exclusions';
 import { overlaps } from '@/services/pain/places';
-import { leadingPattern } from '@/services/patterns/rank';
+import { leadingPattern, runnerUp } from '@/services/patterns/rank';
 import type { Level } from '@/types/exercise';
 import type { Answers, HealthInput, SignedPain } from '@/types/health';
 import type { PatternId } from '@/types/pattern';
@@ -72,6 +72,7 @@ function painNeedsOf(pain: SignedPain, person: HealthInput): PainNeeds {
   return {
     ...pain,
     pattern,
+    suspected: pattern ? undefined : runnerUp(pain, person),
     triggers: pain.triggers.filter((trigger) => trigger in TRIGGERS),
     first: firstLineFor(answers, !isHealing && pain.intensity < STRONG_PAIN),
     isHealing,

@@ -1,13 +1,11 @@
 import { exercisesByIds } from '@/services/catalogue/lookup';
 import type { Catalogue } from '@/types/catalogue';
-import { MIN_EXERCISES, USUAL_EXERCISES } from '@/types/programme';
+import { USUAL_EXERCISES } from '@/types/programme';
 import type { RankRequest } from '@/types/rank';
 
-import { minutesOf } from './dose';
+import { needsShortening } from './dose';
 import { isSafe, severeRegionsOf } from './needs';
 import { inSessionOrder } from './order';
-
-const LONGEST_MINUTES = 20;
 
 /**
  * What the backend answers when no language model is set: up to 20 minutes from the top
@@ -31,8 +29,7 @@ export function planSession(request: RankRequest, catalogue: Catalogue): number[
   );
 
   let count = USUAL_EXERCISES;
-  const minutes = () => minutesOf(best.slice(0, count));
-  while (count > MIN_EXERCISES && minutes() > LONGEST_MINUTES) {
+  while (needsShortening(best.slice(0, count))) {
     count--;
   }
   return inSessionOrder(best.slice(0, count)).map(({ id }) => id);

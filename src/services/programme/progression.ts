@@ -1,6 +1,8 @@
 import type { Catalogue } from '@/types/catalogue';
 import type { Exercise } from '@/types/exercise';
 
+import { unservedPains } from './choose';
+import { needsShortening } from './dose';
 import { comesAt } from './forms';
 import type { Options } from './guide';
 import { matches, type Needs } from './needs';
@@ -17,6 +19,17 @@ export interface Pair {
   form?: Exercise;
 }
 
+const worth = ({ values }: Candidate) => Math.max(...values);
+
+/** Those that have gone up a level and are not first-line, the least useful first. */
+const fillersOf = (pairs: Pair[], catalogue: Catalogue, { pains }: Needs) =>
+  pairs
+    .flatMap(({ old, form }) => (form && form.level > old.level ? form : []))
+    .map(scorerFor(pains, catalogue))
+    .filter(({ isFirstLine }) => !isFirstLine)
+    .sort((a, b) => worth(a) - worth(b))
+    .map(({ exercise }) => exercise);
+
 /**
  * A first-line movement that had to wait, while the part healed or was very sore, joins when
  * the level rises. It takes the place of the least useful exercise for that pain.
@@ -29,17 +42,12 @@ export function withFirstLine(pairs: Pair[], catalogue: Catalogue, needs: Needs)
     ({ isFirstLine, exercise }) =>
       isFirstLine && !pairs.some(({ old }) => old.movementId === exercise.movementId)
   );
-  const worth = ({ values }: Candidate) => Math.max(...values);
-  const fillers = pairs
-    .flatMap(({ old, form }) => (form && form.level > old.level ? form : []))
-    .map(scorerFor(needs.pains, catalogue))
-    .filter(({ isFirstLine }) => !isFirstLine)
-    .sort((a, b) => worth(a) - worth(b));
+  const fillers = fillersOf(pairs, catalogue, needs);
 
   const replaced = new Map<Exercise | undefined, Exercise>();
   for (const { exercise: joining } of waiting.slice(0, FEWEST_MOVED)) {
     const out = fillers.find(
-      ({ exercise }) =>
+      (exercise) =>
         !replaced.has(exercise) &&
         needs.pains.every(
           ({ regionCode }) =>
@@ -47,7 +55,7 @@ export function withFirstLine(pairs: Pair[], catalogue: Catalogue, needs: Needs)
         )
     );
     if (out) {
-      replaced.set(out.exercise, joining);
+      replaced.set(out, joining);
     }
   }
   return pairs.map(({ old, form }) => ({ old, form: replaced.get(form) ?? form }));
@@ -73,7 +81,7 @@ function stepOf({ old, form }: Pair, options: Options) {
  * only in dose. Variations that stop short of the top level go first, so that few must change
  * at once there.
  */
-export function movedOn(pairs: Pair[], catalogue: Catalogue, options: Options): Pair[] {
+function movedOn(pairs: Pair[], catalogue: Catalogue, options: Options): Pair[] {
   const lasts = (form: Exercise) => Number(comesAt(catalogue, form, TOP_LEVEL));
   const steps = pairs.flatMap((pair) => {
     const to = stepOf(pair, options);
@@ -96,4 +104,27 @@ export function movedOn(pairs: Pair[], catalogue: Catalogue, options: Options): 
     ...pair,
     form: taken.find((step) => step.pair === pair)?.to ?? pair.form,
   }));
+}
+
+/** Higher doses take longer, so fillers make room: first those with no harder variation left. */
+export function progressed(
+  pairs: Pair[],
+  catalogue: Catalogue,
+  needs: Needs,
+  options: Options
+): Pair[] {
+  const moved = movedOn(pairs, catalogue, options);
+  const formsIn = (list: Pair[]) => list.flatMap(({ form }) => form ?? []);
+  // What we value least may be what their physiotherapist asked for.
+  const isEdited = Boolean(needs.leftOut?.length);
+  if (isEdited || !needsShortening(formsIn(moved))) {
+    return moved;
+  }
+  const hasStepLeft = (form: Exercise) =>
+    Number(pairs.some((pair) => pair.form === form && stepOf(pair, options)));
+  const shorter = fillersOf(pairs, catalogue, needs)
+    .sort((a, b) => hasStepLeft(a) - hasStepLeft(b))
+    .map((out) => pairs.filter(({ form }) => form !== out))
+    .find((rest) => unservedPains(formsIn(rest), needs.pains).length === 0);
+  return shorter ? progressed(shorter, catalogue, needs, options) : moved;
 }

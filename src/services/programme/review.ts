@@ -7,13 +7,13 @@ import { MIN_EXERCISES } from '@/types/programme';
 import { optionsFor, type Options } from './guide';
 import type { Needs } from './needs';
 import { inSessionOrder } from './order';
-import { movedOn, withFirstLine } from './progression';
+import { progressed, withFirstLine } from './progression';
 import { ranked, scorerFor } from './score';
 import { candidatesFor } from './shortlist';
 
 export interface Swap {
   from: string;
-  /** Missing when nothing suitable was left. */
+  /** Missing when nothing takes its place. */
   to?: string;
   why: 'hurt' | 'unsuitable' | 'level';
 }
@@ -60,13 +60,19 @@ export function reviewExercises(
     old,
     form: closestForm(old, catalogue, options),
   }));
-  const pairs = movedOn(withFirstLine(closest, catalogue, needs), catalogue, options);
+  const joined = withFirstLine(closest, catalogue, needs);
+  const pairs = progressed(joined, catalogue, needs, options);
   const kept = pairs.flatMap(({ form }) => form ?? []);
-  const wanted = Math.max(exercises.length, MIN_EXERCISES) - kept.length;
+  const wanted = Math.max(pairs.length, MIN_EXERCISES) - kept.length;
   const added = bestAdditions(kept, catalogue, needs, wanted).slice(0, wanted);
 
   const unused = [...added];
-  const swaps = pairs.flatMap(({ old, form }): Swap[] => {
+  const swaps = exercises.flatMap((old): Swap[] => {
+    const pair = pairs.find((one) => one.old === old);
+    if (!pair) {
+      return [{ from: old.title, why: 'level' }];
+    }
+    const { form } = pair;
     if (form?.videoId === old.videoId) {
       return [];
     }

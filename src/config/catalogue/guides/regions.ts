@@ -104,7 +104,9 @@ export const REGION_GUIDES: Guides['regions'] = [
   {
     regions: ['thigh-back'],
     next: ['bridge-floor', 'heel-dig', 'hamstring-curl', 'knee-swing', 'hip-hinge'],
-    healing: ['heel-slide', 'hamstring-curl', 'bridge', 'buttock-squeeze', 'ankle-pumps', 'weight-shift', 'clam', 'backward-leg-lift'],
+    healing: ['hamstring-curl', 'bridge', 'buttock-squeeze', 'heel-slide', 'weight-shift', 'clam', 'backward-leg-lift', 'marching', 'pelvic-tilt'],
+    // A bent hip with a straight knee stretches the hamstring, whatever the exercise is for.
+    strains: ['heel-slide-seated', 'ankle-pumps-seated', 'thigh-tightening-seated', 'leg-rolls-seated', 'inner-thigh-lift-seated', 'straight-leg-raise', 'knee-swing', 'sciatic-glide', 'roll-down', 'hip-hinge'],
     spare: FOR_THE_BACK,
   },
   {

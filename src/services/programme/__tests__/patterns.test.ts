@@ -6,7 +6,9 @@ import { TEXTBOOK } from '@/services/patterns/__tests__/textbook';
 import { REGION_CODES } from '@/types/region';
 
 import { choiceFor } from '../choose';
+import { minutesOf } from '../dose';
 import { alternativesTo } from '../edit';
+import { swapNote } from '../explain';
 import { movementsOf } from '../hurts';
 import { isAmong } from '../needs';
 import { offlineProgramme } from '../offline';
@@ -114,6 +116,60 @@ test('a fresh injury or an operation means level 1, with no stretch or tendon lo
       }
     )
   );
+});
+
+test('a freshly pulled hamstring is never asked to sit with the leg out', () => {
+  const person = (durationWeeks) =>
+    withPain({ regionCode: 'thigh-back', durationWeeks, signs: ['after-injury'] });
+  const lengthens = ({ position, steps }) =>
+    position === 'seated' &&
+    /leg (out|straight)|nearly straight|Straighten/.test(steps.join());
+  expect(offered(person(5)).some(lengthens)).toBe(true);
+  expect(titles(offered(person(0)).filter(lengthens))).toEqual([]);
+});
+
+test('a pain with few details is spared what provokes its likeliest pattern', () => {
+  const person = withPain(
+    { regionCode: 'foot', durationWeeks: 8, triggers: [] },
+    { age: 45 }
+  );
+  expect(needsAt(person, 2).pains).toMatchObject([
+    { pattern: undefined, suspected: 'forefoot' },
+  ]);
+  expect(movementsOf(offered(person))).not.toContain('heel-raise');
+});
+
+test('an Achilles tendon is loaded standing from level 1', () => {
+  const person = withPain(
+    { regionCode: 'achilles', durationWeeks: 8 },
+    { activity: 'low' }
+  );
+  expect(offlineProgramme(catalogue, person).exercises).toContainEqual(
+    expect.objectContaining({ title: 'Standing heel raises', level: 1 })
+  );
+});
+
+test('a rising level keeps to 20 minutes, or else to six exercises', () => {
+  for (const [id, person] of Object.entries(TEXTBOOK)) {
+    // All eight of a stiff shoulder's exercises are first-line, so none goes.
+    const fewest = id === 'frozen-shoulder' ? 8 : 6;
+    const tooLong = climb(person).filter(
+      (list) => list.length < fewest || minutesOf(list) > (list.length > fewest ? 20 : 25)
+    );
+    expect([id, tooLong.map(minutesOf)]).toEqual([id, []]);
+  }
+});
+
+test('it says what made room, and takes nothing from a list that the person has changed', () => {
+  const person = TEXTBOOK['knee-arthritis'];
+  const [first] = climb(person);
+  const atTop = (leftOut) =>
+    reviewExercises(first, catalogue, { ...needsAt(person, 5), leftOut });
+  expect(atTop([]).swaps.map(swapNote).join()).toMatch(/keep the session short/);
+  expect(movementsOf(atTop([]).exercises)).toEqual(
+    expect.arrayContaining(['knee-extension', 'sit-to-stand', 'squat', 'heel-slide'])
+  );
+  expect(atTop(['clam']).exercises).toHaveLength(8);
 });
 
 test('an operation somewhere else does not hold the level down', () => {
