@@ -8,6 +8,7 @@ export const IDIOMS: Phrase[] = [
   // Other words for a feeling or a place, some of them dictation's.
   read(/pins (and |n )?ne\w*/, 'tingling'),
   read(/on fire/, 'burning'),
+  read(/(im|am) burning up/, 'fever'),
   read(/write(?<=my write)/, 'right'),
   read(/soldier(?<=(?:my|left|right|write) soldier)(s?)/, 'shoulder$1'),
   read(/four arm(s?)/, 'forearm$1'),
@@ -31,6 +32,7 @@ export const IDIOMS: Phrase[] = [
   read(/one of (?:my|the) (\w+)s/, '$1'),
 
   // Body words that name no place, or a part of another.
+  read(/had (an?|my) (\w+ ){1,3}?(replace(d|ment)|surgery|operation|op)( \w+){0,4} ago(?= ([,.] )?(and |but )?now (?!it|(the )?pain))/, ''),
   read(/(com(e|es|ing)|came|go|goes|going|went|get|got|(reach|step)\w*|while|days|weeks|months|years) back(?! (of|pain|ache))/, '$1'),
   read(/(is|its) back(?! (of|pain|ache))|back (and forth|to work)|long periods?|periods? of|breast stroke|crook(?! of)/, ''),
   read(/back(?= (pains?|ache|hurts|is)\b)/, 'backache'),

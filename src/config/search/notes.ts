@@ -24,7 +24,7 @@ export const NOTE_TERMS: NoteTerms[] = [
   {
     terms: 'overdosed',
     phrases: [
-      /(took|taken|had|swallowed) (too m(any|uch)|a (whole|bottle))( \w+){0,3}? ?(killers|pills|tablets|med(s|ic\w+)|paracetamol|tylenol|ibuprofen|aspirin|codeine|morphine|tramadol)/,
+      /(took|taken|had|swallowed) ((too m(any|uch)|a (whole|bottle|handful|packet))( \w+){0,3}?|\d\d( of my)?( pain)?) ?(killers|pills|tablets|med(s|ic\w+)|paracetamol|tylenol|ibuprofen|aspirin|codeine|morphine|tramadol)/,
     ],
     title: HELP_NOW,
     body: 'Call your emergency number or a poisons line now if you have taken too much medicine, even if you feel well.',
@@ -32,8 +32,12 @@ export const NOTE_TERMS: NoteTerms[] = [
   {
     terms: 'suicide, suicidal, overdose',
     phrases: [
-      /want to die|dont want to live|better off dead|end(ing)? (it all|my life)/,
-      /(kill|harm)(ing)? myself|self harm/,
+      /(want to|wanna) die|(better off|rather be|wish i (was|were)) dead|better off without me/,
+      /dont want to (live|be (here|alive)|wake up(?! (with|in|at|every)))/,
+      /(end|ending|take|taking) my (own )?life(?! back)|end(ing)? (it all|things)|(want to|going to) end it/,
+      /(no point|no reason|not worth|isnt worth) (in |to )?(live|living|going on)/,
+      /cant go on(?=$| ([,.]|like|any|living|with))|cant (take|do) (it|this) any ?more/,
+      /(kill|harm|top)(p?ing)? myself|self harm/,
     ],
     title: TALK_TODAY,
     body: 'You need not face this alone. Ring your doctor or a crisis line today. Call your emergency number if you cannot stay safe, or have taken too much medicine.',
@@ -42,14 +46,15 @@ export const NOTE_TERMS: NoteTerms[] = [
     terms:
       'heart attack, heart, angina, stroke, breathless, breathlessness, crushing, palpitations',
     signs: [
-      'chest breastbone sternum + tight tightness pressure heavy heaviness squeezing crushed weight elephant sweating sweaty sweat clammy sick nausea dizzy breath arm jaw',
-      'jaw arm + clammy sweaty',
+      'chest breastbone sternum + tight tightness pressure heavy heaviness squeezing crushed weight elephant sweating sweaty sweat clammy sick nausea dizzy breath arm jaw walk walking uphill stairs',
+      'jaw arm + clammy sweaty sweating sweat',
       'breath + cant short shortness out hard hardly barely trouble difficult difficulty struggling gasping',
       'face mouth + droop drooping droopy dropped lopsided numb numbness weak',
       'slurred slurring fainted unconscious',
       'cant + speak',
+      'speech + funny strange odd garbled muddled gone',
     ],
-    phrases: [/not breathing/],
+    phrases: [/not breathing|(passed|passing|blacked|blacking) out|i (just )?collapsed/],
     title: HELP_NOW,
     body: 'Call your emergency number if your chest is tight or heavy, or its pain spreads or makes you sweaty or sick. Call too if you are short of breath or faint, or have a drooping face or slurred speech. Otherwise, ask a doctor about it today.',
   },
@@ -57,7 +62,7 @@ export const NOTE_TERMS: NoteTerms[] = [
     terms: 'aneurysm, aorta, haemorrhage, hemorrhage',
     signs: [
       'tearing ripping pulsing pulsating + chest back backache blade belly tummy stomach abdomen',
-      'blood + cough coughing coughed vomit vomiting vomited',
+      'blood + cough coughing coughed vomit vomiting vomited threw throwing',
       'poo poop stool + black tarry',
     ],
     title: HELP_NOW,
@@ -66,9 +71,11 @@ export const NOTE_TERMS: NoteTerms[] = [
   {
     terms: 'cauda equina, incontinent, incontinence',
     phrases: [
-      /(wet|wetting|soiled|soiling) (myself|the bed)/,
+      /(wet|wetting|soiled|soiling|poop?ed|[pw]eed|messed) (myself|the bed)/,
       /(no|dont have) (any )?((bladder|bowel) control|control (\w+ ){1,2}(bladder|bowels?))/,
       /cant ([pw]ee|urinate|pass (water|urine)|(empty|hold) my (bladder|[pw]ee))/,
+      /(trouble|struggling|struggle|difficulty|difficult|hard) (to )?([pw]ee(ing)?|urinat\w+|pass(ing)? (water|urine))/,
+      /(cant|dont) (feel|tell) when i (\w+ ){0,3}([pw]ee|poo|toilet|loo)/,
       /(havent|hasnt|not) ([pw]eed|[pw]eeing|passed (water|urine))/,
       /(cant feel|dont feel|numb) (it |the |anything )?((toilet|loo) (paper|roll)|when i wipe)/,
     ],
@@ -99,13 +106,19 @@ export const NOTE_TERMS: NoteTerms[] = [
       /(leg|foot|feet|arm|hand)s? (\w+ )?((wont|doesnt|dont|will not|not|stopped) (move|moving|work|working)|(gone|went) (dead|limp|floppy))/,
       /legs (\w+ )?(gave|give|giving) (way|out)/,
     ],
-    signs: ['arm hand leg foot side + weak weaker weakness', 'foot + drop dragging'],
+    signs: [
+      'arm hand leg foot side + weak weaker weakness',
+      'both + leg + numb numbness',
+      'foot + drop dragging drags slapping slaps floppy',
+    ],
     title: HELP_NOW,
     body: 'Call your emergency number if you lost feeling or strength all at once, after an injury, or in both legs. If it is new or getting worse, get medical advice today.',
   },
   {
     terms: 'arteritis',
-    signs: ['temple head headache jaw scalp + blurry blurred vision eyesight sight'],
+    signs: [
+      'temple head headache jaw scalp + blurry blurred vision eyesight sight double',
+    ],
     title: HELP_NOW,
     body: 'Get emergency care if your sight has changed along with pain in your head, temple or jaw. If your sight is as usual, ask a doctor about it today.',
   },
@@ -119,16 +132,44 @@ export const NOTE_TERMS: NoteTerms[] = [
     body: 'Call your emergency number if an arm, leg, hand or foot has suddenly turned cold and pale or blue. Call too if a bone shows through the skin after an injury. If none of this is new, tell your doctor.',
   },
   {
+    terms: 'collision',
+    signs: [
+      'neck back backache spine head headache + crash crashed',
+      'neck back backache spine head headache + fell fall fallen + ladder roof horse bike stairs height',
+    ],
+    title: HELP_NOW,
+    body: 'Keep still and call your emergency number if your head, neck or back hurts after a crash or a fall from a height, and nobody has examined you. If it was long ago, tell your doctor.',
+  },
+  {
+    terms: 'ectopic, miscarrying',
+    signs: ['pregnant pregnancy + bleeding bleed spotting contractions waters'],
+    title: HELP_NOW,
+    body: 'In pregnancy, ring your midwife or maternity unit now if you bleed, leak fluid or have regular tightenings. Call your emergency number if the bleeding is heavy, the pain is severe or you feel faint.',
+  },
+  {
     terms: 'dvt, clot, thrombosis, fracture, broken, dislocated',
     signs: [
       'calf leg thigh + swollen hot warm red puffy bigger larger fatter thicker ballooned',
       'calf leg thigh + twice double doubled + size big',
       'cant + put bear take + weight',
-      'fell fall fallen + cant',
+      'fell fall fallen + cant bent crooked wonky deformed',
+      'shoulder kneecap hip finger + popped + out',
       'broke fractured',
     ],
     title: CHECK_FIRST,
     body: 'Get medical advice today if a leg is hot or swollen or will not take your weight, or if you suspect a clot or a broken or dislocated bone. Call your emergency number if you cannot stand after a fall.',
+  },
+  {
+    terms: 'ruptured',
+    signs: ['heard felt + pop snap + cant', 'knee + locked + straighten stuck'],
+    title: CHECK_FIRST,
+    body: 'Get medical advice today if you felt a snap or pop and cannot use the limb as usual, or if a joint is locked and will not straighten.',
+  },
+  {
+    terms: 'myelopathy',
+    signs: ['hand + clumsy + balance unsteady neck'],
+    title: CHECK_FIRST,
+    body: 'Get medical advice today if your hands have turned clumsy, or you are newly unsteady on your feet.',
   },
   {
     terms: 'cancer, tumour, tumor',
@@ -183,6 +224,8 @@ export const NOTE_TERMS: NoteTerms[] = [
       'swollen + hot red',
       'shivers shivery shivering chills + hot red swollen',
       'blood + poo poop stool',
+      'red + line streak + cut wound bite scratch',
+      'diabetic diabetes + toe foot heel + black ulcer wound',
     ],
     title: CHECK_FIRST,
     body: 'Get medical advice today for pain with a fever or bleeding, or for a place that is hot, red and swollen. Call your emergency number if you feel very ill.',

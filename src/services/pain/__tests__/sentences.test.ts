@@ -54,6 +54,7 @@ describe('a sentence', () => {
     ['for 1.5 years', 548],
     ['started a fortnight ago', 14],
     [', 6 weeks', 42],
+    ['is bad 2 months', 61],
     ['since yesterday', 1],
     ['since this morning', 0],
   ])('reads how long from "%s"', (words, days) => {
@@ -66,6 +67,9 @@ describe('a sentence', () => {
   it.each([
     ['hip 7/10', { intensity: 7 }],
     ['hip, eight out of ten', { intensity: 8 }],
+    ['hip pain, right now its about 8', { intensity: 8 }],
+    ['hip hurts putting socks on', { triggers: ['socks'] }],
+    ['lower back is worse leaning back', { triggers: ['arching'] }],
     ['hip pain level 4', { intensity: 4 }],
     ['deep throbbing in my hip', { depth: 'deep', qualities: ['throbbing'] }],
     ['sharp, burning hip', { painType: 'sharp', qualities: ['burning'] }],
@@ -97,6 +101,9 @@ describe('a sentence', () => {
     'I am 64 years old and my hip hurts',
     '16 weeks pregnant with hip pain',
     'hip hurts twice a week',
+    'had a hip replacement 2 years ago and now it hurts',
+    'sore hip, my baby is 6 months',
+    'had a knee replacement 2 years ago, now my hip hurts',
     'hip pain for years',
     'hip pain for 900 years',
     'hip pain for 2 years, bad for 3 days',

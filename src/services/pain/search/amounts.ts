@@ -55,13 +55,20 @@ export const AMOUNTS: Phrase[] = [
   duration(
     `(?:(?:for|over|in) the|since) (?:last|past) (?:(${COUNT})(?: of)? )?${UNIT}s?`
   ),
-  duration(`${SPAN} (?:ago|now|back(?! pain))`),
+  duration(
+    `(?<!(?:replace(?:d|ment)|surgery|operation|op) (?:about |a )?)${SPAN} (?:ago|now|back(?! pain))`
+  ),
   duration(`(?<=^|[,.] |pain )${SPAN}(?=$| [,.]| of)`),
+  // As in a note: "shoulder hurts 2 months".
+  duration(
+    `(?<!\\b(?:\\d+\\.?|after|in|every|for|within|at|am|im|is|of|to|or|by|next|first|aged?) ?)(\\d+) ?(week|wk|month|mth)s?(?=$| [,.])`
+  ),
   { pattern: /(since|started|began) (today|this morning)/, says: lasting(0) },
   { pattern: /(since|started|began) (yesterday|last night)/, says: lasting(1) },
 
   score(`(?<!\\.)${SCORE} (?:out )?of (?:10|ten)`),
   score(`(?:about|around|maybe|like|its|it|is|at|to) an? ${SCORE}${ALONE}`),
+  score(`(?:its|it is|it) (?:about|around|maybe) ${SCORE}${ALONE}`),
   score(
     `(?:pain|level|score|intensity) (?:(?:is|of|at|about|around|an?) )*${SCORE}${ALONE}`
   ),
