@@ -2,9 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Button, Card, Group, Notice, Row, Screen, Text } from '@/components/common';
 import { Bullets } from '@/components/health/Bullets';
+import { MeasureCard } from '@/components/health/MeasureCard';
 import { TopMeasure } from '@/components/health/TopMeasure';
 import { useStartSession } from '@/components/programme/useStartSession';
 import { useAppSelector } from '@/hooks/store';
+import { usePlan } from '@/hooks/usePlan';
+import { isWarning } from '@/services/health/card';
+import { placeLabel } from '@/services/pain/places';
 import { chipLabel } from '@/services/pain/words';
 import { adviceFor } from '@/services/patterns/advice';
 import { leadingPattern } from '@/services/patterns/rank';
@@ -26,6 +30,9 @@ export function BadDayScreen() {
   const blocked = useAppSelector(selectBlocked);
   const isEmergency = useAppSelector(selectUrgency) === 'emergency';
   const hasExercises = Boolean(useAppSelector(selectActiveProgramme)?.exercises.length);
+  const { standing } = usePlan();
+  // A bad day is when people reach for a painkiller.
+  const warning = standing?.measures.find(isWarning);
   const { start, busy, error } = useStartSession('gentle');
   const worst = Math.max(...person.pains.map(({ intensity }) => intensity));
   const bad = person.pains
@@ -47,7 +54,8 @@ export function BadDayScreen() {
       title="Getting through today"
       footer={
         hasExercises &&
-        !blocked && (
+        !blocked &&
+        !standing?.resting && (
           <>
             <Notice tint="danger">{error}</Notice>
             <Button label="Start a gentler session" busy={busy} onPress={start} />
@@ -68,6 +76,7 @@ export function BadDayScreen() {
             <Bullets lines={lines} />
           </Card>
         ))}
+      {warning && <MeasureCard measure={warning} />}
       {!blocked && (
         <Card>
           <Text variant="section" heading={2}>
@@ -80,6 +89,16 @@ export function BadDayScreen() {
         </Card>
       )}
       <Group>
+        {!blocked &&
+          bad.map((pain) => (
+            <Row
+              key={pain.id}
+              icon="pill"
+              label="Pain relief"
+              value={placeLabel(pain)}
+              onPress={() => navigation.navigate('PainRelief', { painId: pain.id })}
+            />
+          ))}
         <Row
           icon="comment-alert-outline"
           label="Something new or worse?"

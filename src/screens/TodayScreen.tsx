@@ -37,6 +37,8 @@ export function TodayScreen() {
     label: 'Map your pain',
     onPress: () => navigation.navigate('PainMap'),
   };
+  // It leads when it answers a session. Otherwise the body does.
+  const news = !blocked && <MapNews />;
   const canStart = !blocked && Boolean(programme?.exercises.length);
 
   return (
@@ -54,7 +56,8 @@ export function TodayScreen() {
       pinFooter
       scrollKey={`${feedback?.id} ${blocked} ${programme?.id}`}
     >
-      {blocked ? <TopMeasure /> : <MapNews />}
+      {blocked && <TopMeasure />}
+      {feedback && news}
       <Notice action={mapPain}>
         {isUpkeep &&
           feedback &&
@@ -63,6 +66,7 @@ export function TodayScreen() {
       </Notice>
       <AfterBadDay />
       {pains.length > 0 && <PainsNow pains={pains} />}
+      {!feedback && news}
       {!programme && (
         <Card>
           <EmptyState

@@ -4,6 +4,7 @@ import { createBilling } from '@/platform/billing';
 import { createCatalogueCache } from '@/platform/catalogue';
 import { ACCOUNT_MIGRATIONS } from '@/platform/database/migrations';
 import { openDatabase } from '@/platform/database/open';
+import { forgetDeletedPains } from '@/platform/database/tables/deletedPains';
 import { accountSecrets } from '@/platform/secrets/account';
 import { changeSlot, fileOf } from '@/platform/slots';
 
@@ -31,6 +32,8 @@ export async function openSlot(slot: string, userId: string, backend: AxiosInsta
       ...createCatalogueCache(),
     };
     const record = await readRecord(extra);
+    // A pain that was removed as a slip is now past its Undo. On a full disk this can wait.
+    await forgetDeletedPains(db).catch(() => undefined);
     const { store, persistor } = await createStore(extra);
     await Promise.all(
       [loadUser(), loadLife(record), loadProgramme()].map((load) => store.dispatch(load))

@@ -9,7 +9,7 @@ import type { Measure } from '@/types/health';
 
 import { Bullets } from './Bullets';
 import { MeasureDetails } from './MeasureDetails';
-import { stripFor } from './strips';
+import { stripOf } from './strips';
 
 /** Any larger, and "physiotherapist" would not fit a small phone. */
 const TITLE_GROWTH = 1.6;
@@ -29,7 +29,7 @@ export function MeasureCard({ measure, status, children }: Props) {
   const toggle = unfolded ? 'Less' : 'More';
   return (
     <>
-      <Card strip={{ ...stripFor(urgency), ...(status && { label: status }) }}>
+      <Card strip={{ ...stripOf(measure), ...(status && { label: status }) }}>
         <Text variant="section" heading={2} maxFontSizeMultiplier={TITLE_GROWTH}>
           {title}
         </Text>

@@ -9,7 +9,7 @@ import { countOf, uncapitalise } from '@/utils/text';
 
 import { EmergencyCall } from './EmergencyCall';
 import { InDoubt } from './InDoubt';
-import { stripFor } from './strips';
+import { stripOf } from './strips';
 
 const ALL_CLEAR = {
   tint: 'go',
@@ -36,7 +36,7 @@ export function TopMeasure() {
     return (
       <>
         <InDoubt />
-        <Card strip={stripFor(top.urgency)}>
+        <Card strip={stripOf(top)}>
           <Text variant="section" heading={2}>
             {top.title}
           </Text>

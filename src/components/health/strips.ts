@@ -1,7 +1,8 @@
 import type { IconName } from '@/components/common';
 import { URGENCY_WORDS } from '@/config/health/urgency';
 import type { Tint } from '@/constants/colours';
-import type { Urgency } from '@/types/health';
+import { isWarning } from '@/services/health/card';
+import type { Measure, Urgency } from '@/types/health';
 
 const LOOKS: Record<Urgency, { tint: Tint; icon: IconName }> = {
   emergency: { tint: 'danger', icon: 'ambulance' },
@@ -11,8 +12,10 @@ const LOOKS: Record<Urgency, { tint: Tint; icon: IconName }> = {
   'self-care': { tint: 'go', icon: 'home-heart' },
 };
 
+const TAKE_CARE = { tint: 'caution', icon: 'pill', label: 'Take care' } as const;
+
 /** The band across the top of a measure's card. */
-export const stripFor = (urgency: Urgency) => ({
-  ...LOOKS[urgency],
-  label: URGENCY_WORDS[urgency].label,
-});
+export const stripOf = (measure: Measure) =>
+  isWarning(measure)
+    ? TAKE_CARE
+    : { ...LOOKS[measure.urgency], label: URGENCY_WORDS[measure.urgency].label };

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Dialog, Notice, Pill } from '@/components/common';
 import { usePlan } from '@/hooks/usePlan';
+import { habitFor } from '@/services/plan/habits';
 import { addHabit } from '@/store/slices/plan/habits';
 import { MAX_HABITS, type Offer } from '@/types/plan';
 
@@ -26,7 +27,7 @@ export function AddToPlan({ offer, small }: { offer: Offer; small?: boolean }) {
     save(addHabit(offer, inPlaceOf));
   }
 
-  const action = habits.some(({ code }) => code === offer.code)
+  const action = habitFor(standing, offer)
     ? ({
         label: 'In your plan',
         icon: 'check',

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { EmptyState, Group, Row } from '@/components/common';
 import { useToday } from '@/hooks/useToday';
+import { isWarning } from '@/services/health/card';
 import { blocks } from '@/services/health/urgency';
 import type { PlanStanding } from '@/services/plan/standing';
 import type { Measure } from '@/types/health';
@@ -17,7 +18,7 @@ export function MeasureList({ standing }: { standing: PlanStanding }) {
   const [unfolded, setUnfolded] = useState(false);
   const { measures } = standing;
   const rest = measures
-    .filter(({ findings }) => !findings[0]?.warning)
+    .filter((measure) => !isWarning(measure))
     .filter(({ urgency }, index) => index >= LEADING && !blocks(urgency));
   const leading = measures.filter((measure) => !rest.includes(measure));
   const card = (measure: Measure) => (

@@ -27,7 +27,7 @@ export function PlannedMeasure({
   const { save, error } = usePlanAction();
   const { plan, person, paused } = standing;
   const offer = offerOf(measure, person);
-  const habit = habitFor(plan, measure.code);
+  const habit = habitFor(plan, offer ?? measure);
   const clinician = paused ? undefined : clinicianSchema.safeParse(measure.visit).data;
   const booking = bookingWith(plan, clinician);
   const isTakenUp = booking !== undefined || habit?.endedAt === null;

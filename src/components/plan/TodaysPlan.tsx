@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Group, Inline, Row, Text } from '@/components/common';
-import { stripFor } from '@/components/health/strips';
+import { stripOf } from '@/components/health/strips';
 import { usePlan } from '@/hooks/usePlan';
 import { useToday } from '@/hooks/useToday';
 import { activeGoals } from '@/services/plan/goals';
@@ -71,7 +71,12 @@ export function TodaysPlan() {
               <HabitTick
                 habit={habit}
                 day={date}
-                how={measures.find(({ code }) => code === habit.code)?.steps[0]}
+                how={
+                  measures.find(
+                    ({ code, findings }) =>
+                      code === habit.code || findings[0]?.habit === habit.label
+                  )?.steps[0]
+                }
               />
             </View>
           ))}
@@ -85,9 +90,9 @@ export function TodaysPlan() {
           ))}
           {advised && (
             <Row
-              icon={stripFor(advised.urgency).icon}
+              icon={stripOf(advised).icon}
               label={advised.title}
-              value={stripFor(advised.urgency).label}
+              value={stripOf(advised).label}
               onPress={() => navigation.navigate('Measures')}
             />
           )}

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button, Notice } from '@/components/common';
+import { Button, Notice, Text } from '@/components/common';
 import { useLayoutRoom } from '@/hooks/useLayoutRoom';
+import { usePlan } from '@/hooks/usePlan';
 import type { Session } from '@/types/programme';
 
 import { useDaySessions } from './useDaySessions';
@@ -20,6 +21,7 @@ export function StartButton() {
   const { largeText } = useLayoutRoom();
   const { shown, open, unrated, lateDay } = useDaySessions();
   const { start, busy, error } = useStartSession(open?.kind ?? 'daily');
+  const resting = usePlan().standing?.resting;
   const status = open?.status ?? (shown?.kind === 'daily' ? shown.status : 'pending');
 
   if (unrated && !lateDay && !open) {
@@ -34,10 +36,11 @@ export function StartButton() {
   return (
     <>
       <Notice tint="danger">{error}</Notice>
+      {resting && <Text centred>You were told to rest it for now.</Text>}
       <Button
         label={LABELS[status]}
         icon={largeText ? undefined : 'play'}
-        variant={shown?.status === 'done' && !open ? 'outline' : 'filled'}
+        variant={resting || (shown?.status === 'done' && !open) ? 'outline' : 'filled'}
         busy={busy}
         onPress={start}
       />

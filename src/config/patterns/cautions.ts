@@ -46,8 +46,12 @@ export const CAUTIONS = [
   ),
   row(any(aged(65), 'inflammatory-history'), 'ask', 'yes', 'yes'),
   row(any('low-weight', LIGHT), 'yes', 'yes', 'ask'),
-  row(answerFrom('painkiller-days', 10), 'ask', 'ask', 'ask'),
+  // A combined painkiller, such as co-codamol, already holds one of them.
+  row(any(answerFrom('painkiller-days', 10), 'strong-painkillers'), 'ask', 'ask', 'ask'),
 ];
+
+export const rulesOut = (medicine: Medicine) =>
+  any(...CAUTIONS.filter((one) => one[medicine] === 'no').map(({ when }) => when));
 
 /** What the table reads beyond the first questionnaire, in the two lists that ask it. */
 export const MEDICINE_QUESTIONS = {

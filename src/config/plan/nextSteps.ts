@@ -95,8 +95,8 @@ export const AFTER_VISIT: Partial<
       title: 'Do the exercises that you were given',
       why: 'They were chosen after examining you.',
       steps: [
-        'Where they differ from ours, follow theirs.',
-        'Tell them if one makes you worse.',
+        'Where they differ from ours, they come first.',
+        'If one makes you worse, tell whoever gave it to you.',
       ],
       habit: 'The exercises I was given',
       reassuring: true,

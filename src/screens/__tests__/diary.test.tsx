@@ -137,12 +137,13 @@ test('a bad day gives comfort and a free gentler session, and is followed up', a
 
 test('a bad day during a pause still gives comfort, and no session', async () => {
   await twoDaysAfter(storeWithPain, {
-    answers: { 'weight-loss': true, 'weight-loss-spine': false },
+    answers: { 'weight-loss': true, 'weight-loss-spine': false, 'blood-thinners': true },
   });
   await press('Bad day, or something new?');
   await score(6);
   await press(SAVE);
   await see('While you wait to be seen');
+  await see(/^Do not take ibuprofen/);
   expect(screen.queryByText('Start a gentler session')).toBeNull();
 });
 

@@ -19,6 +19,7 @@ import { answerQuestionnaire } from '../../../test/health';
 import { aPain } from '../../../test/pain';
 import { readPdf } from '../../../test/pdf';
 import { makePlan } from '../../../test/plan';
+import { storeWithProgramme } from '../../../test/programme';
 import { markPain } from '../../../test/record';
 
 const SLEEP = 'My sleep routine';
@@ -95,7 +96,7 @@ test('a visit goes from advised to booked to done, and can be taken back', async
 
 test('the plan keeps its limits, and is on hold during a pause', async () => {
   const store = await withLastingBackPain();
-  const add = (code: string) => store.dispatch(addHabit({ ...WALK, code }));
+  const add = (code: string) => store.dispatch(addHabit({ code, label: code }));
   await Promise.all(['a', 'a', 'b', 'c'].map(add));
   await expect(add('d')).rejects.toThrow('holds three');
   await Promise.all(['Swim', 'Run'].map((goal) => store.dispatch(addGoal(goal, 3))));
@@ -142,4 +143,18 @@ test('a worsening pain holds its habit, and a visit from before it does not answ
   launch();
   await screen.findByText(/On hold while the pain is getting worse/);
   expect(screen.getByText('Book a visit with your doctor')).toBeVisible();
+});
+
+test('someone who was told to rest is reminded beside Start, for two weeks', async () => {
+  setClock('2027-01-04T10:00');
+  const store = await storeWithProgramme();
+  await store.dispatch(
+    finishVisit('doctor', { day: '2027-01-04', results: ['rest'], note: '' })
+  );
+  launch();
+  await screen.findByText('You were told to rest it for now.');
+  setClock('2027-01-18T10:00');
+  await relaunch();
+  await screen.findByText('Your plan');
+  expect(screen.queryByText(/told to rest/)).toBeNull();
 });

@@ -21,6 +21,9 @@ export const safetyNetOf = (steps: readonly string[]) =>
   steps.find((step) => /emergency (number|department)/.test(step)) ??
   steps.find((step) => /same day/.test(step));
 
+/** A card that says what not to do. It is never folded away. */
+export const isWarning = ({ findings }: Measure) => findings[0]?.warning === true;
+
 /** Every finding's first step, then every second step, and so on. */
 const inTurn = (findings: Finding[]) =>
   unique(

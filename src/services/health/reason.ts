@@ -16,7 +16,7 @@ const painPhrase = (pain: Pain) =>
 
 /** "a dull ache in your lower back", for "a dull ache in the left side of your lower back". */
 const briefly = (pain: string) =>
-  pain.replace(/(the \w+ side|both sides|the middle|the centre) of /, '');
+  pain.replace(/(the \w+ side|both sides|the middle|the centre|the whole) of /, '');
 
 const placeIn = (pain: string) => briefly(pain).replace(/^.*? (in|from|over) /, '');
 
@@ -67,7 +67,7 @@ function sentence(pain: string | undefined, said: string[]) {
   }
   return clauses.startsWith('it ')
     ? `The ${briefly(pain).replace(/^a /, '')} ${clauses.slice('it '.length)}.`
-    : `You marked ${briefly(pain)}.${clauses && ` ${capitalise(clauses)}.`}`;
+    : `You described ${briefly(pain)}.${clauses && ` ${capitalise(clauses)}.`}`;
 }
 
 /** Why a rule fired, in the person's own answers and in several lengths: the most telling first. */
@@ -102,5 +102,5 @@ export function everythingTold(clues: readonly Clue[]) {
           : '';
       return capitalise(`${alike[0].said}${which}.`);
     });
-  return pains.length > 0 ? [`You marked ${listOf(pains)}.`, ...lines] : lines;
+  return pains.length > 0 ? [`You described ${listOf(pains)}.`, ...lines] : lines;
 }

@@ -1,6 +1,8 @@
 import { AREA_LINKS, REGION_PAGES } from '@/config/health/links';
 import { MAY_LOAD } from '@/config/health/rules/home/person';
+import { only } from '@/config/health/rules/levels';
 import { WORSENING } from '@/config/health/rules/trends';
+import { REPLACED_JOINT } from '@/config/health/rules/warnings/risks';
 import { PATTERN_WORDS } from '@/config/patterns/words';
 import { AREA_ADVICE, UNEXPLAINED } from '@/config/patterns/words/areas';
 import { REGIONS } from '@/config/regions';
@@ -26,6 +28,11 @@ export const tipsFor = (tips: readonly Tip[], pain: SignedPain, input: HealthInp
 
 const ASK_ABOUT_TESTS = 'Ask whether it needs a test.';
 const GO_BACK = 'Go back if it gets worse, or does not ease as you were told it would.';
+/** We do not know which side was replaced. */
+const IF_REPLACED = only(
+  REPLACED_JOINT,
+  'If it is your replaced joint that hurts, the cause may be another: ask a doctor about an X-ray.'
+);
 const PAST_COURSE = 'Yours has lasted longer than most.';
 const WORSE =
   'Yours is getting worse, so have it examined. Do not wait for it to settle by itself.';
@@ -64,7 +71,7 @@ function visitAdvice(
     cause: isNamed ? undefined : [advice.cause, tests].filter(Boolean).join(' '),
     whenToGo: [
       isNamed && !needsDoctor ? GO_BACK : unseen,
-      ...tipsFor(advice.alsoGo ?? [], pain, input),
+      ...tipsFor([IF_REPLACED, ...(advice.alsoGo ?? [])], pain, input),
     ].join(' '),
     sooner: advice.sooner,
   };

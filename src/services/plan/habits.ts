@@ -19,9 +19,11 @@ const CHANGEABLE: readonly AnswerId[] = [
 export const activeHabits = ({ habits }: Plan) =>
   habits.filter(({ endedAt }) => !endedAt);
 
-/** The newest time that this measure was in the plan. */
-export const habitFor = ({ habits }: Plan, code: string) =>
-  lastOf(habits.filter((habit) => habit.code === code));
+/** The newest time that this was in the plan. A card and a pattern can offer the same thing. */
+export const habitFor = (
+  { habits }: Pick<Plan, 'habits'>,
+  { code, label }: { code: string; label?: string }
+) => lastOf(habits.filter((habit) => habit.code === code || habit.label === label));
 
 export function offerOf(
   { findings: [lead] }: Measure,

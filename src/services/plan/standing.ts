@@ -21,6 +21,8 @@ export interface PlanStanding {
   person: Person;
   plan: Plan;
   paused: boolean;
+  /** A clinician has lately said to rest it. */
+  resting: boolean;
   /** The cards, less what visits have answered, plus what time and visits have brought. */
   measures: Measure[];
   /** Of the cards that the plan itself adds. */
@@ -62,7 +64,7 @@ export function planStanding(
       [AFTER_VISIT.tests, AFTER_VISIT.referral].some((after) => after?.advice.id === code)
     );
   const rank = (finding: Finding) =>
-    finding.worsening ? -1 : Number(Boolean(habitFor(plan, finding.code)?.endedAt));
+    finding.worsening ? -1 : Number(Boolean(habitFor(plan, finding)?.endedAt));
   const { measures } = toAssessment(
     all
       .filter((finding) => !(beingTested && finding.allClear))
@@ -83,11 +85,12 @@ export function planStanding(
     person,
     plan,
     paused,
+    resting,
     measures,
     dismissed: toAssessment(own.filter(isDismissed)).measures,
     habits: activeHabits(plan).map((habit) => ({ ...habit, hold: holdOf(habit) })),
     next: measures
-      .filter(({ code }) => !paused && !habitFor(plan, code))
-      .flatMap((measure) => offerOf(measure, person) ?? [])[0],
+      .flatMap((measure) => offerOf(measure, person) ?? [])
+      .find((offer) => !paused && !habitFor(plan, offer)),
   };
 }

@@ -1,3 +1,4 @@
+import { forgetDeletedPains } from '@/platform/database/tables/deletedPains';
 import { readFactsOfPain } from '@/platform/database/tables/painFacts';
 import { movedFacts } from '@/services/diary/move';
 import { correctFacts, withdrawForm } from '@/services/health/record/corrections';
@@ -73,8 +74,8 @@ export const correctFact = (fact: PainFact) =>
 /** Each must be of a different pain. Any flag that they raised stays. */
 export const deleteFacts =
   (facts: readonly PainFact[]): AppThunk<boolean> =>
-  (dispatch, _, { db }) =>
-    dispatch(
+  async (dispatch, _, { db }) => {
+    const raised = await dispatch(
       changeLife(async ({ record }) => {
         const parts = await Promise.all(
           facts.map(async (fact) =>
@@ -90,6 +91,9 @@ export const deleteFacts =
         };
       })
     );
+    await forgetDeletedPains(db);
+    return raised;
+  };
 
 /** Puts right when they were said: at that time, or else now. Each must be of a different pain. */
 export const moveFacts =

@@ -1,15 +1,12 @@
-import { CAUTIONS } from '@/config/patterns/cautions';
+import { rulesOut } from '@/config/patterns/cautions';
 
-import { all, any } from './conditions';
+import { all, not } from './conditions';
 import { only, selfCare } from './levels';
-import { SOME_PAIN } from './terms';
-
-const rulesOut = (medicine: 'tablets' | 'gel') =>
-  any(...CAUTIONS.filter((row) => row[medicine] === 'no').map(({ when }) => when));
+import { NO_PAIN } from './terms';
 
 export const MEDICINE_RULES = [
   selfCare('no-ibuprofen', {
-    when: all(SOME_PAIN, rulesOut('tablets')),
+    when: all(not(NO_PAIN), rulesOut('tablets')),
     title: 'Do not take ibuprofen for this pain',
     why: 'Anti-inflammatory painkillers may not be safe for you.',
     steps: [

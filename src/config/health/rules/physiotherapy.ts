@@ -1,34 +1,40 @@
 import { LINKS } from '../links';
-import { FOOT, HIP, LIMB, LOW_BACK, NECK, SHOULDER } from '../zones';
+import { FOOT, HIP, LIMB, LOW_BACK, NECK, SHOULDER, SPINE } from '../zones';
 import { all, any, at, not, scoreFrom, weeks } from './conditions';
 import { WORN_JOINT } from './home/leg';
+import { NERVES_OF_FEET } from './home/person';
 import { GENERAL_PRACTICE, only, physiotherapist } from './levels';
 import { INJURED, LASTING, aged } from './terms';
-import { EASING, STALLED } from './trends';
+import { EASING, STALLED, WORSENING } from './trends';
 
 const REPORT = 'Take your report from this app.';
-const STRENGTH = only(
-  WORN_JOINT,
-  'They can plan strength work, the main treatment here.'
-);
+/** A card can serve several pains, so each step is true whichever of them it names. */
+const FIRST_VISIT = [
+  only(WORN_JOINT, 'They can plan strength work for your legs.'),
+  'You can often book without a doctor’s letter.',
+  REPORT,
+];
+/** The rest is for a doctor or a dentist. */
+const MUSCLE_OR_JOINT = all(at(SPINE, LIMB, 'ribs', 'head-back'), not(NERVES_OF_FEET));
 
 export const PHYSIOTHERAPY_RULES = [
   physiotherapist('physiotherapist', {
-    when: LASTING,
+    when: all(MUSCLE_OR_JOINT, LASTING),
     title: 'See a physiotherapist',
     why: 'They can look for the cause, and make a plan.',
-    steps: [STRENGTH, 'You can often book without a doctor’s letter.', REPORT],
+    steps: FIRST_VISIT,
     topic: 'an exercise plan',
     guideline: 'NICE NG59 and NG226',
   }),
   physiotherapist('physiotherapist-if-no-better', {
     when: all(
-      not(EASING),
+      MUSCLE_OR_JOINT,
+      not(any(EASING, WORSENING)),
       any(weeks(6, 12), all(weeks(3, 5), any(at(SHOULDER, FOOT), scoreFrom(6))))
     ),
     title: 'See a physiotherapist if it is not easing',
-    why: 'Most pains are easing by now.',
-    steps: ['Book if this week is no better than last.', STRENGTH, REPORT],
+    why: 'They can show you what helps it to settle.',
+    steps: FIRST_VISIT,
     topic: 'an exercise plan',
     guideline: 'NHS advice on joint and back pain',
   }),

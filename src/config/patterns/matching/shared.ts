@@ -98,6 +98,7 @@ export const WEAR: Clue[] = [
   [under(45), 0.15],
   [ages(55), 2],
   [ages(65), 2],
+  [weeks(0, 1), 0.5],
   [weeks(0, 3), 0.5],
   [weeks(26), 1.8],
 ];

@@ -1,3 +1,5 @@
+import { not } from '@/config/health/rules/conditions';
+import { THIN_BONES } from '@/config/health/rules/home/person';
 import { only } from '@/config/health/rules/levels';
 import { aged } from '@/config/health/rules/terms';
 import type { PatternId } from '@/types/pattern';
@@ -34,8 +36,8 @@ export const BACK_WORDS = {
   },
   'upper-back-simple': {
     name: 'Stiff muscles and joints in the upper back', clinical: 'Non-specific thoracic pain', relief: 'ache',
-    helps: ['Change position often: no one posture is right', 'Turn and stretch your upper back gently each day', BREAKS],
-    daily: 'Turn and stretch the upper back',
+    helps: ['Change position often: no one posture is right', only(not(THIN_BONES), 'Turn and stretch your upper back gently each day'), BREAKS],
+    daily: 'Squeeze the shoulder blades each hour',
     easesNow: [HEAT, 'Stand up, and walk about for a few minutes'],
     expect: 'It usually eases within about 6 weeks.',
     cause: 'A doctor or physiotherapist checks that movement changes it, since pain here can also come from inside the body.', noTests: NO_SCAN,
@@ -57,7 +59,7 @@ export const BACK_WORDS = {
     name: 'A lower back that has stayed sensitive', clinical: 'Persistent low back pain', relief: 'back', nhs: 'back-pain',
     alsoCalled: 'Mechanical back pain, or wear in the discs or facet joints',
     helps: [loading('Build strength and fitness: stretching alone does little'), 'Do about the same on good days and bad ones', BREAKS],
-    daily: 'Take a steady walk',
+    daily: 'A steady walk',
     easesNow: [HEAT, 'Do less today, but keep moving'],
     expect: 'It tends to come in better and worse spells. Regular exercise usually eases it, over months.',
     cause: 'A physiotherapist looks at how you move, and asks about sleep, stress and work. Often no single part is to blame.', noTests: NO_SCAN,

@@ -17,7 +17,7 @@ export const HAND_WORDS = {
   'carpal-tunnel': {
     name: 'A squeezed nerve at the wrist', clinical: 'Carpal tunnel syndrome', relief: 'nerve', nhs: 'carpal-tunnel-syndrome',
     helps: ['At night, wear a splint that keeps your wrist straight', 'Cut down on hard gripping, and on holding your wrist bent'],
-    daily: 'Wear a wrist splint at night',
+    daily: 'Wrist splint at night',
     easesNow: ['Let your hand hang, and shake it gently', 'Hold your wrist straight'],
     expect: 'It may clear in some months, and a night splint often helps within 4 weeks. If it began in pregnancy, it tends to go within 3 months of the birth.',
     cause: 'A doctor tests the feeling in your fingers, and the strength of your thumb.', tests: 'A nerve test can help if it is unclear.',

@@ -1,6 +1,7 @@
-import { not } from '@/config/health/rules/conditions';
+import { any, not } from '@/config/health/rules/conditions';
 import { MAY_RUB } from '@/config/health/rules/home/person';
 import { only } from '@/config/health/rules/levels';
+import { aged } from '@/config/health/rules/terms';
 import type { PatternId } from '@/types/pattern';
 import type { PatternWords } from '@/types/patternWords';
 
@@ -51,7 +52,7 @@ export const HEAD_AND_NECK_WORDS = {
     easesNow: ['Lie down in a dark, quiet room', 'Leave exercise until the attack has passed'],
     expect: 'An attack lasts from 4 hours to 3 days. A doctor can offer medicines that shorten attacks, or prevent them.',
     cause: 'A doctor can usually tell from your story and your notes.', noTests: NO_SCAN,
-    whenToGo: 'See a doctor if attacks get worse, or began after the age of 50.', alsoGo: [only(not(MAN), 'If you see flashes or zigzags and take the combined pill, tell a doctor soon.')], sooner: WARNINGS.head,
+    whenToGo: 'See a doctor if attacks get worse, or began after the age of 50.', alsoGo: [only(not(any(MAN, aged(55))), 'If you see flashes or zigzags and take the combined pill, tell a doctor soon.')], sooner: WARNINGS.head,
     ask: ['Is this migraine?', 'What should I take when an attack starts?', 'Would a medicine that prevents attacks suit me?'],
   },
   'jaw-joint': {

@@ -23,7 +23,7 @@ export const HIP_WORDS = {
   'hip-arthritis': {
     name: 'Arthritis in the hip', clinical: 'Hip osteoarthritis', relief: 'arthritis', nhs: 'osteoarthritis',
     helps: [loading('Strengthen your hips and thighs: this is the main treatment'), 'Walk, cycle or swim a little on most days', LOSE_WEIGHT, only(ONE_LEG, 'Try a stick, held on the side that does not hurt')],
-    daily: 'Stand up from a chair slowly',
+    daily: 'Slow rises from a chair',
     easesNow: [HEAT, 'Take shorter walks today, and sit on a higher chair'],
     expect: 'It is long-term, with better and worse spells. It can stay much the same for years.',
     cause: 'A doctor or physiotherapist checks how far your hip turns.', noTests: 'An X-ray is mainly for planning a new joint.',

@@ -24,7 +24,7 @@ export const KNEE_WORDS = {
   'knee-arthritis': {
     name: 'Arthritis in the knee', clinical: 'Knee osteoarthritis', relief: 'arthritis', nhs: 'osteoarthritis',
     helps: [loading('Strengthen your thighs: this is the main treatment'), 'Walk, cycle or swim a little on most days', LOSE_WEIGHT, only(worseWith('walking'), 'Try a stick for longer walks')],
-    daily: 'Stand up from a chair slowly',
+    daily: 'Slow rises from a chair',
     easesNow: [...HEAT_OR_COLD, 'Bend and straighten your knee gently while you sit'],
     expect: 'It is long-term, with better and worse spells. Exercise may hurt a little at first, and many people feel the gain in 6 to 12 weeks.',
     cause: 'A doctor or physiotherapist can usually tell from your age, your story and a look at the knee.', noTests: 'An X-ray or scan is not usually needed.',

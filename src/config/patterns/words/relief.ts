@@ -1,8 +1,9 @@
+import { all, not } from '@/config/health/rules/conditions';
 import { only } from '@/config/health/rules/levels';
 import type { ReliefGroup, Tip } from '@/types/patternWords';
 import type { Step } from '@/types/question';
 
-import { MEDICINE_QUESTIONS, type Medicine } from '../cautions';
+import { MEDICINE_QUESTIONS, rulesOut, type Medicine } from '../cautions';
 import { FIRST_WEEK } from './shared';
 
 export const MEDICINE_WORDS: Record<Medicine, { name: string; such: string }> = {
@@ -26,18 +27,20 @@ const HEADACHE_DAYS =
 const NO_CODEINE = 'Codeine and other opioids are not advised for this.';
 const NERVE_MEDICINE =
   'Painkillers from a shop often do little for nerve pain. Ask a pharmacist or doctor what could help.';
+/** How to take them would read as leave to, for someone who must not. */
+const TABLETS_POSSIBLE = not(rulesOut('tablets'));
 const LEAFLETS = 'NHS advice for muscle and joint pain';
 
 // prettier-ignore
 export const RELIEF: Record<ReliefGroup, Relief> = {
   ache: { suggested: ['paracetamol', 'tablets'], notes: [FEW_DAYS], guideline: LEAFLETS },
   'ache-near-skin': { suggested: ['gel', 'paracetamol', 'tablets'], notes: [FEW_DAYS], guideline: LEAFLETS },
-  arthritis: { suggested: ['gel', 'tablets'], notes: ['Regular paracetamol and glucosamine are not advised for arthritis: they do little.', 'No one should take anti-inflammatory tablets for it without asking about stomach protection.'], guideline: 'NICE NG226' },
+  arthritis: { suggested: ['gel', 'tablets'], notes: ['Regular paracetamol and glucosamine are not advised for arthritis: they do little.', only(TABLETS_POSSIBLE, 'Do not take anti-inflammatory tablets for it without asking about stomach protection.')], guideline: 'NICE NG226' },
   back: { suggested: ['tablets'], notes: ['Paracetamol by itself does little for back pain.', 'Codeine and other opioids are not advised for back pain that lasts.'], guideline: 'NICE NG59' },
   headache: { suggested: ['paracetamol', 'tablets'], notes: [HEADACHE_DAYS, NO_CODEINE], guideline: 'NICE CG150' },
   migraine: { suggested: ['tablets', 'paracetamol'], notes: ['Treatment works best early in an attack. Ask whether a triptan would suit you.', HEADACHE_DAYS, NO_CODEINE], guideline: 'NICE CG150' },
   inflammatory: { suggested: [], notes: ['Medicine for this should be chosen and watched by a doctor. Do not treat it yourself for long.'], guideline: 'General clinical practice' },
-  injury: { suggested: ['gel', 'paracetamol', 'tablets'], notes: [only(FIRST_WEEK, 'Some advice is to leave out anti-inflammatory tablets for the first two days.'), NO_CODEINE], guideline: 'ACP and AAFP guideline on acute injuries (2020)' },
+  injury: { suggested: ['gel', 'paracetamol', 'tablets'], notes: [only(all(FIRST_WEEK, TABLETS_POSSIBLE), 'Some advice is to leave out anti-inflammatory tablets for the first two days.'), NO_CODEINE], guideline: 'ACP and AAFP guideline on acute injuries (2020)' },
   nerve: { suggested: [], notes: [NERVE_MEDICINE], guideline: LEAFLETS },
   pregnancy: { suggested: [], notes: ['Ask your midwife or a pharmacist before you take any painkiller.'], guideline: 'General clinical practice' },
   sciatica: { suggested: [], notes: [NERVE_MEDICINE], guideline: 'NICE NG59' },

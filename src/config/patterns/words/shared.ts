@@ -6,7 +6,13 @@ import {
   worseWith,
   type Term,
 } from '@/config/health/rules/conditions';
-import { FEELS_HEAT, MAY_LOAD, MAY_WARM, SITS } from '@/config/health/rules/home/person';
+import {
+  FEELS_HEAT,
+  MAY_LOAD,
+  MAY_LOSE_WEIGHT,
+  MAY_WARM,
+  SITS,
+} from '@/config/health/rules/home/person';
 import { only } from '@/config/health/rules/levels';
 import { WORSENING } from '@/config/health/rules/trends';
 import type { Tip } from '@/types/patternWords';
@@ -39,7 +45,7 @@ export const HEAT_OR_COLD = [
 
 export const BREAKS = only(SITS_A_LOT, 'Get up and move every half hour when you sit');
 export const LOSE_WEIGHT = only(
-  all(HEAVY, not('pregnant')),
+  all(HEAVY, MAY_LOSE_WEIGHT),
   'Lose a little weight: even a small amount helps'
 );
 

@@ -20,7 +20,7 @@ const calf = pain({
 
 test('a reason is made from what the person said', () => {
   expect(assess({ answers: {}, pains: [calf] }).measures[0].reason).toMatch(
-    /^You marked a dull ache in your right calf. The area is hot or red, and it is swollen. .* blood clot.$/
+    /^You described a dull ache in your right calf. The area is hot or red, and it is swollen. .* blood clot.$/
   );
   expect(finding('leg-clot-signs', { 'recent-surgery': true }, calf)).toMatchObject({
     answers: ['recent-surgery'],

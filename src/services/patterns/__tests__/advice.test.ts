@@ -117,3 +117,9 @@ test('with no pattern, the place’s own advice is given', () => {
     sooner: expect.stringContaining('numb between your legs'),
   });
 });
+
+test('a knee that may be the replaced one is not left at arthritis', () => {
+  const knee = pain({ regionCode: 'knee-inner', durationWeeks: 104 });
+  const input = { answers: { age: 74, 'knee-replaced': true }, pains: [knee] };
+  expect(adviceFor('knee-arthritis', knee, input).whenToGo).toMatch(/replaced joint/);
+});

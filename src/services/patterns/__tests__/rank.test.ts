@@ -161,3 +161,24 @@ test('what a clinician said leads, and ends the questions', () => {
   expect(question(told)).toBeUndefined();
   expect(ranked(person({ ...shoulder, told: 'other' }))).toEqual([]);
 });
+
+test.each([
+  [
+    'two burning feet',
+    { age: 62 },
+    { regionCode: 'foot', side: 'both', painType: 'burning', durationWeeks: 52 },
+  ],
+  [
+    'two sore thighs on a statin',
+    { age: 70, statin: true },
+    { regionCode: 'thigh-front', side: 'both', durationWeeks: 8 },
+  ],
+  [
+    'an old knee on its first day',
+    { age: 80 },
+    { regionCode: 'knee-outer', durationWeeks: 0 },
+  ],
+])('no pattern is named for %s', (_, answers, given) => {
+  const sore = pain(given);
+  expect(leadingPattern(sore, { answers, pains: [sore] })).toBeUndefined();
+});

@@ -72,6 +72,7 @@ test.each([
   ['knee-arthritis', { age: 78 }, ['gel']],
   ['tension-headache', { 'weight-kg': 46 }, ['tablets']],
   ['tension-headache', { 'painkiller-days': 20 }, []],
+  ['rotator-cuff', { 'painkiller-days': 4, 'strong-painkillers': true }, []],
   ['sciatica', {}, []],
   ['carpal-tunnel', {}, []],
   ['widespread-pain', {}, []],
@@ -86,6 +87,13 @@ test('someone on blood thinners is warned off ibuprofen without asking', () => {
   const warning = 'Do not take ibuprofen for this pain';
   expect(titles({ age: 50, 'blood-thinners': true }).slice(0, 3)).toContain(warning);
   expect(titles({ age: 50 })).not.toContain(warning);
+});
+
+test('someone who must avoid the tablets is never told how to take them', () => {
+  const sore = pain({ durationWeeks: 0 });
+  const input = { answers: { ...HEALTHY, 'blood-thinners': true }, pains: [sore] };
+  const notes = PATTERN_IDS.flatMap((id) => reliefFor(id, sore, input).notes);
+  expect(notes.join()).not.toMatch(/tablets/);
 });
 
 test('no dose is given', () => {

@@ -111,7 +111,13 @@ describe('a visit', () => {
   test.each([
     ['answers its card', strong, 30, strong, false],
     ['but not for ever', strong, 84, strong, true],
-    ['nor a score that has risen by two', strong, 3, { intensity: 10 }, true],
+    [
+      'nor a score that has risen by two',
+      { ...worse, intensity: 4 },
+      3,
+      { ...worse, intensity: 6 },
+      true,
+    ],
     [
       'nor a new sign',
       { ...strong, durationWeeks: 1 },

@@ -1,6 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 
 import { dropFromPlan, putHabit, setTick } from '@/platform/database/tables/plan';
+import { habitFor } from '@/services/plan/habits';
 import { MAX_HABITS, type Habit, type Offer, type Outcome } from '@/types/plan';
 import type { Stamp } from '@/types/time';
 import { PlainError } from '@/utils/errors';
@@ -16,7 +17,7 @@ const stopped = (habit: Habit, now: Stamp) =>
 export const addHabit = (offer: Offer, inPlaceOf?: string) =>
   changePlan(({ habits, person, paused }, now) => {
     const leaving = withId(habits, inPlaceOf);
-    if (habits.some(({ code }) => code === offer.code)) {
+    if (habitFor({ habits }, offer)) {
       return [];
     }
     if (paused) {

@@ -3,7 +3,7 @@ import { FOOT, HIP, KNEE, LEG, LIMB, SPINE } from '../../zones';
 import { all, answerIs, any, at, not, worseWith } from '../conditions';
 import { GENERAL_PRACTICE, PAIN_MONITORING, homeCare, only } from '../levels';
 import { aged } from '../terms';
-import { MAY_FALL, THIN_BONES, somePain } from './person';
+import { FRESH_SPRAIN, MAY_FALL, THIN_BONES, somePain } from './person';
 
 const WHO = 'WHO guidelines on physical activity (2020)';
 const WALKING_HURTS = somePain(at(HIP, KNEE, FOOT), worseWith('walking'));
@@ -13,12 +13,13 @@ export const ACTIVITY_RULES = [
     when: all(
       at(SPINE, LIMB),
       worseWith('sport', 'running'),
-      not(answerIs('activity', 'low'))
+      not(any(answerIs('activity', 'low'), FRESH_SPRAIN))
     ),
     title: 'Cut back your training, without stopping',
-    why: 'It recovers under a load that settles overnight.',
+    why: 'Light use helps more than full rest.',
     steps: [
-      'Halve what brings it on.',
+      only(at('shin'), 'Leave out running and jumping for now.'),
+      only(not(at('shin')), 'Halve what brings it on.'),
       only(at(LEG), 'Cycle or swim to keep fit.'),
       'Build up only while it stays mild and settles by morning.',
       only(at(LEG), 'Hurts at every step? Stop, and get help the same day.'),
@@ -44,7 +45,7 @@ export const ACTIVITY_RULES = [
     title: 'Move a little more each day',
     why: 'Regular activity eases pain, and helps keep it away.',
     steps: [
-      only(WALKING_HURTS, 'Start with ten minutes in a pool, or of seated marching.'),
+      only(WALKING_HURTS, 'Start with ten minutes in a pool, or march while seated.'),
       only(
         all(not(WALKING_HURTS), MAY_FALL),
         'Start with five minutes on level ground, with support nearby.'

@@ -72,7 +72,7 @@ export const BACK_RULES = [
       'Lie on your side.',
       NETS.back,
     ],
-    habit: 'Sit on the cushion',
+    habit: 'Sit on a cut-out cushion',
     guideline: 'NHS advice on tailbone pain',
   }),
 ];

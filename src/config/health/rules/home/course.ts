@@ -1,10 +1,11 @@
 import { LINKS } from '../../links';
-import { JOINT, LEG, SPINE } from '../../zones';
+import { HIP, JOINT, LEG, SPINE } from '../../zones';
 import { all, any, at, not, painTest, scoreFrom, weeks, worseWith } from '../conditions';
 import { PAIN_MONITORING, homeCare, only } from '../levels';
 import { NETS } from '../safetyNets';
-import { ANY_RED_FLAG, LASTING, NERVE_LIKE, RECENT, aged } from '../terms';
+import { ANY_RED_FLAG, LASTING, NERVE_LIKE, aged } from '../terms';
 import { EASING, FLARE, STALLED } from '../trends';
+import { REPLACED_JOINT } from '../warnings/risks';
 import { FEELS_HEAT, FRESH_SPRAIN, MAY_WARM, THIN_BONES } from './person';
 
 const NOTHING_UNUSUAL = all(
@@ -26,6 +27,7 @@ export const FIRST_AID_RULES = [
         'blood-thinners',
         'On blood thinners, get help the same day if it swells or bruises.'
       ),
+      only(at('calf'), NETS.calf),
       only(at(LEG), NETS.weight),
       only(not(at(LEG)), 'Cannot use it? Get help the same day.'),
     ],
@@ -72,7 +74,7 @@ export const OUTLOOK_RULES = [
       at(SPINE),
       NOTHING_UNUSUAL,
       not(all(NERVE_LIKE, weeks(6))),
-      not(all(RECENT, THIN_BONES))
+      not(any(THIN_BONES, 'pregnant', at('tailbone')))
     ),
     title: 'You can start moving without a scan',
     why: 'A scan rarely changes the treatment.',
@@ -90,7 +92,7 @@ export const OUTLOOK_RULES = [
       aged(45),
       worseWith('walking', 'stairs', 'kneeling', 'getting-up', 'gripping', 'standing'),
       NOTHING_UNUSUAL,
-      not(NERVE_LIKE)
+      not(any(NERVE_LIKE, REPLACED_JOINT, all(at(HIP), any(THIN_BONES, 'falls'))))
     ),
     title: 'You can start moving without an X-ray',
     why: 'An X-ray rarely changes the treatment.',

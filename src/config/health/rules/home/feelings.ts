@@ -26,7 +26,7 @@ export const FEELING_RULES = [
     guideline: GENERAL_PRACTICE,
   }),
   homeCare('work-round-the-catch', {
-    when: all(ACHE, feels('sharp', 'stabbing')),
+    when: all(ACHE, feels('sharp', 'stabbing'), not(at('heel', 'foot', 'shin'))),
     title: 'Work round the movement that catches',
     why: 'Each jab keeps it sensitive.',
     steps: [
@@ -43,7 +43,10 @@ export const FEELING_RULES = [
     steps: [
       only(MAY_STRETCH, 'Stretch to a mild pull, and hold for 20 seconds.'),
       only(not(MAY_STRETCH), 'Move within comfort, and leave stretching for now.'),
-      only(MAY_RUB, 'Rub the area gently for a minute or two.'),
+      only(
+        all(MAY_RUB, not(all(FRESH, at(LEG)))),
+        'Rub the area gently for a minute or two.'
+      ),
       'Start each activity slowly.',
     ],
     habit: 'Ease the tightness',

@@ -1,19 +1,20 @@
-import { all, any, at, not } from '../conditions';
+import { all, any, at, feels, not, worseWith } from '../conditions';
 import { homeCare, only } from '../levels';
 import { NETS } from '../safetyNets';
 import { FRESH } from '../terms';
-import { FEELS_HEAT, FRESH_SPRAIN, MAY_FALL, MAY_LOAD } from './person';
+import { FEELS_HEAT, FRESH_SPRAIN, MAY_FALL, MAY_LOAD, NERVES_OF_FEET } from './person';
 
 const FOOT_PAIN = 'NHS advice on foot pain';
 const DIABETES = only(
   'diabetes',
   'Check your feet daily. Any sore or redness? Get help the same day.'
 );
+const UNDER_HEEL = any(at('heel'), all(at('foot'), worseWith('first-steps')));
 const MAY_TRAIN = all(MAY_LOAD, not(FRESH));
 
 export const FOOT_RULES = [
   homeCare('heel-care', {
-    when: all(at('heel'), not(FRESH_SPRAIN)),
+    when: all(UNDER_HEEL, not(FRESH_SPRAIN)),
     title: 'Cushion your heel',
     why: 'Hard floors keep it sore.',
     steps: [
@@ -31,7 +32,7 @@ export const FOOT_RULES = [
     title: 'Ease the pull on your tendon',
     why: 'Tendons recover under a light, steady load.',
     steps: [
-      'Wear a small heel. Avoid hills and jumping.',
+      'Wear shoes with a small heel, and avoid hills.',
       only(MAY_TRAIN, 'Rise slowly onto your toes, holding a worktop.'),
       'A snap, or cannot push off? Get help the same day.',
       DIABETES,
@@ -57,12 +58,15 @@ export const FOOT_RULES = [
     guideline: FOOT_PAIN,
   }),
   homeCare('foot-care', {
-    when: all(at('foot'), not(FRESH_SPRAIN)),
+    when: all(at('foot'), not(any(FRESH_SPRAIN, UNDER_HEEL))),
     title: 'Give your toes room',
     why: 'Tight or high shoes press on the front of the foot.',
     steps: [
       'Wear wide, low shoes with a firm sole.',
-      'Try a soft pad behind the ball of the foot.',
+      only(
+        not(any('diabetes', NERVES_OF_FEET, feels('stiff'))),
+        'Try a soft pad behind the ball of the foot.'
+      ),
       DIABETES,
     ],
     habit: 'Wide, low shoes',

@@ -3,6 +3,7 @@ import { BACK, FOOT, HIP, KNEE, LOW_BACK } from '../../zones';
 import { all, answerIs, any, at, not, worseWith } from '../conditions';
 import { homeCare, only, selfCare } from '../levels';
 import { aged, computed } from '../terms';
+import { MAY_LOSE_WEIGHT } from './person';
 
 const OVERWEIGHT = computed(
   'body mass index 25+',
@@ -62,17 +63,13 @@ export const HABIT_RULES = [
     icdCode: 'Z72.0',
   }),
   homeCare('lighten-the-load', {
-    when: all(
-      OVERWEIGHT,
-      at(HIP, KNEE, FOOT, LOW_BACK),
-      not(any('pregnant', 'recent-birth', 'weight-loss', 'cancer'))
-    ),
+    when: all(OVERWEIGHT, at(HIP, KNEE, FOOT, LOW_BACK), MAY_LOSE_WEIGHT),
     title: 'Lighten the load on your joints',
-    why: 'Any loss eases the joints that carry you.',
+    why: 'Losing even a little weight helps.',
     steps: [
       only(any(aged(75), 'diabetes'), 'Agree a goal with your doctor first.'),
       'Start with one change, such as no sugary drinks.',
-      'Aim for a twentieth of your weight, over months.',
+      'Aim to lose a twentieth of your weight, over months.',
     ],
     habit: 'My one change to food or drink',
     guideline: 'NICE NG226',

@@ -1,5 +1,5 @@
 import { HIP, KNEE, THIGH } from '../../zones';
-import { all, any, at, feels, not, weeks, worseWith } from '../conditions';
+import { all, any, at, feels, not, weeks } from '../conditions';
 import { GENERAL_PRACTICE, homeCare, only } from '../levels';
 import { NETS } from '../safetyNets';
 import { INJURED, aged } from '../terms';
@@ -10,7 +10,7 @@ const JOINT_ACHE = not(any(FRESH_SPRAIN, NERVE_IN_LEG, feels('tingling')));
 
 /** Where NICE NG226 makes exercise the treatment, and asks for no X-ray. */
 export const WORN_JOINT = all(
-  at(KNEE, HIP),
+  at('knee-front', 'knee-inner', 'knee-outer', HIP),
   weeks(6),
   aged(45),
   JOINT_ACHE,
@@ -70,18 +70,14 @@ export const LEG_RULES = [
   }),
   homeCare('leg-muscle-care', {
     when: all(at(THIGH, 'shin', 'calf'), PLAIN_ACHE),
-    title: 'Build your walking back up',
+    title: 'Ease the load on your leg',
     why: 'Legs do best with little and often.',
     steps: [
-      only(
-        all(at('shin'), worseWith('running')),
-        'Cycle or swim in place of running for now.'
-      ),
       only(at('shin'), 'Walk on soft ground, in cushioned shoes.'),
       only(at('calf'), 'Wear shoes with a small heel, and avoid hills.'),
       only(at('thigh-back'), 'Take shorter strides, and do not stretch it hard.'),
       only(at('thigh-front'), 'Go slowly downhill and downstairs.'),
-      'Add a few minutes each week.',
+      'Walk a few minutes more each week.',
       NETS.calf,
     ],
     habit: 'An easy walk',

@@ -1,4 +1,4 @@
-import { ARM, FOOT, LEG, LIMB, SHOULDER } from '../../zones';
+import { ARM, FOOT, LEG, LIMB, SHOULDER, THIGH } from '../../zones';
 import {
   all,
   anotherPain,
@@ -7,9 +7,11 @@ import {
   at,
   feels,
   not,
+  onSide,
+  worseWith,
   type Term,
 } from '../conditions';
-import { NERVE_LIKE, ONE_SIDE, aged, newly } from '../terms';
+import { NERVE_LIKE, ONE_SIDE, UNDER_A_WEEK, aged, newly } from '../terms';
 
 // What makes a step suit one person and not another.
 
@@ -25,7 +27,17 @@ export const ONE_ARM = all(ONE_SIDE, not(anotherPain(at(SHOULDER, ARM))));
 export const MAY_FALL = any('falls', 'floor-difficult', aged(75));
 export const THIN_BONES = any('osteoporosis', 'steroids');
 
-export const FRESH_SPRAIN = all(at(LIMB), newly('after-injury'));
+/** People often do not call a pulled muscle an injury. */
+const JUST_PULLED = all(
+  at('groin', THIGH),
+  ONE_SIDE,
+  UNDER_A_WEEK,
+  feels('pulling', 'sharp'),
+  worseWith('sport', 'running')
+);
+export const FRESH_SPRAIN = any(all(at(LIMB), newly('after-injury')), JUST_PULLED);
+/** More often the nerves themselves than anything that presses on them. */
+export const NERVES_OF_FEET = all(at(FOOT), onSide('both'), feels('burning', 'tingling'));
 /** A muscle, joint or tendon that is past first aid. */
 export const PLAIN_ACHE = not(any(FRESH_SPRAIN, NERVE_LIKE));
 
@@ -44,6 +56,9 @@ export const MAY_WARM = all(
 );
 export const MAY_RUB = not(
   any('blood-thinners', 'lump', 'rash', 'swollen', at('calf', 'knee-back'))
+);
+export const MAY_LOSE_WEIGHT = not(
+  any('pregnant', 'recent-birth', 'weight-loss', 'cancer')
 );
 /** After an operation the hospital's plan leads, and a quinolone weakens tendons. */
 export const MAY_LOAD = not(any('quinolone', 'recent-surgery'));

@@ -42,7 +42,7 @@ export const UPPER_BODY_RULES = [
   homeCare('headache-care', {
     when: at(HEAD),
     title: 'Ease everyday headaches',
-    why: 'A regular day prevents many.',
+    why: 'A steady routine prevents many of them.',
     steps: [
       'Drink, eat and sleep at regular times.',
       only(feels('throbbing'), 'When it throbs, rest in a dark, quiet room.'),

@@ -20,7 +20,7 @@ export const HISTORY_RULES = [
   doctor('bone-health', {
     when: any('steroids', all('falls', aged(65), not('osteoporosis'))),
     title: 'Ask for a bone health check',
-    why: 'Thin bones can be treated.',
+    why: 'Bones can thin unnoticed, and there is treatment.',
     steps: [
       'Ask whether you need a bone density test.',
       'Ask whether you need vitamin D.',
