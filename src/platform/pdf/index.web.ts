@@ -16,7 +16,7 @@ export const makePdf = (pdf: PdfDocument) =>
 const fetchAhead = (): unknown =>
   Promise.all([
     import(/* webpackChunkName: "pdf" */ '@/services/report'),
-    import('@/services/catalogue/build'),
+    import(/* webpackChunkName: "catalogue" */ '@/services/catalogue/build'),
   ]).catch(() => setTimeout(fetchAhead, RETRY_MS));
 
 setTimeout(fetchAhead, AFTER_FIRST_SCREEN_MS);

@@ -113,9 +113,9 @@ describe('a visit', () => {
     ['but not for ever', strong, 84, strong, true],
     [
       'nor a score that has risen by two',
-      { ...worse, intensity: 4 },
+      { ...worse, intensity: 2 },
       3,
-      { ...worse, intensity: 6 },
+      { ...worse, intensity: 4 },
       true,
     ],
     [

@@ -16,7 +16,7 @@ export const CALF_MOVEMENTS: Movement[] = [
         key: 'seated',
         title: 'Seated heel raises',
         position: 'seated',
-        levels: [1, 2],
+        levels: [1, 2, 3],
         eachSide: false,
         tags: ['tendon-load'],
         steps: [
@@ -29,7 +29,7 @@ export const CALF_MOVEMENTS: Movement[] = [
         key: 'wall',
         title: 'Standing heel raises',
         position: 'standing',
-        levels: [1, 2, 3, 4, 5],
+        levels: [2, 3, 4, 5],
         eachSide: false,
         tags: ['tendon-load'],
         contraRegions: ['ankle', 'heel', 'foot'],

@@ -112,7 +112,7 @@ export const GENERAL_RULES = [
       any(
         ADVANCING,
         all(at(SPINE), 'getting-worse', NO_TRIGGER),
-        all(any(SELDOM_SEVERE, scoreFrom(9)), UP_TO_6_MONTHS)
+        all(any(SELDOM_SEVERE, all(at(SPINE), aged(60), scoreFrom(9))), UP_TO_6_MONTHS)
       )
     ),
     why: 'Pain this strong should be examined before you exercise.',
