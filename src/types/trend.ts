@@ -28,6 +28,8 @@ export interface TrendLine {
     /** Each description that held at some time in the span, oldest first. */
     during: PainDescription[];
     goneOn: string | null;
+    /** When it last went in the span, though it may be back. */
+    wentOn: string | null;
   };
 }
 

@@ -36,7 +36,11 @@ export function StartButton() {
   return (
     <>
       <Notice tint="danger">{error}</Notice>
-      {resting && <Text centred>You were told to rest it for now.</Text>}
+      {resting && (
+        <Text centred maxFontSizeMultiplier={1.5}>
+          You were told to rest it.
+        </Text>
+      )}
       <Button
         label={LABELS[status]}
         icon={largeText ? undefined : 'play'}

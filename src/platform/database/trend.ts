@@ -27,7 +27,10 @@ const DESCRIPTIONS = `
   SELECT painId, ${FACT_DAY} AS day, description, (
     SELECT iif(ended, ${FACT_DAY}, NULL) FROM PainFact WHERE painId = described.painId
     ORDER BY time DESC, seq DESC LIMIT 1
-  ) AS goneOn
+  ) AS goneOn, (
+    SELECT ${FACT_DAY} FROM PainFact INDEXED BY Endings
+    WHERE painId = described.painId AND ended = 1 ORDER BY time DESC LIMIT 1
+  ) AS wentOn
   FROM PainFact AS described INDEXED BY Descriptions
   WHERE description IS NOT NULL AND day <= ? ORDER BY time, seq`;
 
@@ -38,6 +41,7 @@ const descriptionsSchema = z
     day: z.string(),
     description: jsonColumn(painDescriptionSchema),
     goneOn: z.string().nullable(),
+    wentOn: z.string().nullable(),
   })
   .array();
 
@@ -63,12 +67,18 @@ export async function readTrend(
     ...scored.filter((own) => !gone.includes(own)),
     ...gone.slice(0, MOST_GONE),
   ].map((own): TrendLine => {
-    const [{ painId: id, goneOn, description }] = own;
+    const [{ painId: id, goneOn, wentOn, description }] = own;
     const before = own.filter(({ day }) => day < from).length;
     const during = own.slice(Math.max(0, before - 1)).map((one) => one.description);
     return {
       points: pointsOf(id),
-      pain: { id, goneOn, during, now: lastOf(during) ?? description },
+      pain: {
+        id,
+        goneOn,
+        wentOn: wentOn && wentOn >= from ? wentOn : null,
+        during,
+        now: lastOf(during) ?? description,
+      },
     };
   });
   return {

@@ -112,7 +112,9 @@ test('the plan keeps its limits, and is on hold during a pause', async () => {
 
 test('the report has the pattern and the plan, and keeps a question on mood to itself', async () => {
   const store = await withLastingBackPain();
-  await store.dispatch(saveAnswers({ 'gad-nervous': 3, 'gad-worry': 3 }));
+  await store.dispatch(
+    saveAnswers({ 'gad-nervous': 3, 'gad-worry': 3, 'kidney-disease': true })
+  );
   await makePlan(store);
   const report = async (withMood: boolean) => {
     const { uri } = await store.dispatch(createReport({ withMood }));
@@ -120,6 +122,7 @@ test('the report has the pattern and the plan, and keeps a question on mood to i
   };
   const { text } = await report(false);
   for (const words of [
+    /History: ?Kidney disease/,
     /it fits: Persistent low back pain/,
     /Dig the <b>garden<\/b> ?: ability 3 of 10 on 4 Jan 2027/,
     /Two short walks ?: Helped/,
@@ -152,7 +155,7 @@ test('someone who was told to rest is reminded beside Start, for two weeks', asy
     finishVisit('doctor', { day: '2027-01-04', results: ['rest'], note: '' })
   );
   launch();
-  await screen.findByText('You were told to rest it for now.');
+  await screen.findByText('You were told to rest it.');
   setClock('2027-01-18T10:00');
   await relaunch();
   await screen.findByText('Your plan');

@@ -11,11 +11,13 @@ import {
   showsOn,
   VIEWS,
 } from '../figure/areas';
-import { badgeShapes } from '../figure/badges';
+import { BADGE_WIDTH, badgeShapes } from '../figure/badges';
 import { bodyShape, painShapes, type Mark } from '../figure/shapes';
 
 const [LEFT, TOP, WIDTH, HEIGHT] = FIGURE_BOX;
 const DOT = 80;
+/** In points. A number on a heel, a hand or the crown reaches past the body. */
+const MARGIN = BADGE_WIDTH / 2;
 
 export const viewOf = (marks: readonly Mark[]) =>
   bestView(marks, bestView(marks.flatMap(({ travelsTo = [] }) => travelsTo)));
@@ -28,9 +30,14 @@ export function drawPains(
 ) {
   const best = viewOf(marks);
   const views = marks.every((mark) => showsOn(best, mark)) ? [best] : VIEWS;
-  const unit = Math.max((views.length * WIDTH) / room.width, HEIGHT / room.height);
+  const width = views.length * WIDTH;
+  const unit = Math.max(
+    width / (room.width - 2 * MARGIN),
+    HEIGHT / (room.height - 2 * MARGIN)
+  );
+  const margin = MARGIN * unit;
   const drawing: Drawing = {
-    box: [LEFT, TOP, views.length * WIDTH, HEIGHT],
+    box: [LEFT - margin, TOP - margin, width + 2 * margin, HEIGHT + 2 * margin],
     shapes: views.map((view, nth) => ({
       kind: 'group',
       dx: nth * WIDTH,
@@ -41,7 +48,10 @@ export function drawPains(
       ],
     })),
   };
-  return { drawing, size: { width: drawing.box[2] / unit, height: HEIGHT / unit } };
+  return {
+    drawing,
+    size: { width: drawing.box[2] / unit, height: drawing.box[3] / unit },
+  };
 }
 
 /** For a calendar: an outline with a dot for each pain. Those on the far side show through. */

@@ -11,7 +11,7 @@ import { spreadOut } from './spread';
 // Sizes are in screen points.
 const RADIUS = 11;
 const PEN = 1.8;
-const WIDTH = 2 * RADIUS + PEN;
+export const BADGE_WIDTH = 2 * RADIUS + PEN;
 
 /** The pen strokes of 0 to 10, each from its centre. */
 const NUMERALS = [
@@ -37,7 +37,7 @@ function placeNumbers(view: BodyView, marks: readonly Mark[], unit: number) {
   );
   const centres = spreadOut(
     numbers.map(({ area }) => area.anchor),
-    WIDTH * unit
+    BADGE_WIDTH * unit
   );
   return numbers.map(({ area, score }, at) => ({
     area,
@@ -54,7 +54,7 @@ export const badgeAt = (
   [x, y]: Point
 ) =>
   placeNumbers(view, marks, unit).find(
-    ({ centre }) => Math.hypot(x - centre[0], y - centre[1]) <= (WIDTH / 2) * unit
+    ({ centre }) => Math.hypot(x - centre[0], y - centre[1]) <= (BADGE_WIDTH / 2) * unit
   )?.area;
 
 /** A disc and its numeral for each mark. `unit` is the figure's units for one screen point. */

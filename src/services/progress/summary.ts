@@ -35,10 +35,14 @@ export function summarise(line: TrendLine) {
   const basis = pain
     ? `Scored on ${countOf(sum(points.map(({ days }) => days)), 'day')}.`
     : `From ${countOf(sum(points.map(({ count }) => count)), 'session')}.`;
+  const gap =
+    pain?.wentOn &&
+    !pain.goneOn &&
+    `It went on ${dateWords(pain.wentOn)}, and came back.`;
   return {
     title: pain ? placeLabel(pain.now) : 'After exercise',
     direction,
     headline,
-    detail: [pain && reachChange(pain.during), basis].filter(Boolean).join(' '),
+    detail: [gap, pain && reachChange(pain.during), basis].filter(Boolean).join(' '),
   };
 }

@@ -1,5 +1,6 @@
 import { QUESTIONS } from '@/config/health/questions';
 import { BACKGROUND_QUESTIONS } from '@/config/health/questions/background';
+import { WHEN_NEEDED_QUESTIONS } from '@/config/health/questions/whenNeeded';
 import { URGENCY_WORDS } from '@/config/health/urgency';
 import type { FlagStatus } from '@/services/health/record/report';
 import { blocks } from '@/services/health/urgency';
@@ -56,7 +57,9 @@ function verdict({ flags, paused, measures: [first] }: ReportInput) {
 }
 
 function history({ answers, unfinished }: ReportInput) {
-  const reported = keysOf(BACKGROUND_QUESTIONS).filter((id) => answers[id] === true);
+  const reported = keysOf({ ...BACKGROUND_QUESTIONS, ...WHEN_NEEDED_QUESTIONS }).filter(
+    (id) => answers[id] === true
+  );
   return [
     answers.age !== undefined && `Age ${answers.age}. `,
     reported.length > 0

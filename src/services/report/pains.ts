@@ -47,6 +47,7 @@ const EVIDENCE: Record<DetectedLink['evidence'], string> = {
 
 function painBlock({ note, signs, ...pain }: PainNow, index: number) {
   const { id, clinicalLabel, icdCode } = descriptorOf(pain);
+  const details = painDetails(pain);
   const depth = DEPTH_WORDS[pain.depth].short;
   return [
     line(lead(clinicalLabel), index === 0 ? 0 : 7),
@@ -61,9 +62,8 @@ function painBlock({ note, signs, ...pain }: PainNow, index: number) {
       ],
       1
     ),
-    line(
-      painDetails(pain).map(({ label, value }) => [quiet(`${label}: `), `${value}. `])
-    ),
+    details.length > 0 &&
+      line(details.map(({ label, value }) => [quiet(`${label}: `), `${value}. `])),
     line([
       quiet('Signs: '),
       signs.length > 0

@@ -70,6 +70,18 @@ test('of the pains that have gone, only the last three keep a line', async () =>
   ]);
 });
 
+test('a line that spans a time without pain says so', async () => {
+  const rows = [1, 5, 20].flatMap((day) => painRows(new Date(2027, 0, day), [aPain()]));
+  const went = [
+    "UPDATE PainFact SET ended = 1, score = NULL WHERE at LIKE '2027-01-05%'",
+  ];
+  const detailFrom = async (from) =>
+    summarise((await trendOf([...rows, went], { from, to: '2027-01-21' })).lines[0])
+      .detail;
+  expect(await detailFrom('2027-01-01')).toMatch(/went on 5 Jan 2027, and came back/);
+  expect(await detailFrom('2027-01-15')).not.toMatch(/went/);
+});
+
 test('a day counts once, under its local date, and only within the span', async () => {
   const rows = [
     [3, 23, 9],
