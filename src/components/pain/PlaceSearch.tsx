@@ -64,7 +64,7 @@ export function PlaceSearch({ onPick, onBack }: Props) {
         {query.trim().length > 2 &&
           !best &&
           !note &&
-          'No place matches those words. Try others, or pick from the list.'}
+          'No place matches those words. Try others, or pick from the list. If you feel very ill or unsafe, call your emergency number.'}
       </Notice>
       {best ? (
         <Group title="Places that fit">

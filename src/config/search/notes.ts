@@ -24,7 +24,7 @@ export const NOTE_TERMS: NoteTerms[] = [
   {
     terms: 'overdosed',
     phrases: [
-      /(took|taken|had|swallowed) ((too m(any|uch)|a (whole|bottle|handful|packet))( \w+){0,3}?|\d\d( of my)?( pain)?) ?(killers|pills|tablets|med(s|ic\w+)|paracetamol|tylenol|ibuprofen|aspirin|codeine|morphine|tramadol)/,
+      /(took|taken|had|swallowed) ((too m(any|uch)|a (whole|bottle|handful|packet)|(?<=swallowed )all)( \w+){0,3}?|\d\d( of my)?( pain)?) ?(killers|pills|tablets|med(s|ic\w+)|paracetamol|tylenol|ibuprofen|aspirin|codeine|morphine|tramadol)/,
     ],
     title: HELP_NOW,
     body: 'Call your emergency number or a poisons line now if you have taken too much medicine, even if you feel well.',
@@ -32,7 +32,7 @@ export const NOTE_TERMS: NoteTerms[] = [
   {
     terms: 'suicide, suicidal, overdose',
     phrases: [
-      /(want to|wanna) die|(better off|rather be|wish i (was|were)) dead|better off without me/,
+      /(want to|wanna) die|(better off|rather be|wish i (was|were)) dead|better off (without me|if i (wasnt|was not|werent) (here|around))/,
       /dont want to (live|be (here|alive)|wake up(?! (with|in|at|every)))/,
       /(end|ending|take|taking) my (own )?life(?! back)|end(ing)? (it all|things)|(want to|going to) end it/,
       /(no point|no reason|not worth|isnt worth) (in |to )?(live|living|going on)/,
@@ -54,7 +54,9 @@ export const NOTE_TERMS: NoteTerms[] = [
       'cant + speak',
       'speech + funny strange odd garbled muddled gone',
     ],
-    phrases: [/not breathing|(passed|passing|blacked|blacking) out|i (just )?collapsed/],
+    phrases: [
+      /not breathing|feel(ing)? faint|words (are )?(coming|come) out wrong|(passed|passing|blacked|blacking) out|i (just )?collapsed/,
+    ],
     title: HELP_NOW,
     body: 'Call your emergency number if your chest is tight or heavy, or its pain spreads or makes you sweaty or sick. Call too if you are short of breath or faint, or have a drooping face or slurred speech. Otherwise, ask a doctor about it today.',
   },
@@ -76,11 +78,13 @@ export const NOTE_TERMS: NoteTerms[] = [
       /cant ([pw]ee|urinate|pass (water|urine)|(empty|hold) my (bladder|[pw]ee))/,
       /(trouble|struggling|struggle|difficulty|difficult|hard) (to )?([pw]ee(ing)?|urinat\w+|pass(ing)? (water|urine))/,
       /(cant|dont) (feel|tell) when i (\w+ ){0,3}([pw]ee|poo|toilet|loo)/,
+      /leak(s|ed|ing)? wee/,
       /(havent|hasnt|not) ([pw]eed|[pw]eeing|passed (water|urine))/,
       /(cant feel|dont feel|numb) (it |the |anything )?((toilet|loo) (paper|roll)|when i wipe)/,
     ],
     signs: [
       'bladder bowel pee urine poo + control leaking retention',
+      'dead + crotch genitals privates private',
       'numb numbness tingling + saddle crotch groin genitals privates private perineum anus buttock bum bottom butt',
     ],
     title: HELP_NOW,
@@ -90,6 +94,7 @@ export const NOTE_TERMS: NoteTerms[] = [
     terms: 'thunderclap, meningitis, concussion',
     signs: [
       'headache + worst sudden suddenly confused',
+      'head + worst + ever life',
       'head + hit banged bumped knocked',
       'head headache neck + fever',
     ],
@@ -117,7 +122,7 @@ export const NOTE_TERMS: NoteTerms[] = [
   {
     terms: 'arteritis',
     signs: [
-      'temple head headache jaw scalp + blurry blurred vision eyesight sight double',
+      'temple head headache jaw scalp + blurry blurred vision eyesight sight double curtain blind',
     ],
     title: HELP_NOW,
     body: 'Get emergency care if your sight has changed along with pain in your head, temple or jaw. If your sight is as usual, ask a doctor about it today.',
@@ -133,6 +138,9 @@ export const NOTE_TERMS: NoteTerms[] = [
   },
   {
     terms: 'collision',
+    phrases: [
+      /(came|knocked|thrown) off (my|a|the) (motor ?)?(bike|cycle|horse|scooter)/,
+    ],
     signs: [
       'neck back backache spine head headache + crash crashed',
       'neck back backache spine head headache + fell fall fallen + ladder roof horse bike stairs height',
@@ -148,6 +156,7 @@ export const NOTE_TERMS: NoteTerms[] = [
   },
   {
     terms: 'dvt, clot, thrombosis, fracture, broken, dislocated',
+    phrases: [/(been|stuck) on the floor/],
     signs: [
       'calf leg thigh + swollen hot warm red puffy bigger larger fatter thicker ballooned',
       'calf leg thigh + twice double doubled + size big',
