@@ -20,8 +20,8 @@ if (process.env.RECORD_RELEASE) {
 }
 
 /** A file's schema, and each table's rows. */
-async function contentsOf(file) {
-  const db = new (await initSqlJs()).Database(device.disk.get(file).slice());
+async function contentsOf(fileName) {
+  const db = new (await initSqlJs()).Database(device.disk.get(fileName).slice());
   const rows = (sql) =>
     db
       .exec(sql)
@@ -38,15 +38,24 @@ async function contentsOf(file) {
   return { schema, tables: Object.fromEntries(tables) };
 }
 
-describe('what 1.0.0 stored', () => {
-  let file;
-  let secrets;
+/** If it differs from an upgraded file's, a released migration was edited. Append one instead. */
+async function schemaOfNewInstall(name) {
+  device.disk.delete(name);
+  await reopened();
+  return (await contentsOf(name)).schema;
+}
 
-  beforeEach(() => {
-    setClock(RECORDED_AT);
-    backend.intercept = (request) => request.destroy();
-    ({ file, secrets } = installRelease('1.0.0'));
-  });
+let file;
+let secrets;
+
+function install(version) {
+  setClock(RECORDED_AT);
+  backend.intercept = (request) => request.destroy();
+  ({ file, secrets } = installRelease(version));
+}
+
+describe('what 1.0.0 stored', () => {
+  beforeEach(() => install('1.0.0'));
 
   test('keeps every row, in the tables that a new install gets', async () => {
     const before = await contentsOf(file);
@@ -68,10 +77,7 @@ describe('what 1.0.0 stored', () => {
       PainEntry,
     });
 
-    // If this differs, a released migration was edited. Append a new one instead.
-    device.disk.delete(file);
-    await reopened();
-    expect((await contentsOf(file)).schema).toEqual(after.schema);
+    expect(await schemaOfNewInstall(file)).toEqual(after.schema);
   });
 
   test('is read whole', async () => {
@@ -139,5 +145,35 @@ describe('what 1.0.0 stored', () => {
     await screen.findByRole('button', { name: 'Why exercise is paused' });
     await press('Pain Map');
     expect(await screen.findByRole('button', { name: /^4 of 10/ })).toBeOnTheScreen();
+  });
+});
+
+describe('what 1.1.0 stored', () => {
+  beforeEach(() => install('1.1.0'));
+
+  test('keeps every row, in the tables that a new install gets', async () => {
+    const before = await contentsOf(file);
+    expect(Object.values(before.tables)).not.toContainEqual([]);
+    await reopened();
+    const after = await contentsOf(file);
+    expect(after.tables).toMatchObject(before.tables);
+    expect(await schemaOfNewInstall(file)).toEqual(after.schema);
+  });
+
+  test('is read whole', async () => {
+    const state = (await resumeSession()).store.getState();
+    expect(state.health.record).toEqual(
+      JSON.parse(secrets[`${state.account.user.id}.health`])
+    );
+    expect(selectBlocked(state)).toBe(true);
+    expect(selectPains(state)).toMatchObject([
+      { regionCode: 'lower-back', intensity: 2 },
+      { ...FULL_PAIN, told: 'kneecap-pain' },
+    ]);
+    expect(selectCurrentExercise(state)).toBe(selectSessionExercises(state)[3]);
+    expect(state).toMatchObject({
+      drafts: { pain: { step: 'intensity' } },
+      preferences: { haptics: false },
+    });
   });
 });
