@@ -2,7 +2,7 @@ import { MAX_PAINS } from '@/types/pain';
 import type { FactChange, PainFact, TrackedPain } from '@/types/painFact';
 import type { Stamp } from '@/types/time';
 import { groupBy, lastOf } from '@/utils/collections';
-import { compareStamps, daysBetween, isAhead } from '@/utils/dates';
+import { compareStamps, dayOf, daysBetween, isAhead } from '@/utils/dates';
 
 import { durationSince } from './duration';
 import { overlaps } from './places';
@@ -57,12 +57,25 @@ function trackPain(facts: PainFact[], now: Stamp): TrackedPain[] {
   ];
 }
 
+// One save reads the same facts many times over.
+const tracked = new WeakMap<readonly PainFact[], { day: string; pains: TrackedPain[] }>();
+
 /** Every pain that these facts tell of, in the order in which they were first marked. */
-export const trackPains = (facts: readonly PainFact[], now: Stamp) =>
-  groupBy(
+export function trackPains(
+  facts: readonly PainFact[],
+  now: Stamp
+): readonly TrackedPain[] {
+  const [day, last] = [dayOf(now), tracked.get(facts)];
+  if (last?.day === day) {
+    return last.pains;
+  }
+  const pains = groupBy(
     facts.filter(({ at }) => !isAhead(at, now)),
     ({ painId }) => painId
   ).flatMap((own) => trackPain(own, now));
+  tracked.set(facts, { day, pains });
+  return pains;
+}
 
 /**
  * The pains that the map holds. A wrong clock can hide one for a while, so that its place is

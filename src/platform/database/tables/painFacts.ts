@@ -72,7 +72,7 @@ export const readFactsAround = (
   to = Number.MAX_SAFE_INTEGER
 ) => readFacts(db, AROUND, [from, to]);
 
-/** All that "the person now" needs, which does not grow with the years. */
+/** All that "the person now" needs: two months, and a few facts of each older pain. */
 export const readRecentFacts = (db: Database, now: Date) =>
   readFactsAround(db, now.getTime() - RECENT_MS);
 
