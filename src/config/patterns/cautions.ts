@@ -44,8 +44,10 @@ export const CAUTIONS = [
     'ask',
     'yes'
   ),
-  row(any(aged(65), 'inflammatory-history'), 'ask', 'yes', 'yes'),
-  row(any('low-weight', LIGHT), 'yes', 'yes', 'ask'),
+  row('inflammatory-history', 'ask', 'ask', 'yes'),
+  row(aged(65), 'ask', 'yes', 'yes'),
+  // Some ibuprofen labels give the adult dose only from 40 kg, and this row has no floor.
+  row(any('low-weight', LIGHT), 'ask', 'yes', 'ask'),
   // A combined painkiller, such as co-codamol, already holds one of them.
   row(any(answerFrom('painkiller-days', 10), 'strong-painkillers'), 'ask', 'ask', 'ask'),
 ];

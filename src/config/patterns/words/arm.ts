@@ -9,7 +9,9 @@ import {
   HEAT_OR_COLD,
   loading,
   NO_SCAN,
+  PHYSIO_AT_2_WEEKS,
   PHYSIO_AT_6_WEEKS,
+  PHYSIO_IN_WEEKS,
   WARNINGS,
   WHICH_EXERCISES,
 } from './shared';
@@ -26,7 +28,7 @@ export const ARM_WORDS = {
     easesNow: [PILLOW_UNDER_ARM, ...HEAT_OR_COLD],
     expect: 'It usually starts to ease after 6 to 12 weeks of exercise. It can take 6 months or more to clear.',
     cause: 'A physiotherapist can usually tell by testing how your arm moves, and how strong it is.', noTests: 'A scan rarely changes the treatment.',
-    whenToGo: PHYSIO_AT_6_WEEKS, sooner: 'Get medical advice the same day if you cannot lift your arm after a fall or a sudden pull.',
+    whenToGo: PHYSIO_AT_2_WEEKS, sooner: 'Get medical advice the same day if you cannot lift your arm after a fall or a sudden pull.',
     ask: ['Are the tendons sore, or could one be torn?', WHICH_EXERCISES, 'Would an injection help me to exercise?'],
   },
   'frozen-shoulder': {
@@ -46,7 +48,7 @@ export const ARM_WORDS = {
     easesNow: [COLD, PILLOW_UNDER_ARM],
     expect: 'After a knock it settles over several weeks, and can twinge for 3 months. When it comes with age, it comes and goes.',
     cause: 'A physiotherapist presses on the joint, and moves your arm across your chest.', noTests: NO_SCAN,
-    whenToGo: PHYSIO_AT_6_WEEKS, sooner: 'Get medical advice the same day if a fall has left a step or bump there, or you cannot lift your arm.',
+    whenToGo: PHYSIO_AT_2_WEEKS, sooner: 'Get medical advice the same day if a fall has left a step or bump there, or you cannot lift your arm.',
     ask: ['Is it this joint, or the tendons under it?', 'Which lifts should I leave out, and for how long?', 'Would an injection help?'],
   },
   'shoulder-instability': {
@@ -79,7 +81,7 @@ export const ARM_WORDS = {
     easesNow: [COLD, 'Leave heavy gripping and twisting for another day'],
     expect: 'It is slow to settle, but most people recover within a year.',
     cause: 'A physiotherapist or doctor presses the bony point, and has you bend your wrist against their hand.', noTests: NO_SCAN,
-    whenToGo: PHYSIO_AT_6_WEEKS, sooner: 'Get medical advice the same day if you felt a pop and the arm is bruised or weak, or if the elbow turns hot and swollen.',
+    whenToGo: PHYSIO_IN_WEEKS, sooner: 'Get medical advice the same day if you felt a pop and the arm is bruised or weak, or if the elbow turns hot and swollen.',
     ask: ['Is it the tendon, or the nerve beside it?', WHICH_EXERCISES, 'How should I change the way I grip and lift?'],
   },
   'ulnar-nerve': {

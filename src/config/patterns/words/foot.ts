@@ -31,9 +31,9 @@ export const FOOT_WORDS = {
     helps: ['Swap running and jumping for cycling or swimming for now', 'Once walking is painless, build up again slowly', loading('Strengthen your calves')],
     daily: 'Choose exercise with no impact',
     easesNow: [COLD, 'Leave out running and jumping today'],
-    expect: 'It tends to ease within weeks of cutting back. Getting back to full running can take about 3 months.',
+    expect: 'It tends to ease within weeks of cutting back. Getting back to full running can take 3 to 6 months.',
     cause: 'A physiotherapist or doctor feels along the bone. One small sore spot can mean a crack instead.', tests: 'If so, it needs an MRI scan: an early X-ray can miss it.',
-    alsoGo: [WITH_DIABETES], whenToGo: 'See a doctor or physiotherapist if it is no better after 6 weeks.', sooner: WARNINGS.footBone,
+    alsoGo: [WITH_DIABETES], whenToGo: 'See a doctor or physiotherapist unless it eases in a few weeks.', sooner: WARNINGS.footBone,
     ask: ['Could it be a stress fracture?', 'How do I build up my running again?', 'Are my shoes right for me?'],
   },
   'calf-strain': {
@@ -97,7 +97,7 @@ export const FOOT_WORDS = {
     easesNow: [COLD, 'Sit down, and gently pull your toes towards you'],
     expect: 'It settles slowly. Most people are free of it in 6 to 12 months.',
     cause: 'A doctor, podiatrist or physiotherapist can usually tell by pressing under the heel.', noTests: 'An X-ray is rarely needed.',
-    alsoGo: [WITH_DIABETES], whenToGo: 'See a physiotherapist, podiatrist or doctor once it has lasted some weeks without easing.', sooner: WARNINGS.footBone,
+    alsoGo: [WITH_DIABETES], whenToGo: 'See a physiotherapist, podiatrist or doctor if 2 weeks of home care have not helped.', sooner: WARNINGS.footBone,
     ask: ['Is it the band under my foot, or the bone?', 'Would insoles or a night splint help?', IF_NO_BETTER],
   },
   forefoot: {
@@ -113,8 +113,8 @@ export const FOOT_WORDS = {
   'big-toe': {
     name: 'A stiff or leaning big toe joint', clinical: 'Big toe arthritis, or a bunion', relief: 'arthritis', nhs: 'bunions',
     alsoCalled: 'Hallux rigidus, or hallux valgus',
-    helps: ['Wear low shoes with a stiff sole, and room for your toes', 'Do not force the toe upwards'],
-    daily: 'Wear roomy, stiff-soled shoes',
+    helps: ['Wear wide, low shoes. For a stiff toe, try a stiff sole', 'Do not force the toe upwards'],
+    daily: 'Wear roomy, low shoes',
     easesNow: ['Take your shoes off, and raise your foot', COLD],
     expect: 'It is long-term. The right shoes can make walking much easier.',
     cause: 'A podiatrist or doctor looks at the joint, and checks how far it bends.', tests: 'They can tell you whether it needs an X-ray.',

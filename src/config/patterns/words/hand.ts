@@ -19,7 +19,7 @@ export const HAND_WORDS = {
     helps: ['At night, wear a splint that keeps your wrist straight', 'Cut down on hard gripping, and on holding your wrist bent'],
     daily: 'Wrist splint at night',
     easesNow: ['Let your hand hang, and shake it gently', 'Hold your wrist straight'],
-    expect: 'It may clear in some months, and a night splint often helps within 4 weeks. If it began in pregnancy, it tends to go within 3 months of the birth.',
+    expect: 'It may clear in some months, and a night splint can take 6 weeks to help. If it began in pregnancy, it tends to go within 3 months of the birth.',
     cause: 'A doctor tests the feeling in your fingers, and the strength of your thumb.', tests: 'A nerve test can help if it is unclear.',
     whenToGo: 'See a doctor if 6 weeks with a splint have not helped.', sooner: WARNINGS.handNerve,
     ask: ['Is the nerve squeezed at my wrist, or in my neck?', 'Has my thumb lost any strength?', 'Would an injection or an operation help?'],
@@ -41,7 +41,7 @@ export const HAND_WORDS = {
     easesNow: [WARM_WATER, 'Spread hard tasks over the day'],
     expect: 'It is long-term, with better and worse spells. A splint, aids and exercise help you do more with less pain.',
     cause: 'A doctor or hand therapist feels the joint and moves it.', noTests: 'An X-ray is mainly for planning an operation.',
-    whenToGo: 'See a hand therapist or physiotherapist if it is no better after 6 weeks.', sooner: WARNINGS.joint,
+    whenToGo: 'See a hand therapist or physiotherapist if daily tasks get hard.', sooner: WARNINGS.joint,
     ask: ['Which splint would suit me?', 'Which aids would make my tasks easier?', 'Would an injection help?'],
   },
   'hand-arthritis': {

@@ -14,6 +14,7 @@ import {
   LOSE_WEIGHT,
   NO_SCAN,
   PHYSIO_AT_6_WEEKS,
+  PHYSIO_IN_WEEKS,
   WARNINGS,
   WHICH_EXERCISES,
 } from './shared';
@@ -48,7 +49,7 @@ export const HIP_WORDS = {
     easesNow: ['Stand up, and walk about for a few minutes', HEAT],
     expect: 'It often eases in 6 to 12 weeks.',
     cause: 'A physiotherapist checks your back first, then presses and stretches the buttock.', tests: 'A scan is mainly for ruling out the spine, if it lasts.',
-    whenToGo: PHYSIO_AT_6_WEEKS, sooner: WARNINGS.back,
+    whenToGo: PHYSIO_IN_WEEKS, sooner: WARNINGS.back,
     ask: ['Does this come from my buttock, or from my back?', WHICH_EXERCISES, 'How should I sit?'],
   },
   'hip-impingement': {
@@ -59,7 +60,7 @@ export const HIP_WORDS = {
     easesNow: ['Stand up, or move to a higher seat', 'Take a gentle walk on level ground'],
     expect: 'Exercise is the first treatment, and it takes some months. Keyhole surgery is an option if that fails.',
     cause: 'A physiotherapist bends and turns your hip to find the pinch.', tests: 'An X-ray alone cannot tell: about 3 people in 10 have the same bone shape.',
-    whenToGo: PHYSIO_AT_6_WEEKS, sooner: WARNINGS.hipBone,
+    whenToGo: PHYSIO_IN_WEEKS, sooner: WARNINGS.hipBone,
     ask: ['Is it the joint, or a muscle in my groin?', 'Which movements should I change?', 'When would I need an X-ray or a surgeon?'],
   },
   'groin-strain': {
@@ -91,7 +92,7 @@ export const HIP_WORDS = {
     easesNow: ['Stand up, or shift your weight off that bone', 'Take shorter steps'],
     expect: 'It is slow to settle. Allow 3 to 12 months.',
     cause: 'A physiotherapist presses the sitting bone, and tests the muscle.', tests: 'An MRI scan can help if it is unclear.',
-    whenToGo: PHYSIO_AT_6_WEEKS, sooner: WARNINGS.hipBone,
+    whenToGo: PHYSIO_IN_WEEKS, sooner: WARNINGS.hipBone,
     ask: ['Is it the tendon, or the nerve beside it?', WHICH_EXERCISES, 'How much can I walk or run meanwhile?'],
   },
   'thigh-strain': {
@@ -99,7 +100,7 @@ export const HIP_WORDS = {
     helps: healing('Bend and straighten your knee gently, several times a day', loading('Build its strength before you stretch it'), only(DOES_SPORT, 'Jog before you sprint or kick')),
     daily: 'Bend and straighten the knee gently',
     easesNow: [COLD, 'Raise your leg on a pillow'],
-    expect: 'A mild pull often heals in 1 to 3 weeks. A worse one can take 2 months.',
+    expect: 'A mild pull often feels better in 2 weeks. A bad one can take months.',
     cause: 'A physiotherapist feels the muscle, and checks how far your knee bends.', tests: 'An X-ray is mainly for a hard lump that stays for weeks.',
     whenToGo: 'See a physiotherapist if it is not healing.', alsoGo: ['A lump that stays needs a doctor.'],
     sooner: 'Get medical advice the same day if you cannot lift your leg straight. Get emergency help if the thigh turns tight and the pain soars.',

@@ -12,7 +12,7 @@ import {
   loading,
   LOSE_WEIGHT,
   NO_SCAN,
-  PHYSIO_AT_6_WEEKS,
+  PHYSIO_IN_WEEKS,
   WARNINGS,
   WHICH_EXERCISES,
 } from './shared';
@@ -26,7 +26,7 @@ export const KNEE_WORDS = {
     helps: [loading('Strengthen your thighs: this is the main treatment'), 'Walk, cycle or swim a little on most days', LOSE_WEIGHT, only(worseWith('walking'), 'Try a stick for longer walks')],
     daily: 'Slow rises from a chair',
     easesNow: [...HEAT_OR_COLD, 'Bend and straighten your knee gently while you sit'],
-    expect: 'It is long-term, with better and worse spells. Exercise may hurt a little at first, and many people feel the gain in 6 to 12 weeks.',
+    expect: 'It is long-term, with better and worse spells. Exercise may hurt a little at first, but it tends to ease the pain over time.',
     cause: 'A doctor or physiotherapist can usually tell from your age, your story and a look at the knee.', noTests: 'An X-ray or scan is not usually needed.',
     whenToGo: 'See a physiotherapist if it limits what you do.', sooner: WARNINGS.joint,
     ask: [WHICH_EXERCISES, 'What should I do in a flare-up?', 'When would an injection or a new knee be worth thinking about?'],
@@ -39,7 +39,7 @@ export const KNEE_WORDS = {
     easesNow: ['Straighten your leg when you sit', COLD],
     expect: 'Exercise helps over 2 people in 3. It takes months, and for some it lingers or returns.',
     cause: 'A physiotherapist watches you squat, and feels around the kneecap.', noTests: 'An X-ray is only needed if treatment fails.',
-    whenToGo: PHYSIO_AT_6_WEEKS, alsoGo: [IF_IT_SWELLS], sooner: WARNINGS.joint,
+    whenToGo: PHYSIO_IN_WEEKS, alsoGo: [IF_IT_SWELLS], sooner: WARNINGS.joint,
     ask: [WHICH_EXERCISES, 'Would taping help?', 'How much activity is all right meanwhile?'],
   },
   'patellar-tendon': {
@@ -49,7 +49,7 @@ export const KNEE_WORDS = {
     easesNow: [COLD, 'Swap jumping for a walk today'],
     expect: 'It is slow to settle. Once it has lasted for months, getting back to sport often takes over 6 months of exercise.',
     cause: 'A physiotherapist presses the tendon, and watches you squat on one leg.', tests: 'A scan is sometimes used to confirm it.',
-    whenToGo: PHYSIO_AT_6_WEEKS, sooner: 'Get medical advice the same day if you felt a pop, or cannot lift your leg straight.',
+    whenToGo: PHYSIO_IN_WEEKS, sooner: 'Get medical advice the same day if you felt a pop, or cannot lift your leg straight.',
     ask: ['Is it the tendon, or the kneecap?', WHICH_EXERCISES, 'How much sport is all right meanwhile?'],
   },
   'it-band': {
@@ -59,7 +59,7 @@ export const KNEE_WORDS = {
     easesNow: [COLD, 'Avoid going downhill today'],
     expect: 'About half of people are better after 6 weeks of treatment. Others need up to 5 months.',
     cause: 'A physiotherapist presses the outer knee as it bends, and may watch you run.', noTests: NO_SCAN,
-    whenToGo: PHYSIO_AT_6_WEEKS, alsoGo: [IF_IT_SWELLS], sooner: WARNINGS.joint,
+    whenToGo: PHYSIO_IN_WEEKS, alsoGo: [IF_IT_SWELLS], sooner: WARNINGS.joint,
     ask: ['Is it the band, or something inside the knee?', 'Should I change how I run or ride?', 'How fast can I build up again?'],
   },
   meniscus: {

@@ -58,8 +58,11 @@ export const healing = (...later: Tip[]): Tip[] => [
 ];
 
 export const NO_SCAN = 'A scan is not usually needed.';
+export const PHYSIO_AT_2_WEEKS =
+  'See a physiotherapist if it is no better after 2 weeks.';
 export const PHYSIO_AT_6_WEEKS =
   'See a physiotherapist if it is no better after 6 weeks.';
+export const PHYSIO_IN_WEEKS = 'See a physiotherapist unless it eases in a few weeks.';
 
 export const IF_NO_BETTER = 'What is the next step if it does not improve?';
 export const WHICH_EXERCISES = 'Which exercises should I do, and how much may they hurt?';

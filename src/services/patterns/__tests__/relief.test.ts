@@ -20,8 +20,8 @@ const HEALTHY = {
 // prettier-ignore
 const TABLE = {
   'blood-thinners': 'NAA', pregnant: 'NN-', 'recent-birth': 'AA-', 'heart-disease': 'NA-',
-  steroids: 'NA-', 'inflammatory-history': 'A--', quinolone: 'AAA', 'recent-surgery': 'AAA',
-  cancer: 'AAA', 'low-weight': '--A', 'kidney-disease': 'NAA', 'stomach-ulcer': 'NA-',
+  steroids: 'NA-', 'inflammatory-history': 'AA-', quinolone: 'AAA', 'recent-surgery': 'AAA',
+  cancer: 'AAA', 'low-weight': 'A-A', 'kidney-disease': 'NAA', 'stomach-ulcer': 'NA-',
   asthma: 'AA-', 'nsaid-reaction': 'NNA', 'liver-disease': 'NAA', 'heavy-drinking': 'NAA',
   'high-blood-pressure': 'AA-', 'past-stroke': 'AA-', 'other-medicines': 'AAA',
 };
@@ -70,7 +70,7 @@ test.each([
   ['back-acute', {}, ['tablets']],
   ['knee-arthritis', {}, ['gel', 'tablets']],
   ['knee-arthritis', { age: 78 }, ['gel']],
-  ['tension-headache', { 'weight-kg': 46 }, ['tablets']],
+  ['neck-simple', { 'weight-kg': 46 }, ['gel']],
   ['tension-headache', { 'painkiller-days': 20 }, []],
   ['rotator-cuff', { 'painkiller-days': 4, 'strong-painkillers': true }, []],
   ['sciatica', {}, []],
