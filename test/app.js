@@ -10,7 +10,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createLocalApp } from '../server/local/app';
 import { App } from '../src/App';
 import { claimStorage } from '../src/platform/claimStorage';
-import { resumeSession, signIn } from '../src/store/session';
+import { resumeAccount, signIn } from '../src/store/auth';
 import { purchaseUnlock } from '../src/store/slices/unlock';
 import { device } from './device';
 
@@ -56,7 +56,7 @@ const settle = (ms = 30) => act(() => new Promise((resolve) => setTimeout(resolv
 async function signedInStore({ unlocked = false } = {}) {
   await claimStorage();
   await signIn();
-  const { store } = await resumeSession();
+  const { store } = await resumeAccount();
   if (unlocked) {
     await store.dispatch(purchaseUnlock('test-unlock'));
   }

@@ -1,5 +1,5 @@
 // A whole journey as a list of saves, and the means to break the device under it.
-import { resumeSession } from '../src/store/session';
+import { resumeAccount } from '../src/store/auth';
 import { submitFeedback } from '../src/store/slices/feedback';
 import {
   acceptDraft,
@@ -98,9 +98,9 @@ const savedPart = ({ account, health, programme }) =>
 
 /** What a new start would find, or null when nobody is signed in. */
 async function reopened() {
-  const session = await resumeSession();
-  await session?.close();
-  return session && savedPart(session.store.getState());
+  const account = await resumeAccount();
+  await account?.close();
+  return account && savedPart(account.store.getState());
 }
 
 /** Makes each write fail for which `fails(name)` is true. */

@@ -2,7 +2,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { resumeSession } from '../src/store/session';
+import { resumeAccount } from '../src/store/auth';
 import { updateUser } from '../src/store/slices/account';
 import { changeDay } from '../src/store/slices/diary';
 import { draftChanged } from '../src/store/slices/drafts';
@@ -48,7 +48,7 @@ const FULL_PAIN = aPain({
 async function recordRelease(version) {
   setClock(RECORDED_AT);
   await signedInStore();
-  const { store, close } = await resumeSession();
+  const { store, close } = await resumeAccount();
   for (const [, run] of JOURNEY) {
     await run(store);
   }

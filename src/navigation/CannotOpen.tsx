@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Button, Card, EmptyState, Screen } from '@/components/common';
 import { ConfirmDelete } from '@/components/common/ConfirmDelete';
 import { APP_NAME, MESSAGES } from '@/constants/messages';
-import { deleteAllData, resetApp, signOut } from '@/store/session';
+import { deleteAllData, resetApp, signOut } from '@/store/auth';
 
 import type { Relaunch } from './types';
 

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { Loading, Screen } from '@/components/common';
 import { MESSAGES } from '@/constants/messages';
 import { WelcomeScreen } from '@/screens/WelcomeScreen';
-import { resumeSession, type OpenAccount } from '@/store/session';
+import { resumeAccount, type OpenAccount } from '@/store/auth';
 import { messageOf } from '@/utils/errors';
 
 import { CannotOpen } from './CannotOpen';
@@ -11,27 +11,27 @@ import { SignedIn } from './SignedIn';
 import type { Relaunch, Step } from './types';
 
 function Launch({ first, relaunch }: { first?: Step; relaunch: Relaunch }) {
-  const [session, setSession] = useState<OpenAccount | null>();
+  const [account, setAccount] = useState<OpenAccount | null>();
   const [error, setError] = useState<string>();
   useEffect(() => {
     Promise.resolve(first?.())
-      .then(resumeSession)
-      .then(setSession, (cause) => setError(messageOf(cause, MESSAGES.readFailed)));
+      .then(resumeAccount)
+      .then(setAccount, (cause) => setError(messageOf(cause, MESSAGES.readFailed)));
   }, [first]);
   if (error) {
     return (
       <CannotOpen message={error} onRetry={() => relaunch(first)} relaunch={relaunch} />
     );
   }
-  if (session === undefined) {
+  if (account === undefined) {
     return (
       <Screen look="guided">
         <Loading label={first ? 'One moment' : 'Opening'} />
       </Screen>
     );
   }
-  return session ? (
-    <SignedIn session={session} relaunch={relaunch} />
+  return account ? (
+    <SignedIn account={account} relaunch={relaunch} />
   ) : (
     <WelcomeScreen onSignedIn={() => relaunch()} />
   );

@@ -11,9 +11,9 @@ import { Provider } from 'react-redux';
 import { APP_NAME } from '@/constants/messages';
 import { useAppSelector } from '@/hooks/store';
 import { useHealthWatch } from '@/hooks/useHealthWatch';
-import { SessionContext, type SessionControls } from '@/hooks/useSession';
+import { AccountContext, type AccountControls } from '@/hooks/useAccount';
 import { followSystemBack } from '@/platform/systemBack';
-import { deleteAllData, type OpenAccount } from '@/store/session';
+import { deleteAllData, type OpenAccount } from '@/store/auth';
 import { refreshCatalogue } from '@/store/slices/catalogue';
 import { selectQuestionnaireDone } from '@/store/slices/health';
 import { refreshUnlock } from '@/store/slices/unlock';
@@ -46,29 +46,29 @@ function Routes() {
 }
 
 export function SignedIn({
-  session,
+  account,
   relaunch,
 }: {
-  session: OpenAccount;
+  account: OpenAccount;
   relaunch: Relaunch;
 }) {
   const controls = useMemo(
-    (): SessionControls => ({
-      signOut: () => session.signOut().then(() => relaunch()),
-      replaceData: (lay) => session.replaceData(lay).then(() => relaunch()),
+    (): AccountControls => ({
+      signOut: () => account.signOut().then(() => relaunch()),
+      replaceData: (lay) => account.replaceData(lay).then(() => relaunch()),
       // With the account closed first, a deletion that fails leaves no half-working app.
-      deleteAllData: () => session.close().then(() => relaunch(deleteAllData)),
+      deleteAllData: () => account.close().then(() => relaunch(deleteAllData)),
     }),
-    [session, relaunch]
+    [account, relaunch]
   );
 
   useEffect(() => {
     // Offline, these fail and the app carries on with what it has.
     const refresh = () =>
       Promise.allSettled([
-        session.renewToken(),
-        session.store.dispatch(refreshUnlock()),
-        session.store.dispatch(refreshCatalogue()),
+        account.renewToken(),
+        account.store.dispatch(refreshUnlock()),
+        account.store.dispatch(refreshCatalogue()),
       ]);
     void refresh();
     const listener = AppState.addEventListener(
@@ -76,13 +76,13 @@ export function SignedIn({
       (state) => state === 'active' && refresh()
     );
     return () => listener.remove();
-  }, [session]);
+  }, [account]);
 
   return (
-    <Provider store={session.store}>
-      <SessionContext value={controls}>
+    <Provider store={account.store}>
+      <AccountContext value={controls}>
         <Routes />
-      </SessionContext>
+      </AccountContext>
     </Provider>
   );
 }

@@ -4,7 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { TapShield } from '@/components/common/TapShield';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useReminder } from '@/hooks/useReminder';
-import { useSession } from '@/hooks/useSession';
+import { useAccount } from '@/hooks/useAccount';
 import { selectMustSignOut, tokenRefused } from '@/store/slices/account';
 import { selectUrgency } from '@/store/slices/health';
 
@@ -15,7 +15,7 @@ const SAFETY_ROUTES = ['CheckIn', 'Doctor', 'Question'];
 export function StackLayout(props: { state: NavigationState; children: ReactNode }) {
   useReminder();
   const dispatch = useAppDispatch();
-  const { signOut } = useSession();
+  const { signOut } = useAccount();
   const route = props.state.routes[props.state.index];
   const isWarning =
     useAppSelector(selectUrgency) === 'emergency' ||

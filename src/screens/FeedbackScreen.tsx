@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 import { FeedbackForm } from '@/components/programme/FeedbackForm';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useAction } from '@/hooks/useAction';
-import { useHoldSession } from '@/hooks/useSession';
+import { useStaySignedIn } from '@/hooks/useAccount';
 import { declineFeedback, submitFeedback } from '@/store/slices/feedback';
 import { selectProgrammeNews, selectUnratedSession } from '@/store/slices/programme';
 
@@ -17,7 +17,7 @@ export function FeedbackScreen() {
   // Kept from the start, so that the form stays while the screen closes.
   const [session] = useState(waiting);
   const { run, busy, error } = useAction();
-  useHoldSession();
+  useStaySignedIn();
 
   const isOver = !waiting && !busy;
   useEffect(() => {

@@ -4,7 +4,7 @@ import { PassphraseField } from '@/components/backup/PassphraseField';
 import { Button, Card, Dialog, Notice, Screen, Text } from '@/components/common';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useAction } from '@/hooks/useAction';
-import { useSession } from '@/hooks/useSession';
+import { useAccount } from '@/hooks/useAccount';
 import { chooseBackup, layBackup, readBackup } from '@/store/backup';
 import { selectLife } from '@/store/slices/health';
 import type { Backup } from '@/types/backup';
@@ -12,7 +12,7 @@ import { dateWords } from '@/utils/dates';
 
 export function OpenBackupScreen() {
   const dispatch = useAppDispatch();
-  const { replaceData } = useSession();
+  const { replaceData } = useAccount();
   const { record, facts } = useAppSelector(selectLife);
   const hasRecords = Object.keys(record.answers).length + facts.length > 0;
   const { run, busy, error } = useAction(

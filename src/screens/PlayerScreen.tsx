@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { Screen } from '@/components/common';
 import { ExercisePlayer } from '@/components/player/ExercisePlayer';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
-import { useHoldSession } from '@/hooks/useSession';
+import { useStaySignedIn } from '@/hooks/useAccount';
 import { keepAwake } from '@/platform/keepAwake';
 import { outcomeOf } from '@/services/programme/session';
 import { selectBlocked } from '@/store/slices/health';
@@ -30,7 +30,7 @@ export function PlayerScreen() {
   /** The place of an exercise that the person has gone back to. */
   const [revisited, setRevisited] = useState(Infinity);
 
-  useHoldSession();
+  useStaySignedIn();
   useEffect(() => (focused ? keepAwake() : undefined), [focused]);
 
   useEffect(() => {

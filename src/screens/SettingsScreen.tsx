@@ -9,7 +9,7 @@ import { MESSAGES } from '@/constants/messages';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useAction } from '@/hooks/useAction';
 import { useServerConfig } from '@/hooks/useServerConfig';
-import { useSession } from '@/hooks/useSession';
+import { useAccount } from '@/hooks/useAccount';
 import { useStorePurchase } from '@/hooks/useStorePurchase';
 import { selectDraftsError, selectUnlocked } from '@/store/slices/account';
 import { useCatalogueMetaQuery } from '@/store/slices/catalogue';
@@ -18,7 +18,7 @@ import { hapticsSwitched } from '@/store/slices/preferences';
 export function SettingsScreen() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { signOut, deleteAllData } = useSession();
+  const { signOut, deleteAllData } = useAccount();
   const unlocked = useAppSelector(selectUnlocked);
   const haptics = useAppSelector((state) => state.preferences.haptics);
   const draftsError = useAppSelector(selectDraftsError);

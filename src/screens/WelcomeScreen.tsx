@@ -9,7 +9,7 @@ import { useAction } from '@/hooks/useAction';
 import { useLayoutRoom } from '@/hooks/useLayoutRoom';
 import { useServerConfig } from '@/hooks/useServerConfig';
 import { stopReminder } from '@/platform/reminder';
-import { signIn } from '@/store/session';
+import { signIn } from '@/store/auth';
 import { SPACE } from '@/theme';
 
 import { PrivacyScreen } from './PrivacyScreen';

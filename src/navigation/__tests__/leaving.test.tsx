@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { deleteAllData, resumeSession } from '@/store/session';
+import { deleteAllData, resumeAccount } from '@/store/auth';
 import { saveAnswers } from '@/store/slices/health';
 
 import { backend, device, launch, press, relaunch, settle } from '../../../test/app';
@@ -143,7 +143,7 @@ describe('deleting all data', () => {
   });
 
   test('is not undone by a save that comes late', async () => {
-    const { store, close } = await storeWithPain().then(resumeSession);
+    const { store, close } = await storeWithPain().then(resumeAccount);
     const early = store.dispatch(saveAnswers({ smoker: true }));
     await close();
     await deleteAllData();

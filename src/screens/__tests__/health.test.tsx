@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 
 import { QUESTIONS } from '@/config/health/questions';
 import { painIn } from '@/services/health/record/__tests__/support';
-import { resumeSession } from '@/store/session';
+import { resumeAccount } from '@/store/auth';
 import { saveAnswers, selectAnswers, selectBlocked } from '@/store/slices/health';
 import type { RootState } from '@/store/types';
 
@@ -14,7 +14,7 @@ import { deleteNewestFact, mapPains, markPain } from '../../../test/record';
 const DOCTOR = 'See a doctor before starting';
 const FEVER = { fever: true, 'fever-back-pain': true, 'fever-very-unwell': false };
 
-const storedState = async () => (await resumeSession())?.store.getState() as RootState;
+const storedState = async () => (await resumeAccount())?.store.getState() as RootState;
 
 async function answer(question: RegExp, choice: string | RegExp) {
   await screen.findByRole('heading', { name: question });

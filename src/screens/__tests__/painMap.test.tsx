@@ -5,7 +5,7 @@ import { trigger } from 'react-native-haptic-feedback';
 import { toFigure, visibleBox, WHOLE_BODY } from '@/services/figure/camera';
 import { CLOSE_UP, closeUpBox } from '@/services/figure/closeUp';
 import { areaAt } from '@/services/figure/hitTest';
-import { resumeSession } from '@/store/session';
+import { resumeAccount } from '@/store/auth';
 
 import { device, press, relaunch } from '../../../test/app';
 import { failWrites } from '../../../test/faults';
@@ -25,7 +25,7 @@ const chips = () =>
   screen
     .queryAllByRole('button', { name: /^Edit / })
     .map((chip) => chip.props.accessibilityLabel.slice(5));
-const stored = async () => (await resumeSession()).store.dispatch(readHistory());
+const stored = async () => (await resumeAccount()).store.dispatch(readHistory());
 const type = (label, text) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 

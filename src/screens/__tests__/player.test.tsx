@@ -5,7 +5,7 @@ import { AccessibilityInfo, AppState } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 
 import { putProgramme } from '@/platform/database/tables/programme';
-import { resumeSession } from '@/store/session';
+import { resumeAccount } from '@/store/auth';
 import { selectActiveProgramme } from '@/store/slices/programme';
 import { selectSession } from '@/store/slices/session';
 
@@ -54,7 +54,7 @@ async function wait(seconds) {
 const moveApp = (state) =>
   act(async () => [...appListeners].forEach((listener) => listener(state)));
 const timerShows = (name) => screen.findByRole('timer', { name });
-const storedSession = async () => selectSession((await resumeSession()).store.getState());
+const storedSession = async () => selectSession((await resumeAccount()).store.getState());
 
 beforeEach(() => {
   setClock(Date.now());

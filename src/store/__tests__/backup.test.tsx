@@ -18,7 +18,7 @@ import {
 import { storeWithPain } from '../../../test/programme';
 import { installRelease, RECORDED_AT } from '../../../test/release';
 import { chooseBackup } from '../backup';
-import { deleteAllData, resumeSession, signOut } from '../session';
+import { deleteAllData, resumeAccount, signOut } from '../auth';
 import {
   askForCheckIn,
   confirmClearance,
@@ -41,7 +41,7 @@ async function records() {
   expect(files).toHaveLength(1);
   const db = await openFile(path.basename(files[0], '.sqlite'));
   await db.write([['UPDATE User SET unlocked = 0']]);
-  const { store, close } = await resumeSession();
+  const { store, close } = await resumeAccount();
   const { drafts, preferences } = store.getState();
   await close();
   const all = { record, drafts, preferences, database: await dumpOf(db) };
@@ -103,7 +103,7 @@ test('it shows no record, and carries no token or unlock', async () => {
     await newPhone({ unlocked });
     await openBackup(file);
     expect((await reopened()).user.unlocked).toBe(unlocked);
-    expect(await (await resumeSession()).store.dispatch(refreshUnlock())).toBe(unlocked);
+    expect(await (await resumeAccount()).store.dispatch(refreshUnlock())).toBe(unlocked);
   }
 });
 
@@ -116,7 +116,7 @@ test('it lifts no flag and no owed check-in, and a clearance still does its part
   await openBackup(file);
   await openBackup(await saveBackup());
 
-  const { store } = await resumeSession();
+  const { store } = await resumeAccount();
   expect(selectFlags(store.getState())).toEqual(selectFlags(before.getState()));
   expect(selectBlocked(store.getState())).toBe(true);
   expect(store.getState().health.record.checkInOwed).toBe(true);

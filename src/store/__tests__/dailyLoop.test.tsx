@@ -10,7 +10,7 @@ import {
   storeWithProgramme,
 } from '../../../test/programme';
 import { installRelease } from '../../../test/release';
-import { resumeSession } from '../session';
+import { resumeAccount } from '../auth';
 import { correctFeedback, deleteFeedback } from '../slices/feedback';
 import { selectUnratedSession } from '../slices/programme';
 import { recordExercise, selectCurrentExercise, startSession } from '../slices/session';
@@ -121,6 +121,6 @@ test('a hurt that release 1.0 had not yet counted is counted on upgrading', asyn
   db.run('DELETE FROM HurtMovement');
   device.disk.set(file, db.export());
 
-  const { session, hurts } = stateOf((await resumeSession()).store);
+  const { session, hurts } = stateOf((await resumeAccount()).store);
   expect(hurts).toEqual({ [session.exercises[3].movementId]: 1 });
 });

@@ -4,7 +4,7 @@ import moment from 'moment';
 import { backend, setClock } from '../../../test/app';
 import { restore, savedPart, snapshot } from '../../../test/faults';
 import { giveFeedback, storeWithProgramme } from '../../../test/programme';
-import { resumeSession } from '../session';
+import { resumeAccount } from '../auth';
 import { declineFeedback } from '../slices/feedback';
 import { acceptDraft, prepareDraft } from '../slices/generation';
 import { checkIn, selectCheckInDue } from '../slices/health';
@@ -23,7 +23,7 @@ class Life {
   memory = [];
 
   async open() {
-    Object.assign(this, await resumeSession());
+    Object.assign(this, await resumeAccount());
   }
 
   get state() {

@@ -11,7 +11,7 @@ import {
 } from '../../../test/faults';
 import { aPain } from '../../../test/pain';
 import { storeWithProgramme } from '../../../test/programme';
-import { deleteAllData, resumeSession, signIn } from '../session';
+import { deleteAllData, resumeAccount, signIn } from '../auth';
 import { purchaseUnlock, refreshUnlock } from '../slices/unlock';
 import { mapPains } from '../../../test/record';
 
@@ -99,7 +99,7 @@ describe('full storage', () => {
 
   test.each([1, 2, 3, 4])('at write %i of the first start is named', async (failing) => {
     const start = async () => {
-      await resumeSession();
+      await resumeAccount();
       await signIn();
       return reopened();
     };

@@ -9,7 +9,7 @@ import {
   RECORDED_AT,
   recordRelease,
 } from '../../../test/release';
-import { resumeSession } from '../session';
+import { resumeAccount } from '../auth';
 import { selectBlocked, selectPains } from '../slices/health';
 import { preventionApi } from '../slices/prevention';
 import { selectCurrentExercise, selectSessionExercises } from '../slices/session';
@@ -81,7 +81,7 @@ describe('what 1.0.0 stored', () => {
   });
 
   test('is read whole', async () => {
-    const { store } = await resumeSession();
+    const { store } = await resumeAccount();
     const state = store.getState();
     const record = JSON.parse(secrets[`${state.account.user.id}.health`]);
     expect(state.health.record.answers).toEqual(record.answers);
@@ -135,7 +135,7 @@ describe('what 1.0.0 stored', () => {
     const drafts = JSON.stringify({ 'map-check-in-owed': true, 'map-wiped-entry': id });
     device.keychain.set(key, JSON.stringify({ ...JSON.parse(secrets[key]), drafts }));
     await reopened();
-    const state = (await resumeSession()).store.getState();
+    const state = (await resumeAccount()).store.getState();
     expect([selectPains(state), state.health.record.checkInOwed]).toEqual([[], true]);
     expect([...device.keychain.values()].join()).not.toMatch(/map-|Kneeling/);
   });
@@ -161,7 +161,7 @@ describe('what 1.1.0 stored', () => {
   });
 
   test('is read whole', async () => {
-    const state = (await resumeSession()).store.getState();
+    const state = (await resumeAccount()).store.getState();
     expect(state.health.record).toEqual(
       JSON.parse(secrets[`${state.account.user.id}.health`])
     );

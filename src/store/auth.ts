@@ -66,7 +66,7 @@ export async function resetApp() {
   await eraseDevice();
 }
 
-async function openSession(first: Credentials) {
+async function openAccount(first: Credentials) {
   let { token } = first;
   const userId = first.authSubject;
   const backend = signedInBackend(
@@ -105,16 +105,16 @@ async function openSession(first: Credentials) {
   };
 }
 
-export type OpenAccount = Awaited<ReturnType<typeof openSession>>;
+export type OpenAccount = Awaited<ReturnType<typeof openAccount>>;
 
 /** Null when nobody is signed in. It needs no network. */
-export async function resumeSession() {
+export async function resumeAccount() {
   const stored = await storedCredentials();
   if (stored?.deleting) {
     await deleteAllData();
     return null;
   }
-  return stored && openSession(stored);
+  return stored && openAccount(stored);
 }
 
 /** False when the person backs out of Google's screen. */

@@ -4,17 +4,17 @@ import { holdsChanged } from '@/store/slices/account';
 
 import { useAppDispatch } from './store';
 
-export interface SessionControls {
+export interface AccountControls {
   signOut(): Promise<void>;
   /** `lay` stores the new records in that slot. The app then starts again on them. */
   replaceData(lay: (slot: string) => Promise<void>): Promise<void>;
   deleteAllData(): Promise<void>;
 }
 
-export const SessionContext = createContext<SessionControls | null>(null);
+export const AccountContext = createContext<AccountControls | null>(null);
 
-export function useSession() {
-  const controls = useContext(SessionContext);
+export function useAccount() {
+  const controls = useContext(AccountContext);
   if (!controls) {
     throw new Error('Nobody is signed in');
   }
@@ -22,7 +22,7 @@ export function useSession() {
 }
 
 /** While the calling screen is open, a 401 waits instead of returning to Welcome. */
-export function useHoldSession(holding = true) {
+export function useStaySignedIn(holding = true) {
   const dispatch = useAppDispatch();
   useEffect(() => {
     if (holding) {
