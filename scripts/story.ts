@@ -20,6 +20,7 @@ import { overlaps, placeKey } from '@/services/pain/places';
 import { RED_FLAG_IDS } from '@/types/health';
 import type { Life, LifeChange } from '@/types/person';
 import type { Place } from '@/types/region';
+import { lastOf } from '@/utils/collections';
 
 import { asInTheApp, withParentAnswers, withParentSign } from './asAsked';
 import type { Case, CaseEvent } from './caseFile';
@@ -110,7 +111,7 @@ export function playStory(
   { answers: given, pains, feedback, events }: Case,
   label: string
 ) {
-  const lastDay = events[events.length - 1]?.day ?? 0;
+  const lastDay = lastOf(events)?.day ?? 0;
   const answers = withParentAnswers(given);
   const shown = asInTheApp(pains, answers);
   const notAsked = new Set(shown.notAsked);

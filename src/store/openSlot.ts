@@ -7,6 +7,7 @@ import { openDatabase } from '@/platform/database/open';
 import { forgetDeletedPains } from '@/platform/database/tables/deletedPains';
 import { accountSecrets } from '@/platform/secrets/account';
 import { changeSlot, fileOf } from '@/platform/slots';
+import { uniqueBy } from '@/utils/collections';
 
 import { createStore } from './createStore';
 import { readRecord } from './readRecord';
@@ -57,9 +58,7 @@ function keepWarningsOf(before: RootState) {
   return changeLife(({ record }) => ({
     record: {
       ...record,
-      flags: [
-        ...new Map([...record.flags, ...flags].map((flag) => [flag.id, flag])).values(),
-      ],
+      flags: uniqueBy([...record.flags, ...flags], ({ id }) => id),
       checkInOwed: record.checkInOwed || checkInOwed,
     },
   }));

@@ -1,5 +1,10 @@
 export const unique = <T>(items: Iterable<T>) => [...new Set(items)];
 
+/** One item for each key: the last, in the place of the first. */
+export const uniqueBy = <T>(items: readonly T[], keyOf: (item: T) => unknown) => [
+  ...new Map(items.map((item) => [keyOf(item), item])).values(),
+];
+
 /** `Object.keys` for a table whose keys are all known. */
 export const keysOf = <K extends string>(table: Partial<Record<K, unknown>>) =>
   Object.keys(table) as K[];

@@ -10,6 +10,7 @@ import { noticedFor } from '@/services/diary/noticedWords';
 import { usePainDaysQuery, useRecentDaysQuery } from '@/store/slices/diary';
 import { selectBlocked, selectMeasures, selectPerson } from '@/store/slices/health';
 import type { PainNow } from '@/types/person';
+import { lastOf } from '@/utils/collections';
 
 /** Leads to the person's own measure. Where their answers gave none, its steps open here. */
 function FittingMeasure({ ids, pain }: { ids: readonly string[]; pain: PainNow }) {
@@ -19,7 +20,7 @@ function FittingMeasure({ ids, pain }: { ids: readonly string[]; pain: PainNow }
   const own = useAppSelector(selectMeasures).find(({ findings }) =>
     findings.some(({ code }) => ids.includes(code))
   );
-  const rule = RULES.find(({ id }) => id === ids[ids.length - 1]);
+  const rule = RULES.find(({ id }) => id === lastOf(ids));
   if (!rule) {
     return null;
   }

@@ -1,5 +1,6 @@
 // The backup file's outer layer. docs/backup.md gives its layout.
 import { BACKUP_FAULTS } from '@/types/backup';
+import { joinBytes } from '@/utils/bytes';
 import { PlainError } from '@/utils/errors';
 
 import { getRandomValues, subtle, toBytes, toText } from './crypto';
@@ -9,16 +10,6 @@ const VERSION = 1;
 const ITERATIONS = 600_000;
 /** Where each part starts. */
 const AT = { version: 10, checksum: 11, salt: 43, iv: 59, data: 71 };
-
-function join(...parts: Uint8Array[]) {
-  const whole = new Uint8Array(parts.reduce((sum, { length }) => sum + length, 0));
-  let at = 0;
-  for (const part of parts) {
-    whole.set(part, at);
-    at += part.length;
-  }
-  return whole;
-}
 
 const startsWith = (bytes: Uint8Array, start: Uint8Array) =>
   start.every((byte, index) => bytes[index] === byte);
@@ -45,8 +36,13 @@ export async function seal(text: string, passphrase: string) {
   getRandomValues(iv);
   const key = await keyFrom(passphrase, salt);
   const data = await subtle.encrypt({ name: 'AES-GCM', iv }, key, toBytes(text));
-  const body = join(salt, iv, new Uint8Array(data));
-  return join(toBytes(SIGNATURE), Uint8Array.of(VERSION), await checksumOf(body), body);
+  const body = joinBytes([salt, iv, new Uint8Array(data)]);
+  return joinBytes([
+    toBytes(SIGNATURE),
+    Uint8Array.of(VERSION),
+    await checksumOf(body),
+    body,
+  ]);
 }
 
 /** It needs no passphrase, so a damaged file is never blamed on one. */

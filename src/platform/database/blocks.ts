@@ -8,17 +8,6 @@ export const blocksOf = (file: Uint8Array) =>
     file.subarray(index * BLOCK_BYTES, (index + 1) * BLOCK_BYTES)
   );
 
-/** Blocks may have any length: release 1.0 stored the whole file as the first. */
-export function joined(blocks: readonly Uint8Array[]) {
-  const file = new Uint8Array(blocks.reduce((sum, { length }) => sum + length, 0));
-  let filled = 0;
-  for (const block of blocks) {
-    file.set(block, filled);
-    filled += block.length;
-  }
-  return file;
-}
-
 const wordsOf = ({ buffer, byteOffset, length }: Uint8Array) =>
   new Int32Array(buffer, byteOffset, length / 4);
 

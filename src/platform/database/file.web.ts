@@ -2,11 +2,12 @@ import { promisifyRequest } from 'idb-keyval';
 import initSqlJs, { type SqlJsStatic } from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 
+import { joinBytes } from '@/utils/bytes';
 import { createQueue } from '@/utils/queue';
 
 import { browserStore, durably } from '../browserStore.web';
 import { notDownloaded } from '../failures';
-import { blocksOf, joined, sameBlock } from './blocks';
+import { blocksOf, sameBlock } from './blocks';
 import { SECURE_DELETE, type Database, type Row } from './types';
 
 const files = browserStore('databases');
@@ -43,7 +44,8 @@ export async function openFile(name: string): Promise<Database> {
   ]);
   engine = SQL;
   let saved = stored;
-  const load = () => new SQL.Database(joined(saved));
+  // Blocks may have any length: release 1.0 stored the whole file as the first.
+  const load = () => new SQL.Database(joinBytes(saved));
   let memory = load();
   const inTurn = createQueue();
 

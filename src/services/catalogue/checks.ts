@@ -4,7 +4,7 @@ import { catalogueSchema, type Catalogue } from '@/types/catalogue';
 import { exerciseKindSchema, type Exercise } from '@/types/exercise';
 import { USUAL_EXERCISES } from '@/types/programme';
 import { REGION_CODES } from '@/types/region';
-import { unique } from '@/utils/collections';
+import { unique, uniqueBy } from '@/utils/collections';
 
 import { formsOf, movementsFor } from './lookup';
 import { EXERCISES_PER_MOVEMENT } from './numbering';
@@ -59,7 +59,7 @@ const sameness = ({ steps, sets, reps, holdSec }: Exercise) =>
 export function contentProblems(catalogue: Catalogue) {
   const { exercises } = catalogue;
   const movements = unique(exercises.map(({ movementId }) => movementId));
-  const variations = [...new Map(exercises.map((e) => [e.videoId, e])).values()];
+  const variations = uniqueBy(exercises, ({ videoId }) => videoId);
   const issues = catalogueSchema.safeParse(catalogue).error?.issues ?? [];
 
   return [

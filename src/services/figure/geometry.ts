@@ -1,4 +1,5 @@
 import type { Box, Point } from '@/types/drawing';
+import { lastOf } from '@/utils/collections';
 
 export function boundsOf(points: readonly Point[]): Box {
   const xs = points.map(([x]) => x);
@@ -27,7 +28,7 @@ export const distanceToBox = ([x, y]: Point, [left, top, width, height]: Box) =>
 
 /** Zero inside the polygon. */
 export function distanceToPolygon([x, y]: Point, corners: readonly Point[]) {
-  let from = corners[corners.length - 1] ?? [0, 0];
+  let from = lastOf(corners) ?? [0, 0];
   let inside = false;
   let nearestSquared = Infinity;
   for (const to of corners) {

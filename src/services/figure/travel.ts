@@ -3,7 +3,7 @@ import { FOOT_STATION, TRAVEL_ROUTES, type Station } from '@/config/travelRoutes
 import type { Point } from '@/types/drawing';
 import type { BodyView } from '@/types/figure';
 import type { Place, RegionCode } from '@/types/region';
-import { toTenths } from '@/utils/collections';
+import { lastOf, toTenths } from '@/utils/collections';
 
 import { sitesOf, type Extent } from '../pain/places';
 import { areasOf, areasUnder, showsOn, sideAt } from './areas';
@@ -67,7 +67,7 @@ export function travelLines(view: BodyView, source: Place, reached: readonly Pla
     return [
       from?.anchor ?? points[first],
       ...points.slice(first + 1, -1),
-      areasOf(view, end)[0]?.anchor ?? points[points.length - 1],
+      areasOf(view, end)[0]?.anchor ?? lastOf(points),
     ].filter((point) => point !== undefined);
   });
 }
@@ -102,7 +102,7 @@ export function arrowPath([start, ...rest]: readonly Point[], unit: number) {
     const [x, y] = rest[index + 1] ?? tip;
     return `Q${written(bend)} ${written([(bend[0] + x) / 2, (bend[1] + y) / 2])}`;
   });
-  const last = rest[rest.length - 1] ?? start;
+  const last = lastOf(rest) ?? start;
   const backwards = Math.atan2(last[1] - tip[1], last[0] - tip[0]);
   const [left, right] = [backwards - 0.6, backwards + 0.6].map((angle) =>
     written([

@@ -6,15 +6,11 @@ import { samePlace } from '@/services/pain/places';
 import type { Advice, Finding, HealthInput } from '@/types/health';
 import type { Evidence } from '@/types/healthRule';
 import type { Place } from '@/types/region';
-import { unique } from '@/utils/collections';
+import { unique, uniqueBy } from '@/utils/collections';
 
 import { asksForADoctor, maySpeakFor } from './agreement';
 import { cluesOf, describedPain } from './reason';
 import { placeOf } from './signLists';
-
-const uniqueBy = <T>(items: T[], key: (item: T) => string) => [
-  ...new Map(items.map((item) => [key(item), item])).values(),
-];
 
 export function findingOf(
   { id, ...advice }: Advice & { id: string },

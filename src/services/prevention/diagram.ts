@@ -5,7 +5,7 @@ import { drawBothViews } from '@/services/figure/drawings';
 import type { MuscleChain } from '@/types/chain';
 import type { Drawing, Point, Shape } from '@/types/drawing';
 import type { BodyView } from '@/types/figure';
-import { mean } from '@/utils/collections';
+import { lastOf, mean } from '@/utils/collections';
 
 /** Lines lie on amber, which is the same in light and dark. */
 const EDGE = COLOURS.light.caution;
@@ -26,7 +26,7 @@ const outlinePath = (points: Point[]) =>
   points
     .map((at, i) => {
       const end = midway(at, points[(i + 1) % points.length] ?? at);
-      const start = i === 0 ? `M${midway(points[points.length - 1] ?? at, at)}` : '';
+      const start = i === 0 ? `M${midway(lastOf(points) ?? at, at)}` : '';
       return `${start}Q${at.join(' ')} ${end}`;
     })
     .join('');

@@ -3,7 +3,7 @@ import { placeKey, placePhrase } from '@/services/pain/places';
 import type { Catalogue } from '@/types/catalogue';
 import type { CauseRule, MuscleChain } from '@/types/chain';
 import type { CauseAnswers, PainTally, PreventionPlan } from '@/types/prevention';
-import { keysOf, unique } from '@/utils/collections';
+import { keysOf, sum, unique } from '@/utils/collections';
 import { listOf, uncapitalise } from '@/utils/text';
 
 import { cluesIn } from './answers';
@@ -15,8 +15,6 @@ const PLACES_NAMED = 3;
 const SHARES = [1, 0.6, 0.4];
 /** A clue counts for this much of the pain that it could help to explain. */
 const CLUE_WEIGHT = 0.25;
-
-const total = (values: number[]) => values.reduce((sum, value) => sum + value, 0);
 
 /** Repeats count less and less, so one place mapped daily does not drown the rest. */
 const weightOf = ({ times, averageIntensity }: PainTally) =>
@@ -51,7 +49,7 @@ function weighCause(
   return {
     rule,
     reason: reasons.join(' '),
-    score: reasons.length * CLUE_WEIGHT * total(pains.map(weightOf)),
+    score: reasons.length * CLUE_WEIGHT * sum(pains.map(weightOf)),
   };
 }
 
@@ -86,7 +84,7 @@ export function planPrevention(
     const helped = causes.filter(({ rule }) => shareOf(chain, rule.chainIds) > 0);
     return {
       chain,
-      score: total([
+      score: sum([
         ...near.map((pain) => weightOf(pain) * shareOf(chain, chainsAt(pain))),
         ...helped.map(({ rule, score }) => score * shareOf(chain, rule.chainIds)),
       ]),

@@ -57,7 +57,7 @@ export function formPickerFor(
       notToAdd.every((tag) => !tags.includes(tag) || forms[0]?.tags.includes(tag))
     );
     if (isMild && level >= FULLEST_FROM_LEVEL) {
-      return fuller[fuller.length - 1] ?? easiest;
+      return lastOf(fuller) ?? easiest;
     }
     // Only the middle one of three, so that each movement has a step up left.
     const hardest = lastOf(formsOf(catalogue, movementId))?.videoId;

@@ -1,4 +1,5 @@
 import type { PainFact, TrackedPain } from '@/types/painFact';
+import { lastOf } from '@/utils/collections';
 import { compareStamps } from '@/utils/dates';
 
 import { descriptionOf, isSameSpot } from '../pain/changes';
@@ -57,7 +58,7 @@ export function factsFromEntries(entries: Entry1[], wiped?: string): PainFact[] 
       ids.push(id);
     }
     endAllBut(entry, ids);
-    if (entry.id === wiped && entry.id === entries[entries.length - 1]?.id) {
+    if (entry.id === wiped && entry.id === lastOf(entries)?.id) {
       endAllBut({ ...entry, id: `${entry.id}.wiped` }, []);
     }
   }

@@ -73,7 +73,7 @@ export const selectRegenerations = (state: RootState) => state.programme.regener
 export const selectProgrammeNews = (state: RootState) => state.programme.news;
 
 export const selectLastFeedback = ({ programme: { feedback } }: RootState) =>
-  feedback[feedback.length - 1];
+  lastOf(feedback);
 
 export const selectLastTried = ({ programme: { session, earlier } }: RootState) =>
   session && wasTried(session) ? session : earlier;

@@ -1,6 +1,8 @@
 import initSqlJs from 'sql.js';
 
-import { blocksOf, joined, sameBlock } from '../blocks';
+import { joinBytes } from '@/utils/bytes';
+
+import { blocksOf, sameBlock } from '../blocks';
 import { SECURE_DELETE } from '../types';
 
 test('a save changes a few blocks of a large file, and they hold all of the change', async () => {
@@ -15,10 +17,10 @@ test('a save changes a few blocks of a large file, and they hold all of the chan
       ([index, block]) => !sameBlock(block, stored[index])
     );
     changed.forEach(([index, block]) => (stored[index] = block));
-    expect(Buffer.compare(joined(stored), db.export())).toBe(0);
+    expect(Buffer.compare(joinBytes(stored), db.export())).toBe(0);
     return changed.length;
   }
-  const holds = (text) => Buffer.from(joined(stored)).includes(text);
+  const holds = (text) => Buffer.from(joinBytes(stored)).includes(text);
 
   expect(save("INSERT INTO Score VALUES ('first', '')")).toBeGreaterThan(100);
   expect(save("INSERT INTO Score VALUES ('second', '')")).toBeLessThanOrEqual(3);

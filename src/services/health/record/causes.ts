@@ -2,7 +2,7 @@ import { QUESTIONS } from '@/config/health/questions';
 import { placeKey, samePlace } from '@/services/pain/places';
 import { RED_FLAG_IDS, type AnswerId, type Finding } from '@/types/health';
 import type { Cause, SignReport, Situation } from '@/types/healthRecord';
-import { lastOf } from '@/utils/collections';
+import { lastOf, uniqueBy } from '@/utils/collections';
 
 import { isPersonSign, placeOf } from '../signLists';
 
@@ -19,9 +19,7 @@ export const idOf = (cause: Cause) => ('answer' in cause ? cause.answer : cause.
 export const causeKey = (cause: Cause) =>
   'sign' in cause && cause.place ? `${cause.sign}@${placeKey(cause.place)}` : idOf(cause);
 
-export const distinctCauses = (causes: Cause[]) => [
-  ...new Map(causes.map((cause) => [causeKey(cause), cause])).values(),
-];
+export const distinctCauses = (causes: Cause[]) => uniqueBy(causes, causeKey);
 
 /** The warnings and signs behind a finding. A sign about the person has no place. */
 export const causesOf = ({

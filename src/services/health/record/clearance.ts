@@ -2,6 +2,7 @@ import { placeKey } from '@/services/pain/places';
 import type { AnswerId, Answers, Finding, SignId } from '@/types/health';
 import type { Flag, FreshAnswer, HealthRecord } from '@/types/healthRecord';
 import type { Life } from '@/types/person';
+import { uniqueBy } from '@/utils/collections';
 import { PlainError } from '@/utils/errors';
 
 import { toAssessment } from '../assess';
@@ -85,11 +86,10 @@ const cardsOf = (findings: Finding[]) =>
     code,
     reason,
     causes: distinctCauses(own.flatMap(causesOf)),
-    places: [
-      ...new Map(
-        own.flatMap(({ places }) => places).map((place) => [placeKey(place), place])
-      ).values(),
-    ],
+    places: uniqueBy(
+      own.flatMap(({ places }) => places),
+      placeKey
+    ),
   }));
 
 /** Retires the flags to history. Throws, in words for the person, if the claim falls short. */

@@ -1,3 +1,5 @@
+import { lastOf } from '@/utils/collections';
+
 import { withDenials } from './denials';
 import { lexicon } from './lexicon';
 import { mentionsIn, type Mention } from './mentions';
@@ -22,8 +24,7 @@ function begunTerms(words: Word[]): Mention[] {
     .flatMap((term) => mentionsIn([...rest, ...term.words.map(plainWord)]));
 }
 
-const lastTermLength = (reading: Mention[]) =>
-  reading[reading.length - 1]?.term.words.length ?? 0;
+const lastTermLength = (reading: Mention[]) => lastOf(reading)?.term.words.length ?? 0;
 
 /** Readings of a half-typed last word. Those that finish a longer term come first. */
 function completed(earlier: Word[], start: string): Mention[] {
@@ -40,7 +41,7 @@ function completed(earlier: Word[], start: string): Mention[] {
 
 /** What the person may be about to say, where the words so far are unfinished. */
 export function orUnfinished(mentions: Mention[], words: Word[], midWord: boolean) {
-  const last = words[words.length - 1];
+  const last = lastOf(words);
   const typing =
     last &&
     midWord &&

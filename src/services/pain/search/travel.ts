@@ -1,6 +1,6 @@
 import { REGIONS, type BodyArea } from '@/config/regions';
 import { REGION_CODES, type Place, type RegionCode, type Side } from '@/types/region';
-import { unique } from '@/utils/collections';
+import { lastOf, unique } from '@/utils/collections';
 
 import { sidesOf, sitesOf } from '../places';
 import type { Mention } from './mentions';
@@ -22,7 +22,7 @@ const limbOf = (mention: Mention) =>
 
 /** Whether this place goes on from the route so far: "down my leg", "to the calf and foot". */
 function continues(route: Mention[], next: Mention) {
-  const last = route[route.length - 1];
+  const last = lastOf(route);
   if (!last?.term.place || !next.term.place) {
     return false;
   }
@@ -94,7 +94,7 @@ function alongRoute([source, ...stops]: Mention[]): Mention[] {
 export function withTravel(mentions: Mention[]): Mention[] {
   const routes: Mention[][] = [];
   for (const mention of mentions) {
-    const route = routes[routes.length - 1];
+    const route = lastOf(routes);
     if (route && continues(route, mention)) {
       route.push(mention);
     } else {
