@@ -21,6 +21,7 @@ import { RED_FLAG_IDS } from '@/types/health';
 import type { Life, LifeChange } from '@/types/person';
 import type { Place } from '@/types/region';
 import { lastOf } from '@/utils/collections';
+import { DAY_MS } from '@/utils/dates';
 
 import { asInTheApp, withParentAnswers, withParentSign } from './asAsked';
 import type { Case, CaseEvent } from './caseFile';
@@ -29,7 +30,6 @@ import { markPain, sheetFor } from './storySheet';
 
 /** A Monday noon. A story reads the same whenever and wherever it is run. */
 const START = Date.parse('2027-01-04T12:00:00Z');
-const DAY_MS = 86_400_000;
 
 const timeOf = (day: number, second = 0) =>
   new Date(START + day * DAY_MS + second * 1000).toISOString();

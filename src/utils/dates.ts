@@ -2,7 +2,8 @@ import moment from 'moment';
 
 import type { Stamp } from '@/types/time';
 
-const DAY_MS = 86_400_000;
+export const HOUR_MS = 3_600_000;
+export const DAY_MS = 24 * HOUR_MS;
 
 export const daysSince = (time: string, now: Date) =>
   (now.getTime() - Date.parse(time)) / DAY_MS;

@@ -13,13 +13,11 @@ import { compareStamps } from '@/utils/dates';
 import { PlainError } from '@/utils/errors';
 
 import { onsetOf } from './duration';
-import { mapAt, mappedPains, newestWith, trackPains } from './facts';
+import { SITTING_MS, mapAt, mappedPains, newestWith, trackPains } from './facts';
 import { overlaps } from './places';
 
 type Diary = Pick<Life, 'facts' | 'now'>;
 type Said = Pick<PainFact, 'painId'> & Partial<PainFact>;
-
-const SITTING_MS = 60 * 60_000;
 
 const isSameSitting = (start: PainFact, { now }: Diary) =>
   compareStamps(now, start.at) >= 0 && compareStamps(now, start.at) < SITTING_MS;

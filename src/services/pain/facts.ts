@@ -2,10 +2,13 @@ import { MAX_PAINS } from '@/types/pain';
 import type { FactChange, PainFact, TrackedPain } from '@/types/painFact';
 import type { Stamp } from '@/types/time';
 import { groupBy, lastOf } from '@/utils/collections';
-import { compareStamps, dayOf, daysBetween, isAhead } from '@/utils/dates';
+import { HOUR_MS, compareStamps, dayOf, daysBetween, isAhead } from '@/utils/dates';
 
 import { durationSince } from './duration';
 import { overlaps } from './places';
+
+/** What is said within this time counts as said at one sitting. */
+export const SITTING_MS = HOUR_MS;
 
 /** The facts after a change, oldest first. A corrected one keeps its place. */
 export function applyChange(facts: readonly PainFact[], { put, drop }: FactChange) {

@@ -5,12 +5,9 @@ import {
   type Regenerations,
   type StreakDay,
 } from '@/types/programme';
+import { daysBetween } from '@/utils/dates';
 
 export const localDate = (now: Date) => moment(now).format('YYYY-MM-DD');
-
-/** Between two calendar dates, so a day of 23 or 25 hours is still one day. */
-export const daysBetween = (from: string, to: string) =>
-  moment.utc(to).diff(moment.utc(from), 'days');
 
 type LocalDay = Omit<StreakDay, 'streak'>;
 

@@ -2,7 +2,7 @@ import { movementNumberOf } from '@/services/catalogue/numbering';
 import type { Exercise } from '@/types/exercise';
 import type { Session } from '@/types/programme';
 import type { Stamp } from '@/types/time';
-import { dayOf } from '@/utils/dates';
+import { HOUR_MS, compareStamps, dayOf } from '@/utils/dates';
 
 export type Outcome = 'completed' | 'skipped' | 'hurt';
 
@@ -13,7 +13,7 @@ const LISTS = {
 } as const;
 /** Each outranks those after it, so going back over an exercise can lose nothing. */
 const OUTCOMES = ['hurt', 'completed', 'skipped'] as const;
-const ONE_SITTING_MS = 3 * 3_600_000;
+const FRESH_FOR_MS = 3 * HOUR_MS;
 
 /** Goes by movement, so a tick stays when the level or the variation changes. */
 export const outcomeOf = (session: Session, exerciseId: number) =>
@@ -34,8 +34,7 @@ export const wasTried = (session: Session) =>
 /** Begun today, or played a short while ago on the other side of midnight. */
 export const isFresh = ({ date, playedAt }: Session, now: Stamp) =>
   date === dayOf(now) ||
-  (playedAt !== null &&
-    Math.abs(Date.parse(now) - Date.parse(playedAt)) < ONE_SITTING_MS);
+  (playedAt !== null && Math.abs(compareStamps(now, playedAt)) < FRESH_FOR_MS);
 
 export const canResume = (session: Session, now: Stamp) =>
   session.status === 'in_progress' && isFresh(session, now);

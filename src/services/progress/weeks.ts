@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-import { daysBetween } from '@/services/programme/days';
+import { daysBetween } from '@/utils/dates';
 
 const WEEKS_SHOWN = 6;
 

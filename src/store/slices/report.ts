@@ -8,7 +8,7 @@ import { entriesIn } from '@/services/pain/history';
 import { detectLinks } from '@/services/pain/links';
 import type { ChainReportInput } from '@/services/report/chainReport';
 import type { Delivery, SharedFile } from '@/types/report';
-import { dayOf, isAhead, stampOf } from '@/utils/dates';
+import { DAY_MS, dayOf, isAhead, stampOf } from '@/utils/dates';
 import { PlainError } from '@/utils/errors';
 
 import type { AppThunk } from '../types';
@@ -24,7 +24,7 @@ import {
 import { selectActiveProgramme, selectRecentFeedback } from './programme';
 
 /** The chart covers the rest, so the report does not grow with the years. */
-const LISTED_MS = 56 * 86_400_000;
+const LISTED_MS = 56 * DAY_MS;
 const POINTS_ON_PAPER = 60;
 
 const loadTemplates = () =>

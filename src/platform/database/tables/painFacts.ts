@@ -1,5 +1,6 @@
 import { painFactSchema, type FactChange } from '@/types/painFact';
 import type { Stamp } from '@/types/time';
+import { DAY_MS } from '@/utils/dates';
 
 import { jsonColumn, upsert } from '../sql';
 import type { Database, SqlValue, Statement } from '../types';
@@ -26,7 +27,7 @@ export const PAIN_FACT_TABLES = [
   'ALTER TABLE Programme DROP COLUMN pains',
 ];
 
-const RECENT_MS = 60 * 86_400_000;
+const RECENT_MS = 60 * DAY_MS;
 
 const rowsSchema = painFactSchema
   .extend({ description: jsonColumn(painFactSchema.shape.description).nullable() })

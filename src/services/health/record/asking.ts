@@ -1,4 +1,5 @@
 import { WHEN_NEEDED_QUESTIONS } from '@/config/health/questions/whenNeeded';
+import { SITTING_MS } from '@/services/pain/facts';
 import type { HealthInput, SignedPain, Urgency } from '@/types/health';
 import type { Life } from '@/types/person';
 import { pickBy } from '@/utils/collections';
@@ -9,8 +10,6 @@ import { blocks, highestUrgency } from '../urgency';
 import { questionsWorthAsking } from '../worthAsking';
 import { hasRunOut } from './passing';
 import { personNow } from './person';
-
-const SITTING_MS = 3_600_000;
 
 /** The pains whose sheets asked about the person within the hour, and since any clearance. */
 export const painsJustAsked = (life: Life) =>
