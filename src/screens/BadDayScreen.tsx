@@ -9,10 +9,10 @@ import { useAppSelector } from '@/hooks/store';
 import { usePlan } from '@/hooks/usePlan';
 import { isWarning } from '@/services/health/card';
 import { placeLabel } from '@/services/pain/places';
+import { painRose } from '@/services/pain/rise';
 import { chipLabel } from '@/services/pain/words';
 import { adviceFor } from '@/services/patterns/advice';
 import { leadingPattern } from '@/services/patterns/rank';
-import { painRose } from '@/services/programme/intensity';
 import { selectBlocked, selectPerson, selectUrgency } from '@/store/slices/health';
 import { selectActiveProgramme } from '@/store/slices/programme';
 

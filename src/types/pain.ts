@@ -8,6 +8,9 @@ export const MAX_WEEKS = 6000;
 const MAX_NOTE_LENGTH = 4000;
 export const MAX_TRIGGER_LENGTH = 80;
 
+/** Two points on the 0 to 10 scale is a clear change, and one point the least that matters. */
+export const CLEAR_CHANGE = 2;
+
 export const painScoreSchema = z.number().int().min(0).max(10);
 export const depthSchema = z.enum(['surface', 'deep']);
 export const qualitySchema = z.enum([

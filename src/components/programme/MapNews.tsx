@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Notice } from '@/components/common';
 import { useAppSelector } from '@/hooks/store';
-import { painRose } from '@/services/programme/intensity';
+import { painRose } from '@/services/pain/rise';
 import { highestIntensity } from '@/services/programme/needs';
 import { selectPains } from '@/store/slices/health';
 import {

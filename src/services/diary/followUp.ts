@@ -4,7 +4,7 @@ import { lastOf } from '@/utils/collections';
 import { dayOf, daysBetween } from '@/utils/dates';
 
 import { placePhrase } from '../pain/places';
-import { painRose } from '../programme/intensity';
+import { painRose } from '../pain/rise';
 import { agoWords } from './direction';
 
 const FOLLOWED_FOR_DAYS = 14;

@@ -1,7 +1,7 @@
 import type { TrackedPain } from '@/types/painFact';
 import { unique } from '@/utils/collections';
 
-import { samePlace, sitesOf } from './places';
+import { countSites, samePlace } from './places';
 
 export interface Change {
   /** As it was last described. */
@@ -14,9 +14,6 @@ export interface Change {
 // prettier-ignore
 const ORDER: Change['kind'][] = ['worse', 'spread', 'new', 'moved', 'same', 'not scored', 'better', 'gone'];
 
-const extentOf = (pain: TrackedPain) =>
-  [pain, ...(pain.travelsTo ?? [])].flatMap(sitesOf).length;
-
 function kindOf(before?: TrackedPain, after?: TrackedPain): Change['kind'] {
   if (!before || !after) {
     return before ? 'gone' : 'new';
@@ -24,7 +21,7 @@ function kindOf(before?: TrackedPain, after?: TrackedPain): Change['kind'] {
   if (after.intensity > before.intensity) {
     return 'worse';
   }
-  if (extentOf(after) > extentOf(before)) {
+  if (countSites(after) > countSites(before)) {
     return 'spread';
   }
   if (after.intensity < before.intensity) {

@@ -4,7 +4,7 @@ import { REGION_CODES, SIDES, type Place, type RegionCode } from '@/types/region
 import { unique } from '@/utils/collections';
 import { capitalise, listOf } from '@/utils/text';
 
-import { placePhrase, samePlace } from './places';
+import { isOneSide, placePhrase, samePlace } from './places';
 
 // The region list finishes the arm before it starts the trunk; on the body, the upper back
 // comes straight after the top of the shoulder.
@@ -23,7 +23,7 @@ const headToToe = (places: readonly Place[]): Place[] =>
         SIDES.indexOf(a.side) - SIDES.indexOf(b.side)
     );
 
-const isOneSided = ({ side }: Place) => side === 'left' || side === 'right';
+const isOneSided = ({ side }: Place) => isOneSide(side);
 
 const areOpposite = (a: Place, b: Place) =>
   isOneSided(a) && isOneSided(b) && a.side !== b.side;

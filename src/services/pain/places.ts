@@ -1,6 +1,12 @@
 import { JOINTS } from '@/config/joints';
 import { REGIONS } from '@/config/regions';
-import { REGION_CODES, SIDES, type Place, type RegionCode } from '@/types/region';
+import {
+  REGION_CODES,
+  SIDES,
+  type Place,
+  type RegionCode,
+  type Side,
+} from '@/types/region';
 import { unique } from '@/utils/collections';
 import { capitalise } from '@/utils/text';
 
@@ -9,6 +15,8 @@ export type Extent = Place & { allOver?: boolean };
 
 export const sidesOf = (regionCode: RegionCode) =>
   SIDES.filter((side) => side in REGIONS[regionCode].phrases);
+
+export const isOneSide = (side?: Side) => side === 'left' || side === 'right';
 
 /** All 120, in the order that numbers the descriptors. */
 export const PLACES: readonly Place[] = REGION_CODES.flatMap((regionCode) =>
@@ -28,6 +36,10 @@ export const sitesOf = ({ regionCode, side }: Place): Place[] =>
         { regionCode, side: 'right' },
       ]
     : [{ regionCode, side }];
+
+/** How many sites a pain is felt at, counting those that it travels to. */
+export const countSites = (pain: Place & { travelsTo?: Place[] }) =>
+  [pain, ...(pain.travelsTo ?? [])].flatMap(sitesOf).length;
 
 export const overlaps = (a: Place, b: Place) =>
   sitesOf(a).some((site) => sitesOf(b).some((other) => samePlace(site, other)));

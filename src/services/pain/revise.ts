@@ -2,12 +2,10 @@ import type { Pain, Quality } from '@/types/pain';
 import type { UnfinishedPain } from '@/types/painDraft';
 import { PAIN_TYPES, type PainType, type Place, type Side } from '@/types/region';
 
-import { covers, jointOf, overlaps, samePlace, sitesOf } from './places';
+import { covers, isOneSide, jointOf, overlaps, samePlace, sitesOf } from './places';
 
 const isType = (feeling: Quality): feeling is PainType =>
   PAIN_TYPES.some((type) => type === feeling);
-
-const isOneSide = (side?: Side) => side === 'left' || side === 'right';
 
 /** The first of the eight types is the main one. Numbness alone is filed under tingling. */
 export function fromFeelings(feelings: Quality[], otherwise?: PainType) {

@@ -1,7 +1,7 @@
-import { JOINTS } from '@/config/joints';
 import { MATCHERS } from '@/config/patterns/matching';
 import { FOLLOW_UPS } from '@/config/patterns/matching/followUps';
 import { SOMETHING_ELSE } from '@/config/patterns/matching/somethingElse';
+import { jointOf } from '@/services/pain/places';
 import type { HealthInput, SignedPain } from '@/types/health';
 import { PATTERN_IDS, type FollowUpId, type PatternId } from '@/types/pattern';
 import type { Matcher } from '@/types/patternMatch';
@@ -20,7 +20,7 @@ const MAIN_PART = 2 / 3;
 
 /** How many in 100 pains there are each pattern, the most common first. */
 function usualAt({ regionCode, allOver }: Spot) {
-  const joint = allOver && JOINTS.find(({ regions }) => regions.includes(regionCode));
+  const joint = allOver && jointOf(regionCode);
   const regions = joint ? joint.regions : [regionCode];
   return PATTERN_IDS.filter((id) => regions.some((part) => part in MATCHERS[id].places))
     .map((id) => {

@@ -8,8 +8,8 @@ import {
 import { isQuiet } from '@/services/health/agreement';
 import { findingOf } from '@/services/health/findings';
 import { durationSince } from '@/services/pain/duration';
+import { painRose } from '@/services/pain/rise';
 import { leadingPattern, usualCourseWeeks, whomToSee } from '@/services/patterns/rank';
-import { painRose } from '@/services/programme/intensity';
 import type { Finding } from '@/types/health';
 import type { PainNow, Person } from '@/types/person';
 import { keysOf } from '@/utils/collections';

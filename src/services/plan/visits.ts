@@ -1,5 +1,5 @@
 import { painsBehind } from '@/services/health/record/situation';
-import { painRose } from '@/services/programme/intensity';
+import { painRose } from '@/services/pain/rise';
 import type { Finding, Measure } from '@/types/health';
 import type { PainNow, Person } from '@/types/person';
 import type { Appointment, Clinician, Plan } from '@/types/plan';

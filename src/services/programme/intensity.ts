@@ -1,12 +1,9 @@
+import { painRose } from '@/services/pain/rise';
 import { levelSchema, type Level } from '@/types/exercise';
 import type { FeedbackAnswers, Session, SessionFeedback } from '@/types/programme';
 import { clamp } from '@/utils/collections';
 
-const CLEAR_RISE = 2;
 const VERY_STRONG = 9;
-
-export const painRose = (painNow: number, startPain: number) =>
-  painNow - startPain >= CLEAR_RISE;
 
 /** In the prevention phase, a score that calls for a new map. */
 export const painIsBack = (painNow: number) => painNow >= 4;

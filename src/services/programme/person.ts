@@ -7,6 +7,7 @@ import {
   startsAtLevelOne,
 } from '@/services/health/exclusions';
 import { overlaps } from '@/services/pain/places';
+import { painRose } from '@/services/pain/rise';
 import { leadingPattern, runnerUp } from '@/services/patterns/rank';
 import type { Level } from '@/types/exercise';
 import type { Answers, HealthInput, SignedPain } from '@/types/health';
@@ -14,7 +15,6 @@ import type { PatternId } from '@/types/pattern';
 import type { Programme } from '@/types/programme';
 import type { PainSummary } from '@/types/rank';
 
-import { painRose } from './intensity';
 import {
   highestIntensity,
   severeRegionsOf,

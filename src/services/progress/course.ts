@@ -1,6 +1,6 @@
 import { lastOf, mean } from '@/utils/collections';
 
-import { painRose } from '../programme/intensity';
+import { painRose } from '../pain/rise';
 
 const MOST_AT_EACH_END = 5;
 const WIDE_SWING = 4;

@@ -1,11 +1,9 @@
 import type { PainFeedback } from '@/types/health';
 import type { Condition, Evidence } from '@/types/healthRule';
+import { CLEAR_CHANGE } from '@/types/pain';
 import { groupBy, mean } from '@/utils/collections';
 
 import { any } from './conditions';
-
-/** Two points on the 0 to 10 scale is a clear change, and one point the least that matters. */
-const CLEAR_CHANGE = 2;
 
 /** No rule looks further back than this. */
 const TREND_DAYS = 56;

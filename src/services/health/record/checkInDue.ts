@@ -1,4 +1,4 @@
-import { painRose } from '@/services/programme/intensity';
+import { painRose } from '@/services/pain/rise';
 import { RED_FLAG_IDS } from '@/types/health';
 import type { Cause } from '@/types/healthRecord';
 import type { Life } from '@/types/person';

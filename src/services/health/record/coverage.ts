@@ -1,6 +1,6 @@
 // A clearance covers what had been reported by then, and nothing that came later.
 import { samePlace } from '@/services/pain/places';
-import { painRose } from '@/services/programme/intensity';
+import { painRose } from '@/services/pain/rise';
 import type { Finding } from '@/types/health';
 import type { Cause, HealthRecord, Situation } from '@/types/healthRecord';
 import { dayOf } from '@/utils/dates';

@@ -1,5 +1,5 @@
-import { sitesOf } from '@/services/pain/places';
-import { painRose } from '@/services/programme/intensity';
+import { countSites } from '@/services/pain/places';
+import { painRose } from '@/services/pain/rise';
 import type { Finding } from '@/types/health';
 import type { Dismissal, HealthRecord, Situation } from '@/types/healthRecord';
 import type { Life } from '@/types/person';
@@ -19,7 +19,7 @@ const readBy = (finding: Finding, { answers, pains }: Situation): Dismissal => (
       {
         score: pain.intensity,
         onset: pain.onset,
-        sites: [pain, ...(pain.travelsTo ?? [])].flatMap(sitesOf).length,
+        sites: countSites(pain),
       },
     ])
   ),

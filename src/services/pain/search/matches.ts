@@ -1,8 +1,7 @@
-import { JOINTS } from '@/config/joints';
 import type { RegionCode } from '@/types/region';
 import type { PlaceMatch } from '@/types/search';
 
-import { sidesOf } from '../places';
+import { jointOf, sidesOf } from '../places';
 import { combined } from './details';
 import type { Mention } from './mentions';
 
@@ -61,8 +60,7 @@ function toMatches(
 ): PlaceMatch[] {
   const { allOver, ...details } = combined(said);
   const match = { regionCode, ...(side && { side }), ...details };
-  const [first] =
-    JOINTS.find(({ regions }) => regions.includes(regionCode))?.regions ?? [];
+  const [first] = jointOf(regionCode)?.regions ?? [];
   if (!allOver || !all.some((other) => other.regionCode === first)) {
     return [match];
   }

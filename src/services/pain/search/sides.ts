@@ -1,6 +1,7 @@
 import { REGIONS, type BodyArea } from '@/config/regions';
 import type { Side } from '@/types/region';
 
+import { isOneSide } from '../places';
 import { lexicon, narrowed, type Term } from './lexicon';
 import type { Word } from './spelling';
 
@@ -12,7 +13,6 @@ const isOnLimb = ({ place }: Term) =>
   );
 
 const sideIn = (word?: Word) => word && lexicon().sides.get(word.text);
-const isOneSide = (side?: Side) => side === 'left' || side === 'right';
 
 /**
  * Which of a pair is meant, and where on it: "the left side of my right knee" is the inner
