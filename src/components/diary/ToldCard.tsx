@@ -5,7 +5,7 @@ import { PainWords } from '@/components/pain/PainWords';
 import { useAppDispatch } from '@/hooks/store';
 import { toldLabel, type Told } from '@/services/pain/history';
 import { placeLabel, sidesOf } from '@/services/pain/places';
-import { revised } from '@/services/pain/revise';
+import { revisePain } from '@/services/pain/revise';
 import { correctFact, deleteFacts } from '@/store/slices/pain';
 import type { Pain } from '@/types/pain';
 import { painDescriptionSchema, painFactSchema } from '@/types/painFact';
@@ -33,7 +33,7 @@ export function ToldCard({
     setFact({
       ...fact,
       description: painDescriptionSchema.parse(
-        revised({ ...told.pain, ...description }, answers)
+        revisePain({ ...told.pain, ...description }, answers)
       ),
     });
 

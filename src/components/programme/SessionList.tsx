@@ -6,7 +6,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useToday } from '@/hooks/useToday';
 import { minutesOf } from '@/services/programme/dose';
 import { phraseOf } from '@/services/programme/explain';
-import { isOpen, outcomeOf, resumed } from '@/services/programme/session';
+import { isOpen, outcomeOf, resumeWith } from '@/services/programme/session';
 import { selectPhase } from '@/store/slices/account';
 import { selectActiveProgramme } from '@/store/slices/programme';
 import { reviewProgramme } from '@/store/slices/session';
@@ -28,7 +28,7 @@ const ENDINGS = {
 /** What was played, as it was played, and what is still to come, as it is now. */
 function exercisesOf(session: Session | undefined, { exercises }: Programme) {
   if (session?.kind === 'daily' && isOpen(session)) {
-    return resumed(session, exercises).exercises;
+    return resumeWith(session, exercises).exercises;
   }
   return session?.exercises ?? exercises;
 }

@@ -12,7 +12,7 @@ import { keysOf, unique } from '@/utils/collections';
 
 import { bestView } from '../figure/areas';
 import { covers, overlaps, sidesOf, type Extent } from './places';
-import { revised } from './revise';
+import { revisePain } from './revise';
 
 /** The questions about a new pain, each with the test of whether it has its answer. */
 const ANSWERED: Partial<Record<SheetStep, (pain: UnfinishedPain) => unknown>> = {
@@ -57,7 +57,7 @@ export function startDraft(
 
   if (known) {
     const editing = { regionCode: known.regionCode, side: known.side };
-    const values = revised(known, {
+    const values = revisePain(known, {
       ...('durationWeeks' in said && { durationDays: undefined }),
       ...said,
       ...(side === 'both' && { side }),
@@ -66,7 +66,7 @@ export function startDraft(
     return { values, step: 'review', view: bestView([editing], view), editing };
   }
 
-  const values = revised({ regionCode, side, triggers: [] }, said);
+  const values = revisePain({ regionCode, side, triggers: [] }, said);
   const draft = {
     values,
     view: bestView([shownPlace({ regionCode, side })], view),

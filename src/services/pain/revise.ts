@@ -41,7 +41,10 @@ function travelOn(side: Side | undefined, before: Side | undefined, reached: Pla
 }
 
 /** The pain with these answers, and without what they have made untrue. */
-export function revised(before: UnfinishedPain, answers: Partial<Pain>): UnfinishedPain {
+export function revisePain(
+  before: UnfinishedPain,
+  answers: Partial<Pain>
+): UnfinishedPain {
   const pain = { ...before, ...answers };
   const { regionCode, side, painType } = pain;
   const sameJoint = jointOf(regionCode) === jointOf(before.regionCode);

@@ -10,7 +10,13 @@ import type { Habit, Offer, Plan } from '@/types/plan';
 
 import { activeHabits, habitFor, offerOf } from './habits';
 import { nextSteps } from './nextSteps';
-import { WORSENING_DAYS, answers, pastVisits, scoreAt, type PastVisit } from './visits';
+import {
+  WORSENING_DAYS,
+  answersFinding,
+  pastVisits,
+  scoreAt,
+  type PastVisit,
+} from './visits';
 
 export type Hold = 'paused' | 'rest' | 'worsening' | 'healing';
 
@@ -54,7 +60,7 @@ export function planStanding(
   const own = paused ? [] : nextSteps(person, visits);
   const advised = fromRules
     .flatMap(({ findings }) => findings)
-    .filter((finding) => !visits.some((visit) => answers(visit, finding, person)));
+    .filter((finding) => !visits.some((visit) => answersFinding(visit, finding, person)));
   const all = [...own.filter((finding) => !isDismissed(finding)), ...advised];
 
   const resting = all.some(({ code }) => code === AFTER_VISIT.rest?.advice.id);

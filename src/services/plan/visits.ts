@@ -56,7 +56,7 @@ export const scoreAt = ({ about, doneAt }: Appointment, { id, markedAt }: PainNo
   doneAt && compareStamps(markedAt, doneAt) <= 0 ? about.scores[id] : undefined;
 
 /** A visit answers what was known by then. A new sign, a new pain or a clear rise asks again. */
-export const answers = (visit: PastVisit, finding: Finding, { pains }: Person) =>
+export const answersFinding = (visit: PastVisit, finding: Finding, { pains }: Person) =>
   finding.visit === visit.clinician &&
   visit.daysAgo < (finding.worsening ? WORSENING_DAYS : ANSWERS_DAYS) &&
   visit.about.codes.includes(finding.code) &&

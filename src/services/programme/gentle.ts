@@ -3,7 +3,7 @@ import type { ExerciseKind } from '@/types/exercise';
 
 import type { Needs } from './needs';
 import { inSessionOrder } from './order';
-import { ranked } from './score';
+import { rankCandidates } from './score';
 import { candidatesFor } from './shortlist';
 
 const EXERCISES = 4;
@@ -14,5 +14,5 @@ export function gentleExercises(catalogue: Catalogue, needs: Needs) {
   const soothing = candidatesFor(catalogue, { ...needs, level: 1 }).filter(
     ({ exercise }) => SOOTHING.includes(exercise.kind)
   );
-  return inSessionOrder(ranked(soothing, EXERCISES).slice(0, EXERCISES));
+  return inSessionOrder(rankCandidates(soothing, EXERCISES).slice(0, EXERCISES));
 }

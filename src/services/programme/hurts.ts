@@ -13,7 +13,7 @@ export const retiredBy = (hurts: Hurts) =>
   Object.keys(hurts).filter((id) => (hurts[id] ?? 0) >= HURTS_TO_RETIRE);
 
 /** The totals that change when one session's list of what hurt is replaced by another. */
-export function recounted(
+export function recountHurts(
   hurts: Hurts,
   before: readonly Exercise[],
   after: readonly Exercise[]

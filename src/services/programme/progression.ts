@@ -81,7 +81,7 @@ function stepOf({ old, form }: Pair, options: Options) {
  * only in dose. Variations that stop short of the top level go first, so that few must change
  * at once there.
  */
-function movedOn(pairs: Pair[], catalogue: Catalogue, options: Options): Pair[] {
+function moveOn(pairs: Pair[], catalogue: Catalogue, options: Options): Pair[] {
   const lasts = (form: Exercise) => Number(comesAt(catalogue, form, TOP_LEVEL));
   const steps = pairs.flatMap((pair) => {
     const to = stepOf(pair, options);
@@ -107,13 +107,13 @@ function movedOn(pairs: Pair[], catalogue: Catalogue, options: Options): Pair[] 
 }
 
 /** Higher doses take longer, so fillers make room: first those with no harder variation left. */
-export function progressed(
+export function progressPairs(
   pairs: Pair[],
   catalogue: Catalogue,
   needs: Needs,
   options: Options
 ): Pair[] {
-  const moved = movedOn(pairs, catalogue, options);
+  const moved = moveOn(pairs, catalogue, options);
   const formsIn = (list: Pair[]) => list.flatMap(({ form }) => form ?? []);
   // What we value least may be what their physiotherapist asked for.
   const isEdited = Boolean(needs.leftOut?.length);
@@ -126,5 +126,5 @@ export function progressed(
     .sort((a, b) => hasStepLeft(a) - hasStepLeft(b))
     .map((out) => pairs.filter(({ form }) => form !== out))
     .find((rest) => unservedPains(formsIn(rest), needs.pains).length === 0);
-  return shorter ? progressed(shorter, catalogue, needs, options) : moved;
+  return shorter ? progressPairs(shorter, catalogue, needs, options) : moved;
 }

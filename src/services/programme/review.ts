@@ -7,8 +7,8 @@ import { MIN_EXERCISES } from '@/types/programme';
 import { optionsFor, type Options } from './guide';
 import type { Needs } from './needs';
 import { inSessionOrder } from './order';
-import { progressed, withFirstLine } from './progression';
-import { ranked, scorerFor } from './score';
+import { progressPairs, withFirstLine } from './progression';
+import { rankCandidates, scorerFor } from './score';
 import { candidatesFor } from './shortlist';
 
 export interface Swap {
@@ -43,7 +43,7 @@ export function bestAdditions(
   const others = candidatesFor(catalogue, needs).filter(
     ({ exercise }) => !kept.some(({ movementId }) => movementId === exercise.movementId)
   );
-  return ranked(others, count, kept.map(scorerFor(needs.pains, catalogue)));
+  return rankCandidates(others, count, kept.map(scorerFor(needs.pains, catalogue)));
 }
 
 /**
@@ -61,7 +61,7 @@ export function reviewExercises(
     form: closestForm(old, catalogue, options),
   }));
   const joined = withFirstLine(closest, catalogue, needs);
-  const pairs = progressed(joined, catalogue, needs, options);
+  const pairs = progressPairs(joined, catalogue, needs, options);
   const kept = pairs.flatMap(({ form }) => form ?? []);
   const wanted = Math.max(pairs.length, MIN_EXERCISES) - kept.length;
   const added = bestAdditions(kept, catalogue, needs, wanted).slice(0, wanted);

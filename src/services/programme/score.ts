@@ -137,7 +137,7 @@ class Tally {
  * Best first. The first `count` are picked one by one, each as the best addition to those
  * before it and to `kept`, so every leading part of the list is a balanced session.
  */
-export function ranked(
+export function rankCandidates(
   candidates: readonly Candidate[],
   count: number,
   kept: readonly Candidate[] = []

@@ -39,7 +39,7 @@ export const isFresh = ({ date, playedAt }: Session, now: Stamp) =>
 export const canResume = (session: Session, now: Stamp) =>
   session.status === 'in_progress' && isFresh(session, now);
 
-export const closed = (session: Session): Session => ({
+export const markClosed = (session: Session): Session => ({
   ...session,
   status: session.completedExerciseIds.length > 0 ? 'done' : 'skipped',
 });
@@ -49,8 +49,8 @@ export const nextExercise = (session: Session) =>
     ? session.exercises.find(({ id }) => !outcomeOf(session, id))
     : undefined;
 
-const closedIfOver = (session: Session) =>
-  nextExercise(session) ? session : closed(session);
+const closeIfOver = (session: Session) =>
+  nextExercise(session) ? session : markClosed(session);
 
 const listed = (exercises: Exercise[]) => ({
   exercises,
@@ -73,7 +73,7 @@ export const newSession = (
 });
 
 /** What was done or hurt stays as it was. The rest follows the exercises that suit now. */
-export function resumed(session: Session, current: readonly Exercise[]) {
+export function resumeWith(session: Session, current: readonly Exercise[]) {
   const outcome = ({ id }: Exercise) => outcomeOf(session, id);
   const behind = session.exercises
     .filter(outcome)
@@ -83,7 +83,7 @@ export function resumed(session: Session, current: readonly Exercise[]) {
         : old
     );
   const ahead = current.filter((exercise) => !outcome(exercise));
-  return closedIfOver({ ...session, ...listed([...behind, ...ahead]) });
+  return closeIfOver({ ...session, ...listed([...behind, ...ahead]) });
 }
 
 /** Gives the same session back when the outcome adds nothing, as on a double tap. */
@@ -102,7 +102,7 @@ export function withOutcome(
     return session;
   }
   const beginsLate = session.status === 'pending' && !isFresh(session, now);
-  return closedIfOver({
+  return closeIfOver({
     ...session,
     date: beginsLate ? dayOf(now) : session.date,
     playedAt: now,

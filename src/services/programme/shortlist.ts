@@ -9,7 +9,7 @@ import { formPickerFor } from './forms';
 import { optionsFor } from './guide';
 import { summaryOf, type Needs } from './needs';
 import { inSessionOrder } from './order';
-import { ranked, scorerFor } from './score';
+import { rankCandidates, scorerFor } from './score';
 
 /** For each refused list that held it. First-line movements are never marked down. */
 const TURNED_DOWN = 10;
@@ -43,7 +43,7 @@ export function candidatesFor(catalogue: Catalogue, needs: Needs, refused: Refus
 }
 
 export const shortlistFor = (catalogue: Catalogue, needs: Needs, refused?: Refused) =>
-  ranked(candidatesFor(catalogue, needs, refused), USUAL_EXERCISES).slice(
+  rankCandidates(candidatesFor(catalogue, needs, refused), USUAL_EXERCISES).slice(
     0,
     MAX_SHORTLIST
   );

@@ -8,7 +8,7 @@ import { keysOf, unique } from '@/utils/collections';
 
 import type { ReportInput } from './input';
 import { INK } from './look';
-import { box, dayOf, lead, line, quiet, section, small, strong, table } from './parts';
+import { box, dayWords, lead, line, quiet, section, small, strong, table } from './parts';
 
 const STATUSES: Record<FlagStatus['status'], { label: string; dated: string }> = {
   present: { label: 'PRESENT', dated: 'reported' },
@@ -87,7 +87,7 @@ export const summaryBox = (input: ReportInput) => [
 function flagRow(flags: FlagStatus[], status: FlagStatus['status']) {
   const { label, dated } = STATUSES[status];
   const ink = status === 'present' ? INK.alarm : INK.text;
-  const day = ({ at }: FlagStatus) => at && dayOf(at);
+  const day = ({ at }: FlagStatus) => at && dayWords(at);
   return [
     strong(label, ink),
     unique(flags.map(day)).map((date) => {

@@ -11,7 +11,7 @@ import { clinicalAnswer } from './answers';
 import type { ReportInput } from './input';
 import { INK } from './look';
 import {
-  dayOf,
+  dayWords,
   heading,
   line,
   quiet,
@@ -104,7 +104,7 @@ export const clearanceSection = ({ clearances }: ReportInput) =>
       clearances
         .slice(0, CLEARANCES_LISTED)
         .map((clearance) => [
-          quiet(dayOf(clearance.clearedAt)),
+          quiet(dayWords(clearance.clearedAt)),
           clearance.examined ? 'Examined by a clinician' : 'Cleared to exercise',
           unique(
             clearance.cards.flatMap(({ causes, places }) => [

@@ -15,7 +15,7 @@ import type { ReportInput } from './input';
 import { INK } from './look';
 import {
   columns,
-  dayOf,
+  dayWords,
   figure,
   heading,
   lead,
@@ -58,7 +58,7 @@ function painBlock({ note, signs, ...pain }: PainNow, index: number) {
     line(
       [
         strong(`${pain.intensity}/10`),
-        ` on ${dayOf(pain.scoredAt)}; ${depth}, ${durationPhrase(pain)}`,
+        ` on ${dayWords(pain.scoredAt)}; ${depth}, ${durationPhrase(pain)}`,
       ],
       1
     ),
@@ -84,7 +84,7 @@ export function painSection(input: ReportInput) {
     links.length > 0 && ' Dark dots: a possible link.',
   ];
   return [
-    heading(`Pain, as it stands on ${dayOf(now)}`),
+    heading(`Pain, as it stands on ${dayWords(now)}`),
     columns(
       [MAP_PERCENT, 100 - MAP_PERCENT],
       [
@@ -127,7 +127,7 @@ export const noteSection = ({ notes }: ReportInput) =>
     const note = fact.note ?? '';
     const block = [
       index === 0 && heading('In their own words'),
-      line([strong(placeLabel(pain)), quiet(`, ${dayOf(fact.at)}`)], 5),
+      line([strong(placeLabel(pain)), quiet(`, ${dayWords(fact.at)}`)], 5),
       typed(note),
     ];
     const isShort =

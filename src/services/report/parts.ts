@@ -12,7 +12,7 @@ import { markup, picture, type Content } from './html';
 import { CELL, INK, TEXT_WIDTH, TYPE } from './look';
 
 /** A stamp keeps the date on which it was lived. */
-export const dayOf = (time: Stamp | number | Date) =>
+export const dayWords = (time: Stamp | number | Date) =>
   dateWords(typeof time === 'string' ? time : stampOf(new Date(time)));
 export const minuteOf = (time: Stamp) =>
   moment.parseZone(time).format('D MMM YYYY, HH:mm');
@@ -139,7 +139,7 @@ export function documentOf(title: string, now: Date, ...body: Content[]): PdfDoc
     [
       [
         markup`<h1 style="margin:0;font-size:${TYPE.title}pt">${title}</h1>`,
-        line(quiet(`Made on ${dayOf(now)} with ${APP_NAME}`)),
+        line(quiet(`Made on ${dayWords(now)} with ${APP_NAME}`)),
       ],
       // The app knows nobody's name, so there is room to write it.
       ['Name', 'Date of birth'].map((label) => table([100], [[small(label, 4)]])),

@@ -7,7 +7,7 @@ import { capitalise, countOf } from '@/utils/text';
 
 import type { ReportInput } from './input';
 import { INK } from './look';
-import { dayOf, line, quiet, section, strong, table } from './parts';
+import { dayWords, line, quiet, section, strong, table } from './parts';
 
 const SESSIONS_LISTED = 7;
 
@@ -39,7 +39,7 @@ export function programmeSection({ programme, hurts, measures }: ReportInput) {
           strong('Paused until medical clearance. ', INK.alarm),
         strong(`Level ${intensityLevel} of 5`),
         `, about ${countOf(minutesOf(exercises), 'minute')} a day, with no equipment. `,
-        `Made on ${dayOf(createdAt)}, at pain ${startPain}/10, for: `,
+        `Made on ${dayWords(createdAt)}, at pain ${startPain}/10, for: `,
         `${pains.map(placeLabel).join('; ')}.`,
       ],
       4
@@ -74,7 +74,7 @@ export const sessionSection = ({ feedback }: ReportInput) =>
         .slice(-SESSIONS_LISTED)
         .reverse()
         .map(({ date, painNow, effort, level, hurtExerciseIds }) => [
-          quiet(dayOf(date)),
+          quiet(dayWords(date)),
           strong(`${painNow}/10`),
           EFFORTS[effort],
           level,

@@ -12,7 +12,7 @@ import {
 } from '@/platform/database/tables/programme';
 import type { Statement } from '@/platform/database/types';
 import { exercisesByIds } from '@/services/catalogue/lookup';
-import { recounted } from '@/services/programme/hurts';
+import { recountHurts } from '@/services/programme/hurts';
 import { concernOf, heldAt, levelAfter } from '@/services/programme/intensity';
 import { reviewExercises } from '@/services/programme/review';
 import { isFresh } from '@/services/programme/session';
@@ -52,7 +52,7 @@ const replaceFeedback =
     // The marks made in the player stand until a feedback says otherwise.
     const sore = (feedback?: SessionFeedback) =>
       exercisesByIds(content, (feedback ?? session).hurtExerciseIds);
-    const counts = recounted(hurts, sore(before), sore(after));
+    const counts = recountHurts(hurts, sore(before), sore(after));
     const statements: Statement[] = [
       putSession({ ...session, feedbackDeclined: !after }),
       after ? putFeedback(after) : dropFeedback(session.id),

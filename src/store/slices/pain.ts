@@ -1,6 +1,6 @@
 import { forgetDeletedPains } from '@/platform/database/tables/deletedPains';
 import { readFactsOfPain } from '@/platform/database/tables/painFacts';
-import { movedFacts } from '@/services/diary/move';
+import { moveFact } from '@/services/diary/move';
 import { correctFacts, withdrawForm } from '@/services/health/record/corrections';
 import { applySheet, type Sheet } from '@/services/health/record/sheet';
 import * as changes from '@/services/pain/changes';
@@ -103,7 +103,7 @@ export const moveFacts =
       changeLife(async ({ record, now }) => {
         const parts = await Promise.all(
           facts.map(async (fact) =>
-            movedFacts(await readFactsOfPain(db, fact.painId), fact, at ?? now)
+            moveFact(await readFactsOfPain(db, fact.painId), fact, at ?? now)
           )
         );
         return { record, facts: { put: parts.flat(), drop: [] } };

@@ -9,7 +9,7 @@ import { localDay, streakDayFor } from '@/services/programme/days';
 import { retiredBy } from '@/services/programme/hurts';
 import type { Needs } from '@/services/programme/needs';
 import { needsFor } from '@/services/programme/person';
-import { closed, isOpen } from '@/services/programme/session';
+import { markClosed, isOpen } from '@/services/programme/session';
 import type { Programme, Session } from '@/types/programme';
 import { PlainError } from '@/utils/errors';
 import { createQueue } from '@/utils/queue';
@@ -65,7 +65,7 @@ export const saveSession =
 export const closeSession: AppThunk = async (dispatch, getState) => {
   const { session } = getState().programme;
   if (session && isOpen(session)) {
-    await dispatch(saveSession(closed(session)));
+    await dispatch(saveSession(markClosed(session)));
   }
 };
 

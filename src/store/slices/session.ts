@@ -2,13 +2,13 @@ import { nanoid } from '@reduxjs/toolkit';
 
 import { putHurts, putProgramme } from '@/platform/database/tables/programme';
 import { gentleExercises } from '@/services/programme/gentle';
-import { recounted } from '@/services/programme/hurts';
+import { recountHurts } from '@/services/programme/hurts';
 import { reviewExercises } from '@/services/programme/review';
 import {
   canResume,
   newSession,
   nextExercise,
-  resumed,
+  resumeWith,
   withOutcome,
   type Outcome,
 } from '@/services/programme/session';
@@ -98,7 +98,7 @@ export const startSession = (kind: Session['kind'] = 'daily'): AppThunk =>
     }
     const time = stampOf(now());
     if (session?.kind === kind && canResume(session, time)) {
-      await dispatch(saveSession(resumed(session, exercises)));
+      await dispatch(saveSession(resumeWith(session, exercises)));
     } else {
       // One that was opened and never begun leaves no trace.
       const unused = session?.status === 'pending' ? session.id : undefined;
@@ -125,7 +125,7 @@ export const recordExercise = ({
     const session = before && withOutcome(before, exerciseId, outcome, stampOf(now()));
     if (session && session !== before) {
       const sore = session.exercises.filter(({ id }) => id === exerciseId);
-      const counts = outcome === 'hurt' ? recounted(hurts, [], sore) : {};
+      const counts = outcome === 'hurt' ? recountHurts(hurts, [], sore) : {};
       await dispatch(
         saveSession(session, putHurts(counts), { hurts: { ...hurts, ...counts } })
       );

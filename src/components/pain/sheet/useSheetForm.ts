@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { revised } from '@/services/pain/revise';
+import { revisePain } from '@/services/pain/revise';
 import { painSchema, type Pain } from '@/types/pain';
 import type { PainDraft } from '@/types/painDraft';
 import { dayOf, stampOf } from '@/utils/dates';
@@ -40,7 +40,7 @@ export function useSheetForm(
     move: (change: typeof moves) => setMoves((current) => ({ ...current, ...change })),
     change: (changed: Partial<Pain>) =>
       reset(
-        revised(
+        revisePain(
           { ...given, ...getValues() },
           {
             ...changed,

@@ -4,7 +4,7 @@ import { addDays } from '@/utils/dates';
 
 import { directionOf } from '../direction';
 import { followUp } from '../followUp';
-import { movedFacts } from '../move';
+import { moveFact } from '../move';
 import { noticedFor } from '../noticedWords';
 import { reachChange, reachChoices } from '../reach';
 import { safetyQuestion } from '../safetyQuestion';
@@ -129,10 +129,10 @@ it('keeps a pain described from its first fact when facts change places', () => 
   const at = (day) => `2027-01-0${day}T09:00:00.000+00:00`;
   const first = { id: 'a', at: at(2), description: BACK };
   const second = { id: 'b', at: at(3), description: null };
-  expect(movedFacts([first, second], second, at(1))).toEqual([
+  expect(moveFact([first, second], second, at(1))).toEqual([
     { id: 'b', at: at(1), description: BACK },
   ]);
-  expect(movedFacts([first, second], first, at(4))).toEqual([
+  expect(moveFact([first, second], first, at(4))).toEqual([
     { ...second, description: BACK },
     { ...first, at: at(4) },
   ]);

@@ -6,7 +6,7 @@ import { PAIN_TYPES } from '@/types/region';
 import { aPain } from '../../../../test/pain';
 import { movedTo, startDraft, stepAfter, stepBefore } from '../draft';
 import { covers, placeLabel, PLACES } from '../places';
-import { fromFeelings, revised } from '../revise';
+import { fromFeelings, revisePain } from '../revise';
 import { feelingsOf } from '../words';
 
 const on = (side, ...regions) => regions.map((regionCode) => ({ regionCode, side }));
@@ -64,16 +64,18 @@ test('a tap on any part of a joint that hurts all over opens that pain', () => {
     'front'
   );
   expect([editing, placeLabel(values)]).toEqual([inner, 'Left knee, all over']);
-  expect(revised(values, outer).allOver).toBe(true);
-  expect(revised(values, { regionCode: 'shin' }).allOver).toBeUndefined();
+  expect(revisePain(values, outer).allOver).toBe(true);
+  expect(revisePain(values, { regionCode: 'shin' }).allOver).toBeUndefined();
 });
 
 test('travel follows a change of side', () => {
-  expect(revised(sciatica, { side: 'right' }).travelsTo).toEqual(
+  expect(revisePain(sciatica, { side: 'right' }).travelsTo).toEqual(
     on('right', 'thigh-back', 'calf')
   );
-  expect(revised(sciatica, { side: 'centre' }).travelsTo).toEqual(sciatica.travelsTo);
-  expect(revised({ ...sciatica, side: 'both' }, { side: 'right' }).travelsTo).toEqual([]);
+  expect(revisePain(sciatica, { side: 'centre' }).travelsTo).toEqual(sciatica.travelsTo);
+  expect(revisePain({ ...sciatica, side: 'both' }, { side: 'right' }).travelsTo).toEqual(
+    []
+  );
 });
 
 test('no change of place or type leaves the other limb, or one thing said twice', () => {
@@ -85,7 +87,7 @@ test('no change of place or type leaves the other limb, or one thing said twice'
   });
   fc.assert(
     fc.property(anyPlace, anyMore, anyPlace, anyType, (from, more, to, painType) => {
-      const pain = revised(aPain({ ...from, ...more }), { ...to, painType });
+      const pain = revisePain(aPain({ ...from, ...more }), { ...to, painType });
       const otherSide =
         from.side !== to.side && { left: 'right', right: 'left' }[to.side];
       expect(pain.qualities).not.toContain(painType);
@@ -97,7 +99,7 @@ test('no change of place or type leaves the other limb, or one thing said twice'
 });
 
 test('a summary names every feeling, and numbness alone claims no tingling', () => {
-  const said = (feelings) => feelingsOf(revised(sciatica, fromFeelings(feelings)));
+  const said = (feelings) => feelingsOf(revisePain(sciatica, fromFeelings(feelings)));
   expect(said(['numb', 'burning', 'stiff'])).toBe('Burning, numb and stiff');
   expect(said(['numb'])).toBe('Tingling or numb');
 });

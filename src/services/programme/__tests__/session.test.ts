@@ -1,4 +1,4 @@
-import { canResume, newSession, outcomeOf, resumed, withOutcome } from '../session';
+import { canResume, newSession, outcomeOf, resumeWith, withOutcome } from '../session';
 
 const LATE = '2027-01-06T23:52:00.000+01:00';
 const AFTER_MIDNIGHT = '2027-01-07T00:02:00.000+01:00';
@@ -47,5 +47,5 @@ test('resumes with what was done as it was, and the rest as it is now', () => {
     { id: 1, movementId: 'a' },
     { id: 21, movementId: 'c' },
   ];
-  expect(resumed(begun, now).exerciseIds).toEqual([2, 21]);
+  expect(resumeWith(begun, now).exerciseIds).toEqual([2, 21]);
 });

@@ -9,7 +9,7 @@ import { PlainError } from '@/utils/errors';
 import { changePlan, withId } from './standing';
 
 /** One that was never ticked or reviewed was not tried, and leaves no trace. */
-const stopped = (habit: Habit, now: Stamp) =>
+const endHabit = (habit: Habit, now: Stamp) =>
   habit.daysDone + habit.reviews.length === 0
     ? dropFromPlan('Habit', habit.id)
     : putHabit({ ...habit, endedAt: now });
@@ -31,7 +31,7 @@ export const addHabit = (offer: Offer, inPlaceOf?: string) =>
       answer: offer.answerId ? person.answers[offer.answerId] : undefined,
     };
     return [
-      ...leaving.map((habit) => stopped(habit, now)),
+      ...leaving.map((habit) => endHabit(habit, now)),
       putHabit({
         ...offer,
         id: nanoid(),
@@ -44,7 +44,9 @@ export const addHabit = (offer: Offer, inPlaceOf?: string) =>
   });
 
 export const stopHabit = (id: string) =>
-  changePlan(({ habits }, now) => withId(habits, id).map((habit) => stopped(habit, now)));
+  changePlan(({ habits }, now) =>
+    withId(habits, id).map((habit) => endHabit(habit, now))
+  );
 
 export const tickHabit = (id: string, day: string, done: boolean) =>
   changePlan(({ habits }) => withId(habits, id).map(() => setTick(id, day, done)));
