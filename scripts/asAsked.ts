@@ -1,13 +1,8 @@
 import { QUESTIONS } from '@/config/health/questions';
 import { SIGNS } from '@/config/health/signs';
 import { signLists, signsIn } from '@/services/health/signLists';
-import {
-  RED_FLAG_IDS,
-  isPersonSign,
-  type Answers,
-  type SignId,
-  type SignedPain,
-} from '@/types/health';
+import { RED_FLAG_IDS, type Answers, type SignedPain } from '@/types/health';
+import { isPersonSign, type SignId } from '@/types/sign';
 import { keysOf, unique } from '@/utils/collections';
 
 /** Not asked of a fresh pain, since they then go without saying. */

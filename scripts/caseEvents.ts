@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
-import { answersSchema, RED_FLAG_IDS, signIdSchema } from '@/types/health';
+import { answersSchema, RED_FLAG_IDS } from '@/types/health';
 import { painScoreSchema } from '@/types/pain';
 import { placeSchema } from '@/types/region';
+import { signIdSchema } from '@/types/sign';
 import { keysOf } from '@/utils/collections';
 import { listOf } from '@/utils/text';
 

@@ -3,14 +3,10 @@ import { z } from 'zod';
 import { EASERS } from '@/config/painWords';
 import { TRIGGERS } from '@/config/triggers';
 import { overlaps, sidesOf } from '@/services/pain/places';
-import {
-  answerIdSchema,
-  answersSchema,
-  painFeedbackSchema,
-  signIdSchema,
-} from '@/types/health';
+import { answerIdSchema, answersSchema, painFeedbackSchema } from '@/types/health';
 import { MAX_PAINS, painRegionSchema, painSchema } from '@/types/pain';
 import { patternFactsSchema } from '@/types/pattern';
+import { signIdSchema } from '@/types/sign';
 import { listOf } from '@/utils/text';
 
 import { eventsSchema } from './caseEvents';

@@ -4,7 +4,7 @@ import { NAMED_TERMS } from '@/config/health/rules/terms';
 import { SIGNS } from '@/config/health/signs';
 import { URGENCY_WORDS } from '@/config/health/urgency';
 import { blocks } from '@/services/health/urgency';
-import { URGENCIES } from '@/types/health';
+import { URGENCIES } from '@/types/finding';
 import type { Rule } from '@/types/healthRule';
 
 import { bare, code, table } from './markdown';

@@ -3,8 +3,9 @@ import { takeBackTick } from '@/services/health/record/corrections';
 import { personNow } from '@/services/health/record/person';
 import { applySheet } from '@/services/health/record/sheet';
 import { overlaps } from '@/services/pain/places';
-import { signIdSchema, type SignedPain, type SignId } from '@/types/health';
+import type { SignedPain } from '@/types/health';
 import type { Life } from '@/types/person';
+import { signIdSchema, type SignId } from '@/types/sign';
 
 import { asInTheApp } from './asAsked';
 import type { CaseEvent } from './caseFile';

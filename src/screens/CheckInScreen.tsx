@@ -15,7 +15,7 @@ import {
   selectMeasures,
   selectUrgency,
 } from '@/store/slices/health';
-import type { Measure } from '@/types/health';
+import type { Measure } from '@/types/finding';
 import type { Step } from '@/types/question';
 
 /** The ticks, then any questions that they open, then any advice that they bring. */

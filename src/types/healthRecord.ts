@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
-import { answerIdSchema, answersSchema, signIdSchema, urgencySchema } from './health';
+import { urgencySchema } from './finding';
+import { answerIdSchema, answersSchema } from './health';
 import { painSchema, painScoreSchema } from './pain';
 import { placeSchema } from './region';
+import { signIdSchema } from './sign';
 import { stampSchema } from './time';
 
 export const RECORD_VERSION = 2;

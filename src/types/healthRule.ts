@@ -1,4 +1,6 @@
-import type { Advice, AnswerId, HealthInput, SignId, SignedPain } from './health';
+import type { Advice } from './finding';
+import type { AnswerId, HealthInput, SignedPain } from './health';
+import type { SignId } from './sign';
 
 /** One thing that made a condition hold. */
 export interface Evidence {

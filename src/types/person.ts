@@ -1,7 +1,8 @@
-import type { HealthInput, PainFeedback, SignId } from './health';
+import type { HealthInput, PainFeedback } from './health';
 import type { HealthRecord, Ticked } from './healthRecord';
 import type { FactChange, PainFact, TrackedPain } from './painFact';
 import type { PatternEntry, PatternFacts } from './pattern';
+import type { SignId } from './sign';
 import type { Stamp } from './time';
 
 /** All that one person has told the app, and the time at which it is read. */

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
-import { answerIdSchema, signIdSchema, visitSchema } from './health';
+import { visitSchema } from './finding';
+import { answerIdSchema } from './health';
 import { painScoreSchema } from './pain';
+import { signIdSchema } from './sign';
 import { stampSchema } from './time';
 
 export const MAX_HABITS = 3;

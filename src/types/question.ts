@@ -1,5 +1,6 @@
-import type { AnswerId, Answers, SignId } from './health';
+import type { AnswerId, Answers } from './health';
 import type { Place } from './region';
+import type { SignId } from './sign';
 
 interface Wording {
   /** The question in everyday words; in a tick list, the item. */

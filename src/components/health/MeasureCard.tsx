@@ -5,7 +5,7 @@ import { Button, Card, Inline, Text } from '@/components/common';
 import { safetyNetOf, sequelsOf } from '@/services/health/card';
 import { blocks } from '@/services/health/urgency';
 import { SPACE } from '@/theme';
-import type { Measure } from '@/types/health';
+import type { Measure } from '@/types/finding';
 
 import { Bullets } from './Bullets';
 import { MeasureDetails } from './MeasureDetails';

@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 import { Button, Inline, Notice, Stack, Text } from '@/components/common';
 import { useAction } from '@/hooks/useAction';
 import { blocks } from '@/services/health/urgency';
-import type { Measure } from '@/types/health';
+import type { Measure } from '@/types/finding';
 
 import { Bullets } from './Bullets';
 

@@ -14,7 +14,7 @@ import {
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useAction } from '@/hooks/useAction';
 import { restoreMeasure, selectClearances } from '@/store/slices/health';
-import type { Measure } from '@/types/health';
+import type { Measure } from '@/types/finding';
 
 export function DismissedMeasures({ measures }: { measures: Measure[] }) {
   const dispatch = useAppDispatch();

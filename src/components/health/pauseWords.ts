@@ -1,4 +1,4 @@
-import type { Measure } from '@/types/health';
+import type { Measure } from '@/types/finding';
 
 const CHECK = {
   title: 'Get this checked first',

@@ -2,7 +2,7 @@ import type { IconName } from '@/components/common';
 import { URGENCY_WORDS } from '@/config/health/urgency';
 import type { Tint } from '@/constants/colours';
 import { isWarning } from '@/services/health/card';
-import type { Measure, Urgency } from '@/types/health';
+import type { Measure, Urgency } from '@/types/finding';
 
 const LOOKS: Record<Urgency, { tint: Tint; icon: IconName }> = {
   emergency: { tint: 'danger', icon: 'ambulance' },

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Row } from '@/components/common';
 import { findingsWith } from '@/services/plan/visits';
 import { visitTitle } from '@/services/plan/words';
-import type { Measure } from '@/types/health';
+import type { Measure } from '@/types/finding';
 import type { Appointment } from '@/types/plan';
 
 interface Props {

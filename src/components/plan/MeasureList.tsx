@@ -5,7 +5,7 @@ import { useToday } from '@/hooks/useToday';
 import { isWarning } from '@/services/health/card';
 import { blocks } from '@/services/health/urgency';
 import type { PlanStanding } from '@/services/plan/standing';
-import type { Measure } from '@/types/health';
+import type { Measure } from '@/types/finding';
 
 import { PlannedMeasure } from './PlannedMeasure';
 import { PlanQuestion } from './PlanQuestion';

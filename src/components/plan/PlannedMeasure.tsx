@@ -9,7 +9,7 @@ import { bookingWith } from '@/services/plan/visits';
 import { dayPhrase } from '@/services/plan/words';
 import { dismissMeasure } from '@/store/slices/health';
 import { bookVisit } from '@/store/slices/plan/visits';
-import type { Measure } from '@/types/health';
+import type { Measure } from '@/types/finding';
 import { clinicianSchema } from '@/types/plan';
 
 import { AddToPlan } from './AddToPlan';

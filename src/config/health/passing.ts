@@ -1,4 +1,5 @@
-import type { AnswerId, SignId } from '@/types/health';
+import type { AnswerId } from '@/types/health';
+import type { SignId } from '@/types/sign';
 
 /** After this long, a passing fact is asked again before it supports a new finding. */
 export const PASSING_DAYS = 7;

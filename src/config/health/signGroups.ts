@@ -1,4 +1,4 @@
-import type { SignId } from '@/types/health';
+import type { SignId } from '@/types/sign';
 
 // Where each sign stands in a list. Whether it is asked at all follows from the rules.
 

@@ -1,4 +1,4 @@
-import type { SignId } from '@/types/health';
+import type { SignId } from '@/types/sign';
 
 interface Sign {
   label: string;

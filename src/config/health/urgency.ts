@@ -1,4 +1,4 @@
-import type { Urgency, Visit } from '@/types/health';
+import type { Urgency, Visit } from '@/types/finding';
 
 export const URGENCY_WORDS: Record<Urgency, { label: string; action: string }> = {
   emergency: { label: 'Emergency', action: 'Call the emergency number now' },

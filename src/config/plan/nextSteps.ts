@@ -1,5 +1,5 @@
 import { GENERAL_PRACTICE } from '@/config/health/rules/levels';
-import type { Advice } from '@/types/health';
+import type { Advice } from '@/types/finding';
 import type { PatternId } from '@/types/pattern';
 import type { Clinician, VisitResult } from '@/types/plan';
 

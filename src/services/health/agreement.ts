@@ -1,6 +1,7 @@
 import { hasFeeling } from '@/config/health/nerve';
 import { WORSENING } from '@/config/health/rules/trends';
-import type { Finding, HealthInput, SignedPain } from '@/types/health';
+import type { Finding } from '@/types/finding';
+import type { HealthInput, SignedPain } from '@/types/health';
 import type { Evidence, Rule } from '@/types/healthRule';
 
 import { blocks } from './urgency';

@@ -1,5 +1,6 @@
 import { placeKey } from '@/services/pain/places';
-import type { Assessment, Finding, HealthInput } from '@/types/health';
+import type { Assessment, Finding } from '@/types/finding';
+import type { HealthInput } from '@/types/health';
 
 import { toMeasure } from './card';
 import { findingsFor } from './findings';

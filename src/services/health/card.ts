@@ -1,5 +1,5 @@
 import { SHARED_VISIT_TITLES } from '@/config/health/urgency';
-import type { Finding, Measure, Urgency } from '@/types/health';
+import type { Finding, Measure, Urgency } from '@/types/finding';
 import { unique } from '@/utils/collections';
 import { countWords, listOf } from '@/utils/text';
 

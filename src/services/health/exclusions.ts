@@ -1,10 +1,11 @@
 import { isNerveLike } from '@/config/health/nerve';
 import { REGIONS, type BodyArea } from '@/config/regions';
 import type { ExerciseTag } from '@/types/exercise';
-import type { Answers, HealthInput, SignId, YesNoId } from '@/types/health';
+import type { Answers, HealthInput, YesNoId } from '@/types/health';
 import type { Pain } from '@/types/pain';
 import type { Person } from '@/types/person';
 import type { RegionCode } from '@/types/region';
+import type { SignId } from '@/types/sign';
 import { keysOf } from '@/utils/collections';
 
 type PainWithSigns = Pain & { signs?: readonly SignId[] };

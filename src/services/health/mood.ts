@@ -1,5 +1,6 @@
 import { RULES } from '@/config/health/rules';
-import type { AnswerId, Answers, Finding, Measure } from '@/types/health';
+import type { Finding, Measure } from '@/types/finding';
+import type { AnswerId, Answers } from '@/types/health';
 import type { Clearance } from '@/types/healthRecord';
 import { pickBy } from '@/utils/collections';
 

@@ -1,7 +1,7 @@
 import { PAIN_TYPE_WORDS } from '@/config/painWords';
 import { durationPhrase } from '@/services/pain/duration';
 import { placePhrase } from '@/services/pain/places';
-import type { Clue } from '@/types/health';
+import type { Clue } from '@/types/finding';
 import type { Evidence } from '@/types/healthRule';
 import type { Pain } from '@/types/pain';
 import { groupBy, unique } from '@/utils/collections';

@@ -1,7 +1,7 @@
 import { STAND_APART, type SignGroup, type SignNode } from '@/config/health/signGroups';
 import { SIGNS } from '@/config/health/signs';
-import type { SignId } from '@/types/health';
 import type { SignItem } from '@/types/question';
+import type { SignId } from '@/types/sign';
 import { capitalise } from '@/utils/text';
 
 import type { SignsToAsk } from './worthAsking';

@@ -1,9 +1,10 @@
 import { PAIN_SIGNS, PERSON_SIGNS } from '@/config/health/signGroups';
 import { placePhrase } from '@/services/pain/places';
-import { isPersonSign, type Answers } from '@/types/health';
+import type { Answers } from '@/types/health';
 import type { Pain } from '@/types/pain';
 import type { SignList } from '@/types/question';
 import type { Place } from '@/types/region';
+import { isPersonSign } from '@/types/sign';
 
 import { signItems, signsIn } from './signItems';
 import { merged, signsForPain, signsWorthAsking } from './worthAsking';

@@ -1,4 +1,4 @@
-import { URGENCIES, type Urgency } from '@/types/health';
+import { URGENCIES, type Urgency } from '@/types/finding';
 
 /** Negative when `a` is the more urgent, so it sorts the most urgent first. */
 export const compareUrgency = (a: Urgency, b: Urgency) =>

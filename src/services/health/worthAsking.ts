@@ -1,14 +1,9 @@
 import { WHEN_NEEDED_QUESTIONS } from '@/config/health/questions/whenNeeded';
 import { RULES } from '@/config/health/rules';
-import {
-  isPersonSign,
-  type AnswerId,
-  type Answers,
-  type HealthInput,
-  type SignId,
-  type Urgency,
-} from '@/types/health';
+import type { Urgency } from '@/types/finding';
+import type { AnswerId, Answers, HealthInput } from '@/types/health';
 import type { Pain } from '@/types/pain';
+import { isPersonSign, type SignId } from '@/types/sign';
 import { keysOf } from '@/utils/collections';
 
 import { unknownsOf, type IsUnknown } from './unknowns';

@@ -1,5 +1,6 @@
 import { samePlace } from '@/services/pain/places';
-import type { AnswerId, Measure } from '@/types/health';
+import type { Measure } from '@/types/finding';
+import type { AnswerId } from '@/types/health';
 import type { Person } from '@/types/person';
 import type { Habit, Offer, Plan, StoredHabit } from '@/types/plan';
 import { lastOf } from '@/utils/collections';

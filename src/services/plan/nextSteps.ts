@@ -10,7 +10,7 @@ import { findingOf } from '@/services/health/findings';
 import { durationSince } from '@/services/pain/duration';
 import { painRose } from '@/services/pain/rise';
 import { leadingPattern, usualCourseWeeks, whomToSee } from '@/services/patterns/rank';
-import type { Finding } from '@/types/health';
+import type { Finding } from '@/types/finding';
 import type { PainNow, Person } from '@/types/person';
 import { keysOf } from '@/utils/collections';
 import { dateWords } from '@/utils/dates';

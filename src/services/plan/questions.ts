@@ -2,7 +2,7 @@ import { PATTERN_WORDS } from '@/config/patterns/words';
 import { USUAL_QUESTIONS } from '@/config/plan/words';
 import { painsBehind } from '@/services/health/record/situation';
 import { leadingPattern } from '@/services/patterns/rank';
-import type { Finding } from '@/types/health';
+import type { Finding } from '@/types/finding';
 import type { Person } from '@/types/person';
 import type { Clinician } from '@/types/plan';
 import { unique } from '@/utils/collections';

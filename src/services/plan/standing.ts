@@ -4,7 +4,7 @@ import { AFTER_VISIT } from '@/config/plan/nextSteps';
 import { asksForADoctor } from '@/services/health/agreement';
 import { toAssessment } from '@/services/health/assess';
 import { blocks } from '@/services/health/urgency';
-import type { Finding, Measure } from '@/types/health';
+import type { Finding, Measure } from '@/types/finding';
 import type { Person } from '@/types/person';
 import type { Habit, Offer, Plan } from '@/types/plan';
 

@@ -1,6 +1,6 @@
 import { painsBehind } from '@/services/health/record/situation';
 import { painRose } from '@/services/pain/rise';
-import type { Finding, Measure } from '@/types/health';
+import type { Finding, Measure } from '@/types/finding';
 import type { PainNow, Person } from '@/types/person';
 import type { Appointment, Clinician, Plan } from '@/types/plan';
 import { unique } from '@/utils/collections';

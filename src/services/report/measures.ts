@@ -3,7 +3,8 @@ import { SIGNS } from '@/config/health/signs';
 import { URGENCY_WORDS } from '@/config/health/urgency';
 import { blocks } from '@/services/health/urgency';
 import { placeLabel } from '@/services/pain/places';
-import type { AnswerId, Answers, Measure } from '@/types/health';
+import type { Measure } from '@/types/finding';
+import type { AnswerId, Answers } from '@/types/health';
 import { unique } from '@/utils/collections';
 import { countOf } from '@/utils/text';
 

@@ -1,14 +1,11 @@
 // What release 1.0 stored, as far as its conversion reads it.
 import { z } from 'zod';
 
-import {
-  answerIdSchema,
-  answersSchema,
-  signIdSchema,
-  urgencySchema,
-} from '@/types/health';
+import { urgencySchema } from '@/types/finding';
+import { answerIdSchema, answersSchema } from '@/types/health';
 import { painRegionSchema, painSchema } from '@/types/pain';
 import { placeSchema } from '@/types/region';
+import { signIdSchema } from '@/types/sign';
 import { stampOf } from '@/utils/dates';
 
 /** It kept no time zone, so its times take the device's. */

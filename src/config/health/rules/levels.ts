@@ -1,4 +1,4 @@
-import type { Urgency, Visit } from '@/types/health';
+import type { Urgency, Visit } from '@/types/finding';
 import type { Rule, RuleStep } from '@/types/healthRule';
 
 import { URGENCY_WORDS } from '../urgency';

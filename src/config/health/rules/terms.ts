@@ -1,6 +1,7 @@
-import { RED_FLAG_IDS, type Answers, type AnswerId, type SignId } from '@/types/health';
+import { RED_FLAG_IDS, type Answers, type AnswerId } from '@/types/health';
 import type { Condition } from '@/types/healthRule';
 import type { RegionCode, Side } from '@/types/region';
+import type { SignId } from '@/types/sign';
 
 import { isNerveLike } from '../nerve';
 import { NEW_WEEKS } from '../signs';

@@ -5,7 +5,7 @@ import { RULES } from '@/config/health/rules';
 import { SIGNS } from '@/config/health/signs';
 import { triggersFor } from '@/config/triggers';
 import { PLACES } from '@/services/pain/places';
-import { isPersonSign } from '@/types/health';
+import { isPersonSign } from '@/types/sign';
 import { unique } from '@/utils/collections';
 
 import { findingsFor } from '../findings';

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
 import { placeKey } from '@/services/pain/places';
-import { RED_FLAG_IDS, isPersonSign } from '@/types/health';
+import { RED_FLAG_IDS } from '@/types/health';
+import { isPersonSign } from '@/types/sign';
 
 import { checkInLists } from '../checkInLists';
 import { signLists, signsIn } from '../signLists';

@@ -3,8 +3,9 @@ import fc from 'fast-check';
 import { QUESTIONS } from '@/config/health/questions';
 import { TRIGGERS } from '@/config/triggers';
 import { PLACES, placeKey } from '@/services/pain/places';
-import { signIdSchema, type SignedPain } from '@/types/health';
+import type { SignedPain } from '@/types/health';
 import { PAIN_TYPES } from '@/types/region';
+import { signIdSchema } from '@/types/sign';
 
 export const pain = (given: Partial<SignedPain> = {}): SignedPain => ({
   regionCode: 'lower-back',

@@ -1,6 +1,6 @@
 import { QUESTIONS } from '@/config/health/questions';
 import { single } from '@/config/health/steps';
-import type { Finding, Measure, Urgency } from '@/types/health';
+import type { Finding, Measure, Urgency } from '@/types/finding';
 import type { Life } from '@/types/person';
 import type { Step } from '@/types/question';
 

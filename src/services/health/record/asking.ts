@@ -1,6 +1,7 @@
 import { WHEN_NEEDED_QUESTIONS } from '@/config/health/questions/whenNeeded';
 import { SITTING_MS } from '@/services/pain/facts';
-import type { HealthInput, SignedPain, Urgency } from '@/types/health';
+import type { Urgency } from '@/types/finding';
+import type { HealthInput, SignedPain } from '@/types/health';
 import type { Life } from '@/types/person';
 import { pickBy } from '@/utils/collections';
 import { compareStamps } from '@/utils/dates';

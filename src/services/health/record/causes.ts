@@ -1,6 +1,7 @@
 import { QUESTIONS } from '@/config/health/questions';
 import { placeKey, samePlace } from '@/services/pain/places';
-import { RED_FLAG_IDS, type AnswerId, type Finding } from '@/types/health';
+import type { Finding } from '@/types/finding';
+import { RED_FLAG_IDS, type AnswerId } from '@/types/health';
 import type { Cause, SignReport, Situation } from '@/types/healthRecord';
 import { lastOf, uniqueBy } from '@/utils/collections';
 

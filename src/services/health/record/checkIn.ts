@@ -1,7 +1,8 @@
 import { PASSING } from '@/config/health/passing';
-import type { Answers, RedFlagId, SignId } from '@/types/health';
+import type { Answers, RedFlagId } from '@/types/health';
 import type { Cause, HealthRecord } from '@/types/healthRecord';
 import type { Life } from '@/types/person';
+import type { SignId } from '@/types/sign';
 import { groupBy, lastOf, pickBy, unique } from '@/utils/collections';
 
 import { recordAnswers, tellWarning } from './answers';

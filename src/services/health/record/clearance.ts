@@ -1,7 +1,9 @@
 import { placeKey } from '@/services/pain/places';
-import type { AnswerId, Answers, Finding, SignId } from '@/types/health';
+import type { Finding } from '@/types/finding';
+import type { AnswerId, Answers } from '@/types/health';
 import type { Flag, FreshAnswer, HealthRecord } from '@/types/healthRecord';
 import type { Life } from '@/types/person';
+import type { SignId } from '@/types/sign';
 import { uniqueBy } from '@/utils/collections';
 import { PlainError } from '@/utils/errors';
 

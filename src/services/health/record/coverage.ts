@@ -1,7 +1,7 @@
 // A clearance covers what had been reported by then, and nothing that came later.
 import { samePlace } from '@/services/pain/places';
 import { painRose } from '@/services/pain/rise';
-import type { Finding } from '@/types/health';
+import type { Finding } from '@/types/finding';
 import type { Cause, HealthRecord, Situation } from '@/types/healthRecord';
 import { dayOf } from '@/utils/dates';
 

@@ -1,6 +1,6 @@
 import { countSites } from '@/services/pain/places';
 import { painRose } from '@/services/pain/rise';
-import type { Finding } from '@/types/health';
+import type { Finding } from '@/types/finding';
 import type { Dismissal, HealthRecord, Situation } from '@/types/healthRecord';
 import type { Life } from '@/types/person';
 import { keysOf, pickBy } from '@/utils/collections';

@@ -1,5 +1,5 @@
 import { RULES } from '@/config/health/rules';
-import type { Finding } from '@/types/health';
+import type { Finding } from '@/types/finding';
 import type { Flag } from '@/types/healthRecord';
 import type { Evidence } from '@/types/healthRule';
 import type { Stamp } from '@/types/time';

@@ -1,4 +1,4 @@
-import type { Finding } from '@/types/health';
+import type { Finding } from '@/types/finding';
 import type { Flag, HealthRecord, Situation } from '@/types/healthRecord';
 import type { Life } from '@/types/person';
 import { compareStamps, dayOf } from '@/utils/dates';

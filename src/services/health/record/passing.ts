@@ -1,10 +1,11 @@
 // A passing fact that has run out still counts, to be safe, but is never quoted as current.
 import { PASSING, PASSING_DAYS } from '@/config/health/passing';
 import { SIGNS } from '@/config/health/signs';
-import { isPersonSign, type Finding, type SignId } from '@/types/health';
+import type { Finding } from '@/types/finding';
 import type { Cause, SignReport, Situation } from '@/types/healthRecord';
 import type { Evidence } from '@/types/healthRule';
 import type { Person } from '@/types/person';
+import { isPersonSign, type SignId } from '@/types/sign';
 import type { Stamp } from '@/types/time';
 import { keysOf } from '@/utils/collections';
 import { dateWords, daysBetween } from '@/utils/dates';

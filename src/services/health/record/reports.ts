@@ -1,5 +1,5 @@
-import type { SignId } from '@/types/health';
 import type { SignReport } from '@/types/healthRecord';
+import type { SignId } from '@/types/sign';
 
 /** Takes signs out of reports. A report with none left goes too. */
 export const withoutSigns = (

@@ -3,10 +3,10 @@ import { describePain, painIdAt, type Described } from '@/services/pain/changes'
 import { onsetOf } from '@/services/pain/duration';
 import { applyChange } from '@/services/pain/facts';
 import { overlaps, samePlace } from '@/services/pain/places';
-import type { SignId } from '@/types/health';
 import type { SignAnswers, SignReport, Ticked } from '@/types/healthRecord';
 import type { Life, LifeChange } from '@/types/person';
 import type { Place } from '@/types/region';
+import type { SignId } from '@/types/sign';
 import { dayOf } from '@/utils/dates';
 
 import { correctFacts, withdrawForm } from './corrections';

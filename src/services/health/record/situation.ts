@@ -1,6 +1,7 @@
 import { withoutOwnWords } from '@/services/pain/entry';
 import { samePlace } from '@/services/pain/places';
-import type { Finding, HealthInput } from '@/types/health';
+import type { Finding } from '@/types/finding';
+import type { HealthInput } from '@/types/health';
 import { situationSchema, type Situation } from '@/types/healthRecord';
 import type { Life } from '@/types/person';
 import type { Place } from '@/types/region';

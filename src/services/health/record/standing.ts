@@ -1,5 +1,5 @@
 import { PASSING } from '@/config/health/passing';
-import type { Finding } from '@/types/health';
+import type { Finding } from '@/types/finding';
 import type { Life } from '@/types/person';
 
 import { toAssessment } from '../assess';

@@ -4,7 +4,7 @@ import { MATCHERS } from '@/config/patterns/matching';
 import { easersFor, TRIGGERS, triggersFor } from '@/config/triggers';
 import { anyPerson, pain } from '@/services/health/__tests__/people';
 import { assess } from '@/services/health/assess';
-import { URGENCIES } from '@/types/health';
+import { URGENCIES } from '@/types/finding';
 import { FOLLOW_UP_IDS, PATTERN_IDS } from '@/types/pattern';
 import { REGION_CODES } from '@/types/region';
 import { sum } from '@/utils/collections';

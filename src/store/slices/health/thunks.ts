@@ -9,7 +9,8 @@ import {
   takeBackTick,
 } from '@/services/health/record/corrections';
 import { dismissFindings, restoreFindings } from '@/services/health/record/dismissals';
-import type { Answers, Measure } from '@/types/health';
+import type { Measure } from '@/types/finding';
+import type { Answers } from '@/types/health';
 import type { Cause, HealthRecord } from '@/types/healthRecord';
 import type { Life } from '@/types/person';
 import { stampOf } from '@/utils/dates';

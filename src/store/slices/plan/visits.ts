@@ -3,7 +3,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import { dropFromPlan, putAppointment } from '@/platform/database/tables/plan';
 import { questionsFor } from '@/services/plan/questions';
 import { aboutOf, bookingWith, findingsWith } from '@/services/plan/visits';
-import type { Finding } from '@/types/health';
+import type { Finding } from '@/types/finding';
 import type { Person } from '@/types/person';
 import type { Appointment, Clinician, VisitStory } from '@/types/plan';
 import type { Stamp } from '@/types/time';

@@ -1,5 +1,6 @@
-import type { SignId, YesNoId } from '@/types/health';
+import type { YesNoId } from '@/types/health';
 import type { Condition, Evidence } from '@/types/healthRule';
+import type { SignId } from '@/types/sign';
 
 import { SIGNS } from '../../signs';
 import { answerIs, hasSign } from './told';

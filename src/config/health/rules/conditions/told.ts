@@ -1,11 +1,6 @@
-import {
-  isPersonSign,
-  type AnswerId,
-  type Answers,
-  type SignId,
-  type SignedPain,
-} from '@/types/health';
+import type { AnswerId, Answers, SignedPain } from '@/types/health';
 import type { Condition, Evidence } from '@/types/healthRule';
+import { isPersonSign, type SignId } from '@/types/sign';
 
 import { QUESTIONS } from '../../questions';
 import { SIGNS } from '../../signs';

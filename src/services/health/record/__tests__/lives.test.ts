@@ -3,7 +3,8 @@ import fc from 'fast-check';
 
 import { QUESTIONS } from '@/config/health/questions';
 import { overlaps, placeKey, PLACES } from '@/services/pain/places';
-import { RED_FLAG_IDS, signIdSchema } from '@/types/health';
+import { RED_FLAG_IDS } from '@/types/health';
+import { signIdSchema } from '@/types/sign';
 import { addDays, dayOf } from '@/utils/dates';
 
 import { signLists, signsIn } from '../../signLists';

@@ -1,7 +1,7 @@
 import { removePain, scorePains } from '@/services/pain/changes';
 import { overlaps } from '@/services/pain/places';
-import { signIdSchema } from '@/types/health';
 import { healthRecordSchema } from '@/types/healthRecord';
+import { signIdSchema } from '@/types/sign';
 
 import { recordAnswers } from '../answers';
 import { causeKey } from '../causes';
