@@ -34,7 +34,7 @@ export function sheetFor(
   formId: string,
   isCorrection?: boolean
 ) {
-  const signs = pain.signs.filter((sign) => sign !== 'new-or-worse');
+  const signs: SignId[] = pain.signs.filter((sign) => sign !== 'new-or-worse');
   const editing = personNow(life).pains.find((other) => overlaps(other, pain));
   const wrong = (
     isCorrection && editing ? editing.signs.map((sign) => ({ ...editing, sign })) : []
