@@ -38,8 +38,8 @@ export const sitesOf = ({ regionCode, side }: Place): Place[] =>
     : [{ regionCode, side }];
 
 /** How many sites a pain is felt at, counting those that it travels to. */
-export const countSites = (pain: Place & { travelsTo?: Place[] }) =>
-  [pain, ...(pain.travelsTo ?? [])].flatMap(sitesOf).length;
+export const countSites = (pain: Extent & { travelsTo?: Place[] }) =>
+  [...partsOf(pain), ...(pain.travelsTo ?? [])].flatMap(sitesOf).length;
 
 export const overlaps = (a: Place, b: Place) =>
   sitesOf(a).some((site) => sitesOf(b).some((other) => samePlace(site, other)));

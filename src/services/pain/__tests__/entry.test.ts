@@ -67,6 +67,11 @@ test('comparing follows each pain, and claims no score that was not given', () =
   ]);
 });
 
+test('a pain that now hurts all over its joint has spread', () => {
+  const before = { ...knee('left', 4), id: 'a' };
+  expect(compareMaps([before], [{ ...before, allOver: true }])[0].kind).toBe('spread');
+});
+
 test.each([
   [[4, 3], 'prevention'],
   [[4], 'relief'],
