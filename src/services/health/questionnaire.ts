@@ -51,7 +51,7 @@ export function withAnswers(answers: Answers, changes: Answers): Answers {
 }
 
 /** "Yes", "Badly", "58 years". */
-export function answerLabel(id: AnswerId, value: AnswerValue) {
+export function answerLabel(id: AnswerId, value: AnswerValue | string) {
   const question = QUESTIONS[id];
   switch (question.kind) {
     case 'yes-no':

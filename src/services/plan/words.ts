@@ -2,8 +2,8 @@ import moment from 'moment';
 
 import { QUESTIONS } from '@/config/health/questions';
 import { CLINICIAN_WORDS, OUTCOME_WORDS, RESULT_WORDS } from '@/config/plan/words';
+import { answerLabel } from '@/services/health/questionnaire';
 import { placeLabel } from '@/services/pain/places';
-import type { AnswerId } from '@/types/health';
 import type { Person } from '@/types/person';
 import type { Appointment, Goal, Habit, Outcome } from '@/types/plan';
 import { lastOf } from '@/utils/collections';
@@ -51,18 +51,6 @@ export function goalRecord({ scores }: Goal) {
     .join(', ');
 }
 
-function answerWords(id: AnswerId, value: unknown) {
-  const question = QUESTIONS[id];
-  switch (question.kind) {
-    case 'yes-no':
-      return value ? 'Yes' : 'No';
-    case 'number':
-      return `${value} ${question.unit}`;
-    case 'choice':
-      return question.choices.find((choice) => choice.value === value)?.label;
-  }
-}
-
 /** What the habit was meant to change, then and now. A pain counts once it has been scored afresh. */
 export function changeWords(
   { answerId, painId, baseline, startedAt }: Habit,
@@ -70,8 +58,11 @@ export function changeWords(
 ) {
   if (answerId) {
     const [then, now] = [baseline.answer, person.answers[answerId]].map((value) =>
-      answerWords(answerId, value)
+      value === undefined ? undefined : answerLabel(answerId, value)
     );
+    if (!then || !now) {
+      return undefined;
+    }
     return `${QUESTIONS[answerId].label} ${
       then === now ? `Still “${now}”.` : `From “${then}” to “${now}”.`
     }`;
