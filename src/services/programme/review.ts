@@ -64,7 +64,8 @@ export function reviewExercises(
   const pairs = progressPairs(joined, catalogue, needs, options);
   const kept = pairs.flatMap(({ form }) => form ?? []);
   const wanted = Math.max(pairs.length, MIN_EXERCISES) - kept.length;
-  const added = bestAdditions(kept, catalogue, needs, wanted).slice(0, wanted);
+  const added =
+    wanted > 0 ? bestAdditions(kept, catalogue, needs, wanted).slice(0, wanted) : [];
 
   const unused = [...added];
   const swaps = exercises.flatMap((old): Swap[] => {

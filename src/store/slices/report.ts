@@ -61,13 +61,13 @@ const buildReport =
     const facts = selectLife(state).facts.filter(
       ({ at }) => !isAhead(at, stampOf(now()))
     );
+    const entries = entriesIn(facts);
+    const listedFrom = now().getTime() - LISTED_MS;
     return makePdf(
       painReport({
         now: now(),
-        entries: entriesIn(facts, now().getTime() - LISTED_MS),
-        notes: entriesIn(facts).flatMap(({ told }) =>
-          told.filter(({ fact }) => fact.note)
-        ),
+        entries: entries.filter(({ at }) => Date.parse(at) >= listedFrom),
+        notes: entries.flatMap(({ told }) => told.filter(({ fact }) => fact.note)),
         trend,
         diary: {
           scored: await readPainDays(db, recentFrom(today), today),
