@@ -13,6 +13,7 @@ import { painRose } from '@/services/pain/rise';
 import { chipLabel } from '@/services/pain/words';
 import { adviceFor } from '@/services/patterns/advice';
 import { leadingPattern } from '@/services/patterns/rank';
+import { highestIntensity } from '@/services/programme/needs';
 import { selectBlocked, selectPerson, selectUrgency } from '@/store/slices/health';
 import { selectActiveProgramme } from '@/store/slices/programme';
 
@@ -34,7 +35,7 @@ export function BadDayScreen() {
   // A bad day is when people reach for a painkiller.
   const warning = standing?.measures.find(isWarning);
   const { start, busy, error } = useStartSession('gentle');
-  const worst = Math.max(...person.pains.map(({ intensity }) => intensity));
+  const worst = highestIntensity(person.pains);
   const bad = person.pains
     .filter(
       ({ intensity, scores }) =>

@@ -1,4 +1,4 @@
-import type { BodyArea } from '@/config/regions';
+import { REGIONS, type BodyArea } from '@/config/regions';
 import type { RegionCode } from '@/types/region';
 
 const nhs = (topic: string, path: string) => ({
@@ -46,7 +46,7 @@ export const LINKS = {
 
 type Link = (typeof LINKS)[keyof typeof LINKS];
 
-export const AREA_LINKS: Partial<Record<BodyArea, Link>> = {
+const AREA_LINKS: Partial<Record<BodyArea, Link>> = {
   head: LINKS.head,
   neck: LINKS.neck,
   shoulder: LINKS.shoulder,
@@ -58,7 +58,7 @@ export const AREA_LINKS: Partial<Record<BodyArea, Link>> = {
 };
 
 /** Regions with a closer page than their area's. */
-export const REGION_PAGES: Partial<Record<RegionCode, Link>> = {
+const REGION_PAGES: Partial<Record<RegionCode, Link>> = {
   jaw: LINKS.jaw,
   wrist: LINKS.wrist,
   ankle: LINKS.ankle,
@@ -66,3 +66,6 @@ export const REGION_PAGES: Partial<Record<RegionCode, Link>> = {
   heel: LINKS.heel,
   foot: LINKS.foot,
 };
+
+export const pageFor = (region: RegionCode) =>
+  REGION_PAGES[region] ?? AREA_LINKS[REGIONS[region].area];

@@ -1,6 +1,6 @@
 import { DAY_TAGS } from '@/config/dayTags';
 import type { PainDay } from '@/types/diary';
-import { unique } from '@/utils/collections';
+import { sum, unique } from '@/utils/collections';
 import { daysBetween } from '@/utils/dates';
 
 import { contrast, type Observation } from './contrast';
@@ -66,7 +66,7 @@ export function noticedIn(days: readonly PainDay[], tagged: Tagged): Noticed[] {
         : [{ painId, tag, days: marked, otherDays, ...contrast(observations) }];
     })
   );
-  const looks = tried.reduce((sum, one) => sum + directionsOf(one), 0);
+  const looks = sum(tried.map(directionsOf));
   return tried
     .filter(
       (one) => (directionsOf(one) > 1 ? Math.abs(one.points) : one.points) >= LEAST_POINTS

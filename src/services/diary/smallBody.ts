@@ -4,9 +4,9 @@ import type { Drawing, Shape } from '@/types/drawing';
 import type { BodyView } from '@/types/figure';
 
 import {
-  areasUnder,
   bestView,
   FIGURE_BOX,
+  markedAreas,
   otherView,
   showsOn,
   VIEWS,
@@ -62,17 +62,15 @@ export function drawDots(
 ): Drawing {
   const dots = marks.flatMap((mark) => {
     const facing = showsOn(view, mark);
-    return areasUnder(facing ? view : otherView(view), mark)
-      .slice(0, mark.side === 'both' ? 2 : 1)
-      .map(
-        ({ anchor: [x, cy] }): Shape => ({
-          kind: 'circle',
-          cx: facing ? x : -x,
-          cy,
-          r: DOT,
-          fill: PAIN_COLOURS[mark.intensity],
-        })
-      );
+    return markedAreas(facing ? view : otherView(view), mark).map(
+      ({ anchor: [x, cy] }): Shape => ({
+        kind: 'circle',
+        cx: facing ? x : -x,
+        cy,
+        r: DOT,
+        fill: PAIN_COLOURS[mark.intensity],
+      })
+    );
   });
   return {
     box: FIGURE_BOX,

@@ -74,6 +74,10 @@ export const areasUnder = (view: BodyView, extent: Extent) =>
     ? partsOf(extent).flatMap((part) => areasOf(view, part))
     : areasOf(view, extent);
 
+/** Those that carry a pain's number or dot: one for each side. */
+export const markedAreas = (view: BodyView, extent: Extent) =>
+  areasUnder(view, extent).slice(0, extent.side === 'both' ? 2 : 1);
+
 export const showsOn = (view: BodyView, extent: Extent) =>
   areasUnder(view, extent).length > 0;
 

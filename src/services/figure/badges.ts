@@ -4,7 +4,7 @@ import type { Point, Shape } from '@/types/drawing';
 import type { BodyView } from '@/types/figure';
 import { toTenths } from '@/utils/collections';
 
-import { areasUnder } from './areas';
+import { markedAreas } from './areas';
 import type { Mark } from './shapes';
 import { spreadOut } from './spread';
 
@@ -31,9 +31,7 @@ const NUMERALS = [
 // Neighbours make room for each other, so that no number is covered.
 function placeNumbers(view: BodyView, marks: readonly Mark[], unit: number) {
   const numbers = marks.flatMap((mark) =>
-    areasUnder(view, mark)
-      .slice(0, mark.side === 'both' ? 2 : 1)
-      .map((area) => ({ area, score: mark.intensity }))
+    markedAreas(view, mark).map((area) => ({ area, score: mark.intensity }))
   );
   const centres = spreadOut(
     numbers.map(({ area }) => area.anchor),

@@ -1,4 +1,4 @@
-import { AREA_LINKS, REGION_PAGES } from '@/config/health/links';
+import { pageFor } from '@/config/health/links';
 import { RULES } from '@/config/health/rules';
 import { REGIONS } from '@/config/regions';
 import { descriptorId } from '@/services/pain/descriptors';
@@ -29,9 +29,7 @@ export function findingOf(
     link:
       advice.link ??
       // A page on everyday aches would be false comfort in an emergency.
-      (region && advice.urgency !== 'emergency'
-        ? REGION_PAGES[region] ?? AREA_LINKS[REGIONS[region].area]
-        : undefined),
+      (region && advice.urgency !== 'emergency' ? pageFor(region) : undefined),
     answers: unique(evidence.flatMap(({ answer }) => answer ?? [])),
     signs: uniqueBy(
       evidence.flatMap(({ sign, pain }) =>

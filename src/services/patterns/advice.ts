@@ -1,4 +1,4 @@
-import { AREA_LINKS, REGION_PAGES } from '@/config/health/links';
+import { pageFor } from '@/config/health/links';
 import { MAY_LOAD } from '@/config/health/rules/home/person';
 import { only } from '@/config/health/rules/levels';
 import { WORSENING } from '@/config/health/rules/trends';
@@ -98,7 +98,7 @@ export function adviceFor(
           label: `NHS: ${words.clinical}`,
           url: `https://www.nhs.uk/conditions/${words.nhs}/`,
         }
-      : REGION_PAGES[pain.regionCode] ?? AREA_LINKS[area],
+      : pageFor(pain.regionCode),
   };
 }
 

@@ -20,6 +20,8 @@ const CHANGEABLE: readonly AnswerId[] = [
 export const activeHabits = ({ habits }: Plan) =>
   habits.filter(({ endedAt }) => !endedAt);
 
+export const wasTried = ({ daysDone, reviews }: Habit) => daysDone + reviews.length > 0;
+
 /** The newest time that this was in the plan. A card and a pattern can offer the same thing. */
 export const habitFor = (
   { habits }: Pick<Plan, 'habits'>,

@@ -1,8 +1,8 @@
 import { MOOD_RULES } from '@/config/health/rules/visits/mood';
 import { activeGoals } from '@/services/plan/goals';
+import { wasTried } from '@/services/plan/habits';
 import { bookedVisits, pastVisits } from '@/services/plan/visits';
 import { goalRecord, habitRecord, resultWords } from '@/services/plan/words';
-import type { Habit } from '@/types/plan';
 import { unique } from '@/utils/collections';
 import { dateWords } from '@/utils/dates';
 import { capitalise } from '@/utils/text';
@@ -25,8 +25,6 @@ function questionsOf({ plan, withMood }: ReportInput) {
     .flatMap((booking) => booking.questions);
   return unique(withMood ? questions : withoutMood(questions));
 }
-
-const wasTried = ({ daysDone, reviews }: Habit) => daysDone + reviews.length > 0;
 
 /** What has been judged tells a clinician more than what has just begun. */
 const triedIn = ({ plan }: ReportInput) =>

@@ -7,6 +7,7 @@ import { groupBy, keysOf, pickBy, unique } from '@/utils/collections';
 import { compareStamps } from '@/utils/dates';
 
 import { findingsFor } from '../health/findings';
+import { isYes } from '../health/record/answers';
 import { causeKey, causesOf, warningOf } from '../health/record/causes';
 import { dismissFindings } from '../health/record/dismissals';
 import { personNow } from '../health/record/person';
@@ -95,7 +96,7 @@ export function upgradeRecord(old: Record1, facts: PainFact[], now: Stamp): Heal
   });
 
   const uncleared = keysOf(answers).filter(
-    (id) => answers[id] && answers[id] !== 'no' && isFlagged(old, { answer: id })
+    (id) => isYes(answers[id]) && isFlagged(old, { answer: id })
   );
   const record: HealthRecord = {
     ...EMPTY_RECORD,

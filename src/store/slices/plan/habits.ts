@@ -1,7 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 
 import { dropFromPlan, putHabit, setTick } from '@/platform/database/tables/plan';
-import { habitFor } from '@/services/plan/habits';
+import { habitFor, wasTried } from '@/services/plan/habits';
 import { MAX_HABITS, type Habit, type Offer, type Outcome } from '@/types/plan';
 import type { Stamp } from '@/types/time';
 import { PlainError } from '@/utils/errors';
@@ -10,9 +10,9 @@ import { changePlan, withId } from './standing';
 
 /** One that was never ticked or reviewed was not tried, and leaves no trace. */
 const endHabit = (habit: Habit, now: Stamp) =>
-  habit.daysDone + habit.reviews.length === 0
-    ? dropFromPlan('Habit', habit.id)
-    : putHabit({ ...habit, endedAt: now });
+  wasTried(habit)
+    ? putHabit({ ...habit, endedAt: now })
+    : dropFromPlan('Habit', habit.id);
 
 export const addHabit = (offer: Offer, inPlaceOf?: string) =>
   changePlan(({ habits, person, paused }, now) => {
